@@ -1,0 +1,186 @@
+import { parseContactFile } from './parseContactFile.js';
+
+const ZOE = {
+  fullName: 'Zoë Müller',
+  company: 'Larkfen, Inc.',
+  emails: ['zoe@larkfen.example'],
+  phones: ['+493023125101'],
+};
+const HEADER = 'Name,Company,Email,Phone';
+const ROW = 'Zoë Müller,"Larkfen, Inc.",zoe@larkfen.example,030 23125101';
+const CSV = `${HEADER}\n${ROW}\n`;
+
+function parse(content, options) {
+  return parseContactFile(Buffer.from(content), { defaultCountry: 'DE', ...options });
+}
+
+const parseRow = (header, row, options) => parse(`${header}\n${row}`, options).contacts[0];
+const replaceDelimiter = (delimiter) => CSV.replace(/,(?! Inc)/g, delimiter);
+
+describe('file forms', () => {
+  test.each([
+    ['a byte order mark', `\ufeff${CSV}`],
+    ['UTF-16', Buffer.from(`\ufeff${CSV}`, 'utf16le')],
+    ['Windows-1252', Buffer.from(CSV, 'latin1')],
+    ['decomposed accents', CSV.normalize('NFD')],
+    ['CR line endings', CSV.replace(/\n/g, '\r')],
+    ['semicolons and a sep line', `sep=;\n${replaceDelimiter(';')}`],
+    ['tabs', replaceDelimiter('\t')],
+    ['a space after each comma', replaceDelimiter(', ')],
+    ['export details above the header', `Leads\nEvent:,Energy Week\nBy:,me@a.example\n\n${CSV}`],
+    ['empty rows and a repeated header', `${CSV},,,\n \n${HEADER}\n`],
+    ['a total and a footer', `${CSV}Total,,,1\nGenerated on 14 March\n`],
+  ])('reads a CSV with %s', (_, content) => {
+    expect(parse(content).contacts).toMatchObject([ZOE]);
+  });
+
+  test('decodes UTF-8 that first occurs late in a file', () => {
+    const { contacts } = parse(`${HEADER}\n${'Tom Hill,Acme,,\n'.repeat(3000)}${ROW}`);
+    expect(contacts.at(-1)).toMatchObject(ZOE);
+  });
+
+  test('uses the given encoding', () => {
+    const bytes = [...Buffer.from('Name\n'), 0xe3, 0xe5, 0xe3];
+    expect(parse(bytes, { encoding: 'windows-1255' }).contacts[0].fullName).toBe('דוד');
+  });
+
+  test('restores a character that a vCard fold splits', () => {
+    const bytes = Buffer.from('BEGIN:VCARD\r\nFN:Zo\xc3\r\n \xab\r\nEND:VCARD', 'latin1');
+    expect(parse(bytes).contacts[0].fullName).toBe('Zoë');
+  });
+});
+
+describe('headers', () => {
+  test.each([
+    'First Name,Last Name,Job Title,Company Name,Email,Phone Number',
+    'Given Name,Family Name,Organization 1 - Title,Organization 1 - Name,E-mail 1 - Value,Phone 1 - Value',
+    'attendee_first_name,attendee_last_name,JobTitle,Company / Organisation,EmailAddress,CellPhone',
+    'Nombre,Apellidos,Cargo,Empresa,Correo electrónico,Teléfono móvil',
+    'Prénom,Nom,Fonction,Société,Adresse de messagerie,Tél. mobile',
+    'Vorname,Name,Position,Firma,E-Mail-Adresse,Telefon geschäftlich',
+    'Nome,Sobrenome,Cargo,Empresa,E-mail,Celular',
+    'Nome,Cognome,Qualifica,Azienda,Posta elettronica,Cellulare',
+    '名,姓,职位,公司,电子邮箱,手机号码',
+    '名,姓,役職,会社名,メールアドレス,携帯電話',
+    '이름,성,직책,회사,이메일,전화번호',
+    'पहला नाम,उपनाम,पद,कंपनी,ईमेल,फ़ोन',
+    'الاسم الأول,اسم العائلة,المسمى الوظيفي,الشركة,البريد الإلكتروني,رقم الهاتف',
+    'שם פרטי,שם משפחה,תפקיד,חברה,דוא"ל,טלפון',
+  ])('maps %s', (header) => {
+    expect(parseRow(header, ROW.replace('Zoë Müller', 'Zoë,Müller,CTO'))).toMatchObject({
+      ...ZOE,
+      title: 'CTO',
+    });
+  });
+
+  test.each([
+    ['Mrs', ''],
+    ['Sr. Engineer', 'Sr. Engineer'],
+  ])('reads a Title of %s as job title %j', (cell, expected) => {
+    expect(parseRow('Title,Name', `${cell},Ann Lee`).title).toBe(expected);
+  });
+
+  test('prefers the name parts to a less specific name column', () => {
+    expect(parseRow('Customer,First Name,Last Name', 'Acme,Ann,Lee').fullName).toBe('Ann Lee');
+  });
+
+  test("keeps another person's address and a fax out of the contact's own", () => {
+    const header = 'Name,Owner Email,Phone 1 - Label,Phone 1 - Value';
+    const contact = parseRow(header, 'Ann Lee,me@a.example,Work Fax,030 23125199');
+    expect(contact).toMatchObject({ emails: [], phones: [] });
+  });
+
+  test('returns the values of unknown columns with their headers', () => {
+    expect(parseRow('Name,Booth,Birthday', 'Ann Lee,4B,0/0/00').unmappedValues).toEqual([
+      { label: 'Booth', value: '4B' },
+    ]);
+  });
+
+  test('infers the columns of a file without a header', () => {
+    expect(parse('Zoë,Müller,zoe@larkfen.example,030 23125101').contacts).toMatchObject([
+      { ...ZOE, company: '' },
+    ]);
+  });
+
+  test('uses the given column fields', () => {
+    const contact = parseRow('Name,Company', 'Acme,Ann', { columnFields: ['company', 'fullName'] });
+    expect(contact).toMatchObject({ fullName: 'Ann', company: 'Acme' });
+  });
+});
+
+describe('values', () => {
+  test.each([
+    ['030/23125101', ['+493023125101']],
+    ['030 23125101 ::: 040 66969102', ['+493023125101', '+494066969102']],
+    ['030 23125101 / 040 66969102', ['+493023125101', '+494066969102']],
+    ['442079460458', ['+442079460458']],
+    ['3023125101.0', ['+493023125101']],
+    ['="03023125101"', ['+493023125101']],
+    ['N/A', []],
+  ])('reads the phone cell %s', (cell, expected) => {
+    expect(parseRow('Name,Phone', `Ann,${cell}`).phones).toEqual(expected);
+  });
+
+  test('reports a number whose digits a spreadsheet rounded away', () => {
+    expect(parseRow('Name,Phone', 'Ann,4.93023E+11')).toMatchObject({
+      phones: [],
+      unmappedValues: [{ kind: 'phone', value: '4.93023E+11', isInvalid: true }],
+    });
+  });
+
+  test('reads several addresses from one cell', () => {
+    const { emails } = parseRow('Name,Email', "Ann,Ann <A.O'Lee@a.example>; mailto:b@b.example");
+    expect(emails).toEqual(["a.o'lee@a.example", 'b@b.example']);
+  });
+
+  test.each([
+    '2026-03-14T09:30:00Z',
+    '14.03.2026',
+    '3/14/26 9:30',
+    '14 Mar 2026',
+    'March 14th 2026',
+    '14. März 2026',
+    '2026年3月14日',
+    '46095',
+  ])('reads the date %s', (cell) => {
+    expect(parseRow('Name,Scan Date', `Ann,${cell}`).metOn).toBe('2026-03-14');
+  });
+
+  test('reports an ambiguous date order', () => {
+    expect(parse('Name,Date Met\nAnn,01/02/2026', { defaultCountry: 'US' })).toMatchObject({
+      contacts: [{ metOn: '2026-01-02' }],
+      dateOrder: { isDayFirst: false, isAmbiguous: true },
+    });
+  });
+});
+
+describe('skipped rows', () => {
+  test('names the row that has no name', () => {
+    expect(parse(`${CSV}\n,Acme,info@acme.example,`).skippedRows).toEqual([
+      { rowNumber: 4, reason: 'missingName', text: 'Acme, info@acme.example' },
+    ]);
+  });
+
+  test('names the card that has no name', () => {
+    expect(parse('BEGIN:VCARD\nEMAIL:a@b.example\nEND:VCARD').skippedRows).toEqual([
+      { rowNumber: 1, reason: 'missingName', text: 'a@b.example' },
+    ]);
+  });
+
+  test('an unclosed quote costs only its own row', () => {
+    expect(parse(`${HEADER}\nTom,"Acme, Inc.,tom@acme.example,\n${ROW}`)).toMatchObject({
+      contacts: [ZOE],
+      skippedRows: [{ rowNumber: 2, reason: 'unclosedQuote' }],
+    });
+  });
+});
+
+test.each([
+  ['emptyFile', ''],
+  ['spreadsheetFile', 'PK\x03\x04workbook'],
+  ['unsupportedFile', '%PDF-1.7'],
+  ['fileTooLarge', new ArrayBuffer(51 * 1024 * 1024)],
+  ['tooManyContacts', `Name\n${'Ann\n'.repeat(10_001)}`],
+])('refuses a file with code %s', (code, content) => {
+  expect(() => parse(content)).toThrow(expect.objectContaining({ code }));
+});

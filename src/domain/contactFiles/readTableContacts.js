@@ -1,0 +1,131 @@
+import { createFileContact } from './createFileContact.js';
+import { COLUMN_FIELDS } from './detectColumnFields.js';
+import { FAX_LABEL } from './headerNames.js';
+import { joinNameParts } from './joinNameParts.js';
+import { detectDateOrder, parseDateCell } from './parseDateCell.js';
+
+// Google separates the values of one cell with this.
+const VALUE_SEPARATOR = ' ::: ';
+// What Outlook and Google write into columns that the user never filled.
+const EXPORTER_DEFAULT = /^(0[./]0[./]00|Normal|Unspecified|Keine Angabe|\* my ?Contacts)$/i;
+const TOTAL_LABEL =
+  /^((grand |sub)?total[es]?|sum|summe|gesamt|合计|合計|합계|कुल|المجموع)(:.*|[\s\d]*)$/i;
+const FOOTER_TEXT = /^[#`]|[:©]|\d{2}|^\d+ |^confidential /i;
+
+/** Google exports each phone's type, such as "Work Fax", in a column of its own. */
+function findLabelIndex(headers, header) {
+  const stem = /^(.+ - )Value$/i.exec(header)?.[1].toLowerCase();
+  return headers.findIndex((other) =>
+    [`${stem}label`, `${stem}type`].includes(other.toLowerCase()),
+  );
+}
+
+function groupColumnsByField(headers, columnFields) {
+  const columnsByField = Object.fromEntries(COLUMN_FIELDS.map((field) => [field, []]));
+  headers.forEach((header, index) => {
+    const labelIndex = findLabelIndex(headers, header);
+    columnsByField[columnFields[index]].push({ header, index, labelIndex });
+  });
+  return columnsByField;
+}
+
+function listCells(cells, columns) {
+  return columns.map(({ index }) => cells[index]).filter(Boolean);
+}
+
+/** A display name such as "Berg, Anna" or an e-mail address gives way to the name's parts. */
+function getFullName(cells, columns) {
+  const [displayName, givenName, middleName, familyName] = [
+    columns.fullName,
+    columns.givenName,
+    columns.middleName,
+    columns.familyName,
+  ].map((nameColumns) => listCells(cells, nameColumns).join(' '));
+  const prefersParts = givenName && familyName && /[,@]/.test(displayName);
+  if (displayName && !prefersParts) return displayName;
+  return joinNameParts({ givenName, middleName, familyName });
+}
+
+function listUnmappedValues(cells, columns) {
+  return columns
+    .filter(({ index }) => cells[index])
+    .map(({ header, index }) => ({
+      label: header,
+      value: cells[index]
+        .split(VALUE_SEPARATOR)
+        .filter((value) => !EXPORTER_DEFAULT.test(value))
+        .join(', '),
+    }));
+}
+
+function readRowContact(cells, columns, { defaultCountry, isDayFirst, columnCount }) {
+  const faxColumns = columns.phone.filter(({ labelIndex }) =>
+    FAX_LABEL.test(cells[labelIndex] ?? ''),
+  );
+  const phoneColumns = columns.phone.filter((column) => !faxColumns.includes(column));
+  const [dateCell = ''] = listCells(cells, columns.metOn);
+  const metOn = parseDateCell(dateCell, isDayFirst);
+  const texts = {
+    fullName: getFullName(cells, columns),
+    titles: listCells(cells, columns.title),
+    companies: listCells(cells, columns.company),
+    emails: listCells(cells, columns.email),
+    phones: listCells(cells, phoneColumns),
+    websites: listCells(cells, columns.website).flatMap((cell) => cell.split(VALUE_SEPARATOR)),
+    notes: listCells(cells, columns.notes),
+    unmappedValues: [
+      ...listCells(cells, faxColumns).map((value) => ({ kind: 'fax', value })),
+      { kind: 'date', value: metOn ? '' : dateCell, isInvalid: true },
+      {
+        kind: 'extraCells',
+        value: cells.slice(columnCount).filter(Boolean).join(', '),
+        isInvalid: true,
+      },
+      ...listUnmappedValues(cells, columns.unmapped),
+    ],
+  };
+  const [eventName] = listCells(cells, columns.event);
+  const [groupName] = listCells(cells, columns.group);
+  return {
+    ...createFileContact(texts, { defaultCountry }),
+    ...(eventName && { eventName }),
+    ...(groupName && { groupName }),
+    ...(metOn && { metOn }),
+  };
+}
+
+function getSkipReason({ cells, hasUnclosedQuote }, contact, columnCount) {
+  if (hasUnclosedQuote && cells.length !== columnCount) return 'unclosedQuote';
+  const hasDetails =
+    contact.company || contact.emails.length > 0 || contact.phones[0]?.startsWith('+');
+  const isTotal = !hasDetails && TOTAL_LABEL.test(contact.fullName || cells[0]);
+  const isFooter = cells.length === 1 && columnCount > 1 && FOOTER_TEXT.test(cells[0]);
+  if (isTotal || isFooter) return 'notContact';
+  return contact.fullName ? null : 'missingName';
+}
+
+/**
+ * Reads the contacts of a table from `readCsvTable`, given one of `COLUMN_FIELDS` per column.
+ * Returns `{ contacts, skippedRows, dateOrder }`. `isDayFirst` overrides the detected date order.
+ */
+export function readTableContacts({ headers, rows }, columnFields, { defaultCountry, isDayFirst }) {
+  const columns = groupColumnsByField(headers, columnFields);
+  const dateCells = rows.flatMap(({ cells }) => listCells(cells, columns.metOn));
+  const detectedOrder = detectDateOrder(dateCells, defaultCountry);
+  const dateOrder = { ...detectedOrder, isDayFirst: isDayFirst ?? detectedOrder.isDayFirst };
+  const options = { defaultCountry, isDayFirst: dateOrder.isDayFirst, columnCount: headers.length };
+
+  const contacts = [];
+  const skippedRows = [];
+  for (const row of rows) {
+    const contact = readRowContact(row.cells, columns, options);
+    const reason = getSkipReason(row, contact, headers.length);
+    if (reason) {
+      const text = row.cells.filter(Boolean).join(', ');
+      skippedRows.push({ rowNumber: row.rowNumber, reason, text });
+    } else {
+      contacts.push(contact);
+    }
+  }
+  return { contacts, skippedRows, dateOrder };
+}

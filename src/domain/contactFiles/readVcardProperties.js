@@ -1,0 +1,98 @@
+import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
+
+import { normalizeLineEndings } from './cleanText.js';
+
+const CONTENT_LINE = /^(?:([\w-]+)\.)?([\w-]+) *((?:;(?:"[^"]*"|[^":;])*)*):(.*)$/s;
+const CARD_BOUNDARY = /^\s*(BEGIN|END) ?: ?VCARD\s*$/i;
+const QUOTED_PRINTABLE_LINE = /^[^:]*QUOTED-PRINTABLE/i;
+const BINARY_LINE = /^(?:[\w-]+\.)?(?:PHOTO|LOGO|SOUND|KEY)[;:]/i;
+
+/** Splits `text` into the lines of each card. An AGENT card nested in another is dropped. */
+function splitCards(text) {
+  const cards = [];
+  const openCards = [];
+  let indentation = '';
+  // Concatenated files may lack a line break between cards.
+  const lines = normalizeLineEndings(text)
+    .replace(/^(END:VCARD)(?=\ufeff?BEGIN)/gim, '$1\n')
+    .split('\n');
+
+  for (const line of lines) {
+    const boundary = CARD_BOUNDARY.exec(line)?.[1].toUpperCase();
+    const card = openCards.at(-1);
+    if (boundary === 'END') {
+      openCards.pop();
+    } else if (boundary && /^AGENT[^:]*:\s*$/i.test(card?.at(-1) ?? '')) {
+      openCards.push([]);
+    } else if (boundary) {
+      indentation = /^[ \t]*/.exec(line)[0];
+      cards.push([]);
+      openCards.splice(0, openCards.length, cards.at(-1));
+    } else {
+      card?.push(line.startsWith(indentation) ? line.slice(indentation.length) : line);
+    }
+  }
+  return cards;
+}
+
+/** Joins folded lines and quoted-printable soft line breaks, and drops embedded binary data. */
+function unfoldLines(lines) {
+  const contentLines = [];
+  for (const line of lines) {
+    const parts = contentLines.at(-1);
+    if (parts?.at(-1).trimEnd().endsWith('=') && QUOTED_PRINTABLE_LINE.test(parts[0])) {
+      parts.push(parts.pop().trimEnd().slice(0, -1), line.replace(/^[ \t](?==)/, ''));
+    } else if (parts && (line[0] === ' ' || line[0] === '\t')) {
+      parts.push(line.slice(1));
+    } else if (line) {
+      contentLines.push([line]);
+    }
+  }
+  return contentLines.filter((parts) => !BINARY_LINE.test(parts[0])).map((parts) => parts.join(''));
+}
+
+function decodeQuotedPrintable(value, charset = 'utf-8') {
+  const encoding = normalizeEncoding(charset) ?? 'utf-8';
+  return value.replace(/[\t -~]+/g, (asciiText) => {
+    const bytes = asciiText
+      .match(/=[\da-f]{2}|./gi)
+      .map((token) => (token.length === 3 ? parseInt(token.slice(1), 16) : token.charCodeAt(0)));
+    return legacyHookDecode(Uint8Array.from(bytes), encoding);
+  });
+}
+
+function parseContentLine(line) {
+  const match = CONTENT_LINE.exec(line);
+  if (!match) return null;
+  const [, group = '', name, parameters, value] = match;
+  const charset = /CHARSET="?([\w-]+)/i.exec(parameters)?.[1];
+  return {
+    group: group.toLowerCase(),
+    name: name.toUpperCase(),
+    parameters,
+    value: /QUOTED-PRINTABLE/i.test(parameters) ? decodeQuotedPrintable(value, charset) : value,
+  };
+}
+
+/**
+ * Returns, for each card in `text`, its `{ group, name, parameters, value }` properties.
+ * `parameters` is the raw parameter text, and `value` still has its backslash escapes.
+ */
+export function readVcardProperties(text) {
+  return splitCards(text).map((lines) => unfoldLines(lines).map(parseContentLine).filter(Boolean));
+}
+
+export function unescapeValue(value) {
+  return value.replace(/\\([nN\\,;:"])/g, (_, character) =>
+    character.toLowerCase() === 'n' ? '\n' : character,
+  );
+}
+
+/** Splits a structured value such as N, ORG or ADR at its unescaped semicolons. */
+export function splitComponents(value) {
+  const components = [''];
+  for (const token of value.match(/\\.?|;|[^\\;]+/gs) ?? []) {
+    components.push(token === ';' ? '' : components.pop() + token);
+  }
+  return components.map(unescapeValue);
+}

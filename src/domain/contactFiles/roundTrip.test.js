@@ -1,0 +1,47 @@
+import { formatContactsVcard } from '@metwell/core/vcard/formatContactsVcard';
+import fc from 'fast-check';
+
+import { formatContactsCsv } from './formatContactsCsv.js';
+import { parseContactFile } from './parseContactFile.js';
+
+const FRAGMENTS = [
+  ...' ,;:"\'\\=+-@|n1',
+  'Zoë',
+  '山田',
+  'ليلى',
+  '😀',
+  'N/A',
+  'Name',
+  'BEGIN:VCARD',
+  'END:VCARD',
+];
+
+function createTextArbitrary(fragments, maxLength) {
+  return fc.string({ unit: fc.constantFrom(...fragments), maxLength }).map((text) => text.trim());
+}
+
+const lineArbitrary = createTextArbitrary(FRAGMENTS, 6);
+const contactArbitrary = fc.record({
+  fullName: lineArbitrary.filter(Boolean),
+  title: lineArbitrary,
+  company: lineArbitrary,
+  emails: fc.subarray(['ann+expo@a.example', "o'neil@b.example", '-x@c.example']),
+  phones: fc.subarray(['+442079460458', '+14155550134 ext. 12', '555-0100']),
+  website: fc.constantFrom('', 'a.example', 'https://a.example/x;y,z?q=1'),
+  notes: createTextArbitrary([...FRAGMENTS, '\n', '\t'], 60),
+});
+
+test.each([
+  ['CSV', formatContactsCsv],
+  ['vCard', formatContactsVcard],
+])('exported %s is read back unchanged', (_, formatContacts) => {
+  fc.assert(
+    fc.property(fc.array(contactArbitrary, { minLength: 1, maxLength: 4 }), (contacts) => {
+      const bytes = Buffer.from(formatContacts(contacts));
+      expect(parseContactFile(bytes, { defaultCountry: 'US' }).contacts).toEqual(
+        contacts.map((contact) => ({ ...contact, unmappedValues: [] })),
+      );
+    }),
+    { seed: 1, numRuns: 300 },
+  );
+});
