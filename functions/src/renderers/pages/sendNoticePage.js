@@ -1,0 +1,17 @@
+import { compileTemplate } from './compileTemplate.js';
+import { sendPage } from './sendPage.js';
+
+const renderNotice = compileTemplate(`
+<section class="notice">
+  <svg width="112" height="112" viewBox="0 0 24 24" fill="none" stroke="currentColor"
+    stroke-width="1.75" stroke-linecap="round" aria-hidden="true">
+    <circle cx="12" cy="12" r="10"/><path d="M12 11v6M12 7.5v.01"/>
+  </svg>
+  <h1>{{title}}</h1>
+  <p class="secondary">{{message}}</p>
+</section>`);
+
+/** Sends a page that consists of a heading and one sentence. */
+export function sendNoticePage(response, { status, language, title, message }) {
+  sendPage(response, { status, language, title, body: renderNotice({ title, message }) });
+}
