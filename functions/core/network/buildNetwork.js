@@ -1,0 +1,54 @@
+import groupBy from 'lodash/groupBy.js';
+
+import { createCompanyKeyGetter } from './createCompanyKeyGetter.js';
+import { getElapsedDays } from './getElapsedDays.js';
+import { isQuietContact } from './isQuietContact.js';
+
+const RECENCY_HALF_LIFE_DAYS = 90;
+const INTERACTIONS_FOR_FULL_STRENGTH = 5;
+
+/** Strength of a relationship from 0 to 1: frequency, recency and the user's priority flag. */
+function getStrength({ lastInteractionAt, priority }, interactionCount, currentTime) {
+  const frequency = Math.min(1, interactionCount / INTERACTIONS_FOR_FULL_STRENGTH);
+  const elapsedDays = lastInteractionAt ? getElapsedDays(lastInteractionAt, currentTime) : Infinity;
+  const recency = 0.5 ** (Math.max(0, elapsedDays) / RECENCY_HALF_LIFE_DAYS);
+  return 0.4 * frequency + 0.3 * recency + (priority ? 0.3 : 0);
+}
+
+function listEventIds(contact, interactions) {
+  const eventIds = contact.eventId ? [contact.eventId] : [];
+  for (const { eventId } of interactions) {
+    if (eventId && !eventIds.includes(eventId)) eventIds.push(eventId);
+  }
+  return eventIds;
+}
+
+/**
+ * Joins contacts with their history. The map, suggestions, insights and reports all read this.
+ *
+ * @returns {object[]} each contact with `eventIds`, `companyKey`, `interactionCount`, `strength`,
+ *   `isQuiet` and `isFollowedUp`
+ */
+export function buildNetwork({ contacts, interactions, followUps, currentTime }) {
+  const getCompanyKey = createCompanyKeyGetter();
+  const interactionsByContactId = groupBy(interactions, 'contactId');
+  const followedUpContactIds = new Set(
+    followUps
+      .filter(({ status, kind }) => status === 'sent' && kind !== 'introduction')
+      .map(({ contactId }) => contactId),
+  );
+
+  return contacts.map((contact) => {
+    const contactInteractions = interactionsByContactId[contact.id] ?? [];
+    const interactionCount = contactInteractions.length;
+    return {
+      ...contact,
+      eventIds: listEventIds(contact, contactInteractions),
+      companyKey: getCompanyKey(contact.company),
+      interactionCount,
+      strength: getStrength(contact, interactionCount, currentTime),
+      isQuiet: isQuietContact(contact, { interactionCount, currentTime }),
+      isFollowedUp: followedUpContactIds.has(contact.id),
+    };
+  });
+}

@@ -1,0 +1,74 @@
+import orderBy from 'lodash/orderBy.js';
+import range from 'lodash/range.js';
+
+export const MONTH_COUNT = 12;
+
+/** An imported contact whom the user never met at an event is owed no follow-up. */
+export function expectsFollowUp({ source, eventIds, isFollowedUp }) {
+  return isFollowedUp || source !== 'import' || eventIds.length > 0;
+}
+
+function summarizeContacts(contacts) {
+  const expectedCount = contacts.filter(expectsFollowUp).length;
+  const followedUpCount = contacts.filter(({ isFollowedUp }) => isFollowedUp).length;
+  return {
+    contacts,
+    count: contacts.length,
+    expectedCount,
+    followedUpCount,
+    followUpRate: expectedCount === 0 ? null : followedUpCount / expectedCount,
+  };
+}
+
+function groupByKeys(network, getKeys) {
+  const contactsByKey = new Map();
+  for (const contact of network) {
+    for (const key of getKeys(contact)) {
+      if (!key) continue;
+      if (!contactsByKey.has(key)) contactsByKey.set(key, []);
+      contactsByKey.get(key).push(contact);
+    }
+  }
+  return contactsByKey;
+}
+
+function rankGroups(network, getKeys) {
+  const groups = Array.from(groupByKeys(network, getKeys), ([key, contacts]) => ({
+    key,
+    ...summarizeContacts(contacts),
+  }));
+  return orderBy(groups, ['count', 'key'], ['desc', 'asc']);
+}
+
+function getLocalMonthKey(time) {
+  const date = new Date(time);
+  return `${date.getFullYear()}-${String(date.getMonth() + 1).padStart(2, '0')}`;
+}
+
+function listMonthKeys(lastMonthKey) {
+  const [year, month] = lastMonthKey.split('-').map(Number);
+  return range(month - MONTH_COUNT, month).map((monthIndex) =>
+    new Date(Date.UTC(year, monthIndex)).toISOString().slice(0, 7),
+  );
+}
+
+/**
+ * Counts a `buildNetwork` result. `total` and every group are `{ contacts, count, expectedCount,
+ * followedUpCount, followUpRate }`; a group also has its `key`. A contact counts once for each
+ * event where they were met. `byMonth` has the last twelve months, oldest first.
+ *
+ * @param {(time: string | Date) => string} [options.getMonthKey] YYYY-MM; local time by default
+ */
+export function computeInsights(network, { currentTime, getMonthKey = getLocalMonthKey }) {
+  const contactsByMonth = groupByKeys(network, ({ metAt }) => [metAt && getMonthKey(metAt)]);
+  return {
+    total: summarizeContacts(network),
+    byEvent: rankGroups(network, ({ eventIds }) => eventIds),
+    bySector: rankGroups(network, ({ sector }) => [sector]),
+    byCompany: rankGroups(network, ({ companyKey }) => [companyKey]),
+    byMonth: listMonthKeys(getMonthKey(currentTime)).map((key) => ({
+      key,
+      ...summarizeContacts(contactsByMonth.get(key) ?? []),
+    })),
+  };
+}

@@ -1,0 +1,28 @@
+/** A viewport `{ x, y, scale }` draws the origin `x, y` points from the middle of the frame. */
+
+export const MAX_SCALE = 140;
+
+const MAX_FITTED_SCALE = 46;
+const FRAME_MARGIN = { horizontal: 10, vertical: 22 };
+
+function getFittedScale(halfWidth, halfHeight, { width, height }) {
+  return Math.min(
+    (width / 2 - FRAME_MARGIN.horizontal) / halfWidth,
+    (height / 2 - FRAME_MARGIN.vertical) / halfHeight,
+  );
+}
+
+/** Shows the whole map, with the user in the middle. */
+export function getFittedViewport({ halfWidth, halfHeight }, frame) {
+  return {
+    x: 0,
+    y: 0,
+    scale: Math.min(MAX_FITTED_SCALE, getFittedScale(halfWidth, halfHeight, frame)),
+  };
+}
+
+/** Fills the frame with one cluster of the layout. */
+export function getClusterViewport({ x, y, radius }, frame) {
+  const scale = Math.min(MAX_SCALE, getFittedScale(radius, radius, frame));
+  return { x: -x * scale, y: -y * scale, scale };
+}
