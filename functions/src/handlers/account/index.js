@@ -1,0 +1,3 @@
+export * from './card.js';
+export * from './emailChange.js';
+export * from './providerSignIn.js';
