@@ -1,0 +1,14 @@
+/** In-memory `secureStorage`. Tests read and clear `items`. */
+export function createFakeSecureStorage(initialItems = {}) {
+  const items = new Map(Object.entries(initialItems));
+  return {
+    items,
+    getItem: async (key) => items.get(key) ?? null,
+    async setItem(key, value) {
+      items.set(key, value);
+    },
+    async removeItem(key) {
+      items.delete(key);
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export const MAX_HASHES_PER_CALL = 500;
