@@ -1,0 +1,3 @@
+export * from './conversations.js';
+export * from './devices.js';
+export * from './members.js';
