@@ -1,0 +1,101 @@
+import merge from 'lodash/merge.js';
+import range from 'lodash/range.js';
+
+import { composeFollowUp } from './composeFollowUp.js';
+
+const INPUT = {
+  contact: { fullName: 'Amara Okafor', title: 'Head of Grid Storage', company: 'Nordwind GmbH' },
+  meeting: { at: '2027-03-02T10:00:00Z', topic: 'battery storage', nextStep: '' },
+  event: { name: 'Energy Week' },
+  sender: { name: 'Lena Fischer', title: 'Founder', company: 'Voltaro' },
+  locale: 'en',
+  currentTime: '2027-03-02T18:00:00Z',
+};
+
+const composeMail = (overrides) => composeFollowUp(merge({}, INPUT, overrides));
+
+test('quotes the topic and the next step', () => {
+  const { subject, body } = composeMail({ meeting: { nextStep: 'send the pilot results' } });
+
+  expect(subject).toContain('pilot results');
+  expect(body).toMatch(
+    /^Hi Amara,\n\n.*Energy Week today.*battery storage.*\n\n.*I'll send the pilot results/,
+  );
+});
+
+test("signs with the sender's card", () => {
+  expect(composeMail().body).toMatch(/\nLena Fischer\nFounder, Voltaro$/);
+});
+
+test.each([
+  ['2027-03-03T09:00:00Z', 'yesterday'],
+  ['2027-03-05T09:00:00Z', 'on Tuesday'],
+  ['2027-03-10T09:00:00Z', 'last week'],
+  ['2027-06-10T09:00:00Z', 'in March'],
+])('on %s the meeting was %s', (currentTime, expectedText) => {
+  expect(composeMail({ currentTime }).body).toContain(expectedText);
+});
+
+test('the time zone decides the day', () => {
+  expect(composeMail({ timeZone: 'Asia/Tokyo' }).body).toContain('yesterday');
+});
+
+test('a repeat meeting is not described as a first one', () => {
+  expect(composeMail({ contact: { metAt: '2026-10-14T10:00:00Z' } }).body).toContain('again');
+});
+
+test.each([
+  [
+    'a recruiter at a career fair',
+    { contact: { title: 'Recruiter' }, event: { name: 'Career Fair' } },
+    /roles|opportunities/,
+  ],
+  [
+    'an investor',
+    { contact: { title: 'Partner', company: 'Fjord Capital' } },
+    /what we're building/,
+  ],
+  ['a returning customer', { contact: { notes: 'existing customer' } }, /working with/],
+  ['a journalist', { contact: { title: 'Reporter' } }, /story/],
+  ['a note about a demo', { contact: { notes: 'keen on a demo' } }, /demo/],
+])('%s gets a fitting request', (description, overrides, expectedPattern) => {
+  expect(composeMail(overrides).body).toMatch(expectedPattern);
+});
+
+test.each(['not hiring', 'confidential: they are hiring a new CFO'])(
+  'the note "%s" changes nothing',
+  (notes) => {
+    expect(composeMail({ contact: { notes } })).toEqual(composeMail());
+  },
+);
+
+test.each([
+  ['the notes', { contact: { notes: 'seems junior, no budget' } }],
+  ['the topic', { meeting: { topic: 'pricing - seems junior, no budget' } }],
+  ['the next step', { meeting: { nextStep: 'send deck (seems junior, no budget)' } }],
+])('a private remark in %s is not quoted', (description, overrides) => {
+  expect(JSON.stringify(composeMail(overrides))).not.toMatch(/junior|budget/);
+});
+
+test('"n/a" counts as an empty field', () => {
+  expect(composeMail({ meeting: { nextStep: 'n/a' } })).toEqual(composeMail());
+});
+
+test('template syntax in a value stays text', () => {
+  expect(composeMail({ event: { name: '[$&] {senderName}' } }).body).toContain('[$&] {senderName}');
+});
+
+test('of 200 drafts with every input value masked, at least 100 differ', () => {
+  const titles = ['Recruiter', 'Investor', 'Buyer', 'Engineer', 'Professor', 'Designer', ''];
+  const notes = ['seems junior, no budget', 'wants a demo', 'rude to our intern', '', ''];
+  const bodies = range(200).map((index) => {
+    const { body } = composeMail({
+      contact: { fullName: `Person${index}`, title: titles[index % 7], notes: notes[index % 5] },
+      meeting: { topic: index % 2 ? 'storage' : '', nextStep: index % 3 ? '' : 'send the deck' },
+    });
+    return body.replace(`Person${index}`, '');
+  });
+
+  expect(new Set(bodies).size).toBeGreaterThanOrEqual(100);
+  expect(bodies.join()).not.toMatch(/junior|budget|rude/);
+});

@@ -1,0 +1,46 @@
+import { composeFollowUp } from '../composeFollowUp.js';
+
+function composeBody(locale, meeting) {
+  return composeFollowUp({
+    contact: { fullName: 'Amara Okafor' },
+    meeting: { at: '2027-03-02T10:00:00Z', ...meeting },
+    sender: { name: 'Lena Fischer' },
+    locale,
+    currentTime: '2027-03-04T10:00:00Z',
+  }).body;
+}
+
+test.each([
+  ['es', 'Enviar propuesta', 'enviar la propuesta.'],
+  ['es', 'agendar demo', 'me gustaría agendar una demo. ¿Cuándo'],
+  ['fr', 'lui envoyer devis', 'je vais vous envoyer un devis.'],
+  ['fr', 'Je vous enverrai la plaquette demain', 'je vous enverrai la plaquette.'],
+  ['de', 'Angebot schicken', 'werde ich ein Angebot schicken.'],
+  ['de', 'Ich schicke ihm die Unterlagen', 'Wie besprochen schicke ich Ihnen die Unterlagen.'],
+  ['de', 'send the deck', 'habe ich mir notiert: send the deck.'],
+  ['pt', 'enviar proposta para ela', 'vou enviar a proposta para você.'],
+  ['it', 'mandargli preventivo', 'mandarle il preventivo.'],
+  ['zh', '发报价给他', '我会发报价给您。'],
+  ['ja', '資料送付', '資料をお送りいたします。'],
+  ['ko', '견적서 보내기', '견적서 보내 드리겠습니다.'],
+  ['hi', 'उन्हें प्रस्ताव भेजना है', 'आपको प्रस्ताव भेजने'],
+  ['ar', 'أرسل له الكتالوج', 'سأرسل لكم الكتالوج.'],
+  ['he', 'לשלוח לה הצעת מחיר', 'אדאג לשלוח לך הצעת מחיר.'],
+])('%s next step: %s', (locale, nextStep, expectedText) => {
+  expect(composeBody(locale, { nextStep })).toContain(expectedText);
+});
+
+test.each([
+  ['es', 'Ella busca un proveedor', 'Me comentó que busca un proveedor.'],
+  ['es', '¿Cómo reducir costes?', ': ¿cómo reducir costes?'],
+  ['fr', 'Leur expansion en Pologne', 'sur votre expansion en Pologne.'],
+  ['de', 'Wasserstoff', 'über das Thema Wasserstoff.'],
+  ['de', 'Er sucht einen Lieferanten', 'Sie suchen einen Lieferanten.'],
+  ['it', 'Il loro stabilimento', 'sul vostro stabilimento.'],
+  ['zh', '他们正在找供应商', '贵公司正在找供应商。'],
+  ['ja', '仕入先を探している', '仕入先を探しているとのお話'],
+  ['ar', 'تبحث عن مورد', 'أنكم تبحثون عن مورد.'],
+  ['he', 'היא מחפשת ספק', 'שאתם מחפשים ספק.'],
+])('%s topic: %s', (locale, topic, expectedText) => {
+  expect(composeBody(locale, { topic })).toContain(expectedText);
+});

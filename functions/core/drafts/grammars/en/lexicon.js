@@ -1,0 +1,78 @@
+import { joinAlternatives } from '../../patterns.js';
+
+// Each export is a non-capturing regular expression group.
+
+export const DELIVERY_VERB = joinAlternatives(`send over, send through, send across, send, resend,
+  share, e-?mail, mail, forward, ship, provide, put together, prepare, draft, write up, pass on`);
+
+export const VERB = joinAlternatives(`${DELIVERY_VERB}, add, answer, apply, arrange, ask, attend,
+  book, bring, build, buy, calculate, call, catch, chase, chat, check, circle, co-\\w+, collaborate, come, compare,
+  complete, confirm, connect, consider, contact, continue, coordinate, create, decide, deliver,
+  demo, dig, discuss, do, double-check, drop, estimate, evaluate, explain, explore, figure, fill,
+  finali[sz]e, find, finish, fix, follow, get, give, go, grab, have, help, hop, host, intro,
+  introduce, investigate, invite, join, jump, keep, kick, let, line, look, loop, make, meet,
+  message, nominate, offer, order, organi[sz]e, outline, pass, phone, pick, ping, pitch, plan, point,
+  post, present, propose, pull, put, quote, raise, reach, read, recommend, reconnect, refer,
+  register, remind, reply, reserve, respond, return, review, revisit, revise, ring, run, schedule,
+  scope, see, set, show, sign, sketch, sort, speak, start, stay, stop, submit, suggest, sync, take,
+  talk, tell, test, text, think, touch, try, update, upload, verify, visit, walk, work, write`);
+
+export const MEETING_NOUN = joinAlternatives(`call, meeting, demo, demonstration, coffee, lunch,
+  dinner, breakfast, drinks?, beers?, chat, visit, tour, workshop, interview, walk-?through,
+  catch-up, check-in, session, sync, deep.dive, kick-?off, zoom, phone screen, appointment`);
+
+export const PERSONAL_DOCUMENT = joinAlternatives(
+  'CV, r[eé]sum[eé], portfolio, application, transcript, cover letter, availability',
+);
+
+/** Things that do not exist until someone makes them, so they take "a". */
+export const NEW_DOCUMENT = joinAlternatives(`quote, quotation, proposal, offer, estimate, sample,
+  invite, invitation, summary, overview, update, draft, comparison, outline, breakdown, copy, list,
+  recap, reminder, note, e-?mail, message, account, licen[cs]e, mock-?up, prototype, reference,
+  recommendation`);
+
+export const EXISTING_DOCUMENT = joinAlternatives(`deck, slides, presentation, results, report,
+  (?:white ?)?paper, preprint, article, study, link, contract, agreement, NDA, MOU, SOW, LOI, RFP,
+  RFQ, brochure, catalog(?:ue)?, \\w*sheet, specs?, specifications?, one-pager, price list, agenda,
+  description, recording, video, docs?, documents?, documentation, details, info, figures, numbers,
+  metrics, model, roadmap, plan, kit, guide, checklist, template, form, questionnaire, drawings,
+  requirements, dataset, repo, code, calculator, analysis, timeline, invoice, brief, PDF, photos?,
+  rate card, certificates?, table, forecast, benchmarks?, manual, book, login, key`);
+
+export const DOCUMENT_NOUN = joinAlternatives(`${PERSONAL_DOCUMENT}, ${NEW_DOCUMENT}s?,
+  ${EXISTING_DOCUMENT}s?, studies, pricing, prices, information, data, materials?, financials`);
+
+/** Singular count nouns that need "the" when a note omits it. */
+export const DEFINITE_NOUN = joinAlternatives(`${EXISTING_DOCUMENT}, team, manager, board, role,
+  position, opening, internship, program(?:me)?, scheme, project, pilot, roll-?out, launch, round,
+  tender, plant, factory, warehouse, site, facility, lab, office, booth, stand, market, industry,
+  sector, platform, product, app, portal, website, system, line, fleet, process, renewal, merger,
+  keynote, panel, podcast, webinar, newsletter, campaign, beta, waitlist, upgrade, redesign,
+  audit, blog post, board meeting, budget, conference, holidays, shortage, transition, directive, act, data room, mailing list, dashboard, store, pipeline`);
+
+export const DETERMINER =
+  joinAlternatives(`the, an?, my, our, your, his, her, their, its, this, that,
+  these, those, some, any, no, each, every, all, both, another, more, several, one, two, three,
+  four, five, next, last`);
+
+export const PREPOSITION = joinAlternatives(`about, across, after, ahead of, around, as, at, before,
+  between, by, during, for, from, in, into, of, on, once, over, per, regarding, through, to, under,
+  until, versus, via, when, with, within, without`);
+
+export const WEEKDAY = '(?:Sun|Mon|Tues|Wednes|Thurs|Fri|Satur)day';
+
+export const MONTH = joinAlternatives(`January, February, March, April, May, June, July, August,
+  September, October, November, December`);
+
+export const TIME_WORD =
+  joinAlternatives(`${WEEKDAY}, ${MONTH}, today, tonight, tomorrow, next, this,
+  soon, sometime, later, early, late, mid, shortly, again, first thing`);
+
+export const AUXILIARY = joinAlternatives(`am, is, are, was, were, has, have, had, do, does, did,
+  will, would, can, could, should, shall, might, must, won't, can't, cannot,
+  (?:is|are|was|were|has|have|do|does|did|would|could)n't`);
+
+/** Verbs whose third-person form starts a note about the contact: "needs a new supplier". */
+export const STATE_VERB = joinAlternatives(`want, need, like, love, hate, prefer, think, believe,
+  know, use, run, own, manage, lead(?=s? (?:the|an?) ), work(?=s? (?:on|at|in|with|for) ),
+  plan(?=s? to ), hope, expect, struggle, live(?=s? in ), sell, build, make, buy, spend, oversee`);

@@ -1,0 +1,127 @@
+import capitalize from 'lodash/capitalize.js';
+
+import { applyRewrites, createPrefixPattern } from '../../patterns.js';
+import { addressRecipient } from './addressRecipient.js';
+import { MEETING_NOUN, VERB, WEEKDAY } from './lexicon.js';
+import { expandShorthand, removeInitialCapital } from './normalizeSpelling.js';
+import { parseStepClause } from './parseStepClause.js';
+import { updateRelativeTimes } from './updateRelativeTimes.js';
+
+const BASE_VERB = new RegExp(`^${VERB}$`);
+const CLAUSE_START = `(?:(?!(?:quote|offer|estimate|update|plan|draft|test|pitch|demo|contact)(?! (?:the|an?|you|her|him|them|next|on)\\b))${VERB} (?!and )|(?:I|we|s?he|they|you)[ '])`;
+const CLAUSE_SEPARATOR = new RegExp(
+  `(?:; |(?<=\\w{3}|\\d)(?<!Prof)[.!] |(?<=\\?) | ?(?:->|→) ?|,? (?:and )?then )(?:then )?|(?:,? and|,| [-–—]) (?=${CLAUSE_START})`,
+);
+
+// "Will send the deck" is the sender's promise, also when the contact is called Will.
+const LEADING_WILL = new RegExp(`^Will (?=${VERB} )`);
+const FIRST_PERSON_LEAD_IN = createPrefixPattern(`next(?: steps?)?:, to.?do:?, action:, me:,
+  (?:I )?(?:said|told you|promised(?: you)?)(?: that)? I(?:'d| would|'ll| will), (?:I )?(?:promised|agreed|offered) to, I(?:'ll| will|'d| would)(?! like| love),
+  ill, (?:I'm |I am )?going to, (?:I )?(?:need|have|want|plan) to, (?:I )?(?:should|must),
+  remember to, don't forget to, me to, will, to(?= ${VERB}\\b), please, pls, maybe, perhaps, possibly, also,
+  (?:I )?(?:promised|owe)(?: you)?`);
+
+// The mail itself is this step.
+const SELF_REFERENCE =
+  /^(?:follow.up|reach out|get in touch|write|e-?mail|say (?:hi|hello|thanks)|thank|(?:send |write )?(?:you )?(?:an? )?(?:thank.you|thanks|follow.up|e-?mail)(?: (?:note|e-?mail|message))?)(?: (?:with |to )?you)?(?: (?:by|via) e-?mail)?(?: today| soon)?$/;
+
+// The sender's own bookkeeping, which is not for the recipient to read.
+const INTERNAL_TASK =
+  createPrefixPattern(`(?:add|log|put|enter|update)(?: you)?(?: to| in| into)?(?: the| our)?
+  (?:CRM|Salesforce|HubSpot|pipeline|\\w* ?sequence), qualify, nurture, upsell, research your?,
+  (?:pass|hand)(?: you| lead)?(?: on| over| off)? to sales, look you up, no rush$, not urgent$, urgent$`);
+
+function toBaseVerb(gerund) {
+  const stem = gerund.replace(/ing$/, '');
+  return [stem, `${stem}e`, stem.slice(0, -1)].find((verb) => BASE_VERB.test(verb));
+}
+
+const IDIOM_REWRITES = [
+  [
+    /^(?:I'm |I am |be )?(?!meeting|testing|planning|booking link)([a-z]+ing)(?= )/,
+    (match, gerund) => toBaseVerb(gerund) ?? match,
+  ],
+  [
+    /^you(?:'re| are|'ll be| will be) (?!going|looking|planning|thinking|working|having)([a-z]+ing)\b/,
+    (match, gerund) => (toBaseVerb(gerund) ? `you will ${toBaseVerb(gerund)}` : match),
+  ],
+  [/^lets /, "let's "],
+  [/^(?:needs|has) to /, 'you need to '],
+  [/^(send|share|e-?mail):/, '$1'],
+  [/^(?:ping|nudge)(?: you)?(?= (?:in|after|next|on|about|again) )/, 'check in with you'],
+  [/^give you a (?:call|ring)/, 'call you'],
+  [new RegExp(`^(?:have|get) ([A-Z]\\w+) (?:to )?(?=${VERB} )`), 'ask $1 to '],
+  [/^(zoom|teams)(?! call| meeting)\b/i, (product) => `${capitalize(product)} call`],
+  // Only the contact can "call me" or "get back to me".
+  [new RegExp(`^(?=${VERB}(?: back to)? me\\b)`), 'you will '],
+  [
+    /(?<=^|(?:'ll|will|to) )(review|share|forward|discuss)(?= (?:with|to) | internally| and get)/,
+    '$1 it',
+  ],
+  [/(?<=day|tomorrow) (?=\d[\d:]* ?[ap]m|\d+:\d\d)/, ' at '],
+  [
+    new RegExp(`follow up(?= ${MEETING_NOUN}\\b)|(?<=(?:schedule|book|an?) )follow up`),
+    'follow-up',
+  ],
+  [new RegExp(`^follow-up(?= (?:with|on|in|about|after|next|by) )`), 'follow up'],
+  [/^(?:get )?(?:an )?intro(?:duction)? (?=to your )/, 'ask for an introduction '],
+  [/^(?:an )?intro(?:duction|duce)? (?:to|with) /, 'introduce you to '],
+  [/\bintro (?=you|me|us)/, 'introduce '],
+  [/(?<=^you(?:'ll| will| to) )intro(?:duce)? to /, 'introduce me to '],
+  [
+    /^(?:(?:connect|add)(?: with)?(?: you)? on )?LinkedIn(?: connect| request| invite)?$/,
+    'connect with you on LinkedIn',
+  ],
+  [/^(invite|add|refer|connect|put)(?= to | in touch)/, '$1 you'],
+  [/^connect (?=with (?:our|my) )/, 'connect you '],
+  [/^(get back|reach out)(?! to)/, '$1 to you'],
+  [/^(call|ring|let|keep)(?= (?:back|know|posted|updated)\b)/, '$1 you'],
+  [
+    new RegExp(
+      `(?<!\\b(?:on|by|next|this|for|before|after|until|or|and|to|from|of|would|does|is|about)) (?=${WEEKDAY}(?!'))`,
+    ),
+    ' on ',
+  ],
+];
+
+function normalizeClause(clause, recency) {
+  const text = removeInitialCapital(clause);
+  const action = removeInitialCapital(text.replace(FIRST_PERSON_LEAD_IN, ''));
+  const isQuestion = /^(?:should|will) (?:I|we|you) /.test(text);
+  return updateRelativeTimes(applyRewrites(isQuestion ? text : action, IDIOM_REWRITES), recency);
+}
+
+/** Joins consecutive steps of one form, so that two promises make one sentence. */
+function mergeSteps(steps) {
+  return steps.reduce((mergedSteps, step) => {
+    const previous = mergedSteps.at(-1);
+    if (previous?.form !== step.form || ['sentence', 'question'].includes(step.form)) {
+      return [...mergedSteps, step];
+    }
+    const conjunction = / and /.test(previous.text) ? ', and' : ' and';
+    return [
+      ...mergedSteps.slice(0, -1),
+      { ...previous, text: `${previous.text}${conjunction} ${step.text}` },
+    ];
+  }, []);
+}
+
+function splitClauses(text) {
+  // In "she will review it and get back to me", both verbs share the subject.
+  const hasSharedSubject = /^(?:you|we|let's)\b(?!.*(?:[;.] |\b(?:I|we|then)\b))/i.test(text);
+  const hasSharedObject = new RegExp(`^${VERB} and `, 'i').test(text);
+  return hasSharedSubject || hasSharedObject ? [text] : text.split(CLAUSE_SEPARATOR);
+}
+
+/** Parses a typed next step into one step per sentence of the mail. See `parseStepClause`. */
+export function parseNextStep(typedText, { name, recency }) {
+  const text = addressRecipient(expandShorthand(typedText).replace(LEADING_WILL, ''), name);
+  const steps = splitClauses(text)
+    .map((clause) => normalizeClause(clause.trim(), recency))
+    .filter(
+      (clause) =>
+        /[^\s?]/.test(clause) && !SELF_REFERENCE.test(clause) && !INTERNAL_TASK.test(clause),
+    )
+    .map(parseStepClause);
+  return mergeSteps(steps);
+}

@@ -1,0 +1,71 @@
+import { createPrefixPattern, joinAlternatives } from '../patterns.js';
+import { createArticleRewrites, createRuleGrammar } from './createRuleGrammar.js';
+
+const DETERMINER = 'el, la, los, las, un, una, unos, unas, mis?, sus?, nuestr[oa]s?, más';
+const OWN_VERB = `${joinAlternatives(`enviar, mandar, pasar, compartir, preparar, presentar, llamar,
+  escribir, revisar, confirmar, consultar, invitar, poner, dar, responder, contactar, cotizar`)}(?:les?|l[oa])?`;
+const JOINT_VERB =
+  joinAlternatives(`agendar, programar, organizar, concertar, coordinar, fijar, hacer,
+  reunirnos, vernos, tomar, visitar, quedar`);
+const CONTACT_VERB =
+  joinAlternatives(`buscan?, necesitan?, quieren?, están?, tienen?, usan?, van? a,
+  planean?, trabajan?, acaban? de, les? (?:interesan?|preocupan?)`);
+const COMPLEMENT = `(?:$| (?:${joinAlternatives(`${DETERMINER}, a, al, con, en, por, mañana, hoy`)}(?: |$)|\\d))`;
+
+export const es = createRuleGrammar({
+  language: 'es',
+  commonWord:
+    createPrefixPattern(`${DETERMINER}, ${OWN_VERB}é?, ${JOINT_VERB}, ${CONTACT_VERB}, les?, me,
+    nos, cómo, qué, por qué, si, posibles?, nuev[oa]s?, demo, llamada, visita, precios, proyecto,
+    \\S+(?:ión|iones|mientos?|dad|dades|aje|ncia|gía|ica)`),
+  pronounRewrites: [[/^(?:él|ella|ellos|ellas) /i, '']],
+  topic: {
+    leadIn: /^(?:(?:hablamos|charlamos|conversamos) (?:de |sobre |d(?=el ))|sobre |acerca de )/i,
+    rules: [
+      ['recipientStatement', createPrefixPattern(CONTACT_VERB)],
+      [
+        'note',
+        /^(?!.*(?:que|cómo|qué|si) ).* (?:es|son|está|están|tiene|tienen|quiere|quieren|busca) /,
+      ],
+    ],
+  },
+  step: {
+    rewrites: [
+      [
+        createPrefixPattern('tengo que, voy a, debo, hay que, qued(?:é|amos) en(?! que), prometí'),
+        '',
+      ],
+      ...createArticleRewrites(`(?:${OWN_VERB}|${JOINT_VERB}) `, {
+        'la ':
+          'propuesta, presentación, cotización, oferta, información, documentación, ficha, lista',
+        'el ': 'presupuesto, catálogo, contrato, informe, enlace, dossier, folleto, caso, deck',
+        'los ': 'precios, resultados, datos, detalles',
+        'las ': 'muestras, tarifas, diapositivas',
+        'una ': 'demo, demostración, reunión, llamada, videollamada, visita, entrevista, muestra',
+        'mi ': 'CV, currículum',
+      }),
+    ],
+    rules: [
+      ['proposal', new RegExp(`^${JOINT_VERB}${COMPLEMENT}`)],
+      ['promise', new RegExp(`^${OWN_VERB}${COMPLEMENT}`)],
+      [
+        'sentence',
+        /^(?:yo )?((?:les? |nos )?(?:\S+(?:ré|remos)|envío(?! de)|mando|vemos|vamos) )/i,
+        '$1',
+      ],
+      ['recipientAction', createPrefixPattern(`me, nos, \\S+rán?, ${CONTACT_VERB}`)],
+    ],
+  },
+  terms: {
+    meeting: 'demo, demostración, reunión, llamada, videollamada, visita, café, comida, entrevista',
+    delivery: 'env[ií]\\S+, mand\\S+, compart\\S+, cotizar',
+    jobApplication: 'mi CV, mi currículum',
+    day: '(?<!la )(?:para )?mañana(?: por la (?:mañana|tarde))?, hoy',
+    week: '(?:para )?(?:la )?(?:próxima semana|semana que viene|semana próxima), esta semana',
+  },
+  eventPhrases: [
+    [/^(?:Feria|Cumbre|Conferencia|Jornada|Semana|Cena) /i, 'en la $&'],
+    [/^(?:Congreso|Foro|Salón|Encuentro|Festival) /i, 'en el $&'],
+    [/./, 'en $&'],
+  ],
+});

@@ -1,0 +1,17 @@
+import { parsePersonName } from './parsePersonName.js';
+
+test.each([
+  ['Amara Okafor, PhD', { givenName: 'Amara', familyName: 'Okafor', honorific: '' }],
+  ['Prof. Dr. Hans Müller', { familyName: 'Müller', honorific: 'Prof.' }],
+  ["MARK O'BRIEN", { fullName: "Mark O'Brien" }],
+  ['Okafor, Amara', { fullName: 'Amara Okafor' }],
+  ['TANAKA Kenji', { givenName: 'Kenji', familyName: 'Tanaka' }],
+  ['J. Robert Smith', { givenName: 'Robert' }],
+  ['J. van der Berg', { givenName: 'J. van der Berg', familyName: 'van der Berg' }],
+  ['Juan Carlos Ruiz', { givenName: 'Juan Carlos' }],
+  ['Wang Wei', { givenName: 'Wang Wei' }],
+  ['田中 健二', { givenName: '田中 健二', familyName: '田中' }],
+  ['amara@nordwind.example', { fullName: '' }],
+])('%s', (printedName, expectedName) => {
+  expect(parsePersonName(printedName)).toMatchObject(expectedName);
+});
