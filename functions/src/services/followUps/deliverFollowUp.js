@@ -1,0 +1,50 @@
+import { consumeRateLimit } from '../rateLimits.js';
+import { ServiceError } from '../ServiceError.js';
+import {
+  confirmDelivery,
+  createUnknownOutcomeError,
+  releaseDelivery,
+  reserveDelivery,
+} from './mailDeliveries.js';
+
+// Refused mails do not count against the daily limit, so attempts have a limit of their own.
+const ATTEMPT_LIMIT = { name: 'sendFollowUp', maxCount: 600, windowSeconds: 3600 };
+
+/** Tells whether the connection broke at a point where the server may have accepted the message. */
+function hasUnknownOutcome({ code, responseCode, syscall, timeoutType }) {
+  if (responseCode || syscall === 'connect') return false;
+  return ['ECONNECTION', 'ESOCKET'].includes(code) || timeoutType === 'SOCKET_TIMEOUT';
+}
+
+// SMTP responses quote addresses, so only their codes are passed on.
+function convertMailerError(error) {
+  if (error instanceof ServiceError) return error;
+  const message = `SMTP failed with code ${error.code} and responseCode ${error.responseCode}`;
+  const isRejected = ['EENVELOPE', 'EMESSAGE'].includes(error.code) && !(error.responseCode < 500);
+  return isRejected
+    ? new ServiceError('invalid-argument', 'mailRejected', message)
+    : new ServiceError('unavailable', 'mailServiceUnavailable', message);
+}
+
+/** Sends `mail` at most once per `followUpId`, and returns `{ sentAt }`. */
+export async function deliverFollowUp(dependencies, user, mail) {
+  await consumeRateLimit(dependencies, ATTEMPT_LIMIT, user.id);
+  const earlierSentAt = await reserveDelivery(dependencies, user, mail.followUpId);
+  if (earlierSentAt) return { sentAt: earlierSentAt };
+
+  try {
+    await dependencies.mailer.sendMail({
+      senderName: `${user.name} via Metwell`,
+      replyTo: { name: user.name, address: user.email },
+      to: mail.recipients,
+      bcc: mail.shouldCopySender ? user.email : undefined,
+      subject: mail.subject,
+      text: mail.body,
+    });
+  } catch (error) {
+    if (hasUnknownOutcome(error)) throw createUnknownOutcomeError();
+    await releaseDelivery(dependencies, user, mail.followUpId);
+    throw convertMailerError(error);
+  }
+  return { sentAt: await confirmDelivery(dependencies, user, mail.followUpId) };
+}
