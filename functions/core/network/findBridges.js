@@ -7,6 +7,7 @@ import { createBetweennessAccumulator } from './bridges/createBetweennessAccumul
 import { findBlocks } from './bridges/findBlocks.js';
 import { listAffiliations } from './bridges/listAffiliations.js';
 import { sampleSources } from './bridges/sampleSources.js';
+import { getBridgeSuggestionId } from './suggestionIds.js';
 
 export const MAX_BRIDGES = 5;
 
@@ -83,21 +84,22 @@ function describeBridge({ vertex, sides, betweenness }, contacts) {
  *
  * @param {{ id: string, company: string, groupId: string | null, eventIds: string[] }[]} contacts
  * @param {object} [options]
- * @param {(contactId: string) => boolean} [options.isExcluded] omits a contact from the result
+ * @param {{ id: string }[]} [options.dismissedSuggestions]
  * @param {() => Promise<void> | void} [options.yieldControl] awaited between units of work
  * @returns {Promise<{ contactId: string, betweenness: number, sides: object[] }[]>} `sides` holds
  *   the affiliation `{ kind, id, contactIds }` that leads to each of the two largest clusters.
  */
 export async function findBridges(
   contacts,
-  { isExcluded = () => false, yieldControl = () => {} } = {},
+  { dismissedSuggestions = [], yieldControl = () => {} } = {},
 ) {
   const affiliations = listAffiliations(contacts);
   await yieldControl();
   const blocks = findBlocks(contacts.length, affiliations);
   await yieldControl();
+  const dismissedIds = new Set(dismissedSuggestions.map(({ id }) => id));
   const candidates = findCandidates(blocks, contacts.length).filter(
-    ({ vertex }) => !isExcluded(contacts[vertex].id),
+    ({ vertex }) => !dismissedIds.has(getBridgeSuggestionId(contacts[vertex].id)),
   );
   for (const [block, blockCandidates] of groupByTransitBlock(candidates)) {
     await yieldControl();

@@ -18,7 +18,7 @@ function findNearestMark(marks, point, minRadius) {
 export function findTapTarget(scene, point) {
   const target =
     scene.labels.find((label) => doBoxesOverlap(label, { ...point, width: 0, height: 0 })) ??
-    findNearestMark(scene.nodes, point, scene.isCollapsed ? 0 : MIN_TARGET_RADIUS) ??
+    findNearestMark(scene.nodes, point, MIN_TARGET_RADIUS) ??
     findNearestMark(scene.clusters, point, 0) ??
     findNearestMark(scene.clusters, point, MIN_TARGET_RADIUS);
   if (!target) return null;

@@ -1,7 +1,8 @@
 import clamp from 'lodash/clamp.js';
 import sumBy from 'lodash/sumBy.js';
 
-const LINE_HEIGHT_EM = 1.45;
+export const LABEL_LINE_HEIGHT_EM = 1.4;
+
 const PADDING_EM = 0.9;
 const MAX_WIDTH_EM = 14;
 const ANCHOR_GAP = 2;
@@ -17,8 +18,12 @@ function estimateCharacterWidth(character) {
 
 /** The box that a label is drawn in. Text is truncated to it, so an estimate is safe. */
 function measureLabel(text, fontSize, frame) {
-  const widthEm = Math.min(MAX_WIDTH_EM, sumBy([...text], estimateCharacterWidth) + PADDING_EM);
-  return { width: Math.min(frame.width, widthEm * fontSize), height: LINE_HEIGHT_EM * fontSize };
+  const lineWidths = text.split('\n').map((line) => sumBy([...line], estimateCharacterWidth));
+  const widthEm = Math.min(MAX_WIDTH_EM, Math.max(...lineWidths) + PADDING_EM);
+  return {
+    width: Math.min(frame.width, widthEm * fontSize),
+    height: lineWidths.length * LABEL_LINE_HEIGHT_EM * fontSize,
+  };
 }
 
 function getLabelBox(anchor, side, { width, height }, frame) {
@@ -54,6 +59,10 @@ function doesBoxOverlapCircle(box, { x, y, radius }) {
   return distanceX * distanceX + distanceY * distanceY < radius * radius;
 }
 
+function isClearOfCircles(box, circles) {
+  return !circles.some((circle) => doesBoxOverlapCircle(box, circle));
+}
+
 function isInsideFrame({ x, y, width = 0, height = 0 }, frame) {
   return x >= 0 && y >= 0 && x <= frame.width - width && y <= frame.height - height;
 }
@@ -61,6 +70,7 @@ function isInsideFrame({ x, y, width = 0, height = 0 }, frame) {
 /**
  * Gives each candidate, in order of priority, the first of its `sides` that is inside the frame and
  * clear of earlier labels, of `reservedBoxes` and of its `obstacles` (circles). Omits the rest.
+ * `softObstacles` are avoided where a side allows it. Candidates with one `key` are alternatives.
  *
  * @param {{ text: string, anchor: object, sides: string[], obstacles: object[] }[]} candidates
  * @returns {object[]} the candidates' other fields with `x`, `y`, `width` and `height`
@@ -69,18 +79,19 @@ export function positionLabels(candidates, { frame, fontSize, maxCount, reserved
   const labels = [];
   const occupiedBoxes = [...reservedBoxes];
 
-  for (const { anchor, sides, obstacles, ...label } of candidates) {
+  for (const { anchor, sides, obstacles, softObstacles = [], ...label } of candidates) {
     if (labels.length === maxCount) break;
-    if (!isInsideFrame(anchor, frame)) continue;
+    if (!isInsideFrame(anchor, frame) || labels.some(({ key }) => key === label.key)) continue;
     const size = measureLabel(label.text, fontSize, frame);
-    const freeBox = sides
+    const freeBoxes = sides
       .map((side) => getLabelBox(anchor, side, size, frame))
-      .find(
+      .filter(
         (box) =>
           isInsideFrame(box, frame) &&
           !occupiedBoxes.some((occupiedBox) => doBoxesOverlap(box, occupiedBox)) &&
-          !obstacles.some((circle) => doesBoxOverlapCircle(box, circle)),
+          isClearOfCircles(box, obstacles),
       );
+    const freeBox = freeBoxes.find((box) => isClearOfCircles(box, softObstacles)) ?? freeBoxes[0];
     if (!freeBox) continue;
     occupiedBoxes.push(freeBox);
     labels.push({ ...label, ...freeBox });

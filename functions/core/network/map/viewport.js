@@ -1,6 +1,9 @@
 /** A viewport `{ x, y, scale }` draws the origin `x, y` points from the middle of the frame. */
+import clamp from 'lodash/clamp.js';
 
 export const MAX_SCALE = 140;
+/** From this scale on, contacts are drawn even when only the strongest of them fit. */
+export const CONTACT_SCALE = 12;
 
 const MAX_FITTED_SCALE = 46;
 const FRAME_MARGIN = { horizontal: 10, vertical: 22 };
@@ -23,6 +26,6 @@ export function getFittedViewport({ halfWidth, halfHeight }, frame) {
 
 /** Fills the frame with one cluster of the layout. */
 export function getClusterViewport({ x, y, radius }, frame) {
-  const scale = Math.min(MAX_SCALE, getFittedScale(radius, radius, frame));
+  const scale = clamp(getFittedScale(radius, radius, frame), CONTACT_SCALE, MAX_SCALE);
   return { x: -x * scale, y: -y * scale, scale };
 }

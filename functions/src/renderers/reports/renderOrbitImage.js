@@ -1,0 +1,106 @@
+import { getClusterColor } from '@metwell/core/network/map/clusterColors';
+import { getDiamondPath } from '@metwell/core/network/map/getDiamondPath';
+import { createCanvas, Path2D } from '@napi-rs/canvas';
+
+import { getCanvasFont } from '../fonts/registerCanvasFonts.js';
+import { COLORS } from './reportTheme.js';
+
+/** About 300 dots per inch at the width of a page. */
+const PIXEL_RATIO = 3;
+const JPEG_QUALITY = 92;
+
+function paintPath(context, path, { fill, stroke, lineWidth = 1, opacity = 1, dash = [] }) {
+  context.save();
+  Object.assign(context, { globalAlpha: opacity, lineWidth });
+  context.setLineDash(dash);
+  if (fill) {
+    context.fillStyle = fill;
+    context.fill(path);
+  }
+  if (stroke) {
+    context.strokeStyle = stroke;
+    context.stroke(path);
+  }
+  context.restore();
+}
+
+function createArc({ x, y, radius }, startAngle = 0) {
+  const path = new Path2D();
+  path.arc(x, y, radius, startAngle, 2 * Math.PI);
+  return path;
+}
+
+const createLine = ({ x1, y1, x2, y2 }) => new Path2D(`M${x1} ${y1}L${x2} ${y2}`);
+
+function drawNode(context, node) {
+  const color = getClusterColor(node.colorIndex);
+  if (node.isBridge) {
+    paintPath(context, new Path2D(getDiamondPath(node)), {
+      fill: COLORS.white,
+      stroke: COLORS.primary,
+      lineWidth: 2,
+    });
+  } else if (node.contact.isQuiet) {
+    const lineWidth = Math.min(1.5, node.radius / 2);
+    paintPath(context, createArc(node), { fill: COLORS.white, stroke: color, lineWidth });
+  } else {
+    paintPath(context, createArc(node), { fill: color });
+  }
+}
+
+function drawAuthor(context, { x, y, radius }) {
+  paintPath(context, createArc({ x, y, radius }), { fill: COLORS.primary });
+  paintPath(context, createArc({ x, y: y - 6, radius: 5.5 }), { fill: COLORS.white });
+  paintPath(context, createArc({ x, y: y + 11, radius: 10 }, Math.PI), { fill: COLORS.white });
+}
+
+function drawLabel(context, { x, y, width, height, text, kind }, { fontSize, locale }) {
+  const background = new Path2D();
+  background.roundRect(x, y, width, height, height / 2);
+  if (kind !== 'inner') paintPath(context, background, { fill: COLORS.white, opacity: 0.85 });
+  Object.assign(context, {
+    font: getCanvasFont({ size: fontSize, isBold: kind !== 'name', locale }),
+    fillStyle: COLORS.text,
+    textAlign: 'center',
+    textBaseline: 'middle',
+  });
+  text.split('\n').forEach((line, index, lines) => {
+    context.fillText(line, x + width / 2, y + (height * (index + 0.5)) / lines.length, width);
+  });
+}
+
+/** Draws a scene from `buildMapScene` as a JPEG. */
+export function renderOrbitImage(scene, { frame, fontSize, locale }) {
+  const canvas = createCanvas(frame.width * PIXEL_RATIO, frame.height * PIXEL_RATIO);
+  const context = canvas.getContext('2d');
+  context.scale(PIXEL_RATIO, PIXEL_RATIO);
+  context.lineJoin = 'round';
+  context.fillStyle = COLORS.white;
+  context.fillRect(0, 0, frame.width, frame.height);
+
+  for (const radius of scene.ringRadii) {
+    paintPath(context, createArc({ ...scene.center, radius }), {
+      stroke: COLORS.divider,
+      dash: [3, 5],
+    });
+  }
+  for (const spoke of scene.spokes) {
+    paintPath(context, createLine(spoke), {
+      stroke: getClusterColor(spoke.colorIndex),
+      opacity: 0.25,
+    });
+  }
+  for (const cluster of scene.clusters) {
+    paintPath(context, createArc(cluster), {
+      fill: getClusterColor(cluster.colorIndex),
+      opacity: scene.isCollapsed ? 0.22 : 0.1,
+    });
+  }
+  scene.bridgeLines.forEach((line) =>
+    paintPath(context, createLine(line), { stroke: COLORS.primary, opacity: 0.6 }),
+  );
+  scene.nodes.forEach((node) => drawNode(context, node));
+  drawAuthor(context, scene.center);
+  scene.labels.forEach((label) => drawLabel(context, label, { fontSize, locale }));
+  return canvas.toBuffer('image/jpeg', JPEG_QUALITY);
+}

@@ -1,0 +1,62 @@
+export const ko = {
+  title: '비즈니스 네트워크',
+  kind: '경영 보고서',
+  preparedBy: '작성자',
+  summary: {
+    title: '요약',
+    contacts: '이 보고서는 연락처 {{count, number}}명을 다룹니다.',
+    companies:
+      '소속 회사는 {{count, number}}곳이며, {{company}} 소속이 가장 많습니다({{number, number}}명).',
+    sector: '가장 큰 분야는 {{sector}} 분야로, 전체의 {{share}}입니다.',
+    event: '{{event}}에서 가장 많은 사람을 만났습니다({{number, number}}명).',
+    followUp:
+      '만난 사람의 {{rate}}에게 후속 연락을 했습니다({{total, number}}명 중 {{number, number}}명).',
+    quiet: '{{count, number}}명과는 90일 넘게 연락이 없었습니다.',
+  },
+  labels: {
+    contacts: '연락처',
+    companies: '회사',
+    followedUp: '후속 연락 완료',
+    awaitingFollowUp: '후속 연락 필요',
+    quiet: '연락 뜸함',
+    name: '이름',
+    company: '회사',
+    details: '연락처 정보',
+    met: '만남',
+    status: '상태',
+    keyContact: '주요 연락처',
+    noSector: '분야 없음',
+  },
+  charts: {
+    byMonth: '월별 만난 사람',
+    bySector: '분야별 연락처',
+    byEvent: '행사별 연락처',
+    followUpByEvent: '행사별 후속 연락률',
+    followUpStatus: '후속 연락 현황',
+    byInteractions: '교류 횟수별 연락처',
+  },
+  orbit: {
+    title: '네트워크 지도',
+    caption:
+      '원은 분야, 점은 연락처를 나타냅니다. 속이 빈 점은 연락이 뜸한 사람, 마름모는 네트워크의 두 부분을 잇는 유일한 사람입니다.',
+  },
+  topCompanies: '주요 회사',
+  actions: {
+    title: '권장 조치',
+    action: '조치',
+    reason: '이유',
+    followUp: '{{name}} 님에게 후속 연락하기',
+    followUpReason: '{{date}}에 만났으며 아직 후속 연락을 하지 않았습니다.',
+    reconnect: '{{name}} 님에게 다시 연락하기',
+    reconnectReason: '마지막 연락은 {{date}}입니다.',
+    introduce: '{{name}} 님을 {{otherName}} 님에게 소개하기',
+    introduceReason: '같은 분야({{sector}})이며 각각 {{company}}, {{otherCompany}} 소속입니다.',
+    bridge: '{{name}} 님과 관계 유지하기',
+    bridgeReason: '{{first}}, {{second}} 사이의 유일한 연결 고리입니다.',
+  },
+  remarks: {
+    topic: '주제: {{text}}',
+    nextStep: '다음 단계: {{text}}',
+    notes: '메모: {{text}}',
+  },
+};

@@ -1,0 +1,62 @@
+export const zh = {
+  title: '商务人脉',
+  kind: '管理层报告',
+  preparedBy: '编制人',
+  summary: {
+    title: '摘要',
+    contacts: '本报告涵盖 {{count, number}} 位联系人。',
+    companies:
+      '他们来自 {{count, number}} 家公司，其中 {{company}} 最多（{{number, number}} 位）。',
+    sector: '最大的行业是{{sector}}，占联系人的 {{share}}。',
+    event: '{{event}} 带来的联系人最多（{{number, number}} 位）。',
+    followUp:
+      '见过的人中已有 {{rate}} 得到跟进（{{total, number}} 位中的 {{number, number}} 位）。',
+    quiet: '有 {{count, number}} 段已建立的关系超过 90 天没有往来。',
+  },
+  labels: {
+    contacts: '联系人',
+    companies: '公司',
+    followedUp: '已跟进',
+    awaitingFollowUp: '待跟进',
+    quiet: '久未联系',
+    name: '姓名',
+    company: '公司',
+    details: '联系方式',
+    met: '相识',
+    status: '状态',
+    keyContact: '主要联系人',
+    noSector: '未分行业',
+  },
+  charts: {
+    byMonth: '每月结识人数',
+    bySector: '各行业联系人',
+    byEvent: '各活动联系人',
+    followUpByEvent: '各活动跟进率',
+    followUpStatus: '跟进进度',
+    byInteractions: '按互动次数划分的联系人',
+  },
+  orbit: {
+    title: '人脉图',
+    caption:
+      '每个圆代表一个行业，每个点代表一位联系人。空心点表示久未联系，菱形表示人脉中两个部分之间的唯一纽带。',
+  },
+  topCompanies: '主要公司',
+  actions: {
+    title: '建议行动',
+    action: '行动',
+    reason: '原因',
+    followUp: '跟进 {{name}}',
+    followUpReason: '{{date}}相识，尚未跟进。',
+    reconnect: '与 {{name}} 恢复联系',
+    reconnectReason: '上次联系是在{{date}}。',
+    introduce: '将 {{name}} 介绍给 {{otherName}}',
+    introduceReason: '两人同属{{sector}}行业，分别任职于 {{company}} 和 {{otherCompany}}。',
+    bridge: '与 {{name}} 保持联系',
+    bridgeReason: '{{first}} 与 {{second}} 之间的唯一纽带。',
+  },
+  remarks: {
+    topic: '话题：{{text}}',
+    nextStep: '下一步：{{text}}',
+    notes: '备注：{{text}}',
+  },
+};
