@@ -1,0 +1,42 @@
+import { foldText } from './foldText.js';
+import {
+  AMBIGUOUS_LEGAL_SUFFIXES,
+  CJK_LEGAL_FORMS,
+  LEGAL_PREFIXES,
+  LEGAL_SUFFIXES,
+} from './legalForms.js';
+
+const SUFFIXES = new Set([...LEGAL_SUFFIXES, ...AMBIGUOUS_LEGAL_SUFFIXES].map(foldText));
+const PREFIXES = new Set(['the', ...LEGAL_PREFIXES].map(foldText));
+const CJK_FORMS = CJK_LEGAL_FORMS.map(foldText);
+const CONJUNCTIONS = new Set(['and', 'und', 'et']);
+const CJK_CHARACTER = /[\u1100-\u11ff\u3040-\ud7ff]/;
+const WORD = /[\p{L}\p{M}\p{N}]+/gu;
+// "S. de R.L. de C.V." has seven words.
+const MAX_SUFFIX_WORD_COUNT = 7;
+
+function removeCjkForms(text) {
+  if (!CJK_CHARACTER.test(text)) return text;
+  return CJK_FORMS.reduce((result, form) => result.replace(form, ' '), text);
+}
+
+function countSuffixWords(words) {
+  for (let count = Math.min(MAX_SUFFIX_WORD_COUNT, words.length - 1); count > 0; count -= 1) {
+    if (SUFFIXES.has(words.slice(-count).join(''))) return count;
+  }
+  return 0;
+}
+
+/**
+ * Returns the comparison key of a company name: no case, accents, punctuation, spaces or legal
+ * form. "The Müller & Söhne GmbH & Co. KG" gives "mullersohne"; an empty name gives "".
+ */
+export function normalizeCompanyName(name) {
+  const allWords = removeCjkForms(foldText(name ?? '')).match(WORD) ?? [];
+  const words = allWords.filter((word, index) => index === 0 || !CONJUNCTIONS.has(word));
+  for (let count = countSuffixWords(words); count > 0; count = countSuffixWords(words)) {
+    words.splice(-count);
+  }
+  if (words.length > 1 && PREFIXES.has(words[0])) words.shift();
+  return words.join('');
+}

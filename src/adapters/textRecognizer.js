@@ -1,0 +1,34 @@
+import TextRecognition, { TextRecognitionScript } from '@react-native-ml-kit/text-recognition';
+import { scanFromURLAsync } from 'expo-camera';
+
+const ML_KIT_SCRIPTS = {
+  latin: TextRecognitionScript.LATIN,
+  chinese: TextRecognitionScript.CHINESE,
+  japanese: TextRecognitionScript.JAPANESE,
+  korean: TextRecognitionScript.KOREAN,
+  devanagari: TextRecognitionScript.DEVANAGARI,
+};
+
+async function readLines(imageUri, script) {
+  const { blocks } = await TextRecognition.recognize(imageUri, ML_KIT_SCRIPTS[script]);
+  return blocks.flatMap((block) => block.lines).map(({ text, frame }) => ({ text, frame }));
+}
+
+async function readCodes(imageUri) {
+  // The barcode scanner rejects on Android devices without Google Play services,
+  // where the bundled text models still work.
+  const barcodes = await scanFromURLAsync(imageUri, ['qr']).catch(() => []);
+  return barcodes.map((barcode) => barcode.data);
+}
+
+/** On-device recognition with ML Kit's bundled models, which read one script per call. */
+export const textRecognizer = {
+  supportedScripts: Object.keys(ML_KIT_SCRIPTS),
+
+  /** Resolves to `{ lines: [{ text, frame }], codes }`; `codes` holds the QR payloads in the image. */
+  async recognize(imageUri, { script = 'latin', onProgress } = {}) {
+    const [lines, codes] = await Promise.all([readLines(imageUri, script), readCodes(imageUri)]);
+    onProgress?.(1);
+    return { lines, codes };
+  },
+};

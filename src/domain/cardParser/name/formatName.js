@@ -1,0 +1,31 @@
+import { isKnownName } from '../text/vocabularyMatches.js';
+import { findWordEcho } from './measureMailboxEcho.js';
+
+export function capitalizeWords(text) {
+  return text
+    .replace(/(?!^)İ/g, 'i')
+    .replace(/[^ .'’-]+/g, (word) => word[0].toUpperCase() + word.slice(1).toLowerCase())
+    .replace(/\bMc(.)/g, (_, letter) => `Mc${letter.toUpperCase()}`);
+}
+
+/** Corrects one misread letter when the e-mail address spells a known name. */
+function correctSpelling(token, mailboxes) {
+  const text = token.text.replace(/0/g, 'o').replace(/1/g, token.casing === 'upper' ? 'i' : 'l');
+  if (token.isName || token.words.length > 1) return text;
+  const echo = mailboxes.map((mailbox) => findWordEcho(token.key, mailbox)).find(Boolean);
+  const isCorrection = echo?.length === token.key.length && echo !== token.key && isKnownName(echo);
+  return isCorrection ? capitalizeWords(echo) : text;
+}
+
+function formatToken(token, index, mailboxes) {
+  if (token.isInitial || token.isNickname || token.isGenerationSuffix) return token.text;
+  if (token.isParticle && token.casing === 'lower' && index > 0) return token.text;
+  const text = correctSpelling(token, mailboxes);
+  const isInitialsWithoutDots = /^[^AEIOUY]{2}$/.test(text) && !token.isName;
+  return token.casing === 'title' || isInitialsWithoutDots ? text : capitalizeWords(text);
+}
+
+/** Writes a name as it is used in a greeting: "ANN O'NEIL" becomes "Ann O'Neil". */
+export function formatName(tokens, mailboxes) {
+  return tokens.map((token, index) => formatToken(token, index, mailboxes)).join(' ');
+}

@@ -1,0 +1,67 @@
+import { findLegalName } from '../company/findLegalName.js';
+import { sumWeights } from '../text/candidates.js';
+import {
+  JAPANESE_FAMILY_NAME_PATTERN,
+  LONG_FAMILY_NAMES,
+  SHORT_FAMILY_NAMES,
+} from '../vocabularies/cjkNames.js';
+import { CJK_ROLE } from '../vocabularies/jobTitles.js';
+import { CJK_DEPARTMENT, CJK_ORGANIZATION } from '../vocabularies/organizations.js';
+import { measureTitleProximity } from './measureTitleProximity.js';
+
+const NAME_DELIMITER = new RegExp(`${CJK_ROLE.source}|博士|先生|女士|박사`);
+const CJK_WORDS =
+  /[\u3005\u3041-\u30fa\u30fc-\u9fff]+(?: [\u3005\u3041-\u9fff]+)*|[\uac00-\ud7af]+(?: [\uac00-\ud7af]+)*/g;
+const NAME_SHAPE = /^(?:[\u3400-\u9fff][\u3005\u3041-\u9fff]{1,5}|[\uac00-\ud7af]{2,4})$/;
+const NON_NAME_WORD =
+  /本社|支社|支店|工場|営業|業務|业务|高级|高級|[市区區県省]$|주소|전화|이메일|본사|공장|영업|전문|연구/;
+
+const WEIGHTS = {
+  familyName: 4.5,
+  isWholeSegment: 1.5,
+  hasNonNameWord: -5,
+  isInCompanyName: -5,
+  isInAddress: -6,
+  titleProximity: 2,
+  prominence: 2.5,
+};
+
+/** Returns from 0 to 1 how well `name` fits a known family name followed by a given name. */
+function measureFamilyName(name) {
+  const hasLongFamilyName = [2, 3].some(
+    (length) => name.length > length && LONG_FAMILY_NAMES.has(name.slice(0, length)),
+  );
+  if (hasLongFamilyName) return 1;
+  if (SHORT_FAMILY_NAMES.has(name[0]) && name.length <= 3) return name.length === 3 ? 0.9 : 0.6;
+  return name.length >= 3 && JAPANESE_FAMILY_NAME_PATTERN.test(name) ? 0.6 : 0;
+}
+
+/** Lists each word, and each pair of words, that is not part of a role. */
+function listPossibleNames(text) {
+  const runs = text.split(NAME_DELIMITER).flatMap((piece) => piece.match(CJK_WORDS) ?? []);
+  return runs.flatMap((run) => {
+    const words = run.split(' ');
+    return [...words.slice(1).map((word, index) => `${words[index]} ${word}`), ...words];
+  });
+}
+
+/** Lists the candidates for a Chinese, Japanese or Korean name. */
+export function listCjkNameCandidates(segment, { roleSegments }) {
+  return listPossibleNames(segment.text).flatMap((text) => {
+    const name = text.replace(' ', '');
+    if (!NAME_SHAPE.test(name)) return [];
+    const sources = [{ segment, text }];
+    const isDepartment = CJK_DEPARTMENT.test(name) && !LONG_FAMILY_NAMES.has(name);
+    const score = sumWeights(WEIGHTS, {
+      familyName: measureFamilyName(name),
+      isWholeSegment: segment.key.replace(/[a-z]/g, '') === name || segment.hasRole,
+      hasNonNameWord: NON_NAME_WORD.test(name) || isDepartment || CJK_ORGANIZATION.test(name),
+      isInCompanyName:
+        !segment.hasRole && (segment.hasOrganizationType || findLegalName(segment) !== null),
+      isInAddress: segment.isAddress,
+      titleProximity: measureTitleProximity(sources, roleSegments),
+      prominence: segment.line.prominence,
+    });
+    return { value: text, score, sources };
+  });
+}

@@ -1,0 +1,71 @@
+import { isBusinessWord, isKnownName, isLabelWord, isRoleWord } from '../text/vocabularyMatches.js';
+import { getCasing, splitWords } from '../text/words.js';
+import { COMMON_WORD_ENDING, ENGLISH_WORDS } from '../vocabularies/englishWords.js';
+import { CONNECTORS, SENTENCE_WORDS } from '../vocabularies/organizations.js';
+import {
+  CREDENTIALS,
+  FAMILY_NAME_PATTERN,
+  FAMILY_NAMES,
+  GENERATION_SUFFIXES,
+  GIVEN_NAMES,
+  HONORIFICS,
+  NAME_PARTICLES,
+  NON_LATIN_NAMES,
+} from '../vocabularies/personNames.js';
+
+const LETTERS = 'A-Za-z\u00c0-\u024f\u0370-\u1fff';
+const NAME_SHAPE = new RegExp(`^[${LETTERS}]+(?:[-'’.\\d!$€£¢{}][${LETTERS}]+)*\\.?$`);
+const NICKNAME = new RegExp(`^["“(][${LETTERS}]+["”)]$`);
+const INITIALS = /^(?:[^.]\.-?)*[^.]\.?$/;
+const ABBREVIATED_NAME = /^(?:(?:Md|Mohd|Muhd|Sk|Ch|Kr|Wm|Ma|Abd|MD|MOHD|SK|CH|KR)\.|Md)$/;
+const ATTACHED_HONORIFIC = /^(Dr|Mr|Mrs|Ms|Prof|Er|Adv|Eng)\.(?=[A-Z])/i;
+const DETACHED_INITIAL_DOT = /\b([A-Z]) \./;
+const ATTACHED_INITIALS = /\b([A-Z]\.)(?=[A-Z][A-Za-z]{3})/;
+const ATTACHED_GIVEN_NAME = /^[A-Z][a-z]{2,}(?=[A-Z][A-Za-z]{2,}$)/;
+
+function createToken(text) {
+  const words = splitWords(text);
+  const key = words.join('');
+  const casing = getCasing(text);
+  const isName = words.some(isKnownName) || isKnownName(key);
+  const isRole = words.some(isRoleWord);
+  const isInitial = (casing === 'upper' && INITIALS.test(text)) || ABBREVIATED_NAME.test(text);
+  const isParticle = NAME_PARTICLES.has(key) && !isInitial;
+  const isFunctionWord = CONNECTORS.has(key) || SENTENCE_WORDS.has(key) || isLabelWord(key);
+  return {
+    text,
+    words,
+    key,
+    casing,
+    isName,
+    isRole,
+    isInitial,
+    isParticle,
+    isNickname: NICKNAME.test(text),
+    isNameShaped: NAME_SHAPE.test(text) && key !== '',
+    isGivenName: GIVEN_NAMES.has(words[0]) || NON_LATIN_NAMES.has(key),
+    isFamilyName:
+      FAMILY_NAMES.has(key) ||
+      FAMILY_NAMES.has(words[words.length - 1]) ||
+      (key.length > 5 && FAMILY_NAME_PATTERN.test(key) && !ENGLISH_WORDS.has(key)),
+    isCommonWord:
+      words.every((word) => ENGLISH_WORDS.has(word)) || (!isName && COMMON_WORD_ENDING.test(key)),
+    isBusinessWord:
+      !isInitial && !isParticle && (isRole || isFunctionWord || words.some(isBusinessWord)),
+    isHonorific: words.length > 0 && words.every((word) => HONORIFICS.has(word)),
+    isCredential: CREDENTIALS.has(key) && !isParticle && (casing !== 'title' || !isName),
+    isGenerationSuffix: GENERATION_SUFFIXES.has(key) && casing !== 'lower',
+  };
+}
+
+/** Splits `text` at spaces and describes each token as a possible word of a name. */
+export function createNameTokens(text) {
+  const spacedText = text
+    .replace(ATTACHED_HONORIFIC, '$1. ')
+    .replace(DETACHED_INITIAL_DOT, '$1.')
+    .replace(ATTACHED_INITIALS, '$1 ')
+    .replace(ATTACHED_GIVEN_NAME, (name) =>
+      GIVEN_NAMES.has(name.toLowerCase()) ? `${name} ` : name,
+    );
+  return spacedText.split(' ').map(createToken);
+}

@@ -1,0 +1,39 @@
+import { selectBestCandidate } from '../text/candidates.js';
+import { isDictionaryWord, isKnownName } from '../text/vocabularyMatches.js';
+import { GIVEN_NAMES } from '../vocabularies/personNames.js';
+import { capitalizeWords, formatName } from './formatName.js';
+import { listCjkNameCandidates } from './listCjkNameCandidates.js';
+import { listNameSpans } from './listNameSpans.js';
+import { scoreNameSpan } from './scoreNameSpan.js';
+
+const THRESHOLDS = { minScore: 1.5, confidentScore: 5.5 };
+
+/** Reads "ann.lee@" as Ann Lee, for a card whose printed name is unreadable. */
+function inferNameFromEmail(address = '') {
+  const [, givenName, familyName] = /^([a-z]{3,})[._]([a-z]{3,})@/.exec(address) ?? [];
+  if (!GIVEN_NAMES.has(givenName)) return null;
+  if (isDictionaryWord(familyName) && !isKnownName(familyName)) return null;
+  return { value: capitalizeWords(`${givenName} ${familyName}`), sources: [], isConfident: false };
+}
+
+/** Returns the best candidate for the card holder's name, or null. */
+export function selectName(segments, evidence) {
+  const context = {
+    ...evidence,
+    segments,
+    roleSegments: segments.filter((segment) => segment.hasRole),
+  };
+  const candidates = [
+    ...segments.flatMap((segment) =>
+      segment.isCjk ? listCjkNameCandidates(segment, context) : [],
+    ),
+    ...listNameSpans(segments, evidence.lines).map((span) => ({
+      tokens: span.tokens,
+      sources: span.sources,
+      score: scoreNameSpan(span, context),
+    })),
+  ];
+  const name = selectBestCandidate(candidates, THRESHOLDS);
+  if (!name) return inferNameFromEmail(evidence.emailAddresses[0]);
+  return { ...name, value: name.value ?? formatName(name.tokens, evidence.mailboxes) };
+}

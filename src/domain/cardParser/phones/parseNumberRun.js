@@ -1,0 +1,125 @@
+import { getCountryCallingCode, parsePhoneNumberFromString } from 'libphonenumber-js/max';
+
+import { countDigits } from '../text/words.js';
+
+const DIGIT_GROUP = /[(+[ ]*\d+[)\]]?/g;
+const MIN_DIGIT_COUNT = 7;
+const MAX_DIGIT_COUNT = 17;
+const MIN_UNVERIFIED_LENGTH = 9;
+const NORTH_AMERICAN_FORMAT = /^(?:1[-. ])?(?:\(\d{3}\) ?|\d{3}[-./ ])\d{3}[-. ]\d{4}$/;
+
+// Cards in these countries always print the leading 0, so a number without it is foreign.
+const TRUNK_PREFIX_COUNTRIES = new Set('AT BE CH DE FI FR GB JP NL SE'.split(' '));
+
+function lacksTrunkPrefix(digits, country) {
+  return (
+    TRUNK_PREFIX_COUNTRIES.has(country) &&
+    !digits.startsWith('0') &&
+    !(digits.length > 10 && digits.startsWith(getCountryCallingCode(country)))
+  );
+}
+
+/** Lists the `[digits, country]` pairs that `text` could mean, the likeliest first. */
+function listReadings(text, countries) {
+  const digits = text.replace(/(\d\D*)\(0\)/, '$1').replace(/\D/g, '');
+  if (text.includes('+')) {
+    // A bullet before a national number is often read as a plus sign.
+    const isBullet = /\+ |\+\(?0[1-9]|\+\(?\d{3}\D+\d{3}\D\d{4}$/.test(text);
+    const international = [`+${digits.replace(/^00?/, '')}`];
+    return isBullet ? [international, [digits, countries[0]]] : [international];
+  }
+  const readings = countries
+    .filter((country) => !lacksTrunkPrefix(digits, country))
+    .map((country) => [digits, country]);
+  // The plus sign is often left out, or read as a 4.
+  const [, firstGroup] = /^\(?(\d{1,4})\D/.exec(text) ?? [];
+  const callingCodes = countries.map((country) => getCountryCallingCode(country));
+  if (digits.length > 9 && callingCodes.includes(firstGroup)) readings.unshift([`+${digits}`]);
+  if (digits.length > 11 && callingCodes.some((code) => `4${code}` === firstGroup)) {
+    readings.unshift([`+${digits.slice(1)}`]);
+  }
+  // Cards outlive trunk prefixes that their countries have abolished.
+  if (/^0[1-9]/.test(digits)) readings.push([digits.slice(1), countries[0]]);
+  if (digits.startsWith('00')) readings.unshift([`+${digits.slice(2)}`]);
+  if (NORTH_AMERICAN_FORMAT.test(text)) readings.push([digits, 'US']);
+  if (digits.length >= 10 && /^\(?[1-9]\d{0,2}\D/.test(text)) readings.push([`+${digits}`]);
+  return readings;
+}
+
+function parseNumber(text, countries, isAcceptable) {
+  const digitCount = countDigits(text);
+  if (digitCount < MIN_DIGIT_COUNT || digitCount > MAX_DIGIT_COUNT) return null;
+  for (const [digits, defaultCountry] of listReadings(text.trim(), countries)) {
+    const phoneNumber = parsePhoneNumberFromString(digits, { defaultCountry, extract: false });
+    // Ten digits without a plus sign are too often a misread national number.
+    const isImplausible =
+      !defaultCountry &&
+      digitCount === 10 &&
+      !text.includes('+') &&
+      !countries.includes(phoneNumber?.country);
+    if (phoneNumber && !isImplausible && isAcceptable(phoneNumber)) return phoneNumber;
+  }
+  return null;
+}
+
+export function parseValidNumber(text, countries) {
+  return parseNumber(text, countries, (phoneNumber) => phoneNumber.isValid());
+}
+
+/** Accepts a number of the right length in a range that the numbering plan does not list. */
+export function parsePossibleNumber(text, countries) {
+  return parseNumber(
+    text,
+    countries,
+    (phoneNumber) =>
+      phoneNumber.isPossible() &&
+      phoneNumber.nationalNumber.length >= MIN_UNVERIFIED_LENGTH &&
+      (text.includes('+')
+        ? text.replace(/\D/g, '').startsWith(phoneNumber.countryCallingCode)
+        : phoneNumber.countryCallingCode === getCountryCallingCode(countries[0] ?? 'US')),
+  );
+}
+
+/** Returns the positions at which a run could split in two, those at strong separators first. */
+function listSplitPositions(text) {
+  const positions = [...text.matchAll(DIGIT_GROUP)].slice(1).map((match) => match.index);
+  const isStrong = (position) => /[/·•]| [-.] | \(/.test(text.slice(position - 2, position + 2));
+  const usablePositions = positions.filter(
+    (position) => isStrong(position) || text[position] === ' ',
+  );
+  return [...usablePositions.filter(isStrong), ...usablePositions.filter((p) => !isStrong(p))];
+}
+
+function sliceRun(run, start, end = run.text.length) {
+  return {
+    ...run,
+    text: run.text.slice(start, end),
+    start: run.start + start,
+    end: run.start + end,
+  };
+}
+
+/**
+ * Splits a run of digits into phone numbers. Returns runs, with a `phoneNumber` where it is valid.
+ */
+export function parseNumberRun(run, countries) {
+  const phoneNumber = parseValidNumber(run.text, countries);
+  if (phoneNumber) return [{ ...run, phoneNumber }];
+
+  const positions = listSplitPositions(run.text);
+  for (const position of positions) {
+    const head = sliceRun(run, 0, position);
+    const tail = sliceRun(run, position);
+    // Where spaces separate all groups, a short tail means a misread number.
+    const hasOnlySpaces = !/[/(.-]/.test(run.text.slice(position - 5, position + 2));
+    if (countDigits(tail.text) < 4 && hasOnlySpaces) continue;
+    const headNumber = parseValidNumber(head.text, countries);
+    if (headNumber)
+      return [{ ...head, phoneNumber: headNumber }, ...parseNumberRun(tail, countries)];
+  }
+  // A postal code, or an icon that was read as a digit, can precede the number.
+  const [prefix] = /^(?:\d|\d{4,6}|\d{5}-\d{4})\)? [ ./·•-]*/.exec(run.text) ?? [];
+  const tail = prefix && sliceRun(run, prefix.length);
+  const tailNumber = tail && countDigits(tail.text) >= 9 && parseValidNumber(tail.text, countries);
+  return [tailNumber ? { ...tail, phoneNumber: tailNumber } : run];
+}

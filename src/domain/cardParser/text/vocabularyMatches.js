@@ -1,0 +1,61 @@
+import { distance } from 'fastest-levenshtein';
+import groupBy from 'lodash/groupBy.js';
+
+import { ENGLISH_WORDS } from '../vocabularies/englishWords.js';
+import { JOB_FUNCTIONS, ROLE_ENDING, ROLE_MODIFIERS, ROLES } from '../vocabularies/jobTitles.js';
+import { FAX_LABELS, OTHER_LABELS, PHONE_LABELS } from '../vocabularies/labels.js';
+import {
+  COMPANY_SUFFIXES,
+  DEPARTMENTS,
+  ORGANIZATION_TYPES,
+  TRADES,
+} from '../vocabularies/organizations.js';
+import { FAMILY_NAMES, GIVEN_NAMES, NON_LATIN_NAMES } from '../vocabularies/personNames.js';
+
+const MIN_MISREAD_ROLE_LENGTH = 7;
+const LONG_ROLES = [...ROLES].filter((role) => role.length >= MIN_MISREAD_ROLE_LENGTH);
+// One edit leaves either the first or the last three letters intact.
+const LONG_ROLES_BY_START = new Map(
+  Object.entries(groupBy(LONG_ROLES, (role) => role.slice(0, 3))),
+);
+const LONG_ROLES_BY_END = new Map(Object.entries(groupBy(LONG_ROLES, (role) => role.slice(-3))));
+const BUSINESS_WORDS = new Set(
+  [
+    ORGANIZATION_TYPES,
+    TRADES,
+    JOB_FUNCTIONS,
+    ROLE_MODIFIERS,
+    DEPARTMENTS,
+    COMPANY_SUFFIXES,
+  ].flatMap((vocabulary) => [...vocabulary]),
+);
+
+export function isKnownName(word) {
+  return GIVEN_NAMES.has(word) || FAMILY_NAMES.has(word) || NON_LATIN_NAMES.has(word);
+}
+
+export function isBusinessWord(word) {
+  return BUSINESS_WORDS.has(word);
+}
+
+export function isDictionaryWord(word) {
+  return ENGLISH_WORDS.has(word) || isBusinessWord(word);
+}
+
+export function isLabelWord(word) {
+  return PHONE_LABELS.has(word) || FAX_LABELS.has(word) || OTHER_LABELS.has(word);
+}
+
+/** Also accepts compounds ("Vertriebsleiter") and one misread letter ("Manaqer"). */
+export function isRoleWord(word) {
+  // A model without "ü" reads it as "ii".
+  if (ROLES.has(word) || ROLES.has(word.replace(/ii/g, 'u'))) return true;
+  if (word.length < MIN_MISREAD_ROLE_LENGTH || isKnownName(word)) return false;
+  if (ROLE_ENDING.test(word)) return true;
+  if (isDictionaryWord(word) || word.endsWith('s')) return false;
+  const isMisread = (role) =>
+    Math.abs(role.length - word.length) <= 1 && distance(role, word) === 1;
+  return [LONG_ROLES_BY_START.get(word.slice(0, 3)), LONG_ROLES_BY_END.get(word.slice(-3))].some(
+    (roles) => roles?.some(isMisread),
+  );
+}

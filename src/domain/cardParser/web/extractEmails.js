@@ -1,0 +1,95 @@
+import { isValidEmail } from '@metwell/core/fieldSchemas';
+import deburr from 'lodash/deburr.js';
+
+import { FIELD_GAP } from '../text/segments.js';
+import { splitWords } from '../text/words.js';
+import { GIVEN_NAMES } from '../vocabularies/personNames.js';
+import { ROLE_MAILBOXES } from '../vocabularies/domains.js';
+import { readDomain } from './readDomain.js';
+
+const AT_SIGN = / ?(?:[(©®]?@[)©®]?|[([{]at[)\]}]|\(a\)) ?/gi;
+const MISREAD_AT_SIGN = /([a-z0-9]) ?(?:[©®€&#]|\(a|\(d) ?(?=[a-z0-9-]{2,}\.[a-z]{2})/;
+const MISREAD_AT_LETTER =
+  /([a-z0-9])[QGOB](?=[a-z][a-z0-9-]+\.[a-z]{2})|([a-z0-9])[ae0](?=(?:gmail|yahoo|hotmail|outlook)\.)/;
+const EMAIL_LABEL = /\be?-?mai[l1i]\b|^e ?[:.]/i;
+const ATTACHED_LABEL =
+  /^(?:e[-.]?mai[l1](?:id)?[.-]*(?=\w{2})|Mail[.-]+|E[.-]?[Mm][Aa][Ii][Ll][.-]*(?=\w{2})|E[.-]+(?=[a-z]))/;
+const LOCAL_PART = /[\w.+'-]+$/;
+const PRECEDING_FRAGMENT = /(?:^|[ :])([A-Za-z][\w.-]*?)([._-] | |[,:])$/;
+
+function restoreAtSigns(text) {
+  const restoredText = text.replace(AT_SIGN, '@');
+  if (restoredText.includes('@') || /www|http/i.test(text)) return restoredText;
+  const hasLabel = EMAIL_LABEL.test(text);
+  if (!hasLabel && / [©®€&#]/.test(text) && !/^\S+ \S+$/.test(text)) return text;
+  const repairedText = text.replace(MISREAD_AT_SIGN, '$1@');
+  if (repairedText !== text || !(hasLabel || /^[a-z]+\.[a-z]+[QGOB]/.test(text)))
+    return repairedText;
+  return text.replace(MISREAD_AT_LETTER, '$1$2@');
+}
+
+/** Decides whether a word before the local part was split from it, as in "ann. lee@". */
+function isSplitFragment({ fragment, separator, localPart }, isNameWord) {
+  if (/^(?:e|e?-?mai[l1i]|id)$/i.test(fragment)) return false;
+  if (/^[._]/.test(localPart) || separator === '_ ') return true;
+  if (fragment !== fragment.toLowerCase()) return separator === '. ' && isNameWord(fragment);
+  return separator === '. ' || (isNameWord(fragment) && !localPart.includes(fragment));
+}
+
+/** Reads the local part at the end of `text`. Returns `{ localPart, start }`, or null. */
+function readLocalPart(text, isNameWord) {
+  const match = LOCAL_PART.exec(text);
+  if (!match) return null;
+  let localPart = match[0].replace(ATTACHED_LABEL, '');
+  let start = match.index;
+  const [, fragment, separator] = PRECEDING_FRAGMENT.exec(text.slice(0, start)) ?? [];
+  if (fragment && isSplitFragment({ fragment, separator, localPart }, isNameWord)) {
+    const joiner = /[_-]/.exec(separator + localPart[0])?.[0] ?? '.';
+    localPart = fragment + joiner + localPart.replace(/^[._-]/, '');
+    start -= fragment.length + separator.length;
+  }
+  // A one-letter label without a space: "Einfo@".
+  const [, wordAfterLabel] = /^E([a-z]+)/.exec(localPart) ?? [];
+  if (wordAfterLabel && !isNameWord(`e${wordAfterLabel}`)) {
+    const hasLabel = isNameWord(wordAfterLabel) || ROLE_MAILBOXES.has(wordAfterLabel);
+    if (hasLabel) localPart = localPart.slice(1);
+  }
+  return { localPart: localPart.replace(/^[._+'-]+|\.+$/g, '').replace(/\.+/g, '.'), start };
+}
+
+function extractLineEmails(lineText, isNameWord) {
+  const emails = [];
+  let text = restoreAtSigns(lineText.replace(/\S*@\S*/g, deburr));
+  for (let index = text.indexOf('@'); index >= 0; index = text.indexOf('@', index + 1)) {
+    const local = readLocalPart(text.slice(0, index), isNameWord);
+    const host = readDomain(text.slice(index + 1));
+    if (!local || !host || host.domain.startsWith('www.')) continue;
+    const address = `${local.localPart}@${host.domain}`.toLowerCase();
+    const isHandle =
+      /(?:twitter|instagram|insta|ig|facebook|us)@/.test(address) && / @/.test(lineText);
+    if (!isValidEmail(address) || (isHandle && !/\.(?:com|net|org)\b/.test(address))) continue;
+    emails.push({
+      address,
+      isRepaired: !lineText.toLowerCase().replace(/ ?@ ?/g, '@').includes(address),
+    });
+    text = text.slice(0, local.start) + FIELD_GAP + text.slice(index + 1 + host.length);
+    index = local.start;
+  }
+  return { emails, text: emails.length > 0 ? text : lineText };
+}
+
+/** Returns `{ emails: [{ address, isRepaired }], lines }`, with the addresses cut from the lines. */
+export function extractEmails(lines) {
+  const emails = [];
+  const remainingLines = lines.map((line) => {
+    const isNameWord = (text) => {
+      const word = text.toLowerCase();
+      const isPrintedElsewhere = (other) => other !== line && splitWords(other.text).includes(word);
+      return word.length > 2 && (GIVEN_NAMES.has(word) || lines.some(isPrintedElsewhere));
+    };
+    const result = extractLineEmails(line.text, isNameWord);
+    emails.push(...result.emails);
+    return { ...line, text: result.text };
+  });
+  return { emails, lines: remainingLines };
+}

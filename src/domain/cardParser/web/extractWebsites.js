@@ -1,0 +1,79 @@
+import deburr from 'lodash/deburr.js';
+import sortBy from 'lodash/sortBy.js';
+
+import { FIELD_GAP } from '../text/segments.js';
+import { MAIL_PROVIDERS, SOCIAL_NETWORKS, TOP_LEVEL_DOMAINS } from '../vocabularies/domains.js';
+import { getOwnerLabels, readDomain } from './readDomain.js';
+
+const SCHEME = 'h[tl]{2}ps? ?[:;]? ?[/|l1i\\\\]{2} ?|https?:/? ?';
+const WWW = '[wv]{3,5} ?[.,:] ?|ww\\.|w ?w ?w ?\\. ?|www[ -]?';
+const URL_PREFIX = new RegExp(`(?:${SCHEME})(${WWW})?|(www\\. ?|\\b(?:${WWW}))`, 'i');
+const BARE_DOMAIN =
+  /[a-z0-9][a-z0-9.-]*[a-z0-9](?:\.([a-z]{2,})|(?:\. | \.|,)(com|net|org))(?![\w@])/gi;
+const PATH = /^\/[\w./~%?=&#@+-]*/;
+const WEBSITE_LABEL = /\b(?:w|web|website|url|site|internet|homepage) ?[:.]? ?$/i;
+const PRINTER_CREDIT = /(?:designed|printed|powered|made) by|vistaprint|\bmoo\.com/i;
+
+/** Tells "acme.io" from abbreviations such as "Dipl.Ing", "Pvt.Co" and "M.Sc". */
+function isBareDomain(match, text) {
+  const ending = match[1] ?? match[2];
+  const precedingText = text.slice(0, match.index);
+  if (/mail\W*$|@$/i.test(precedingText)) return false;
+  if (WEBSITE_LABEL.test(precedingText) || /\.(?:com|net|org|edu)\b/i.test(match[0])) return true;
+  return TOP_LEVEL_DOMAINS.has(ending) && /[a-z][\w-]{2}/i.test(match[0].slice(0, -ending.length));
+}
+
+function findUrlStart(text) {
+  const prefix = URL_PREFIX.exec(text);
+  if (prefix) {
+    const hasWww = Boolean(prefix[1] ?? prefix[2]);
+    return { start: prefix.index, domainStart: prefix.index + prefix[0].length, hasWww };
+  }
+  const match = [...text.matchAll(BARE_DOMAIN)].find((bareMatch) => isBareDomain(bareMatch, text));
+  return match && { start: match.index, domainStart: match.index, hasWww: false };
+}
+
+function extractLineUrls(lineText) {
+  const urls = [];
+  let text = lineText.replace(/www\S+/gi, deburr);
+  for (let position = findUrlStart(text); position; position = findUrlStart(text)) {
+    const { start, domainStart, hasWww } = position;
+    const host = readDomain(text.slice(domainStart));
+    if (!host) break;
+    const domainEnd = domainStart + host.length;
+    const path = PATH.exec(text.slice(domainEnd))?.[0] ?? '';
+    urls.push({
+      domain: host.domain,
+      url: `${hasWww ? 'www.' : ''}${host.domain}${path.replace(/[/.]+$/, '')}`,
+      hasPrefix: domainStart > start,
+      isRepaired: !lineText.toLowerCase().includes(host.domain),
+    });
+    text = text.slice(0, start) + FIELD_GAP + text.slice(domainEnd + path.length);
+  }
+  return { urls, text };
+}
+
+function isOwnWebsite({ domain, hasPrefix }) {
+  const [mainLabel] = getOwnerLabels(domain);
+  return !SOCIAL_NETWORKS.has(mainLabel) && (hasPrefix || !MAIL_PROVIDERS.has(mainLabel));
+}
+
+/**
+ * Returns `{ websites: [{ url, domain, isRepaired }], lines }`, with the likeliest website first
+ * and every link cut from the lines. Social profiles and the printer's own address are left out.
+ */
+export function extractWebsites(lines, emailDomains) {
+  const urls = [];
+  const remainingLines = lines.map((line) => {
+    const result = extractLineUrls(line.text);
+    if (result.urls.length === 0) return line;
+    if (PRINTER_CREDIT.test(line.text)) return { ...line, text: '' };
+    urls.push(...result.urls.filter(isOwnWebsite));
+    return { ...line, text: result.text };
+  });
+  const websites = sortBy(urls, [
+    ({ domain }) => !emailDomains.includes(domain),
+    ({ hasPrefix }) => !hasPrefix,
+  ]);
+  return { websites, lines: remainingLines };
+}

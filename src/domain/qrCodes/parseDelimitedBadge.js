@@ -1,0 +1,53 @@
+import { parseCardLines } from '../cardParser/parseCardLines.js';
+import { isBusinessWord, isRoleWord } from '../cardParser/text/vocabularyMatches.js';
+import { splitWords } from '../cardParser/text/words.js';
+import { BADGE_CATEGORIES } from '../cardParser/vocabularies/badges.js';
+import { GIVEN_NAMES, HONORIFICS, NAME_PARTICLES } from '../cardParser/vocabularies/personNames.js';
+
+// A comma is last, because it also occurs inside values.
+const DELIMITERS = ['\u001f', '\u001e', '\t', '::', '|', '^', '\n', ';', '~', '$', '*', ','];
+const IDENTIFIER = /^(?=.*\d)[A-Z\d#_-]+$|^[\da-f-]{16,}$/;
+const PHONE_NUMBER = /^\d{3}-\d{3}-\d{4}$|^\d{9,13}$/;
+
+function splitFields(text) {
+  const delimiter = DELIMITERS.find((candidate) => text.includes(candidate));
+  const isIdentifier = (field, index) =>
+    IDENTIFIER.test(field) && field.length > 2 && (index < 2 || !PHONE_NUMBER.test(field));
+  const isBoilerplate = (field) =>
+    splitWords(field).every((word) => BADGE_CATEGORIES.has(word) || HONORIFICS.has(word));
+  return (delimiter ? text.split(delimiter) : [])
+    .map((field) => field.trim().replace(/^"|"$/g, ''))
+    .filter((field, index) => !isIdentifier(field, index) && !isBoilerplate(field));
+}
+
+function isNamePart(field) {
+  const words = splitWords(field).filter(
+    (word, index, all) => all.length === 1 || !NAME_PARTICLES.has(word),
+  );
+  const isOneName = words.length === 1 && !isRoleWord(words[0]) && !isBusinessWord(words[0]);
+  return !/[\d@.]/.test(field) && (isOneName || /^[^\s-]+-[^\s-]+$/.test(field));
+}
+
+/** Joins separate given and family name fields, with the given name first. */
+function joinNameFields(fields) {
+  const index = fields.findIndex((field) => !field.includes('@'));
+  const parts = fields.slice(index, index + 2);
+  if (parts.length < 2 || !parts.every(isNamePart)) return fields;
+  const [isFirstGiven, isSecondGiven] = parts.map((part) => GIVEN_NAMES.has(splitWords(part)[0]));
+  const fullName = (isSecondGiven && !isFirstGiven ? parts.reverse() : parts).join(' ');
+  const isCertain = isFirstGiven || isSecondGiven || fields.some((field) => field.includes('@'));
+  const nameField = isCertain ? `Name: ${fullName}` : fullName;
+  return [...fields.slice(0, index), nameField, ...fields.slice(index + 2)];
+}
+
+/**
+ * Reads badge text such as "1042|Ann|Lee|Acme|ann@acme.example". Organizers order the fields
+ * differently, so they are classified like the lines of a card. Returns null without a person.
+ */
+export function parseDelimitedBadge(text, options) {
+  const lines = joinNameFields(splitFields(text)).map((field) => ({ text: field }));
+  const { lowConfidenceFields, unusedLines, ...contact } = parseCardLines(lines, options);
+  const hasPerson = contact.emails.length > 0 || (contact.fullName && lines.length > 1);
+  if (!hasPerson && lowConfidenceFields.includes('fullName')) return null;
+  return { contact, lowConfidenceFields, otherLines: unusedLines };
+}

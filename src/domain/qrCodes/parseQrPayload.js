@@ -1,0 +1,43 @@
+import { parseVcardText } from '../contactFiles/parseVcardText.js';
+import { createCodeContact } from './createCodeContact.js';
+import { parseDelimitedBadge } from './parseDelimitedBadge.js';
+import { readKeyedFields } from './readKeyedFields.js';
+import { readTaggedFields } from './readTaggedFields.js';
+import { readUriFields } from './readUriFields.js';
+
+// The largest QR code holds 7,089 characters.
+const MAX_PAYLOAD_LENGTH = 8000;
+const WEB_LINK = /^(?:URL(?:TO)?:)?((?:https?:\/\/|www\.)[^\s/]\S*)$/i;
+const OTHER_FORMAT =
+  /^(?:[a-z][\w+.-]*:\/\/|(?:wifi|geo|begin|javascript|data|mailto|tel|smsto):|\{)/i;
+
+function createContactPayload({ unmappedValues, ...contact }) {
+  const hasValue = contact.fullName || contact.company || contact.emails[0] || contact.phones[0];
+  const otherLines = [contact.notes, ...unmappedValues.map(({ value }) => value)].filter(Boolean);
+  return hasValue ? { contact, lowConfidenceFields: [], otherLines } : null;
+}
+
+function readContactPayload(text, options) {
+  if (/^BEGIN: ?VCARD/i.test(text)) {
+    const [contact] = parseVcardText(text, options);
+    return contact && createContactPayload(contact);
+  }
+  const entries = readTaggedFields(text) ?? readUriFields(text) ?? readKeyedFields(text);
+  if (entries) return createContactPayload(createCodeContact(entries, options));
+  return OTHER_FORMAT.test(text) ? null : parseDelimitedBadge(text, options);
+}
+
+/**
+ * Classifies the text of a QR code as one of:
+ * - `{ kind: 'contact', contact, lowConfidenceFields, otherLines }`; `otherLines` have no field
+ * - `{ kind: 'url', url }`, for http and https only
+ * - `{ kind: 'opaque', text }`, such as a badge's id
+ */
+export function parseQrPayload(text, { defaultCountry } = {}) {
+  const trimmedText = text.trim();
+  if (trimmedText.length > MAX_PAYLOAD_LENGTH) return { kind: 'opaque', text };
+  const [, link] = WEB_LINK.exec(trimmedText) ?? [];
+  if (link) return { kind: 'url', url: /^www/i.test(link) ? `https://${link}` : link };
+  const payload = readContactPayload(trimmedText, { defaultCountry });
+  return payload ? { kind: 'contact', ...payload } : { kind: 'opaque', text };
+}
