@@ -1,0 +1,28 @@
+import { createCanvas } from '@napi-rs/canvas';
+
+const CARD_LINES = [
+  { text: 'NORDWIND ENERGIE', font: 'bold 36px', color: '#0B7A69', y: -120 },
+  { text: 'Ingrid Solberg', font: 'bold 50px', color: '#1F2437', y: -10 },
+  { text: 'Head of Procurement', font: '30px', color: '#1F2437', y: 38 },
+  { text: '+49 30 23125 142', font: '30px', color: '#1F2437', y: 116 },
+  { text: 'ingrid.solberg@nordwind.example', font: '30px', color: '#1F2437', y: 160 },
+];
+
+/** A JPEG of an invented card on a table, for the browser's fake camera. */
+export function drawCameraImage() {
+  const canvas = createCanvas(1000, 1300);
+  const context = canvas.getContext('2d');
+  context.fillStyle = '#3A3F55';
+  context.fillRect(0, 0, canvas.width, canvas.height);
+
+  context.translate(canvas.width / 2, canvas.height * 0.47);
+  context.rotate(-0.02);
+  context.fillStyle = '#F8F6F0';
+  context.fillRect(-350, -210, 700, 420);
+  for (const { text, font, color, y } of CARD_LINES) {
+    context.font = `${font} "Noto Sans", sans-serif`;
+    context.fillStyle = color;
+    context.fillText(text, -300, y);
+  }
+  return canvas.toBuffer('image/jpeg');
+}

@@ -1,0 +1,31 @@
+import { randomInt } from 'node:crypto';
+
+export const tours = [
+  {
+    name: 'sign-in',
+    async run({ page, t, press, fill, waitForText, capture }) {
+      await fill(t('fields.email'), `lena${randomInt(1000)}@voltaro.example`);
+      await capture('welcome');
+      await page.context().setOffline(true);
+      await press(t('auth:welcome.requestCode'));
+      await waitForText(t('errors.unreachable'));
+      await capture('welcome-offline');
+      await page.context().setOffline(false);
+      await press(t('actions.retry'));
+      await fill(t('auth:code.label'), '123456');
+      await waitForText(t('errors.invalidCode'));
+      await capture('code-error');
+    },
+  },
+  {
+    name: 'profile',
+    account: 'new',
+    async run({ t, press, fill, capture }) {
+      await fill(t('fields.fullName'), 'Lena Fischer');
+      await press(t('auth:profile.submit'));
+      await capture('profile');
+      await press(t('fields.region'));
+      await capture('profile-region');
+    },
+  },
+];

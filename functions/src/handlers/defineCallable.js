@@ -1,0 +1,54 @@
+import { HttpsError, onCall } from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
+import { z } from 'zod';
+
+import { ServiceError } from '../services/ServiceError.js';
+import { assertPaidTier, readSignedInUser } from '../services/users.js';
+import { getClientAddress } from './getClientAddress.js';
+
+function parseInput(schema, data) {
+  const result = schema.safeParse(data ?? {});
+  if (!result.success) {
+    throw new ServiceError('invalid-argument', 'invalidInput', z.prettifyError(result.error));
+  }
+  return result.data;
+}
+
+function convertError(error) {
+  if (error instanceof ServiceError) {
+    return new HttpsError(error.code, error.message, { ...error.details, reason: error.reason });
+  }
+  logger.error('Callable failed', { stack: error.stack });
+  return new HttpsError('internal', 'Unexpected server error', { reason: 'unexpected' });
+}
+
+/**
+ * Declares a callable that checks the caller, validates the input and maps errors.
+ * @param {object} definition
+ * @param {'member' | 'paid' | 'public'} [definition.access] Who may call it.
+ * @param {z.ZodType} [definition.schema] Shape of the input.
+ * @param {object} [definition.options] Runtime options, such as `memory` and `timeoutSeconds`.
+ * @param {Function} definition.handler `(dependencies, { user, input, token, clientAddress })`
+ */
+export function defineCallable({
+  access = 'member',
+  schema = z.object({}),
+  options = {},
+  handler,
+}) {
+  return (dependencies) =>
+    onCall(options, async ({ auth, data, rawRequest }) => {
+      try {
+        const user = access === 'public' ? null : await readSignedInUser(dependencies, auth);
+        if (access === 'paid') assertPaidTier(dependencies, user);
+        return await handler(dependencies, {
+          user,
+          input: parseInput(schema, data),
+          token: auth?.token,
+          clientAddress: getClientAddress(rawRequest),
+        });
+      } catch (error) {
+        throw convertError(error);
+      }
+    });
+}

@@ -1,0 +1,36 @@
+/** `npm test -- [paths and Jest options]`: starts what the selected tests need, then runs Jest. */
+import { execFileSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createWriteStream } from 'node:fs';
+import { createRequire } from 'node:module';
+import { resolve } from 'node:path';
+
+const jestPath = createRequire(import.meta.url).resolve('jest/bin/jest');
+const jestArgs = process.argv.slice(2);
+
+function listTestPaths() {
+  const output = execFileSync(process.execPath, [jestPath, '--listTests', ...jestArgs]);
+  return output.toString().split('\n');
+}
+
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(1));
+
+const testPaths = listTestPaths();
+const hasTestsIn = (directory) => testPaths.some((path) => path.startsWith(resolve(directory)));
+const servers = [];
+
+if (hasTestsIn('tests')) {
+  const { startBackend } = await import('../dev/backend/startBackend.mjs');
+  const log = createWriteStream(process.env.METWELL_EMULATOR_LOG ?? 'emulators-debug.log');
+  servers.push(await startBackend({ onLine: (line) => log.write(`${line}\n`) }));
+}
+if (hasTestsIn('tests/browser')) {
+  const { startWebApp } = await import('../dev/backend/startWebApp.mjs');
+  servers.push(await startWebApp());
+}
+
+const jest = spawn(process.execPath, [jestPath, ...jestArgs], { stdio: 'inherit' });
+process.on('exit', () => jest.kill());
+const [exitCode] = await once(jest, 'exit');
+await Promise.all(servers.map((server) => server.stop()));
+process.exit(exitCode ?? 1);

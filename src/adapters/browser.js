@@ -1,0 +1,21 @@
+import { createURL, openSettings, openURL } from 'expo-linking';
+import { maybeCompleteAuthSession, openAuthSessionAsync } from 'expo-web-browser';
+import { Share } from 'react-native';
+
+// On desktop, a sign-in window that returns to the app hands over its result and closes.
+maybeCompleteAuthSession();
+
+export const browser = {
+  openUrl: (url) => openURL(url),
+  openSystemSettings: () => openSettings(),
+  shareText: (message) => Share.share({ message }),
+
+  /** A URL that opens `path` in this app. */
+  createAppUrl: (path) => createURL(path),
+
+  /** Resolves to the URL at which the session returned to `returnUrl`, or null if it was cancelled. */
+  async openAuthSession(url, returnUrl) {
+    const result = await openAuthSessionAsync(url, returnUrl);
+    return result.type === 'success' ? result.url : null;
+  },
+};

@@ -1,0 +1,49 @@
+import { ActivityIndicator, View } from 'react-native';
+
+import { createStyles, useTheme } from '../theme/ThemeProvider';
+import { RADIUS, SPACING } from '../theme/tokens';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function ActionTile({ icon, label, isLoading = false, onPress, ...props }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      onPress={() => onPress()}
+      style={styles.tile}
+      {...props}
+    >
+      <View style={styles.square}>
+        {isLoading ? (
+          <ActivityIndicator aria-hidden color={colors.primary} />
+        ) : (
+          <Icon name={icon} />
+        )}
+      </View>
+      <Text variant="small" align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function ActionTileRow({ children }) {
+  return <View style={useStyles().row}>{children}</View>;
+}
+
+const useStyles = createStyles((colors) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', gap: SPACING.sm },
+  tile: { alignItems: 'center', gap: 6, minWidth: 50 },
+  square: {
+    width: 48,
+    height: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.fill,
+  },
+}));

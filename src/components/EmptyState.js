@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../theme/tokens';
+import { Button } from './Button';
+import { Illustration } from './Illustration';
+import { Text } from './Text';
+
+/** An illustration, one sentence and the next step. An action holds the props of a `Button`. */
+export function EmptyState({ icon, title, message, action, secondaryAction, style }) {
+  return (
+    <View style={[styles.state, style]}>
+      <Illustration icon={icon} />
+      <Text role="heading" aria-level={2} variant="title" align="center">
+        {title}
+      </Text>
+      {Boolean(message) && (
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
+      )}
+      {action && <Button {...action} />}
+      {secondaryAction && <Button variant="outline" {...secondaryAction} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 400,
+    gap: SPACING.md,
+    padding: SPACING.lg,
+  },
+});

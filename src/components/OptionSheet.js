@@ -1,0 +1,80 @@
+import { foldText } from '@metwell/core/text/foldText';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
+import { SearchField } from './SearchField';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+const MAX_UNSEARCHED_OPTION_COUNT = 25;
+
+export function OptionRow({ option, isSelected, onPress }) {
+  return (
+    <ListRow
+      role="radio"
+      aria-checked={isSelected}
+      icon={option.icon}
+      leading={option.leading}
+      title={option.label}
+      subtitle={option.description}
+      trailing={isSelected && <Icon name="check" color="accent" />}
+      onPress={onPress}
+    />
+  );
+}
+
+function SearchableOptions({ options, renderOption }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const foldedLabels = useMemo(() => options.map(({ label }) => foldText(label)), [options]);
+  const foldedQuery = foldText(query.trim());
+
+  return (
+    <>
+      <SearchField value={query} onChangeText={setQuery} placeholder={t('actions.search')} />
+      <FlatList
+        data={options.filter((option, index) => foldedLabels[index].includes(foldedQuery))}
+        keyExtractor={({ value }) => String(value)}
+        renderItem={({ item }) => renderOption(item)}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={
+          <Text color="textSecondary" align="center">
+            {t('states.noMatches')}
+          </Text>
+        }
+      />
+    </>
+  );
+}
+
+/** Picks one of `{ value, label, description?, icon?, leading? }` and closes. A long list gets a search field. */
+export function OptionSheet({ options, value, onSelect, onClose, ...sheetProps }) {
+  const isSearchable = options.length > MAX_UNSEARCHED_OPTION_COUNT;
+
+  function handleSelect(option) {
+    onClose();
+    onSelect(option.value);
+  }
+
+  const renderOption = (option) => (
+    <OptionRow
+      key={String(option.value)}
+      option={option}
+      isSelected={option.value === value}
+      onPress={() => handleSelect(option)}
+    />
+  );
+
+  return (
+    <Sheet isScrollable={!isSearchable} onClose={onClose} {...sheetProps}>
+      {isSearchable ? (
+        <SearchableOptions options={options} renderOption={renderOption} />
+      ) : (
+        <View role="radiogroup">{options.map(renderOption)}</View>
+      )}
+    </Sheet>
+  );
+}

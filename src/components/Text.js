@@ -1,0 +1,32 @@
+import { Text as NativeText } from 'react-native';
+
+import { useTheme } from '../theme/ThemeProvider';
+import { getTextStyle, TEXT_ALIGNMENTS } from './textStyles';
+
+/** Keeps a phone number, e-mail address or link in its own order inside a right-to-left layout. */
+export function isolateLeftToRight(text) {
+  return `\u2066${text}\u2069`;
+}
+
+/** `variant` is a key of `TEXT_VARIANTS`; `color` is a theme colour's name or a colour value. */
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align = 'start',
+  weight,
+  style,
+  children,
+  ...props
+}) {
+  const { colors } = useTheme();
+  const baseStyle = {
+    ...getTextStyle(variant, children, weight),
+    color: colors[color] ?? color,
+    textAlign: TEXT_ALIGNMENTS[align],
+  };
+  return (
+    <NativeText style={[baseStyle, style]} {...props}>
+      {children}
+    </NativeText>
+  );
+}

@@ -1,0 +1,80 @@
+import { useImperativeHandle, useRef, useState } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { FIELD_PADDING, FieldFrame, FieldLabel } from './FieldFrame';
+import { Input } from './Input';
+
+const LITERAL_TEXT = { autoCapitalize: 'none', autoCorrect: false, isLeftToRight: true };
+
+const KINDS = {
+  text: {},
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  email: { ...LITERAL_TEXT, inputMode: 'email' },
+  phone: { ...LITERAL_TEXT, inputMode: 'tel' },
+  url: { ...LITERAL_TEXT, inputMode: 'url' },
+  code: { ...LITERAL_TEXT, inputMode: 'numeric', autoComplete: 'one-time-code' },
+};
+
+/** `kind` chooses the keyboard; `trailing` sits at the end of the field. Other props go to the input. */
+export function TextField({
+  ref,
+  label,
+  kind = 'text',
+  error,
+  hint,
+  trailing,
+  isBorderless,
+  onFocus,
+  onBlur,
+  style,
+  inputStyle,
+  ...inputProps
+}) {
+  const inputRef = useRef(null);
+  const [isFocused, setIsFocused] = useState(false);
+  useImperativeHandle(ref, () => inputRef.current);
+
+  function handleFocus() {
+    setIsFocused(true);
+    onFocus?.();
+  }
+
+  function handleBlur() {
+    setIsFocused(false);
+    onBlur?.();
+  }
+
+  return (
+    <FieldFrame
+      error={error}
+      hint={hint}
+      isFocused={isFocused}
+      isBorderless={isBorderless}
+      style={style}
+    >
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => inputRef.current.focus()}
+        style={styles.content}
+      >
+        <FieldLabel>{label}</FieldLabel>
+        <Input
+          ref={inputRef}
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error || hint}
+          weight={inputProps.multiline || !inputProps.value ? 500 : 600}
+          onFocus={handleFocus}
+          onBlur={handleBlur}
+          style={inputStyle}
+          {...KINDS[kind]}
+          {...inputProps}
+        />
+      </Pressable>
+      {trailing}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({ content: { ...FIELD_PADDING, flex: 1, cursor: 'auto' } });

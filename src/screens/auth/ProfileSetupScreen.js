@@ -1,0 +1,103 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { profileSchema } from '@metwell/core/profileSchema';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { ErrorBanner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { FormSelectField, FormTextField } from '../../components/FormFields';
+import { Screen } from '../../components/Screen';
+import { SelectField } from '../../components/SelectField';
+import { Text } from '../../components/Text';
+import { useAdapters } from '../../hooks/useAdapters';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { LANGUAGE_OPTIONS, useCountryOptions, useSectorOptions } from '../../hooks/useFieldOptions';
+import { selectLanguage } from '../../store/deviceSlice';
+import { signOut } from '../../store/session/closeSession';
+import { selectUser } from '../../store/session/sessionSlice';
+import { setLanguage, updateUser } from '../../store/session/sessionThunks';
+import { FORM_MAX_WIDTH } from '../../theme/tokens';
+
+const resolver = zodResolver(profileSchema.omit({ locale: true }));
+
+export function ProfileSetupScreen() {
+  const { t } = useTranslation('auth');
+  const dispatch = useDispatch();
+  const { deviceLocale } = useAdapters();
+  const user = useSelector(selectUser);
+  const locale = useSelector(selectLanguage);
+  const sectorOptions = useSectorOptions();
+  const countryOptions = useCountryOptions();
+
+  const { control, handleSubmit } = useForm({
+    resolver,
+    defaultValues: {
+      name: user.name,
+      title: '',
+      company: '',
+      sector: null,
+      region: deviceLocale.getCountry(),
+    },
+  });
+  const save = useAsyncAction(
+    handleSubmit((profile) => dispatch(updateUser({ ...profile, locale }))),
+    { isErrorInline: true },
+  );
+
+  return (
+    <Screen
+      title={t('profile.title')}
+      leading={{ icon: 'close', label: t('profile.cancel'), onPress: () => dispatch(signOut()) }}
+      maxWidth={FORM_MAX_WIDTH}
+      footer={
+        <>
+          <ErrorBanner error={save.error} onRetry={save.run} />
+          <Button label={t('profile.submit')} isLoading={save.isPending} onPress={save.run} />
+        </>
+      }
+    >
+      <Text color="textSecondary">{t('profile.introduction')}</Text>
+      <FormTextField
+        control={control}
+        name="name"
+        kind="name"
+        autoComplete="name"
+        label={t('fields.fullName')}
+      />
+      <FormTextField
+        control={control}
+        name="title"
+        autoComplete="organization-title"
+        label={t('fields.title')}
+        placeholder={t('profile.optional')}
+      />
+      <FormTextField
+        control={control}
+        name="company"
+        kind="name"
+        autoComplete="organization"
+        label={t('fields.company')}
+        placeholder={t('profile.optional')}
+      />
+      <FormSelectField
+        control={control}
+        name="sector"
+        label={t('fields.sector')}
+        options={sectorOptions}
+      />
+      <FormSelectField
+        control={control}
+        name="region"
+        label={t('fields.region')}
+        options={countryOptions}
+      />
+      <SelectField
+        label={t('fields.language')}
+        options={LANGUAGE_OPTIONS}
+        value={locale}
+        onChange={(language) => dispatch(setLanguage(language))}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { clearCredentials } from '../../services/authService';
+import { callFunction } from '../../services/callFunction';
+import { api } from '../api';
+import { sessionClosed, sessionClosing } from './sessionSlice';
+
+export const ACTIVE_USER_KEY = 'metwell/activeUserId';
+
+/** Stops everything that runs for the account, and leaves its stored data as it is. */
+export const stopSession =
+  () =>
+  (dispatch, getState, { session }) => {
+    session.userId = null;
+    session.stopFunctions.splice(0).forEach((stop) => stop());
+  };
+
+async function cancelNotifications(notifications) {
+  const ids = await notifications.listScheduledIds();
+  await Promise.all(ids.map((id) => notifications.cancelNotification(id)));
+}
+
+/** Removes what the account left outside the app's storage. One failure does not stop the others. */
+function clearSystemData({ notifications, reportFiles, watchConnectivity }, userId) {
+  return Promise.allSettled([
+    cancelNotifications(notifications),
+    reportFiles.deleteAll(userId),
+    watchConnectivity.clearCard(),
+  ]);
+}
+
+const closeSession =
+  ({ shouldKeepQueue, errorReason }) =>
+  async (dispatch, getState, { adapters, firebase, session }) => {
+    const { accountStorage, userId } = session;
+    if (!userId) return;
+    dispatch(stopSession());
+    dispatch(sessionClosing());
+    try {
+      const isQueueKept = await shouldKeepQueue(firebase);
+      await clearCredentials(firebase);
+      await accountStorage.eraseDownloads();
+      if (!isQueueKept) await accountStorage.eraseAll();
+      await adapters.storage.removeItem(ACTIVE_USER_KEY);
+      await clearSystemData(adapters, userId);
+    } finally {
+      dispatch(api.util.resetApiState());
+      dispatch(sessionClosed(errorReason));
+    }
+  };
+
+/** Erases the account's data from this device, pending operations included. */
+export const signOut = () => closeSession({ shouldKeepQueue: () => false });
+
+/** Without an answer the account is taken to exist, because erasing the queue cannot be undone. */
+function checkAccountExists(firebase) {
+  return callFunction(firebase, 'checkAccountStatus').then(
+    ({ isDeleted }) => !isDeleted,
+    () => true,
+  );
+}
+
+/** The server ended the session. Unless the account is deleted, the queue uploads after the next sign-in. */
+export const expireSession = () =>
+  closeSession({ shouldKeepQueue: checkAccountExists, errorReason: 'sessionExpired' });

@@ -1,0 +1,9 @@
+import { createRecord, updateRecord } from './changes';
+
+/** Adds an entry to a contact's history. A backdated one does not lower `lastInteractionAt`. */
+export function createInteractionChanges(contact, interaction) {
+  return [
+    createRecord('interactions', { ...interaction, contactId: contact.id }),
+    updateRecord('contacts', contact, { lastInteractionAt: interaction.at }),
+  ];
+}
