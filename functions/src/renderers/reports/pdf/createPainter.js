@@ -17,6 +17,18 @@ function truncateLines(lines, maxLines = Infinity) {
 }
 
 /**
+ * Attaches the original text to glyphs that shaping has reordered, for search and copy. Readers
+ * locate that text in the coordinate system of the span, so the span undoes PDFKit's vertical flip.
+ */
+function drawWithActualText(document, text, drawGlyphs) {
+  const flipVertically = () => document.save().transform(1, 0, 0, -1, 0, document.page.height);
+  flipVertically().markContent('Span', { actual: text });
+  flipVertically();
+  drawGlyphs();
+  document.restore().endMarkedContent().restore();
+}
+
+/**
  * Draws on a PDFKit document. `x` is measured from the start edge of the page, so the same layout
  * code is mirrored for right-to-left reports. A text style is
  * `{ size, isBold?, color?, align?, maxLines? }`.
@@ -24,14 +36,6 @@ function truncateLines(lines, maxLines = Infinity) {
 export function createPainter(document, { direction, locale, pageWidth }) {
   const wrapText = createTextWrapper(locale);
   const getLeft = (x, width) => (direction === 'rtl' ? pageWidth - x - width : x);
-
-  function drawRun({ text, face }, left, baseline) {
-    // Shaping reorders these glyphs, so search and copy need the original text.
-    const hasActualText = REORDERING_SCRIPT.test(text);
-    if (hasActualText) document.markContent('Span', { actual: text });
-    document.font(face).text(text, left, baseline, { lineBreak: false, baseline: 'alphabetic' });
-    if (hasActualText) document.endMarkedContent();
-  }
 
   function drawLine(line, { text, style, width }, x, baseline) {
     const findFont = getFontFinder({ locale, isBold: style.isBold });
@@ -47,7 +51,9 @@ export function createPainter(document, { direction, locale, pageWidth }) {
       lineWidth,
     );
     for (const run of runs) {
-      drawRun(run, left, baseline);
+      document
+        .font(run.face)
+        .text(run.text, left, baseline, { lineBreak: false, baseline: 'alphabetic' });
       left += run.width;
     }
   }
@@ -61,9 +67,12 @@ export function createPainter(document, { direction, locale, pageWidth }) {
   function drawTextBlock(block, x, y) {
     const { size, color = COLORS.text } = block.style;
     document.fontSize(size).fillColor(color);
-    block.lines.forEach((line, index) =>
-      drawLine(line, block, x, y + size * (BASELINE_EM + index * LINE_HEIGHT_EM)),
-    );
+    block.lines.forEach((line, index) => {
+      const drawGlyphs = () =>
+        drawLine(line, block, x, y + size * (BASELINE_EM + index * LINE_HEIGHT_EM));
+      if (REORDERING_SCRIPT.test(line)) drawWithActualText(document, line, drawGlyphs);
+      else drawGlyphs();
+    });
     return y + block.height;
   }
 
