@@ -46,6 +46,7 @@ export function enqueueExports(
       error: null,
       errorDetail: '',
       requestId: jobReference.id,
+      requestedAt: dependencies.getCurrentTime().toISOString(),
       includesPrivateNotes,
     };
     contactIds.forEach((contactId, index) => {
@@ -62,7 +63,6 @@ export function enqueueExports(
     });
     transaction.create(jobReference, { userId, provider });
     return {
-      requestId: jobReference.id,
       missingContactIds: contactIds.filter((id, index) => !contacts[index]),
     };
   });

@@ -1,0 +1,9 @@
+import { getActiveTier } from '@metwell/core/tiers';
+import { useSelector } from 'react-redux';
+
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { selectUser } from '../../store/session/sessionSlice';
+
+export function useActiveTier() {
+  return getActiveTier(useSelector(selectUser), useCurrentTime());
+}

@@ -1,0 +1,33 @@
+import { ActivityIndicator } from 'react-native';
+
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { useIsTextLarge } from '../../hooks/useTextScale';
+import { useTheme } from '../../theme/ThemeProvider';
+import { ProviderIcon } from './ProviderIcon';
+
+/** A service and the one action that pressing it performs. `actionColor` is a theme colour's name. */
+export function ProviderRow({
+  provider,
+  actionLabel,
+  actionColor = 'accent',
+  isLoading,
+  ...rowProps
+}) {
+  const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
+  const action = !isTextLarge && (
+    <Text variant="label" weight={700} color={actionColor}>
+      {actionLabel}
+    </Text>
+  );
+  return (
+    <ListRow
+      aria-busy={isLoading}
+      leading={<ProviderIcon provider={provider} />}
+      value={isTextLarge && actionLabel}
+      trailing={isLoading ? <ActivityIndicator aria-hidden color={colors.accent} /> : action}
+      {...rowProps}
+    />
+  );
+}
