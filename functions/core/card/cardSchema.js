@@ -30,7 +30,7 @@ const optionalEmailSchema = z
 
 const linkSchema = createTextSchema(MAX_LINK_LENGTH)
   .transform(addDefaultScheme)
-  .refine((link) => link === '' || isValidCardLink(link), 'invalidUrl');
+  .refine((link) => link === '' || isValidCardLink(link), 'invalidCardLink');
 
 const { name, title, company } = profileSchema.shape;
 const phone = createTextSchema(CONTACT_LIMITS.phone);

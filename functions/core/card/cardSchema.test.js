@@ -30,7 +30,7 @@ test.each([
   'ftp://a.example',
 ])('the link "%s" is refused', (link) => {
   expect(parseLinks([link]).error.issues).toMatchObject([
-    { path: ['links', 0], message: 'invalidUrl' },
+    { path: ['links', 0], message: 'invalidCardLink' },
   ]);
 });
 

@@ -3,7 +3,6 @@ export const CARD_GRADIENTS = {
   navy: ['#1B2B5B', '#31458C'],
   crimson: ['#8F1232', '#C81E45'],
   teal: ['#0A4A4A', '#0E7570'],
-  forest: ['#1C4322', '#2F7236'],
   plum: ['#42205F', '#743FA0'],
   copper: ['#6E3410', '#A8521A'],
   graphite: ['#1D2029', '#454B5C'],

@@ -1,5 +1,5 @@
 import { formatCardDeepLink } from '@metwell/core/card/cardUrls';
-import { formatCardSubtitle } from '@metwell/core/card/publishedCard';
+import { formatCardSubtitle, formatLinkLabel } from '@metwell/core/card/publishedCard';
 import { formatPhoneNumber } from '@metwell/core/phoneNumbers';
 import { getInitials } from '@metwell/core/text/getInitials';
 
@@ -45,7 +45,7 @@ function listAddresses({ email, phone, links }, strings) {
       text: formatPhoneNumber(phone),
       href: `tel:${phone.replace(' ext. ', ',').replace(/[^\d+,]/g, '')}`,
     },
-    ...links.map((link) => ({ text: link.replace(/^https?:\/\/(www\.)?/i, ''), href: link })),
+    ...links.map((link) => ({ text: formatLinkLabel(link), href: link })),
   ].filter(Boolean);
 }
 

@@ -1,0 +1,113 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { cardSchema, PUBLISHABLE_FIELDS } from '@metwell/core/card/cardSchema';
+import { getPublishedCard } from '@metwell/core/card/publishedCard';
+import { normalizePhoneNumber } from '@metwell/core/phoneNumbers';
+import pick from 'lodash/pick';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { Banner, ErrorBanner, OfflineBanner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { FormTextField } from '../../components/FormFields';
+import { Screen } from '../../components/Screen';
+import { useToast } from '../../components/ToastProvider';
+import { useAdapters } from '../../hooks/useAdapters';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
+import { saveCardEdit, selectCardOwner } from '../../store/account/ownCard';
+import { FORM_MAX_WIDTH } from '../../theme/tokens';
+import { CardAddresses } from './CardAddresses';
+import { CardFace } from './CardFace';
+import { CardLinkFields } from './CardLinkFields';
+import { CardStyleFields } from './CardStyleFields';
+
+const resolver = zodResolver(cardSchema);
+
+function CardPreview({ control }) {
+  const card = useWatch({ control });
+  return (
+    <CardFace card={card}>
+      <CardAddresses card={card} />
+    </CardFace>
+  );
+}
+
+export function CardEditorScreen({ navigation }) {
+  const { t } = useTranslation('account');
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const { haptics } = useAdapters();
+  const owner = useSelector(selectCardOwner);
+  const { control, handleSubmit, formState } = useForm({
+    resolver,
+    defaultValues: { ...getPublishedCard(owner), ...pick(owner.card, PUBLISHABLE_FIELDS) },
+  });
+  const allowLeaving = useDiscardPrompt(formState.isDirty);
+
+  const save = useAsyncAction(
+    handleSubmit(async ({ name, title, company, ...card }) => {
+      const phone = normalizePhoneNumber(card.phone, owner.region);
+      await dispatch(saveCardEdit({ profile: { name, title, company }, card: { ...card, phone } }));
+      haptics.signalSuccess();
+      showToast({ message: t('editor.saved') });
+      allowLeaving();
+      navigation.goBack();
+    }),
+    { isErrorInline: true },
+  );
+
+  function getPublishingHint(field) {
+    const { publishedFields } = owner.card;
+    return publishedFields && !publishedFields.includes(field)
+      ? t('editor.unpublished')
+      : undefined;
+  }
+
+  return (
+    <Screen
+      title={t('editor.title')}
+      leading="close"
+      maxWidth={FORM_MAX_WIDTH}
+      footer={
+        <>
+          {formState.errors.links && (
+            <Banner tone="error" icon="alert-circle-outline" message={t('editor.checkLinks')} />
+          )}
+          <ErrorBanner error={save.error} onRetry={save.run} />
+          <Button label={t('actions.save')} isLoading={save.isPending} onPress={save.run} />
+        </>
+      }
+    >
+      <OfflineBanner message={t('sharing.offline')} />
+      <CardPreview control={control} />
+      <CardStyleFields control={control} />
+      <FormTextField
+        control={control}
+        name="name"
+        kind="name"
+        autoComplete="name"
+        label={t('fields.fullName')}
+      />
+      <FormTextField control={control} name="title" label={t('fields.title')} />
+      <FormTextField control={control} name="company" kind="name" label={t('fields.company')} />
+      <FormTextField
+        control={control}
+        name="email"
+        kind="email"
+        autoComplete="email"
+        label={t('fields.email')}
+        hint={getPublishingHint('email')}
+      />
+      <FormTextField
+        control={control}
+        name="phone"
+        kind="phone"
+        autoComplete="tel"
+        label={t('fields.phone')}
+        hint={getPublishingHint('phone')}
+      />
+      <CardLinkFields control={control} hint={getPublishingHint('links')} />
+    </Screen>
+  );
+}
