@@ -2,10 +2,9 @@ import { assert, constantFrom, integer, oneof, property, record, string } from '
 
 import { LANGUAGES } from '../languages.js';
 import { composeDraft } from './composeDraft.js';
-import { DRAFT_TONES } from './draftSchemas.js';
+import { DRAFT_KINDS, DRAFT_TONES } from './draftSchemas.js';
 import { PHRASEBOOKS } from './phrasebooks/index.js';
 
-const KINDS = ['followUp', 'reconnect', 'introduction'];
 const INPUT = {
   contact: { fullName: 'Amara Okafor', title: 'CTO', company: 'Nordwind' },
   otherContact: { fullName: 'Jonas Lindqvist', company: 'Fjord' },
@@ -41,7 +40,7 @@ describe.each(LANGUAGES)('%s', (locale) => {
     expect(Object.keys(PHRASEBOOKS[locale].ask)).toEqual(expect.arrayContaining(expectedAsks));
   });
 
-  test.each(KINDS)('the next variant rewords a %s mail in every tone', (kind) => {
+  test.each(DRAFT_KINDS)('the next variant rewords a %s mail in every tone', (kind) => {
     for (const tone of DRAFT_TONES) {
       const [first, second] = [0, 1].map((variant) =>
         composeDraft({ ...INPUT, kind, locale, tone, variant }),
@@ -73,7 +72,7 @@ test('any subset of fields gives a complete mail without the notes', () => {
     }),
     event: oneof(constantFrom(null), createPartial({ name: text })),
     sender: createPartial({ name: text, title: text, company: text }),
-    kind: constantFrom(...KINDS),
+    kind: constantFrom(...DRAFT_KINDS),
     locale: constantFrom(...LANGUAGES),
     tone: constantFrom(...DRAFT_TONES),
     variant: integer({ min: 0, max: 5 }),

@@ -9,6 +9,7 @@ import {
 } from '../fieldSchemas.js';
 import { LANGUAGES } from '../languages.js';
 
+export const DRAFT_KINDS = ['followUp', 'reconnect', 'introduction'];
 export const DRAFT_TONES = ['warm', 'formal', 'brief'];
 export const MAIL_LIMITS = { subject: 1_000, body: 20_000, recipientCount: 2 };
 
@@ -32,14 +33,14 @@ const draftContactSchema = z
 /** The input of `composeDraft`. Parsing removes every field that the composer does not read. */
 export const draftInputSchema = z
   .object({
-    kind: z.enum(['followUp', 'reconnect', 'introduction']).default('followUp'),
+    kind: z.enum(DRAFT_KINDS).default('followUp'),
     contact: draftContactSchema,
     meeting: meetingSchema.extend({ at: timeSchema }).partial().nullish(),
     event: eventSchema,
     otherContact: draftContactSchema.nullish(),
     otherEvent: eventSchema,
     sender: z.object({ ...positionFields, name: nameSchema }).partial(),
-    isRepeatMeeting: z.boolean().optional(),
+    isRepeatMeeting: z.boolean().nullish(),
     locale: z.enum(LANGUAGES),
     tone: z.enum(DRAFT_TONES).default('warm'),
     variant: z.int().min(0).default(0),

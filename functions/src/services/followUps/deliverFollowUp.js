@@ -26,6 +26,21 @@ function convertMailerError(error) {
     : new ServiceError('unavailable', 'mailServiceUnavailable', message);
 }
 
+async function transmitMail({ mailer }, user, mail) {
+  const { rejected } = await mailer.sendMail({
+    senderName: `${user.name} via Metwell`,
+    replyTo: { name: user.name, address: user.email },
+    to: mail.recipients,
+    bcc: mail.shouldCopySender ? user.email : undefined,
+    subject: mail.subject,
+    text: mail.body,
+  });
+  // nodemailer resolves when any address is accepted, even if that is only the sender's copy.
+  if (rejected.filter((address) => address !== user.email).length >= mail.recipients.length) {
+    throw new ServiceError('invalid-argument', 'mailRejected', 'SMTP rejected all recipients');
+  }
+}
+
 /** Sends `mail` at most once per `followUpId`, and returns `{ sentAt }`. */
 export async function deliverFollowUp(dependencies, user, mail) {
   await consumeRateLimit(dependencies, ATTEMPT_LIMIT, user.id);
@@ -33,14 +48,7 @@ export async function deliverFollowUp(dependencies, user, mail) {
   if (earlierSentAt) return { sentAt: earlierSentAt };
 
   try {
-    await dependencies.mailer.sendMail({
-      senderName: `${user.name} via Metwell`,
-      replyTo: { name: user.name, address: user.email },
-      to: mail.recipients,
-      bcc: mail.shouldCopySender ? user.email : undefined,
-      subject: mail.subject,
-      text: mail.body,
-    });
+    await transmitMail(dependencies, user, mail);
   } catch (error) {
     if (hasUnknownOutcome(error)) throw createUnknownOutcomeError();
     await releaseDelivery(dependencies, user, mail.followUpId);

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Text } from '../../components/Text';
+import { useListCommunitiesInfiniteQuery } from '../../store/communities/communitiesApi';
+import { CommunityCard } from './CommunityCard';
+import { PagedList } from './PagedList';
+import { SectorFilter } from './SectorFilter';
+import { useJoinedCommunities } from './useJoinedCommunities';
+
+function JoinedCommunities({ communities, limit, onOpen }) {
+  const { t } = useTranslation('communities');
+  if (communities.length === 0) {
+    return (
+      <Card variant="hero">
+        <Text variant="header" color="onHero">
+          {t('list.introTitle')}
+        </Text>
+        <Text variant="caption" color="onHeroSecondary">
+          {t('list.introMessage')}
+        </Text>
+      </Card>
+    );
+  }
+
+  const usage =
+    Number.isFinite(limit) && t('list.usage', { joinedCount: communities.length, limit });
+  return (
+    <>
+      <SectionHeader title={t('list.mine')} detail={usage} />
+      {communities.map((community) => (
+        <CommunityCard
+          key={community.id}
+          community={{ ...community, description: '' }}
+          isHighlighted
+          onPress={() => onOpen(community)}
+        />
+      ))}
+    </>
+  );
+}
+
+export function CommunitiesView() {
+  const { t } = useTranslation('communities');
+  const navigation = useNavigation();
+  const [sector, setSector] = useState(null);
+  const { communities, limit, refetch, runWithinLimit } = useJoinedCommunities();
+  const query = useListCommunitiesInfiniteQuery(sector, { refetchOnMountOrArgChange: true });
+
+  const openCommunity = ({ id }) => navigation.navigate('Community', { communityId: id });
+  const startCommunity = () =>
+    runWithinLimit(() => navigation.navigate('CreateCommunity', { sector }));
+
+  return (
+    <PagedList
+      query={query}
+      header={
+        <>
+          {communities && (
+            <JoinedCommunities communities={communities} limit={limit} onOpen={openCommunity} />
+          )}
+          <SectionHeader
+            title={t('list.discover')}
+            action={{ icon: 'plus', label: t('list.start'), onPress: startCommunity }}
+          />
+          <SectorFilter value={sector} onChange={setSector} />
+        </>
+      }
+      emptyState={
+        <EmptyState
+          icon="account-group-outline"
+          title={t('list.emptyTitle')}
+          message={t('list.emptyMessage')}
+        />
+      }
+      skeletonHeight={104}
+      isItemVisible={(community) => !communities?.some(({ id }) => id === community.id)}
+      renderItem={(community) => (
+        <CommunityCard community={community} onPress={() => openCommunity(community)} />
+      )}
+      onRefresh={refetch}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+
+import { ErrorBanner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { Screen } from '../../components/Screen';
+import { ListSkeleton } from '../../components/Skeleton';
+import { useToast } from '../../components/ToastProvider';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import {
+  useGetCommunityQuery,
+  useJoinCommunityMutation,
+} from '../../store/communities/communitiesApi';
+import { CommunityCard } from './CommunityCard';
+import { JoinedCommunity } from './JoinedCommunity';
+import { useJoinedCommunities } from './useJoinedCommunities';
+
+function CommunityPreview({ community, runWithinLimit }) {
+  const { t } = useTranslation('communities');
+  const showToast = useToast();
+  const [joinCommunity] = useJoinCommunityMutation();
+
+  const join = useAsyncAction(
+    async () => {
+      await joinCommunity({ communityId: community.id }).unwrap();
+      showToast({ message: t('community.joined', { name: community.name }) });
+    },
+    { isErrorInline: true },
+  );
+
+  return (
+    <Screen
+      title={t('community.title')}
+      footer={
+        <Button
+          icon="plus"
+          label={t('community.join')}
+          isLoading={join.isPending}
+          onPress={() => runWithinLimit(join.run)}
+        />
+      }
+    >
+      <ErrorBanner error={join.error} />
+      <CommunityCard community={community} isHighlighted />
+      <EmptyState
+        icon="forum-outline"
+        title={t('community.lockedTitle')}
+        message={t('community.lockedMessage')}
+      />
+    </Screen>
+  );
+}
+
+export function CommunityScreen({ route }) {
+  const { t } = useTranslation('communities');
+  const { communityId } = route.params;
+  const joined = useJoinedCommunities();
+  const { currentData: community, ...query } = useGetCommunityQuery(communityId, {
+    refetchOnMountOrArgChange: true,
+  });
+  const refetchAll = () => Promise.all([query.refetch(), joined.refetch()]);
+
+  if (community && joined.communities) {
+    return joined.communities.some(({ id }) => id === communityId) ? (
+      <JoinedCommunity community={community} onRefresh={refetchAll} />
+    ) : (
+      <CommunityPreview community={community} runWithinLimit={joined.runWithinLimit} />
+    );
+  }
+
+  function renderPlaceholder() {
+    const error = query.error ?? joined.error;
+    if (community === null)
+      return <EmptyState icon="account-group-outline" title={t('errors.communityNotFound')} />;
+    if (!error || query.isFetching) return <ListSkeleton rowCount={3} cardHeight={140} />;
+    return <ErrorState error={error} offlineMessage={t('offline')} onRetry={refetchAll} />;
+  }
+
+  return <Screen title={t('community.title')}>{renderPlaceholder()}</Screen>;
+}

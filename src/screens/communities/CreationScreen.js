@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorBanner, OfflineBanner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useAdapters } from '../../hooks/useAdapters';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
+import { createId } from '../../sync/changes';
+import { FORM_MAX_WIDTH } from '../../theme/tokens';
+
+/** A form that creates a server document. `onCreate(values, id)` gets the same id on every retry. */
+export function CreationScreen({ title, note, submitLabel, form, onCreate, onCreated, children }) {
+  const { t } = useTranslation('communities');
+  const { haptics } = useAdapters();
+  const [id] = useState(createId);
+  const allowLeaving = useDiscardPrompt(useFormState({ control: form.control }).isDirty);
+
+  const submit = useAsyncAction(
+    form.handleSubmit(async (values) => {
+      await onCreate(values, id);
+      haptics.signalSuccess();
+      allowLeaving();
+      onCreated(id);
+    }),
+    { isErrorInline: true },
+  );
+
+  return (
+    <Screen
+      title={title}
+      leading="close"
+      maxWidth={FORM_MAX_WIDTH}
+      footer={<Button label={submitLabel} isLoading={submit.isPending} onPress={submit.run} />}
+    >
+      {submit.error ? (
+        <ErrorBanner error={submit.error} onRetry={submit.run} />
+      ) : (
+        <OfflineBanner message={t('offline')} />
+      )}
+      {children}
+      <Text variant="caption" color="textSecondary">
+        {note}
+      </Text>
+    </Screen>
+  );
+}

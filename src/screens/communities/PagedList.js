@@ -1,0 +1,85 @@
+import { FlashList } from '@shopify/flash-list';
+import uniqBy from 'lodash/uniqBy';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorBanner } from '../../components/Banner';
+import { ErrorState } from '../../components/ErrorState';
+import { ListSkeleton } from '../../components/Skeleton';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { SPACING } from '../../theme/tokens';
+
+// New items belong at the top, in view. FlashList would otherwise scroll to keep the old ones.
+const CONTENT_POSITION = { disabled: true };
+
+/**
+ * The pages of an infinite `query`, with its loading, empty, offline and error states. `onRefresh`
+ * reloads what `header` shows.
+ */
+export function PagedList({
+  query,
+  header,
+  emptyState,
+  skeletonHeight,
+  isItemVisible = Boolean,
+  renderItem,
+  onRefresh,
+}) {
+  const { t } = useTranslation('communities');
+  const bottomInset = useBottomInset();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { currentData, isFetching, hasNextPage, isFetchingNextPage, isFetchNextPageError } = query;
+  const error = isFetching ? null : query.error;
+  // An item whose sort value changes between two reads can appear on both pages.
+  const items = uniqBy(
+    currentData?.pages.flatMap((page) => page.items),
+    'id',
+  ).filter(isItemVisible);
+
+  async function handleRefresh() {
+    setIsRefreshing(true);
+    await Promise.all([query.refetch(), onRefresh?.()]);
+    setIsRefreshing(false);
+  }
+
+  function renderPlaceholder() {
+    if (currentData) return emptyState;
+    if (error)
+      return <ErrorState error={error} offlineMessage={t('offline')} onRetry={handleRefresh} />;
+    return <ListSkeleton rowCount={4} cardHeight={skeletonHeight} style={styles.item} />;
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {currentData && !isFetchNextPageError && (
+            <ErrorBanner error={error} onRetry={handleRefresh} />
+          )}
+          {header}
+        </View>
+      }
+      ListEmptyComponent={renderPlaceholder()}
+      ListFooterComponent={
+        <View style={styles.item}>
+          {isFetchingNextPage && <ListSkeleton rowCount={1} cardHeight={skeletonHeight} />}
+          {isFetchNextPageError && <ErrorBanner error={error} onRetry={query.fetchNextPage} />}
+        </View>
+      }
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
+      onEndReached={() => hasNextPage && !isFetching && !error && query.fetchNextPage()}
+      maintainVisibleContentPosition={CONTENT_POSITION}
+      contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom: bottomInset }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: SPACING.sm, gap: SPACING.sm },
+  item: { paddingTop: SPACING.sm },
+});

@@ -1,0 +1,94 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { Banner, ErrorBanner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { useToast } from '../../components/ToastProvider';
+import { useAdapters } from '../../hooks/useAdapters';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useTextScale } from '../../hooks/useTextScale';
+import { useUndoableSave } from '../../hooks/useUndoableSave';
+import { selectOutboxEntry } from '../../store/followUps/followUpSelectors';
+import { markFollowUpSent } from '../../store/followUps/sendThunks';
+import { selectRecord } from '../../store/recordSelectors';
+import { updateRecord } from '../../sync/changes';
+import { FORM_MAX_WIDTH } from '../../theme/tokens';
+import { DraftFields } from './DraftFields';
+import { DraftSettings } from './DraftSettings';
+import { DraftTools } from './DraftTools';
+import { RecipientRow } from './RecipientRow';
+import { SendActions } from './SendActions';
+import { useDraft } from './useDraft';
+import { useDraftRewriting } from './useDraftRewriting';
+import { useRecipients } from './useRecipients';
+
+// Below this height, at the default text size, two fixed buttons would leave no room for the mail.
+const MIN_HEIGHT_FOR_FOOTER = 620;
+
+function DeliveryErrorBanner({ followUpId, onMarkSent }) {
+  const { t } = useTranslation('followUps');
+  const error = useSelector((state) => selectOutboxEntry(state, followUpId)?.error);
+  if (error?.reason !== 'deliveryUnknown') return <ErrorBanner error={error} />;
+
+  const action = { label: t('send.markSent'), onPress: onMarkSent };
+  return <Banner tone="warning" message={t('errors.deliveryUnknown')} action={action} />;
+}
+
+/** Edits, sends or skips one draft. Other props go to `Screen`. */
+export function DraftEditor({ followUp, onSent, onSkipped, ...screenProps }) {
+  const { t } = useTranslation('followUps');
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const saveWithUndo = useUndoableSave();
+  const { haptics } = useAdapters();
+  const hasFixedFooter = useWindowDimensions().height / useTextScale() >= MIN_HEIGHT_FOR_FOOTER;
+  const { draft, saveError, editText, saveDraft } = useDraft(followUp);
+  const rewriting = useDraftRewriting({ draft, saveDraft });
+  const contacts = useRecipients(draft);
+  const meeting = useSelector((state) => selectRecord(state, 'interactions', draft.interactionId));
+
+  function finishSending(message) {
+    haptics.signalSuccess();
+    showToast({ message });
+    onSent();
+  }
+
+  const retrySave = useAsyncAction(saveDraft);
+  const markSent = useAsyncAction(async () => {
+    await dispatch(markFollowUpSent(draft.id));
+    finishSending(t('send.markedSent'));
+  });
+  const skip = useAsyncAction(async () => {
+    await saveDraft();
+    const message = t('editor.skipped', { name: contacts[0].fullName });
+    await saveWithUndo([updateRecord('followUps', draft, { status: 'skipped' })], message);
+    onSkipped?.();
+  });
+
+  const skipButton = <Button variant="link" label={t('editor.skip')} onPress={skip.run} />;
+  const sendActions = (
+    <SendActions
+      draft={draft}
+      contacts={contacts}
+      saveDraft={saveDraft}
+      onSent={markSent.run}
+      onQueued={finishSending}
+    />
+  );
+
+  return (
+    <Screen maxWidth={FORM_MAX_WIDTH} footer={hasFixedFooter && sendActions} {...screenProps}>
+      <DeliveryErrorBanner followUpId={draft.id} onMarkSent={markSent.run} />
+      <ErrorBanner error={saveError} onRetry={retrySave.run} />
+      {contacts.map((contact, index) => (
+        <RecipientRow key={contact.id} contact={contact} trailing={index === 0 && skipButton} />
+      ))}
+      <DraftSettings draft={draft} onChange={rewriting.changeSettings} />
+      <DraftFields draft={draft} isReadOnly={rewriting.isRewriting} onEdit={editText} />
+      <DraftTools draft={draft} contact={contacts[0]} meeting={meeting} rewriting={rewriting} />
+      {!hasFixedFooter && sendActions}
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { MAIL_LIMITS, mailContentSchema } from '@metwell/core/drafts/draftSchemas';
+import { getTextDirection } from '@metwell/core/languages';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
+
+import { useValidationMessage } from '../../components/FormFields';
+import { TextField } from '../../components/TextField';
+
+/** Subject and body, in the direction of the mail's language rather than the app's. */
+export function DraftFields({ draft, isReadOnly, onEdit }) {
+  const { t } = useTranslation('followUps');
+  const getMessage = useValidationMessage();
+  const directionStyle = styles[getTextDirection(draft.locale)];
+
+  const getFieldProps = (name) => ({
+    label: t(`editor.${name}`),
+    value: draft[name],
+    maxLength: MAIL_LIMITS[name],
+    readOnly: isReadOnly,
+    error: getMessage(mailContentSchema.shape[name].safeParse(draft[name]).error?.issues[0]),
+    onChangeText: (text) => onEdit({ [name]: text }),
+  });
+  const [subjectProps, bodyProps] = ['subject', 'body'].map(getFieldProps);
+
+  return (
+    <>
+      <TextField {...subjectProps} inputStyle={directionStyle} />
+      <TextField
+        {...bodyProps}
+        multiline
+        scrollEnabled={false}
+        inputStyle={[styles.body, directionStyle]}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A native multiline input grows with its text by itself.
+  body: { minHeight: 260, ...Platform.select({ web: { fieldSizing: 'content' } }) },
+  ltr: { textAlign: 'left', writingDirection: 'ltr' },
+  rtl: { textAlign: 'right', writingDirection: 'rtl' },
+});

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { SPACING } from '../../theme/tokens';
+import { MeetingSheet } from './MeetingSheet';
+
+/** The links below the text: the meeting that it is written from, and Reword. */
+export function DraftTools({ draft, contact, meeting, rewriting }) {
+  const { t } = useTranslation('followUps');
+  const [isMeetingOpen, setIsMeetingOpen] = useState(false);
+
+  return (
+    <View style={styles.row}>
+      {draft.kind !== 'introduction' && (
+        <Button
+          variant="link"
+          icon="pencil-outline"
+          label={t('meeting.title')}
+          onPress={() => setIsMeetingOpen(true)}
+        />
+      )}
+      <Button
+        variant="link"
+        icon="refresh"
+        label={t('editor.reword')}
+        isLoading={rewriting.isRewriting}
+        onPress={rewriting.rewordDraft}
+      />
+      {isMeetingOpen && (
+        <MeetingSheet
+          contact={contact}
+          meeting={meeting}
+          onSaved={(interactionId) => rewriting.changeSettings({ interactionId })}
+          onClose={() => setIsMeetingOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    marginVertical: -SPACING.sm,
+  },
+});

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { ListSkeleton } from '../../components/Skeleton';
+import { prepareFollowUp } from '../../store/followUps/draftThunks';
+import {
+  selectDeliveryStatus,
+  selectWaitingFollowUps,
+} from '../../store/followUps/followUpSelectors';
+import { selectRecord } from '../../store/recordSelectors';
+import { selectHasDownloaded, selectIsOffline } from '../../store/sync/syncSelectors';
+import { DraftEditor } from './DraftEditor';
+import { OutgoingMail } from './OutgoingMail';
+import { useRecipients } from './useRecipients';
+import { WaitingDrafts } from './WaitingDrafts';
+
+const selectIsDownloading = (state) => !selectHasDownloaded(state) && !selectIsOffline(state);
+
+function LoadingScreen() {
+  const { t } = useTranslation('followUps');
+  return (
+    <Screen title={t('titles.followUp')}>
+      <ListSkeleton rowCount={1} />
+      <ListSkeleton rowCount={1} cardHeight={320} />
+    </Screen>
+  );
+}
+
+function ContactMail({ params }) {
+  const { t } = useTranslation('followUps');
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const [preparedFollowUp] = useState(() => dispatch(prepareFollowUp(params)));
+  const followUp =
+    useSelector((state) => selectRecord(state, 'followUps', preparedFollowUp.id)) ??
+    preparedFollowUp;
+  const status = useSelector((state) => selectDeliveryStatus(state, followUp.id));
+  const title = t(`titles.${followUp.kind}`);
+  // "Mark as sent" on a toast can be pressed after the user has left.
+  const leaveScreen = () => navigation.isFocused() && navigation.goBack();
+
+  if (status === 'sent' || status === 'queued')
+    return <OutgoingMail followUp={followUp} title={title} />;
+  return (
+    <DraftEditor followUp={followUp} title={title} onSent={leaveScreen} onSkipped={leaveScreen} />
+  );
+}
+
+/** One contact's mail. Route params: `{ contactId, kind?, otherContactId? }`. */
+export function FollowUpEditorScreen({ route: { params } }) {
+  const { t } = useTranslation('followUps');
+  const isDownloading = useSelector(selectIsDownloading);
+  const recipientCount = useRecipients(params).length;
+
+  if (recipientCount === (params.kind === 'introduction' ? 2 : 1)) {
+    return <ContactMail key={JSON.stringify(params)} params={params} />;
+  }
+  if (isDownloading) return <LoadingScreen />;
+  return (
+    <Screen title={t('titles.followUp')}>
+      <EmptyState icon="account-off-outline" title={t('editor.contactMissing')} />
+    </Screen>
+  );
+}
+
+export function FollowUpsScreen() {
+  const isDownloading = useSelector(selectIsDownloading);
+  const hasDrafts = useSelector(selectWaitingFollowUps).length > 0;
+  return isDownloading && !hasDrafts ? <LoadingScreen /> : <WaitingDrafts />;
+}

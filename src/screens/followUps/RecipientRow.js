@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Avatar } from '../../components/Avatar';
+import { ListRow } from '../../components/ListRow';
+import { isolateLeftToRight } from '../../components/Text';
+
+export function RecipientRow({ contact, trailing }) {
+  const { t } = useTranslation('followUps');
+  const [email] = contact.emails;
+  return (
+    <ListRow
+      leading={<Avatar name={contact.fullName} />}
+      title={contact.fullName}
+      subtitle={email ? isolateLeftToRight(email) : t('editor.noEmail')}
+      trailing={trailing}
+      style={styles.row}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: 0 } });

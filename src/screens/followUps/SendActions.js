@@ -1,0 +1,117 @@
+import { mailContentSchema } from '@metwell/core/drafts/draftSchemas';
+import uniq from 'lodash/uniq';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { Button } from '../../components/Button';
+import { useConfirm } from '../../components/ConfirmProvider';
+import { useToast } from '../../components/ToastProvider';
+import { useAdapters } from '../../hooks/useAdapters';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { queueMail } from '../../store/followUps/sendThunks';
+import { selectIsOffline } from '../../store/sync/syncSelectors';
+import { AddEmailSheet } from './AddEmailSheet';
+import { SendSheet } from './SendSheet';
+
+/** The ways to send `draft`. Each one stores the text first, so the record holds what was sent. */
+export function SendActions({ draft, contacts, saveDraft, onSent, onQueued }) {
+  const { t } = useTranslation('followUps');
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const { clipboard, mailComposer } = useAdapters();
+  const isOffline = useSelector(selectIsOffline);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  const { subject, body } = draft;
+  const recipients = uniq(contacts.map(({ emails }) => emails[0]));
+  const contactWithoutEmail = contacts.find(({ emails }) => emails.length === 0);
+  const isDisabled = !mailContentSchema.safeParse(draft).success;
+
+  const confirmSent = () =>
+    confirm({
+      title: t('send.didSendTitle'),
+      message: t('send.didSendMessage'),
+      confirmLabel: t('send.didSend'),
+      cancelLabel: t('send.didNotSend'),
+    });
+
+  const openMailApp = useAsyncAction(async () => {
+    await saveDraft();
+    const outcome = await mailComposer.composeMail({ recipients, subject, body });
+    if (outcome === 'unavailable') showToast({ tone: 'warning', message: t('send.noMailApp') });
+    if (outcome === 'cancelled') showToast({ tone: 'warning', message: t('send.cancelled') });
+    if (outcome === 'sent' || (outcome === 'unknown' && (await confirmSent()))) await onSent();
+  });
+
+  const copyText = useAsyncAction(async () => {
+    await clipboard.copyText(body);
+    await saveDraft();
+    showToast({
+      message: t('states.copied'),
+      action: { label: t('send.markSent'), onPress: onSent },
+    });
+  });
+
+  async function sendWithService({ shouldCopySender }) {
+    await saveDraft();
+    await dispatch(
+      queueMail({ followUpId: draft.id, recipients, subject, body, shouldCopySender }),
+    );
+    closeSheet();
+    onQueued(isOffline ? t('status.queuedOffline') : t('send.onItsWay'));
+  }
+
+  function renderButtons() {
+    if (isKeyboardVisible) {
+      return <Button variant="outline" label={t('actions.done')} onPress={Keyboard.dismiss} />;
+    }
+    return contactWithoutEmail ? (
+      <>
+        <Button
+          icon="email-plus-outline"
+          label={t('send.addEmail')}
+          onPress={() => setOpenSheet('addEmail')}
+        />
+        <Button
+          variant="outline"
+          icon="content-copy"
+          label={t('send.copyText')}
+          onPress={copyText.run}
+        />
+      </>
+    ) : (
+      <>
+        <Button
+          icon="send"
+          label={t('send.openMailApp')}
+          isDisabled={isDisabled}
+          onPress={openMailApp.run}
+        />
+        <Button
+          variant="outline"
+          label={t('send.withService')}
+          isDisabled={isDisabled}
+          onPress={() => setOpenSheet('send')}
+        />
+      </>
+    );
+  }
+
+  return (
+    <>
+      {renderButtons()}
+      {openSheet === 'addEmail' && contactWithoutEmail && (
+        <AddEmailSheet contact={contactWithoutEmail} onClose={closeSheet} />
+      )}
+      {openSheet === 'send' && !contactWithoutEmail && (
+        <SendSheet recipients={recipients} onSend={sendWithService} onClose={closeSheet} />
+      )}
+    </>
+  );
+}
