@@ -1,0 +1,2 @@
+export * from './globe.js';
+export * from './search.js';

@@ -1,0 +1,30 @@
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+import express, { Router } from 'express';
+
+import { PAGE_MODULE_PATH, sendGlobePage } from '../../renderers/globe/sendGlobePage.js';
+import { negotiateLanguage } from '../../renderers/pages/negotiateLanguage.js';
+import { sendLinkUnavailablePage } from '../../renderers/pages/sendLinkUnavailablePage.js';
+import { readPublicGlobe } from '../../services/events/globeLinks.js';
+
+const FUNCTIONS_DIRECTORY = path.resolve(fileURLToPath(import.meta.url), '../../../..');
+
+// Deployed files all have one modification time, so validators derived from it would never change.
+const MODULE_OPTIONS = { maxAge: '10m', etag: false, lastModified: false };
+
+export function createEventsRouter(dependencies) {
+  return Router({ strict: true })
+    .use(
+      '/globe/modules/core/globe',
+      express.static(path.join(FUNCTIONS_DIRECTORY, 'core/globe'), MODULE_OPTIONS),
+    )
+    .get(`/globe/modules/${PAGE_MODULE_PATH}`, (request, response) => {
+      response.sendFile(PAGE_MODULE_PATH, { ...MODULE_OPTIONS, root: FUNCTIONS_DIRECTORY });
+    })
+    .get('/globe/:token', async (request, response) => {
+      const publicGlobe = await readPublicGlobe(dependencies, request.params.token);
+      if (publicGlobe) sendGlobePage(response, publicGlobe, negotiateLanguage(request));
+      else sendLinkUnavailablePage(request, response);
+    });
+}

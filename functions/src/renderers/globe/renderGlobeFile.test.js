@@ -1,0 +1,55 @@
+import { loadImage } from '@napi-rs/canvas';
+import times from 'lodash/times.js';
+
+import { listVideoFrames } from './listVideoFrames.js';
+import { renderGlobeFile } from './renderGlobeFile.js';
+
+const event = {
+  id: 'fair',
+  name: 'Energy Fair',
+  startDate: '2027-02-16',
+  endDate: '2027-02-18',
+  city: 'Essen',
+  country: 'DE',
+  lat: 51.43,
+  lng: 6.99,
+  isAttended: true,
+  peopleCount: 4,
+};
+
+async function renderBytes(format, overrides) {
+  const { base64 } = await renderGlobeFile({
+    format,
+    language: 'en',
+    ownerName: 'Lena',
+    period: 'year',
+    events: [event],
+    ...overrides,
+  });
+  return Buffer.from(base64, 'base64');
+}
+
+test.each([
+  ['picture', 1080, 1350],
+  ['story', 1080, 1920],
+])('the %s is %i by %i pixels', async (format, width, height) => {
+  const image = await loadImage(await renderBytes(format, { language: 'ar' }));
+  expect([image.width, image.height]).toEqual([width, height]);
+});
+
+test('the video is an MP4 with an H.264 track', async () => {
+  const bytes = await renderBytes('video');
+  expect(['ftyp', 'mdat', 'moov', 'avc1'].filter((boxType) => !bytes.includes(boxType))).toEqual(
+    [],
+  );
+});
+
+test('the video captions the six events with the most people, in date order', () => {
+  const events = times(8, (index) => ({
+    ...event,
+    id: index,
+    peopleCount: index === 0 ? 50 : index,
+  }));
+  const captionedIds = new Set(listVideoFrames(events).flatMap((frame) => frame.event?.id ?? []));
+  expect([...captionedIds]).toEqual([0, 3, 4, 5, 6, 7]);
+});

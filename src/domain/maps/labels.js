@@ -1,0 +1,48 @@
+export const MAP_LABEL_FONT_SIZE = 10;
+
+const CHARACTER_WIDTH = MAP_LABEL_FONT_SIZE * 0.62;
+const CELL_SIZE = 12;
+const MAX_SEGMENT_OVERHANG = 1.4;
+const NEIGHBOR_OFFSETS = [-1, 0, 1];
+/** The pin above the origin and its caption below, reserved like labels. */
+const PIN_FOOTPRINTS = [
+  { x: 0, y: -16, angle: 90, width: 36 },
+  { x: 0, y: 18, angle: 0, width: 72 },
+];
+
+/** The grid cells along a label's centre line, in pixels. */
+function listCells({ x, y, angle, width }) {
+  const radians = (angle * Math.PI) / 180;
+  const stepCount = Math.ceil(width / CELL_SIZE);
+  return Array.from({ length: stepCount + 1 }, (_, step) => {
+    const offset = (step / stepCount - 0.5) * width;
+    return [x + offset * Math.cos(radians), y + offset * Math.sin(radians)].map((position) =>
+      Math.round(position / CELL_SIZE),
+    );
+  });
+}
+
+/**
+ * The labels, in priority order, that fit their street and overlap neither each other nor the pin
+ * at `scale` pixels per map unit. A label without `length` names a point.
+ */
+export function selectMapLabels(labels, scale) {
+  const reservedCells = new Set();
+  function reserveCells(cells) {
+    for (const [column, row] of cells) {
+      for (const dx of NEIGHBOR_OFFSETS) {
+        NEIGHBOR_OFFSETS.forEach((dy) => reservedCells.add(`${column + dx},${row + dy}`));
+      }
+    }
+  }
+
+  reserveCells(PIN_FOOTPRINTS.flatMap(listCells));
+  return labels.filter(({ text, x, y, angle = 0, length = Infinity }) => {
+    const width = text.length * CHARACTER_WIDTH;
+    if (width > length * scale * MAX_SEGMENT_OVERHANG) return false;
+    const cells = listCells({ x: x * scale, y: y * scale, angle, width });
+    if (cells.some((cell) => reservedCells.has(cell.join()))) return false;
+    reserveCells(cells);
+    return true;
+  });
+}

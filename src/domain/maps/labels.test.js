@@ -1,0 +1,18 @@
+import { selectMapLabels } from './labels.js';
+
+const avenue = { text: 'Europa-Allee', x: 200, y: 200, angle: 0, length: 400 };
+
+test('of two crossing labels the first is kept', () => {
+  expect(selectMapLabels([avenue, { ...avenue, text: 'Osloer Straße', angle: 90 }], 1)).toEqual([
+    avenue,
+  ]);
+});
+
+test('a name appears once the zoom makes its street long enough', () => {
+  const lane = { ...avenue, length: 50 };
+  expect([selectMapLabels([lane], 0.5), selectMapLabels([lane], 2)]).toEqual([[], [lane]]);
+});
+
+test('no label covers the pin', () => {
+  expect(selectMapLabels([{ ...avenue, x: 0, y: -10 }], 1)).toEqual([]);
+});
