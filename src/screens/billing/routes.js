@@ -1,1 +1,5 @@
-export const billingRoutes = [];
+import { SubscriptionScreen } from './SubscriptionScreen';
+
+export const billingRoutes = [
+  { name: 'Subscription', component: SubscriptionScreen, path: 'plan' },
+];

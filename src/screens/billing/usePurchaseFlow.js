@@ -5,10 +5,12 @@ import { useAdapters } from '../../hooks/useAdapters';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useGetOffersQuery } from '../../store/billing/billingApi';
 import { purchaseOffer, restorePurchases } from '../../store/billing/purchaseThunks';
+import { useActiveTier } from './useActiveTier';
 
 /** The state of choosing, buying and restoring among the tiers for which `isTierOffered` is true. */
 export function usePurchaseFlow(isTierOffered) {
   const dispatch = useDispatch();
+  const activeTier = useActiveTier();
   const hasStore = Boolean(useAdapters().billing.store);
   const offersQuery = useGetOffersQuery(undefined, { skip: !hasStore });
   const [selectedTier, setSelectedTier] = useState(null);
@@ -20,7 +22,7 @@ export function usePurchaseFlow(isTierOffered) {
   const { run, isPending, error } = useAsyncAction(
     async (operation, thunk) => {
       setProgress({ operation, outcome: null });
-      setProgress({ operation, outcome: await dispatch(thunk) });
+      setProgress({ operation, initialTier: activeTier, outcome: await dispatch(thunk) });
     },
     { isErrorInline: true },
   );
@@ -31,7 +33,8 @@ export function usePurchaseFlow(isTierOffered) {
     offers,
     selectedOffer,
     setSelectedTier,
-    outcome: progress.outcome,
+    // Once the tier has changed, the new plan is the outcome.
+    outcome: progress.initialTier === activeTier ? progress.outcome : null,
     error,
     runningOperation: isPending ? progress.operation : null,
     purchase: () => run('purchase', purchaseOffer(selectedOffer)),

@@ -10,11 +10,12 @@ function useMainAction(exportState) {
   const navigation = useNavigation();
   const { provider, rows, doneCount, pendingCount, failedExports, isExpired, isSubmitted } =
     exportState;
-  const hasUnsentContacts = doneCount + pendingCount + failedExports.length < rows.length;
+  const hasUnsentContacts =
+    doneCount + pendingCount + failedExports.length + exportState.missingCount < rows.length;
 
   if (isExpired)
     return { label: t('links.reconnect'), icon: 'link-variant', onPress: exportState.reconnectCrm };
-  if (hasUnsentContacts && !isSubmitted) {
+  if (hasUnsentContacts) {
     return {
       label: t('export.send', { crm: CRM_NAMES[provider] }),
       icon: 'send',

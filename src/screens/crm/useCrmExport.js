@@ -30,10 +30,11 @@ export function useCrmExport({ provider, status }, contactIds) {
     setLastRequest({ missingContactIds, includesPrivateNotes });
   }
 
-  async function submitFailures() {
-    const unsentRows = summary.rows.filter(({ crmExport }) => crmExport?.state !== 'done');
-    if (summary.failedExports.length > 0)
-      await submitContacts(unsentRows.map(({ contact }) => contact.id));
+  async function submitUnfinishedExports() {
+    const ids = summary.rows
+      .filter(({ crmExport }) => crmExport && crmExport.state !== 'done')
+      .map(({ contact }) => contact.id);
+    if (ids.length > 0) await submitContacts(ids);
   }
 
   const { run, isPending, error } = useAsyncAction((action) => action(), { isErrorInline: true });
@@ -54,9 +55,9 @@ export function useCrmExport({ provider, status }, contactIds) {
     sendContacts: createHandler(() =>
       submitContacts(summary.rows.map(({ contact }) => contact.id)),
     ),
-    retryFailures: createHandler(submitFailures),
+    retryFailures: createHandler(submitUnfinishedExports),
     reconnectCrm: createHandler(async () => {
-      if (await dispatch(connectCrm(provider))) await submitFailures();
+      if (await dispatch(connectCrm(provider))) await submitUnfinishedExports();
     }),
   };
 }
