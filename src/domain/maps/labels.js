@@ -46,3 +46,15 @@ export function selectMapLabels(labels, scale) {
     return true;
   });
 }
+
+/** Whether all of a label, positioned in points from the centre of a viewport, is inside it. */
+export function isLabelInside({ text, x, y, angle = 0 }, { width, height }) {
+  const radians = (angle * Math.PI) / 180;
+  const halfLength = (text.length * CHARACTER_WIDTH) / 2;
+  const getExtent = (projection) =>
+    Math.max(Math.abs(projection) * halfLength, MAP_LABEL_FONT_SIZE);
+  return (
+    Math.abs(x) + getExtent(Math.cos(radians)) < width / 2 &&
+    Math.abs(y) + getExtent(Math.sin(radians)) < height / 2
+  );
+}

@@ -1,0 +1,133 @@
+import { readRecords } from '../../../functions/src/services/records.js';
+import { seedRecords } from '../../demo/seedRecords.js';
+
+const PLANNED_EVENT = { id: 'e-world-energy-and-water-2027', name: 'E-world energy & water 2027' };
+const ATTENDED_EVENT_IDS = [
+  'windenergy-hamburg-2026',
+  'adipec-2026',
+  'money20-20-usa-2026',
+  'africa-tech-festival-2026',
+];
+
+/** Copies the demo contacts, as people met at catalogue events. */
+async function seedSchedule({ dependencies, user, demoUsers }) {
+  const readDemoRecords = (collection) => readRecords(dependencies, demoUsers.paid.id, collection);
+  const contacts = (await readDemoRecords('contacts')).map((contact, index) => ({
+    ...contact,
+    eventId: ATTENDED_EVENT_IDS[(index % 7) % ATTENDED_EVENT_IDS.length],
+  }));
+  await seedRecords(dependencies, user, {
+    contacts,
+    followUps: await readDemoRecords('followUps'),
+    attendance: [
+      ...ATTENDED_EVENT_IDS.map((id) => ({ id, status: 'attended', contactIds: [] })),
+      {
+        id: PLANNED_EVENT.id,
+        status: 'planned',
+        contactIds: contacts.slice(0, 4).map(({ id }) => id),
+      },
+    ],
+  });
+}
+
+const waitForContent = (page) =>
+  page
+    .locator('[role="progressbar"]:not([aria-valuenow]):visible')
+    .first()
+    .waitFor({ state: 'hidden' });
+
+export const tours = [
+  {
+    name: 'empty',
+    account: 'empty',
+    async run({ t, press, fill, waitForText, capture }) {
+      await press(t('tabs.events'));
+      await capture('find-intro');
+      await fill(t('events:find.region'), 'Mün');
+      await capture('find-suggestions');
+      await fill(t('events:find.region'), 'Narnia');
+      await press(t('actions.search'));
+      await waitForText(t('events:errors.unknownRegion'));
+      await capture('find-error');
+      await press(t('events:segments.globe'));
+      await capture('globe-empty');
+      await press(t('events:segments.schedule'));
+      await capture('schedule-empty');
+      await press(t('events:editor.add'));
+      await press(t('actions.save'));
+      await fill(t('events:editor.city'), 'Lis');
+      await capture('editor');
+    },
+  },
+  {
+    name: 'find',
+    account: 'empty',
+    seed: seedSchedule,
+    async run({ page, t, press, capture }) {
+      await press(t('tabs.events'));
+      await press(t('actions.search'));
+      await capture('find-loading');
+      await waitForContent(page);
+      await capture('find');
+      await press(t('events:segments.schedule'));
+      await capture('schedule');
+      await press(PLANNED_EVENT.name);
+      await page.getByRole('link', { name: '©' }).first().waitFor();
+      await capture('detail');
+      await press(t('events:attendees.mark'));
+      await capture('attendees');
+      await press(t('actions.done'));
+      await press(t('events:map.open'));
+      await waitForContent(page);
+      await capture('street-map');
+      await press(t('events:map.zoomIn'));
+      await capture('street-map-zoomed');
+    },
+  },
+  {
+    name: 'past',
+    account: 'empty',
+    seed: seedSchedule,
+    async run({ page, t, press, capture }) {
+      await press(t('tabs.events'));
+      await press(t('events:segments.schedule'));
+      await press('Money20/20 USA 2026');
+      await press(t('events:map.open'));
+      await waitForContent(page);
+      await capture('regional-map');
+      await press(t('actions.back'));
+      await page.context().setOffline(true);
+      await capture('detail-offline');
+      await page
+        .getByText(t('events:peopleMet.title'))
+        .evaluate((element) => element.scrollIntoView());
+      await capture('people-met');
+    },
+  },
+  {
+    name: 'globe',
+    account: 'empty',
+    seed: seedSchedule,
+    async run({ page, t, press, waitForText, capture }) {
+      await press(t('tabs.events'));
+      await press(t('events:segments.globe'));
+      await waitForText(t('events:globe.hint'));
+      await capture('globe');
+      await press(t('events:share.title'));
+      await capture('share');
+      await press(t('events:share.formats.link'));
+      await press(t('events:share.selectAll'));
+      await capture('share-link');
+      const creation = page.waitForResponse(
+        (response) =>
+          response.url().endsWith('/createGlobeLink') && response.request().method() === 'POST',
+      );
+      await press(t('events:share.submit.link'));
+      const { result: link } = await (await creation).json();
+      await waitForText(t('events:links.revoke'));
+      await capture('links');
+      await page.goto(link.url);
+      await capture('link-page');
+    },
+  },
+];

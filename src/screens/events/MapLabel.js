@@ -1,0 +1,35 @@
+import { StyleSheet, Text } from 'react-native';
+
+import { getFontStyle } from '../../theme/fonts';
+
+/**
+ * Text at `x`, `y` points from the centre of a parent that centres its children. It is not SVG
+ * text, which phones draw letter by letter, without the shaping that Arabic and Thai need.
+ */
+export function MapLabel({ text, x, y, angle = 0, fontSize, color, shadowColor }) {
+  const transform = [{ translateX: x }, { translateY: y }, { rotate: `${angle}deg` }];
+  return (
+    <Text
+      allowFontScaling={false}
+      numberOfLines={1}
+      style={[
+        styles.label,
+        getFontStyle(700, text),
+        { fontSize, color, textShadowColor: shadowColor, transform },
+      ]}
+    >
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {
+    position: 'absolute',
+    width: 260,
+    textAlign: 'center',
+    textShadowOffset: { width: 0, height: 0 },
+    textShadowRadius: 3,
+    userSelect: 'none',
+  },
+});

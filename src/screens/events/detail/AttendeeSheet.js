@@ -1,0 +1,87 @@
+import { FlashList } from '@shopify/flash-list';
+import sortBy from 'lodash/sortBy';
+import xor from 'lodash/xor';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { Button } from '../../../components/Button';
+import { SearchField } from '../../../components/SearchField';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { createSearchIndex } from '../../../domain/search/createSearchIndex';
+import { searchContacts } from '../../../domain/search/searchContacts';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { saveAttendance, selectAttendance } from '../../../store/events/schedule';
+import { selectContactsById } from '../../../store/recordSelectors';
+import { CheckMark } from '../CheckMark';
+import { PersonRow } from './PersonRow';
+
+/** The contacts that match `query`; without one, all contacts with `firstIds` at the top. */
+function useMatchingContacts(query, firstIds) {
+  const contactsById = useSelector(selectContactsById);
+  const hasQuery = query !== '';
+  const searchIndex = useMemo(
+    () => hasQuery && createSearchIndex(Object.values(contactsById)),
+    [contactsById, hasQuery],
+  );
+  return useMemo(
+    () =>
+      searchIndex
+        ? searchContacts(searchIndex, query).map((id) => contactsById[id])
+        : sortBy(
+            contactsById,
+            ({ id }) => !firstIds.includes(id),
+            ({ fullName }) => fullName.toLowerCase(),
+          ),
+    [contactsById, firstIds, query, searchIndex],
+  );
+}
+
+export function AttendeeSheet({ eventId, onClose }) {
+  const { t } = useTranslation('events');
+  const dispatch = useDispatch();
+  const [query, setQuery] = useState('');
+  const markedIds = useSelector((state) => selectAttendance(state, eventId))?.contactIds ?? [];
+  const [initialIds] = useState(markedIds);
+  const contacts = useMatchingContacts(useDeferredValue(query.trim()), initialIds);
+  const toggle = useAsyncAction((contactId) =>
+    dispatch(saveAttendance(eventId, { contactIds: xor(markedIds, [contactId]) })),
+  );
+
+  function renderContact({ item: contact }) {
+    const isMarked = markedIds.includes(contact.id);
+    return (
+      <PersonRow
+        contact={contact}
+        role="checkbox"
+        aria-checked={isMarked}
+        trailing={<CheckMark isChecked={isMarked} />}
+        onPress={() => toggle.run(contact.id)}
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      isScrollable={false}
+      title={t('attendees.sheetTitle')}
+      footer={<Button label={t('actions.done')} onPress={onClose} />}
+      onClose={onClose}
+    >
+      <SearchField value={query} onChangeText={setQuery} placeholder={t('attendees.search')} />
+      <FlashList
+        data={contacts}
+        keyExtractor={(contact) => contact.id}
+        renderItem={renderContact}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={
+          <Text color="textSecondary" align="center">
+            {t(query ? 'states.noMatches' : 'attendees.noContacts')}
+          </Text>
+        }
+      />
+    </Sheet>
+  );
+}

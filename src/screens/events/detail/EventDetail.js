@@ -1,0 +1,104 @@
+import { hasCoordinates } from '@metwell/core/events/globeEvents';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { OfflineBanner } from '../../../components/Banner';
+import { EmptyState } from '../../../components/EmptyState';
+import { ErrorState } from '../../../components/ErrorState';
+import { ListRow } from '../../../components/ListRow';
+import { ListSkeleton } from '../../../components/Skeleton';
+import { Text } from '../../../components/Text';
+import { useBottomInset } from '../../../hooks/useBottomInset';
+import { useGetEventDetailQuery } from '../../../store/events/eventsApi';
+import { selectNormalizedEvent } from '../../../store/events/schedule';
+import { SPACING } from '../../../theme/tokens';
+import { EventBadges } from '../EventBadges';
+import { MapPreview } from '../map/MapPreview';
+import { useAttendanceStatus } from '../useAttendanceStatus';
+import { useEventText } from '../useEventText';
+import { EventActions } from './EventActions';
+import { KnownAttendees } from './KnownAttendees';
+import { PeopleMet } from './PeopleMet';
+import { AttendedSwitch, CustomEventRows, ScheduleButton } from './ScheduleControls';
+
+function EventFacts({ event, phase, status }) {
+  const { t } = useTranslation('events');
+  const { formatDates, formatCity } = useEventText();
+  const [venue, city] = [event.venueName, formatCity(event)].filter(Boolean);
+  return (
+    <>
+      <View>
+        {event.sector && (
+          <Text variant="label" color="accent">
+            {t(`sectors.${event.sector}`)}
+          </Text>
+        )}
+        <Text role="heading" variant="title">
+          {event.name}
+        </Text>
+        <EventBadges event={event} phase={phase} status={status} />
+      </View>
+      <View>
+        <ListRow
+          icon="calendar-outline"
+          title={formatDates(event, { hasYear: true })}
+          subtitle={phase === 'upcoming' && !event.isCustom && t('detail.confirmDates')}
+        />
+        {venue && <ListRow icon="map-marker-outline" title={venue} subtitle={city} />}
+      </View>
+    </>
+  );
+}
+
+function EventContent({ event, onDeleted }) {
+  const { t } = useTranslation('events');
+  const insetStyle = { paddingBottom: useBottomInset() };
+  const { phase, status } = useAttendanceStatus(event);
+  return (
+    <>
+      <ScrollView contentContainerStyle={[styles.content, event.isCustom && insetStyle]}>
+        <OfflineBanner message={t('schedule.offline')} />
+        <EventFacts event={event} phase={phase} status={status} />
+        {hasCoordinates(event) && <MapPreview event={event} />}
+        <EventActions event={event} />
+        {!event.isCustom && <AttendedSwitch event={event} />}
+        {phase !== 'past' && <KnownAttendees event={event} />}
+        <PeopleMet event={event} />
+        {event.isCustom && <CustomEventRows event={event} onDeleted={onDeleted} />}
+      </ScrollView>
+      {!event.isCustom && (
+        <View style={[styles.footer, insetStyle]}>
+          <ScheduleButton event={event} />
+        </View>
+      )}
+    </>
+  );
+}
+
+/** Shows the device's copy at once, and refreshes a catalogue event and its attendees. */
+export function EventDetail({ eventId, onDeleted }) {
+  const { t } = useTranslation('events');
+  const event = useSelector((state) => selectNormalizedEvent(state, eventId));
+  const { currentData, error, isFetching, refetch } = useGetEventDetailQuery(
+    { eventId },
+    { skip: event?.isCustom, refetchOnMountOrArgChange: true },
+  );
+
+  if (event) return <EventContent event={event} onDeleted={onDeleted} />;
+  if (error && !isFetching) return <ErrorState error={error} onRetry={refetch} />;
+  if (currentData?.event === null)
+    return (
+      <EmptyState
+        icon="calendar-remove-outline"
+        title={t('detail.missingTitle')}
+        message={t('detail.missingMessage')}
+      />
+    );
+  return <ListSkeleton rowCount={3} cardHeight={140} style={styles.content} />;
+}
+
+const styles = StyleSheet.create({
+  content: { padding: SPACING.lg, gap: SPACING.md },
+  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+});

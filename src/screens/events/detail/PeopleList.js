@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { PersonRow } from './PersonRow';
+
+const VISIBLE_ROW_COUNT = 5;
+
+/** The first few `contacts`, and a link to all of them under `title`. */
+export function PeopleList({ title, contacts, renderTrailing }) {
+  const { t } = useTranslation('events');
+  const navigation = useNavigation();
+  const openAll = () =>
+    navigation.navigate('ContactSubset', { title, contactIds: contacts.map(({ id }) => id) });
+  return (
+    <>
+      {contacts.slice(0, VISIBLE_ROW_COUNT).map((contact, index) => (
+        <PersonRow key={contact.id} contact={contact} trailing={renderTrailing?.(index)} />
+      ))}
+      {contacts.length > VISIBLE_ROW_COUNT && (
+        <Button
+          variant="link"
+          label={t('detail.seeAll', { total: contacts.length })}
+          onPress={openAll}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { Badge } from '../../../components/Badge';
+import { Card } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { selectPeopleMet } from '../../../store/events/schedule';
+import { SPACING } from '../../../theme/tokens';
+import { useSendToCrm } from '../../crm/useSendToCrm';
+import { PeopleList } from './PeopleList';
+
+export function PeopleMet({ event }) {
+  const { t } = useTranslation('events');
+  const sendToCrm = useSendToCrm();
+  const people = useSelector((state) => selectPeopleMet(state, event.id));
+  if (people.length === 0) return null;
+
+  const contacts = people.map(({ contact }) => contact);
+  const sentCount = people.filter(({ isFollowedUp }) => isFollowedUp).length;
+  const progress = t('peopleMet.progress', { sent: sentCount, total: people.length });
+  const renderStatus = (index) =>
+    people[index].isFollowedUp ? (
+      <Badge icon="check" tone="success" label={t('peopleMet.sent')} />
+    ) : (
+      <Badge icon="pencil" tone="accent" label={t('peopleMet.waiting')} />
+    );
+
+  return (
+    <>
+      <View>
+        <SectionHeader title={t('peopleMet.title')} detail={progress} />
+        <ProgressBar
+          fraction={sentCount / people.length}
+          label={progress}
+          color="success"
+          style={styles.progress}
+        />
+        <PeopleList title={event.name} contacts={contacts} renderTrailing={renderStatus} />
+      </View>
+      <Card variant="list">
+        <ListRow
+          icon="cloud-upload-outline"
+          title={t('peopleMet.sendToCrm', { count: people.length })}
+          onPress={() => sendToCrm(contacts.map(({ id }) => id))}
+        />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ progress: { marginVertical: SPACING.sm } });

@@ -1,0 +1,123 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { Badge } from '../../../components/Badge';
+import { OfflineBanner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { ListSkeleton } from '../../../components/Skeleton';
+import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import {
+  loadNextResults,
+  selectLatestSearch,
+  selectSearchResults,
+} from '../../../store/events/eventSearch';
+import { SPACING } from '../../../theme/tokens';
+import { EventCard } from '../EventCard';
+import { EventList } from '../EventList';
+import { SearchForm } from './SearchForm';
+import { useEventSearch } from './useEventSearch';
+import { useSearchAllowance } from './useSearchAllowance';
+
+function ResultsHeader({ count, hasMore }) {
+  const { t } = useTranslation('events');
+  const { remainingCount } = useSearchAllowance();
+  const title = count > 0 && t(hasMore ? 'find.firstResults' : 'find.resultCount', { count });
+  useAnnouncement(title);
+  return (
+    <View style={styles.resultsHeader}>
+      {title && (
+        <Text role="heading" aria-level={2} variant="section" style={styles.title}>
+          {title}
+        </Text>
+      )}
+      <Badge
+        icon="lightning-bolt"
+        tone={remainingCount === 0 ? 'warning' : 'neutral'}
+        label={t('find.searchesLeft', { count: remainingCount })}
+      />
+    </View>
+  );
+}
+
+function NoResults({ hasSearched, onAddEvent }) {
+  const { t } = useTranslation('events');
+  return hasSearched ? (
+    <EmptyState
+      icon="calendar-remove-outline"
+      title={t('find.emptyTitle')}
+      message={t('find.emptyMessage')}
+      secondaryAction={{ label: t('editor.add'), onPress: onAddEvent }}
+    />
+  ) : (
+    <EmptyState
+      icon="calendar-search"
+      title={t('find.introTitle')}
+      message={t('find.introMessage')}
+    />
+  );
+}
+
+export function FindView({ selectedEventId, onOpenEvent, onAddEvent }) {
+  const { t } = useTranslation('events');
+  const dispatch = useDispatch();
+  const search = useEventSearch();
+  const paging = useAsyncAction(() => dispatch(loadNextResults()));
+  const latestSearch = useSelector(selectLatestSearch);
+  const results = useSelector(selectSearchResults);
+  const events = search.isPending ? [] : results;
+  const hasMore = events.length > 0 && Boolean(latestSearch.nextCursor);
+
+  return (
+    <EventList
+      data={events}
+      renderItem={({ item }) => (
+        <EventCard
+          hasBookmark
+          event={item}
+          isSelected={item.id === selectedEventId}
+          onOpen={onOpenEvent}
+        />
+      )}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <OfflineBanner message={t('find.offline')} />
+          <SearchForm error={search.error} isPending={search.isPending} onSearch={search.run} />
+          <ResultsHeader count={events.length} hasMore={hasMore} />
+        </View>
+      }
+      ListEmptyComponent={
+        search.isPending ? (
+          <ListSkeleton cardHeight={88} />
+        ) : (
+          <NoResults hasSearched={Boolean(latestSearch)} onAddEvent={onAddEvent} />
+        )
+      }
+      ListFooterComponent={
+        hasMore ? (
+          <Button
+            variant="outline"
+            label={t('find.showMore')}
+            isLoading={paging.isPending}
+            onPress={paging.run}
+          />
+        ) : null
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  resultsHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
+});

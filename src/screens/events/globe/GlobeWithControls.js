@@ -1,0 +1,54 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsMotionReduced } from '../../../hooks/useIsMotionReduced';
+import { RoundButton } from '../RoundButton';
+import { ZoomButtons } from '../ZoomButtons';
+import { Globe } from './Globe';
+
+/** The globe with zoom and pause buttons in its corners. A touch pauses the rotation too. */
+export function GlobeWithControls(globeProps) {
+  const { t } = useTranslation('events');
+  const globeRef = useRef(null);
+  const isFocused = useIsFocused();
+  const isMotionReduced = useIsMotionReduced();
+  const [isPaused, setIsPaused] = useState(false);
+  const pauseRotation = useCallback(() => setIsPaused(true), []);
+
+  return (
+    <View style={styles.square}>
+      <Globe
+        {...globeProps}
+        ref={globeRef}
+        isRotating={isFocused && !isPaused}
+        onInteraction={pauseRotation}
+      />
+      <ZoomButtons
+        onZoom={(factor) => globeRef.current.zoomBy(factor)}
+        style={styles.zoomButtons}
+      />
+      {!isMotionReduced && (
+        <RoundButton
+          icon={isPaused ? 'play' : 'pause'}
+          label={t(isPaused ? 'globe.rotate' : 'globe.pause')}
+          onPress={() => setIsPaused(!isPaused)}
+          style={styles.pauseButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  square: { alignSelf: 'center' },
+  zoomButtons: {
+    start: 0,
+    end: 0,
+    bottom: 0,
+    flexDirection: 'row-reverse',
+    justifyContent: 'space-between',
+  },
+  pauseButton: { position: 'absolute', top: 0, end: 0 },
+});

@@ -1,0 +1,97 @@
+import { memo, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Circle, Path, Svg } from 'react-native-svg';
+
+import { MAP_LABEL_FONT_SIZE, isLabelInside, selectMapLabels } from '../../../domain/maps/labels';
+import { useTheme } from '../../../theme/ThemeProvider';
+import { MapLabel } from '../MapLabel';
+import { LAYER_STYLES, MAP_COLORS } from './mapStyle';
+
+const CITY_DOT_RADIUS = 2.2;
+const CITY_LABEL_OFFSET = -10;
+
+function MapLayer({ path, layer: { fill, stroke, meters, points }, colors, scale }) {
+  return (
+    <Path
+      d={path}
+      fill={colors[fill] ?? 'none'}
+      stroke={colors[stroke]}
+      strokeWidth={points ? points / scale : meters}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  );
+}
+
+/** Draws the part of `map` around `x`, `y` (map units) at `scale` points per unit. */
+export const MapCanvas = memo(function MapCanvas({
+  map,
+  width,
+  height,
+  scale,
+  x = 0,
+  y = 0,
+  hasLabels = true,
+}) {
+  const colors = MAP_COLORS[useTheme().isDark ? 'dark' : 'light'];
+  const labels = useMemo(
+    () => (hasLabels ? selectMapLabels(map.labels, scale) : []),
+    [hasLabels, map, scale],
+  );
+  const labelOffset = map.isRegional ? CITY_LABEL_OFFSET : 0;
+  const projectLabel = (label) => ({
+    ...label,
+    x: (label.x - x) * scale,
+    y: (label.y - y) * scale + labelOffset,
+  });
+  const visibleLabels = labels.filter((label) =>
+    isLabelInside(projectLabel(label), { width, height }),
+  );
+  const viewBox = [x - width / scale / 2, y - height / scale / 2, width / scale, height / scale];
+  const backgroundColor = map.isRegional ? colors.water : colors.ground;
+
+  return (
+    <View aria-hidden style={[styles.canvas, { width, height, backgroundColor }]}>
+      <Svg width={width} height={height} viewBox={viewBox.join(' ')}>
+        {LAYER_STYLES.filter(({ name }) => map.layers[name]).map((layer) => (
+          <MapLayer
+            key={layer.name}
+            path={map.layers[layer.name]}
+            layer={layer}
+            colors={colors}
+            scale={scale}
+          />
+        ))}
+        {map.isRegional &&
+          visibleLabels.map((city, index) => (
+            <Circle
+              key={index}
+              cx={city.x}
+              cy={city.y}
+              r={CITY_DOT_RADIUS / scale}
+              fill={colors.label}
+            />
+          ))}
+      </Svg>
+      {visibleLabels.map((label, index) => (
+        <MapLabel
+          key={index}
+          {...projectLabel(label)}
+          fontSize={MAP_LABEL_FONT_SIZE}
+          color={colors.label}
+          shadowColor={colors.ground}
+        />
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  canvas: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ErrorBanner } from '../../../components/Banner';
+import { Icon } from '../../../components/Icon';
+import { Touchable } from '../../../components/Touchable';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { createStyles } from '../../../theme/ThemeProvider';
+import { RADIUS, SPACING } from '../../../theme/tokens';
+import { MapAttribution } from './MapAttribution';
+import { MapCanvas } from './MapCanvas';
+import { useVenueMap } from './useVenueMap';
+import { VenuePin } from './VenuePin';
+
+const VISIBLE_MAP_FRACTION = 0.8;
+
+export function MapPreview({ event }) {
+  const { t } = useTranslation('events');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const [size, handleLayout] = useLayoutSize();
+  const { map, error, retryLoading } = useVenueMap(event);
+  if (error) return <ErrorBanner error={error} onRetry={retryLoading} />;
+
+  return (
+    <View>
+      <Touchable
+        aria-label={t('map.open')}
+        onLayout={handleLayout}
+        onPress={() => navigation.navigate('StreetMap', { event })}
+        style={styles.preview}
+      >
+        {map && size && (
+          <>
+            <MapCanvas
+              map={map}
+              {...size}
+              scale={size.width / (2 * map.radius * VISIBLE_MAP_FRACTION)}
+            />
+            <VenuePin label={map.isRegional && event.city} />
+          </>
+        )}
+        <View style={styles.expand}>
+          <Icon name="arrow-expand" size={16} />
+        </View>
+      </Touchable>
+      <View style={styles.attribution}>{map && <MapAttribution map={map} />}</View>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  preview: {
+    height: 190,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.fill,
+  },
+  expand: {
+    position: 'absolute',
+    top: SPACING.sm,
+    end: SPACING.sm,
+    padding: SPACING.sm,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surface,
+  },
+  attribution: { minHeight: 28 },
+}));

@@ -1,0 +1,92 @@
+import { DEFAULT_LINK_EXPIRY_DAYS } from '@metwell/core/events/globeEvents';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorBanner, OfflineBanner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { Screen } from '../../../components/Screen';
+import { SelectField } from '../../../components/SelectField';
+import { Text } from '../../../components/Text';
+import { useAdapters } from '../../../hooks/useAdapters';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import {
+  useCreateGlobeLinkMutation,
+  useRenderGlobeMutation,
+} from '../../../store/events/eventsApi';
+import { FORM_MAX_WIDTH } from '../../../theme/tokens';
+import { PeriodChips } from '../globe/PeriodChips';
+import { EventChecklist } from './EventChecklist';
+import { FormatPicker } from './FormatPicker';
+import { SharePreview } from './SharePreview';
+import { useExpiryOptions } from './useExpiryOptions';
+import { useSharedEvents } from './useSharedEvents';
+
+export function ShareGlobeScreen({ navigation, route }) {
+  const { t } = useTranslation('events');
+  const { files } = useAdapters();
+  const expiryOptions = useExpiryOptions();
+  const [period, setPeriod] = useState(route.params.period);
+  const [format, setFormat] = useState('picture');
+  const [expiryDays, setExpiryDays] = useState(DEFAULT_LINK_EXPIRY_DAYS);
+  const [renderGlobe] = useRenderGlobeMutation();
+  const [createGlobeLink] = useCreateGlobeLinkMutation();
+  const selection = useSharedEvents(period, format);
+  const isLink = format === 'link';
+
+  async function shareFile() {
+    const file = await renderGlobe({ format, period, events: selection.sharedEvents }).unwrap();
+    if (navigation.isFocused()) await files.shareFile(file);
+  }
+
+  async function createLink() {
+    await createGlobeLink({ ...selection.linkSelection, period, expiryDays }).unwrap();
+    if (navigation.isFocused()) navigation.replace('SharedLinks');
+  }
+
+  const share = useAsyncAction(isLink ? createLink : shareFile, { isErrorInline: true });
+  const footer = (
+    <>
+      <ErrorBanner error={share.error} onRetry={share.run} />
+      <Button
+        icon={isLink ? 'link-variant' : 'export-variant'}
+        label={t(share.isPending ? 'share.preparing' : `share.submit.${format}`)}
+        isLoading={share.isPending}
+        isDisabled={!isLink && selection.sharedEvents.length === 0}
+        onPress={share.run}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('share.title')}
+      leading="close"
+      actions={[
+        {
+          icon: 'link-variant',
+          label: t('links.title'),
+          onPress: () => navigation.navigate('SharedLinks'),
+        },
+      ]}
+      maxWidth={FORM_MAX_WIDTH}
+      footer={footer}
+    >
+      <OfflineBanner message={t('globe.offline')} />
+      <FormatPicker value={format} onChange={setFormat} />
+      <SharePreview events={selection.sharedEvents} period={period} format={format} />
+      <PeriodChips value={period} onChange={setPeriod} />
+      <Text variant="caption" color="textSecondary">
+        {t(isLink ? 'share.linkPrivacy' : 'share.filePrivacy')}
+      </Text>
+      {isLink && (
+        <SelectField
+          label={t('links.expiry')}
+          options={expiryOptions}
+          value={expiryDays}
+          onChange={setExpiryDays}
+        />
+      )}
+      <EventChecklist period={period} selection={selection} />
+    </Screen>
+  );
+}

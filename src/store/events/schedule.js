@@ -1,0 +1,106 @@
+import { normalizeCustomEvent } from '@metwell/core/events/globeEvents';
+import { createSelector } from '@reduxjs/toolkit';
+import sortBy from 'lodash/sortBy';
+
+import { createRecord, deleteRecord, updateRecord } from '../../sync/changes';
+import {
+  selectContacts,
+  selectContactsById,
+  selectFollowUpsByContact,
+  selectInteractions,
+  selectRecord,
+  selectRecords,
+  selectRecordsById,
+} from '../recordSelectors';
+import { saveChanges } from '../sync/syncThunks';
+import { selectEvent, selectEvents } from './eventCache';
+
+const normalizeEvent = (event) => (event?.isCustom ? normalizeCustomEvent(event) : event);
+
+export const selectAttendance = (state, eventId) => selectRecord(state, 'attendance', eventId);
+
+/** Like `selectEvent`, but a custom event has dates too. */
+export const selectNormalizedEvent = createSelector([selectEvent], normalizeEvent, {
+  devModeChecks: { identityFunctionCheck: 'never' },
+});
+
+/** A Map from event id to the Set of contacts met there, for the first time or again. */
+export const selectMetContactIdsByEvent = createSelector(
+  [selectContacts, selectInteractions],
+  (contacts, interactions) => {
+    const contactIdsByEvent = new Map();
+    function addMeeting(eventId, contactId) {
+      if (eventId)
+        contactIdsByEvent.set(
+          eventId,
+          (contactIdsByEvent.get(eventId) ?? new Set()).add(contactId),
+        );
+    }
+    contacts.forEach(({ eventId, id }) => addMeeting(eventId, id));
+    interactions.forEach(
+      ({ kind, eventId, contactId }) => kind === 'meeting' && addMeeting(eventId, contactId),
+    );
+    return contactIdsByEvent;
+  },
+);
+
+/** `{ event, status, peopleCount }` for each planned, attended or custom event. */
+export const selectScheduleEntries = createSelector(
+  [selectEvents, (state) => selectRecordsById(state, 'attendance'), selectMetContactIdsByEvent],
+  (events, attendanceById, contactIdsByEvent) =>
+    events
+      .filter((event) => event.isCustom || attendanceById[event.id]?.status)
+      .map((event) => ({
+        event: normalizeEvent(event),
+        status: attendanceById[event.id]?.status ?? null,
+        peopleCount: contactIdsByEvent.get(event.id)?.size ?? 0,
+      })),
+);
+
+/** @param {{ status?: string | null, contactIds?: string[] }} values */
+export const saveAttendance = (eventId, values) => (dispatch, getState) => {
+  const attendance = selectAttendance(getState(), eventId);
+  const change = attendance
+    ? updateRecord('attendance', attendance, values)
+    : createRecord('attendance', { ...values, id: eventId });
+  return dispatch(saveChanges([change]));
+};
+
+/** The contacts met at `eventId` as `{ contact, isFollowedUp }`, those still waiting first. */
+export const selectPeopleMet = createSelector(
+  [
+    (state, eventId) => selectMetContactIdsByEvent(state).get(eventId),
+    selectContactsById,
+    selectFollowUpsByContact,
+    (state) => selectRecordsById(state, 'interactions'),
+    (state, eventId) => eventId,
+  ],
+  (contactIds = [], contactsById, followUpsByContact, interactionsById, eventId) => {
+    const people = [...contactIds].map((contactId) => {
+      const contact = contactsById[contactId];
+      const isFollowedUp = (followUpsByContact[contactId] ?? []).some(
+        ({ status, interactionId }) =>
+          // Any mail follows up a first meeting; a later meeting needs its own.
+          status === 'sent' &&
+          (contact.eventId === eventId || interactionsById[interactionId]?.eventId === eventId),
+      );
+      return { contact, isFollowedUp };
+    });
+    return sortBy(people, 'isFollowedUp', 'contact.fullName');
+  },
+);
+
+/** Deletes a custom event. Its contacts and meetings remain, without an event. */
+export function listEventDeletionChanges(state, event) {
+  const attendance = selectAttendance(state, event.id);
+  const unlinkChanges = ['contacts', 'interactions'].flatMap((collection) =>
+    selectRecords(state, collection)
+      .filter((record) => record.eventId === event.id)
+      .map((record) => updateRecord(collection, record, { eventId: null })),
+  );
+  return [
+    ...unlinkChanges,
+    ...(attendance ? [deleteRecord('attendance', attendance)] : []),
+    deleteRecord('customEvents', event),
+  ];
+}
