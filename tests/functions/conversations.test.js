@@ -4,7 +4,7 @@ import { deleteMemberData } from '../../functions/src/services/members/deleteMem
 import { sendDueReminders } from '../../functions/src/services/messages/unreadReminders.js';
 import { readMail } from '../support/backend.js';
 import { createTestServer, matchRefusal } from '../support/functions.js';
-import { createMemberContact, seedBlock, updateUser } from '../support/members.js';
+import { buildMemberContact, seedBlock, updateUser } from '../support/members.js';
 
 const START_TIME = new Date('2027-02-16T09:00:00Z');
 
@@ -56,7 +56,7 @@ describe('requests', () => {
   });
 
   test('a first message from a contact is not a request', async () => {
-    await server.seedRecords(jonas, { contacts: [createMemberContact(lena)] });
+    await server.seedRecords(jonas, { contacts: [buildMemberContact(lena)] });
 
     await sendMessage(lena, jonas);
 
@@ -120,7 +120,7 @@ describe('unread counts', () => {
 });
 
 describe('interactions', () => {
-  beforeEach(() => server.seedRecords(jonas, { contacts: [createMemberContact(lena)] }));
+  beforeEach(() => server.seedRecords(jonas, { contacts: [buildMemberContact(lena)] }));
 
   test('a day of messages records one interaction on the contact', async () => {
     await sendMessage(lena, jonas);
@@ -212,7 +212,7 @@ describe('reports', () => {
 });
 
 test("deleteMemberData removes the conversation and the other member's references", async () => {
-  await server.seedRecords(jonas, { contacts: [createMemberContact(lena)] });
+  await server.seedRecords(jonas, { contacts: [buildMemberContact(lena)] });
   const { data: message } = await sendMessage(lena, jonas);
   await seedBlock(server, jonas, lena);
 

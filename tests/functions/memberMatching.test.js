@@ -10,7 +10,8 @@ import {
 import { writeRecords } from '../../functions/src/services/records.js';
 import { createEmailAddress } from '../support/backend.js';
 import { createTestServer, matchRefusal } from '../support/functions.js';
-import { createContact, updateUser } from '../support/members.js';
+import { updateUser } from '../support/members.js';
+import { buildContact } from '../support/records.js';
 
 let lena;
 const server = createTestServer();
@@ -29,7 +30,7 @@ async function matchHashes(hashes) {
   return (await server.callFunction('matchMembers', { hashes }, lena)).matches;
 }
 
-const seedContact = (fields) => server.seedRecords(lena, { contacts: [createContact(fields)] });
+const seedContact = (fields) => server.seedRecords(lena, { contacts: [buildContact(fields)] });
 const linkContacts = () => server.callFunction('linkContacts', {}, lena);
 
 function updateContact(fields) {
@@ -167,7 +168,7 @@ describe('member links', () => {
 
   test('a large import is linked page by page', async () => {
     const jonas = await createMember();
-    const contacts = times(400, (index) => createContact({ id: `imported-${index}` }));
+    const contacts = times(400, (index) => buildContact({ id: `imported-${index}` }));
     await server.seedRecords(lena, { contacts });
     await seedContact({ emails: [jonas.email] });
 

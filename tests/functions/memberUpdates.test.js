@@ -4,7 +4,7 @@ import { findMemberAttendees } from '../../functions/src/services/members/findMe
 import { UPDATE_PAGE_SIZE } from '../../functions/src/services/members/readUpdateFeed.js';
 import { createTestServer, matchRefusal } from '../support/functions.js';
 import {
-  createMemberContact,
+  buildMemberContact,
   seedBlock,
   seedMutualContacts,
   updateUser,
@@ -36,7 +36,7 @@ beforeEach(async () => {
 });
 
 const readFeed = (user, cursor) => server.callFunction('listMemberUpdates', { cursor }, user);
-const readUpdates = async (user) => (await readFeed(user)).updates;
+const readUpdates = async (user) => (await readFeed(user)).items;
 const createPost = (text = 'We are hiring.') =>
   server.callFunction('createUpdatePost', { postId: 'post-1', text }, jonas);
 const findAttendees = (user) =>
@@ -52,7 +52,7 @@ describe('audience', () => {
 
   test('holding a member as a contact is not enough to follow them', async () => {
     const follower = await server.createUser();
-    await server.seedRecords(follower, { contacts: [createMemberContact(jonas)] });
+    await server.seedRecords(follower, { contacts: [buildMemberContact(jonas)] });
 
     expect(await readUpdates(follower)).toEqual([]);
     expect(await findAttendees(follower)).toEqual({});
@@ -102,7 +102,7 @@ describe('plans', () => {
   });
 
   test('a member who is held twice counts once', async () => {
-    await server.seedRecords(lena, { contacts: [createMemberContact(jonas, { id: 'duplicate' })] });
+    await server.seedRecords(lena, { contacts: [buildMemberContact(jonas, { id: 'duplicate' })] });
 
     expect((await findAttendees(lena))[EVENT.id]).toHaveLength(1);
   });
@@ -169,8 +169,8 @@ describe('posts', () => {
     const firstPage = await readFeed(lena);
     const secondPage = await readFeed(lena, firstPage.nextCursor);
 
-    const ids = [...firstPage.updates, ...secondPage.updates].map(({ id }) => id);
+    const ids = [...firstPage.items, ...secondPage.items].map(({ id }) => id);
     expect(new Set(ids).size).toBe(postCount);
-    expect(secondPage).toMatchObject({ updates: { length: 2 }, nextCursor: null });
+    expect(secondPage).toMatchObject({ items: { length: 2 }, nextCursor: null });
   });
 });

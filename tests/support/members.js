@@ -1,46 +1,15 @@
-/** Returns a complete contact record, for seeding. */
-export function createContact(fields) {
-  return {
-    id: 'contact-1',
-    fullName: 'Jonas Lindqvist',
-    title: '',
-    company: '',
-    emails: [],
-    phones: [],
-    website: '',
-    notes: '',
-    cardText: '',
-    sector: null,
-    priority: false,
-    eventId: null,
-    groupId: null,
-    metAt: null,
-    lastInteractionAt: null,
-    source: 'manual',
-    scanDay: null,
-    remindAt: null,
-    importId: null,
-    createdAt: '2026-10-01T09:00:00.000Z',
-    ...fields,
-  };
-}
+import { buildContact } from './records.js';
 
 /** Returns a contact record that is linked to `member`, with the id `contact-<member id>`. */
-export function createMemberContact(member, fields) {
-  return createContact({
-    id: `contact-${member.id}`,
-    fullName: member.name,
-    title: member.title,
-    company: member.company,
-    memberUserId: member.id,
-    ...fields,
-  });
+export function buildMemberContact({ id, name, title, company }, fields) {
+  const contact = buildContact({ id: `contact-${id}`, fullName: name, title, company, ...fields });
+  return { ...contact, memberUserId: id };
 }
 
 export function seedMutualContacts(backend, user, otherUser) {
   return Promise.all([
-    backend.seedRecords(user, { contacts: [createMemberContact(otherUser)] }),
-    backend.seedRecords(otherUser, { contacts: [createMemberContact(user)] }),
+    backend.seedRecords(user, { contacts: [buildMemberContact(otherUser)] }),
+    backend.seedRecords(otherUser, { contacts: [buildMemberContact(user)] }),
   ]);
 }
 

@@ -5,6 +5,10 @@ import memoize from 'lodash/memoize.js';
 
 const PRIVATE_KEY_LENGTH = 32;
 
+export function getKeyPairStorageKey(userId) {
+  return `deviceKeyPair.${userId}`;
+}
+
 /** Returns a new X25519 `{ privateKey, publicKey }`, both base64. */
 export function generateKeyPair(secureRandom) {
   const privateKey = secureRandom.getRandomBytes(PRIVATE_KEY_LENGTH);

@@ -40,7 +40,6 @@ export function processNewMessage(dependencies) {
     ({ params, data }) =>
       applyNewMessage(dependencies, {
         conversationId: params.conversationId,
-        senderId: data.get('senderId'),
         sentAt: data.get('sentAt').toDate(),
       }),
   );

@@ -7,7 +7,7 @@ import { convertSnapshot, readRecord } from '../records.js';
 
 const UPDATE_LIFETIME = { days: 180 };
 const POST_LIMIT = { name: 'updatePosts', maxCount: 20, windowSeconds: 86_400 };
-const EVENT_FIELDS = ['id', 'name', 'startDate', 'endDate', 'city'];
+const EVENT_FIELDS = ['id', 'name', 'startDate', 'endDate', 'city', 'country'];
 
 function getUpdateReference({ firestore }, userId, key) {
   return firestore.collection('memberUpdates').doc(`${userId}_${key}`);

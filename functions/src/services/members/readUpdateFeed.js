@@ -27,7 +27,7 @@ async function readUpdatePage({ firestore }, authorIds, cursor) {
   return orderBy(updates, ['createdAt', 'id'], ['desc', 'desc']).slice(0, UPDATE_PAGE_SIZE);
 }
 
-/** Returns `{ updates, nextCursor }`: the user's own updates and mutual contacts', newest first. */
+/** Returns `{ items, nextCursor }`: the user's own updates and mutual contacts', newest first. */
 export async function readUpdateFeed(dependencies, user, cursor) {
   const mutualContacts = await findMutualContacts(dependencies, user.id);
   const authors = [user, ...mutualContacts.map(({ member }) => member)];
@@ -44,10 +44,10 @@ export async function readUpdateFeed(dependencies, user, cursor) {
     );
   } while (nextCursor && visibleUpdates.length === 0);
 
-  const updates = visibleUpdates.map(({ userId, expiresAt, ...update }) => ({
+  const items = visibleUpdates.map(({ userId, expiresAt, ...update }) => ({
     ...update,
     authorId: userId,
     authorName: authorsById.get(userId).name,
   }));
-  return { updates, nextCursor };
+  return { items, nextCursor };
 }

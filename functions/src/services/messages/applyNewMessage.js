@@ -3,7 +3,7 @@ import { DateTime } from 'luxon';
 
 import { readUsers } from '../members/batchReads.js';
 import { ignoreDeletedAccount } from '../members/ignoreDeletedAccount.js';
-import { runRecordTransaction } from '../records.js';
+import { readRecord, runRecordTransaction } from '../records.js';
 import {
   getConversationReference,
   readLinkedContacts,
@@ -16,12 +16,13 @@ function getLocalDate(time, timeZone) {
 }
 
 /** The interaction's id holds the user's local date, which limits it to one a day. */
-function recordInteraction(dependencies, user, contactId, sentAt) {
+async function recordInteraction(dependencies, user, contactId, sentAt) {
   const interactionId = `message_${contactId}_${getLocalDate(sentAt, user.timeZone)}`;
   const at = sentAt.toISOString();
-  return runRecordTransaction(dependencies, user.id, async (records) => {
+  if (await readRecord(dependencies, user.id, 'interactions', interactionId)) return;
+  await runRecordTransaction(dependencies, user.id, async (records) => {
     const contact = await records.get('contacts', contactId);
-    if (!contact || (await records.get('interactions', interactionId))) return;
+    if (!contact) return;
     records.set('interactions', interactionId, {
       contactId,
       kind: 'message',
@@ -37,20 +38,23 @@ function recordInteraction(dependencies, user, contactId, sentAt) {
   });
 }
 
-async function applyMessageToMember(dependencies, { user, peer, senderId, sentAt }) {
-  await refreshSummary(dependencies, { user, peer, isAccepted: user.id === senderId });
+async function applyMessageToMember(dependencies, { conversationId, sentAt }, user, peer) {
+  // In a burst, the refresh for a later message has already counted this one.
+  const summary = await readRecord(dependencies, user.id, 'conversationSummaries', conversationId);
+  const isCounted = summary?.lastMessage?.sentAt > sentAt.toISOString();
+  if (!isCounted) await refreshSummary(dependencies, { user, peer });
   for (const contact of await readLinkedContacts(dependencies, user.id, peer.id)) {
     await recordInteraction(dependencies, user, contact.id, sentAt);
   }
 }
 
-/** Updates both members' summaries and contact histories for a message sent at the Date `sentAt`. */
-export async function applyNewMessage(dependencies, { conversationId, senderId, sentAt }) {
-  const conversation = await getConversationReference(dependencies, conversationId).get();
+/** Updates both members' summaries and contact histories for `{ conversationId, sentAt: Date }`. */
+export async function applyNewMessage(dependencies, message) {
+  const conversation = await getConversationReference(dependencies, message.conversationId).get();
   const [first, second] = await readUsers(dependencies, conversation.get('memberIds') ?? []);
   if (!second) return;
   await Promise.all([
-    applyMessageToMember(dependencies, { user: first, peer: second, senderId, sentAt }),
-    applyMessageToMember(dependencies, { user: second, peer: first, senderId, sentAt }),
+    applyMessageToMember(dependencies, message, first, second),
+    applyMessageToMember(dependencies, message, second, first),
   ]).catch(ignoreDeletedAccount);
 }

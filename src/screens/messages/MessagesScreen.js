@@ -1,0 +1,116 @@
+import isEmpty from 'lodash/isEmpty';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { ActionSheet } from '../../components/ActionSheet';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { selectContactsByMemberId } from '../../store/messages/conversationSelectors';
+import { SPACING } from '../../theme/tokens';
+import { CommunitiesView } from '../communities/CommunitiesView';
+import { ChatsView } from './chats/ChatsView';
+import { RecipientSheet } from './chats/RecipientSheet';
+import { Conversation } from './conversation/ConversationScreen';
+import { UpdatesView } from './updates/UpdatesView';
+
+const SEGMENTS = ['chats', 'communities', 'updates'];
+
+function ConversationPane({ peerId }) {
+  const { t } = useTranslation('messages');
+  if (peerId) return <Conversation key={peerId} peerId={peerId} leading={null} />;
+  return (
+    <Screen leading={null}>
+      <EmptyState
+        icon="message-lock-outline"
+        title={t('chats.chooseTitle')}
+        message={t('chats.chooseMessage')}
+      />
+    </Screen>
+  );
+}
+
+export function MessagesScreen({ navigation }) {
+  const { t } = useTranslation('messages');
+  const [segment, setSegment] = useState(SEGMENTS[0]);
+  const [selectedPeerId, setSelectedPeerId] = useState(null);
+  const [isRecipientSheetVisible, setIsRecipientSheetVisible] = useState(false);
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const hasMemberContacts = useSelector((state) => !isEmpty(selectContactsByMemberId(state)));
+  const isSplit = useIsWideLayout() && segment === 'chats';
+
+  const openConversation = useCallback(
+    (userId) =>
+      isSplit ? setSelectedPeerId(userId) : navigation.navigate('Conversation', { userId }),
+    [isSplit, navigation],
+  );
+  const openPeople = () => navigation.navigate('PeopleYouKnow');
+  const startMessage = () => (hasMemberContacts ? setIsRecipientSheetVisible(true) : openPeople());
+
+  const headerActions = [
+    { icon: 'square-edit-outline', label: t('chats.newMessage'), onPress: startMessage },
+    { icon: 'dots-horizontal', label: t('actions.more'), onPress: () => setIsMenuVisible(true) },
+  ];
+  const menuActions = [
+    { icon: 'devices', label: t('devices.title'), onPress: () => navigation.navigate('Devices') },
+    {
+      icon: 'cancel',
+      label: t('block.title'),
+      onPress: () => navigation.navigate('BlockedMembers'),
+    },
+  ];
+
+  return (
+    <View style={styles.layout}>
+      <View style={isSplit ? styles.listPane : styles.fill}>
+        <Screen
+          title={t('tabs.messages')}
+          leading={{ icon: 'account-search', label: t('people.title'), onPress: openPeople }}
+          actions={headerActions}
+          isScrollable={false}
+        >
+          <SegmentedControl
+            options={SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))}
+            value={segment}
+            onChange={setSegment}
+            style={styles.segments}
+          />
+          <View style={styles.fill}>
+            {segment === 'chats' && (
+              <ChatsView
+                selectedPeerId={isSplit ? selectedPeerId : null}
+                onOpen={openConversation}
+                onFindPeople={openPeople}
+              />
+            )}
+            {segment === 'communities' && <CommunitiesView />}
+            {segment === 'updates' && <UpdatesView />}
+          </View>
+        </Screen>
+      </View>
+      {isSplit && <ConversationPane peerId={selectedPeerId} />}
+      {isRecipientSheetVisible && (
+        <RecipientSheet
+          onSelect={openConversation}
+          onClose={() => setIsRecipientSheetVisible(false)}
+        />
+      )}
+      <ActionSheet
+        isVisible={isMenuVisible}
+        title={t('tabs.messages')}
+        actions={menuActions}
+        onClose={() => setIsMenuVisible(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layout: { flex: 1, flexDirection: 'row', gap: SPACING.md },
+  listPane: { width: '40%', minWidth: 320, maxWidth: 400 },
+  fill: { flex: 1 },
+  segments: { marginHorizontal: SPACING.lg, marginTop: SPACING.lg },
+});

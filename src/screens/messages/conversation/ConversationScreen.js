@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { ActionSheet } from '../../../components/ActionSheet';
+import { Badge } from '../../../components/Badge';
+import { Banner, OfflineBanner } from '../../../components/Banner';
+import { Screen } from '../../../components/Screen';
+import { Touchable } from '../../../components/Touchable';
+import { selectIsRequest } from '../../../store/messages/conversationSelectors';
+import { SPACING, TOUCH_TARGET } from '../../../theme/tokens';
+import { useFingerprint } from '../security/useFingerprint';
+import { Composer } from './Composer';
+import { ReportSheet } from './ReportSheet';
+import { RequestActions } from './RequestActions';
+import { Thread } from './Thread';
+import { useBlockActions } from './useBlockActions';
+import { usePeer } from './usePeer';
+
+function LockIndicator({ peerId, onPress }) {
+  const { t } = useTranslation('messages');
+  const { isVerified } = useFingerprint(peerId);
+  const badge = isVerified
+    ? { icon: 'shield-check', label: t('thread.verified') }
+    : { icon: 'lock', label: t('thread.encrypted') };
+  return (
+    <Touchable onPress={onPress} style={styles.lock}>
+      <Badge tone="success" {...badge} />
+    </Touchable>
+  );
+}
+
+/** A conversation with its header. `leading` is null where it sits beside the list. */
+export function Conversation({ peerId, leading }) {
+  const { t } = useTranslation('messages');
+  const navigation = useNavigation();
+  const peer = usePeer(peerId);
+  const isRequest = useSelector((state) => selectIsRequest(state, peerId));
+  const { isBlocked, blockPeer, unblockPeer, confirmBlock } = useBlockActions(peer);
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const [isReportVisible, setIsReportVisible] = useState(false);
+
+  const openFingerprint = () => navigation.navigate('Fingerprint', { userId: peerId });
+  const openContact = () => navigation.navigate('ContactDetail', { contactId: peer.contactId });
+  const openReport = () => setIsReportVisible(true);
+  const blockAction = isBlocked
+    ? { icon: 'account-check-outline', label: t('block.unblock'), onPress: unblockPeer }
+    : { icon: 'cancel', label: t('block.action'), onPress: confirmBlock, isDestructive: true };
+  const menuActions = [
+    peer.contactId && {
+      icon: 'account-outline',
+      label: t('thread.viewContact'),
+      onPress: openContact,
+    },
+    { icon: 'shield-check-outline', label: t('fingerprint.title'), onPress: openFingerprint },
+    peer.hasConversation && blockAction,
+    peer.hasConversation && {
+      icon: 'flag-outline',
+      label: t('report.action'),
+      onPress: openReport,
+      isDestructive: true,
+    },
+  ];
+
+  function renderFooter() {
+    if (isBlocked)
+      return (
+        <Banner
+          icon="cancel"
+          message={t('block.notice', { name: peer.name })}
+          action={blockAction}
+        />
+      );
+    if (isRequest)
+      return <RequestActions peer={peer} onBlock={confirmBlock} onReport={openReport} />;
+    return <Composer peer={peer} />;
+  }
+
+  return (
+    <Screen
+      title={peer.name}
+      leading={leading}
+      actions={[
+        {
+          icon: 'dots-horizontal',
+          label: t('actions.more'),
+          onPress: () => setIsMenuVisible(true),
+        },
+      ]}
+      isScrollable={false}
+      footer={renderFooter()}
+    >
+      <LockIndicator peerId={peerId} onPress={openFingerprint} />
+      <OfflineBanner message={t('chats.offline')} style={styles.banner} />
+      <Thread peer={peer} onCompareCodes={openFingerprint} />
+      <ActionSheet
+        isVisible={isMenuVisible}
+        title={peer.name}
+        actions={menuActions}
+        onClose={() => setIsMenuVisible(false)}
+      />
+      {isReportVisible && (
+        <ReportSheet peer={peer} onReported={blockPeer} onClose={() => setIsReportVisible(false)} />
+      )}
+    </Screen>
+  );
+}
+
+export function ConversationScreen({ route }) {
+  const { userId } = route.params;
+  return <Conversation key={userId} peerId={userId} />;
+}
+
+const styles = StyleSheet.create({
+  lock: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  banner: { marginHorizontal: SPACING.lg, marginBottom: SPACING.xs },
+});

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { Avatar } from '../../../components/Avatar';
+import { OfflineBanner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { ListRow } from '../../../components/ListRow';
+import { Screen } from '../../../components/Screen';
+import { ListSkeleton } from '../../../components/Skeleton';
+import { selectBlockedSummaries } from '../../../store/messages/conversationSelectors';
+import { selectHasDownloaded } from '../../../store/sync/syncSelectors';
+import { FORM_MAX_WIDTH } from '../../../theme/tokens';
+import { useBlockActions } from '../conversation/useBlockActions';
+import { usePeer } from '../conversation/usePeer';
+
+function BlockedMemberRow({ peerId }) {
+  const { t } = useTranslation('messages');
+  const peer = usePeer(peerId);
+  const { unblockPeer } = useBlockActions(peer);
+  return (
+    <ListRow
+      leading={<Avatar name={peer.name} />}
+      title={peer.name}
+      subtitle={peer.company}
+      trailing={
+        <Button
+          variant="link"
+          label={t('block.unblock')}
+          accessibilityHint={peer.name}
+          onPress={unblockPeer}
+        />
+      }
+    />
+  );
+}
+
+function BlockedMemberList() {
+  const { t } = useTranslation('messages');
+  const summaries = useSelector(selectBlockedSummaries);
+  const hasDownloaded = useSelector(selectHasDownloaded);
+
+  if (!hasDownloaded) return <ListSkeleton rowCount={2} />;
+  if (summaries.length === 0) {
+    return (
+      <EmptyState
+        icon="account-cancel-outline"
+        title={t('block.emptyTitle')}
+        message={t('block.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <Card variant="list">
+      {summaries.map(({ peerId }) => (
+        <BlockedMemberRow key={peerId} peerId={peerId} />
+      ))}
+    </Card>
+  );
+}
+
+export function BlockedMembersScreen() {
+  const { t } = useTranslation('messages');
+  return (
+    <Screen title={t('block.title')} maxWidth={FORM_MAX_WIDTH}>
+      <OfflineBanner message={t('block.offline')} />
+      <BlockedMemberList />
+    </Screen>
+  );
+}

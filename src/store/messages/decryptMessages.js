@@ -1,0 +1,43 @@
+import { messageContentSchema } from '@metwell/core/messages/messageSchemas';
+import groupBy from 'lodash/groupBy';
+
+import { decryptMessage } from '../../domain/encryption/messageCipher';
+import { downloadMemberDevices, selectMemberDevices } from './deviceThunks';
+import { loadLocalDevice } from './localDevice';
+
+const loadSenderDevices = (senderId, messages) => (dispatch, getState) => {
+  const devices = selectMemberDevices(getState(), senderId) ?? [];
+  const isCached = ({ senderDeviceId }) => devices.some(({ id }) => id === senderDeviceId);
+  return messages.every(isCached) ? devices : dispatch(downloadMemberDevices(senderId));
+};
+
+function readContent(message, keys) {
+  try {
+    return messageContentSchema.parse(decryptMessage(message, keys));
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * Resolves to `{ id, senderId, sentAt, state, content }` for each stored message. `content` is null
+ * if this device cannot read it. Rejects if a sender's key has to be downloaded and cannot be.
+ */
+export const decryptMessages = (conversationId, messages) => async (dispatch) => {
+  const localDevice = await dispatch(loadLocalDevice());
+  const devicesBySenderId = {};
+  for (const [senderId, sentMessages] of Object.entries(groupBy(messages, 'senderId'))) {
+    devicesBySenderId[senderId] = await dispatch(loadSenderDevices(senderId, sentMessages));
+  }
+
+  return messages.map((message) => ({
+    id: message.id,
+    senderId: message.senderId,
+    sentAt: message.sentAt,
+    state: 'sent',
+    content: readContent(
+      { ...message, conversationId },
+      { localDevice, senderDevices: devicesBySenderId[message.senderId] },
+    ),
+  }));
+};

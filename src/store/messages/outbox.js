@@ -1,0 +1,117 @@
+/** Unsent messages wait on the device, and are encrypted at upload for the devices active then. */
+import { getConversationId } from '@metwell/core/messages/identifiers';
+import { messageContentSchema } from '@metwell/core/messages/messageSchemas';
+
+import { encryptMessage } from '../../domain/encryption/messageCipher';
+import { callFunction } from '../../services/callFunction';
+import { createMessage } from '../../services/messageService';
+import { RequestError } from '../../services/requests';
+import { createId } from '../../sync/changes';
+import { removeLocalRecords, saveLocalRecords } from '../localRecords';
+import { selectUserId } from '../session/sessionSlice';
+import { selectPendingOperations } from '../sync/syncSelectors';
+import { synchronize } from '../sync/syncThunks';
+import { selectOutbox, selectOutgoingMessages, selectSummary } from './conversationSelectors';
+import { downloadMemberDevices, registerDevice } from './deviceThunks';
+import { loadLocalDevice } from './localDevice';
+import { addUploadedMessage } from './threadApi';
+
+const saveOutgoingMessages = (messages) => saveLocalRecords('outgoingMessages', messages);
+
+export const removeOutgoingMessage = (messageId) =>
+  removeLocalRecords('outgoingMessages', [messageId]);
+
+/** Resolves once the message is stored on the device. `peerName` labels a new conversation. */
+export const queueMessage =
+  ({ peerId, peerName, content }) =>
+  (dispatch, getState, { adapters }) => {
+    const message = {
+      id: createId(),
+      position: (selectOutbox(getState()).at(-1)?.position ?? 0) + 1,
+      peerId,
+      peerName,
+      senderId: selectUserId(getState()),
+      sentAt: adapters.clock.getCurrentTime().toISOString(),
+      state: 'sending',
+      content: messageContentSchema.parse(content),
+    };
+    return dispatch(saveOutgoingMessages([message]));
+  };
+
+/** Queues all failed messages of a conversation again, which keeps their order. */
+export const retryFailedMessages = (peerId) => (dispatch, getState) => {
+  const failed = selectOutgoingMessages(getState(), peerId).filter(
+    ({ state }) => state === 'failed',
+  );
+  return dispatch(
+    saveOutgoingMessages(failed.map((message) => ({ ...message, state: 'sending' }))),
+  );
+};
+
+/** Creates the conversation, or accepts it if it is a request. */
+export const openConversation =
+  (peerId) =>
+  async (dispatch, getState, { firebase }) => {
+    await callFunction(firebase, 'openConversation', { peerId });
+    await dispatch(synchronize());
+  };
+
+const selectHasPendingBlockChange = (state) =>
+  selectPendingOperations(state).some(({ changes }) =>
+    changes.some(({ collection }) => collection === 'blockedUsers'),
+  );
+
+const downloadActiveDevices = (userId) => async (dispatch) =>
+  (await dispatch(downloadMemberDevices(userId))).filter(({ removedAt }) => !removedAt);
+
+const loadEncryptionKeys = (senderId, peerId) => async (dispatch) => {
+  const [storedDevice, ownDevices, peerDevices] = await Promise.all([
+    dispatch(loadLocalDevice()),
+    dispatch(downloadActiveDevices(senderId)),
+    dispatch(downloadActiveDevices(peerId)),
+  ]);
+  if (peerDevices.length === 0) {
+    throw new RequestError('recipientHasNoDevice', new Error('peerId has no active device'));
+  }
+  const recipientDevices = [...ownDevices, ...peerDevices];
+  if (ownDevices.some(({ id }) => id === storedDevice.id)) {
+    return { localDevice: storedDevice, recipientDevices };
+  }
+  const localDevice = await dispatch(registerDevice());
+  const registeredDevices = await dispatch(downloadActiveDevices(senderId));
+  return { localDevice, recipientDevices: [...registeredDevices, ...peerDevices] };
+};
+
+const uploadMessage =
+  ({ id, peerId, senderId, content }) =>
+  async (dispatch, getState, { adapters, firebase }) => {
+    if (!selectSummary(getState(), peerId)) await dispatch(openConversation(peerId));
+    if (selectHasPendingBlockChange(getState())) await dispatch(synchronize());
+
+    const conversationId = getConversationId(senderId, peerId);
+    const keys = await dispatch(loadEncryptionKeys(senderId, peerId));
+    const encryptedMessage = encryptMessage(
+      { conversationId, id, senderId, content },
+      { ...keys, secureRandom: adapters.secureRandom },
+    );
+    await createMessage(firebase, conversationId, id, encryptedMessage);
+  };
+
+export const selectNextOutgoingMessage = (state) =>
+  selectOutbox(state).find((message) => message.state === 'sending');
+
+/** Rejects while the server is unreachable, so that no later message overtakes this one. */
+export const uploadNextMessage = () => async (dispatch, getState) => {
+  const message = selectNextOutgoingMessage(getState());
+  if (!message) return;
+  try {
+    await dispatch(uploadMessage(message));
+  } catch (error) {
+    if (error.reason === 'unreachable') throw error;
+    const errorReason = error.reason === 'refused' ? 'messageRefused' : error.reason;
+    await dispatch(saveOutgoingMessages([{ ...message, state: 'failed', errorReason }]));
+    return;
+  }
+  dispatch(addUploadedMessage(message));
+  await dispatch(removeOutgoingMessage(message.id));
+};

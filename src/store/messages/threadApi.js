@@ -1,0 +1,146 @@
+/** Decrypted messages. They exist only in this cache; the device stores ciphertext. */
+import { getConversationId } from '@metwell/core/messages/identifiers';
+import keyBy from 'lodash/keyBy';
+
+import { mergeLatestPage } from '../../domain/messages/mergeLatestPage';
+import { readMessagePage, subscribeToLatestPage } from '../../services/messageService';
+import { createWorker } from '../../sync/createWorker';
+import { api } from '../api';
+import { saveLocalRecords, selectLocalRecord } from '../localRecords';
+import { selectRecord } from '../recordSelectors';
+import { selectUserId } from '../session/sessionSlice';
+import { watchSelector } from '../watchSelector';
+import { selectSummary } from './conversationSelectors';
+import { decryptMessages } from './decryptMessages';
+import { createThunkQuery } from './createThunkQuery';
+
+const EMPTY_THREAD = { messages: [], hasEarlier: false, error: null };
+
+const selectConversationId = (state, peerId) => getConversationId(selectUserId(state), peerId);
+const selectThread = (state, peerId) => threadApi.endpoints.getThread.select(peerId)(state).data;
+
+/** Applies the fields that `getChanges(thread)` returns, if the thread is in the cache. */
+const updateThread = (peerId, getChanges) => (dispatch, getState) => {
+  const thread = selectThread(getState(), peerId);
+  if (!thread) return;
+  const nextThread = { ...thread, ...getChanges(thread) };
+  dispatch(threadApi.util.updateQueryData('getThread', peerId, () => nextThread));
+};
+
+/** The page that was stored when the thread was last open, else the summary's last message. */
+const loadStoredThread = (peerId) => async (dispatch, getState) => {
+  const summary = selectSummary(getState(), peerId);
+  if (!summary?.lastMessage) return EMPTY_THREAD;
+  const storedPage = selectLocalRecord(getState(), 'messagePages', peerId);
+  const { messages, hasEarlier } = storedPage ?? {
+    messages: [summary.lastMessage],
+    hasEarlier: false,
+  };
+  const decrypted = await dispatch(decryptMessages(summary.id, messages));
+  return { ...EMPTY_THREAD, messages: decrypted, hasEarlier };
+};
+
+const applyLatestPage = (peerId, page) => async (dispatch, getState) => {
+  const confirmed = selectThread(getState(), peerId).messages.filter(
+    ({ isUnconfirmed }) => !isUnconfirmed,
+  );
+  const messagesById = keyBy(confirmed, 'id');
+  const newMessages = page.messages.filter(({ id }) => !messagesById[id]);
+  const conversationId = selectConversationId(getState(), peerId);
+  Object.assign(
+    messagesById,
+    keyBy(await dispatch(decryptMessages(conversationId, newMessages)), 'id'),
+  );
+
+  const messages = page.messages.map(({ id }) => messagesById[id]);
+  dispatch(updateThread(peerId, (thread) => mergeLatestPage(thread, { ...page, messages })));
+  await dispatch(saveLocalRecords('messagePages', [{ ...page, id: peerId }]));
+};
+
+const startListener =
+  (peerId) =>
+  (dispatch, getState, { firebase }) => {
+    const setError = (error) =>
+      dispatch(updateThread(peerId, () => ({ error: error && { reason: error.reason } })));
+    let latestPage;
+    // The worker keeps a page that waits for a key download from overtaking a later one.
+    const worker = createWorker(() => dispatch(applyLatestPage(peerId, latestPage)), setError);
+    const unsubscribe = subscribeToLatestPage(firebase, selectConversationId(getState(), peerId), {
+      onData(page) {
+        latestPage = page;
+        worker.schedule();
+      },
+      onError: setError,
+    });
+    return () => {
+      unsubscribe();
+      worker.stop();
+    };
+  };
+
+/** The rules allow a listener only while the conversation exists, which its summary indicates. */
+async function listenWhileCached(peerId, { dispatch, cacheDataLoaded, cacheEntryRemoved }) {
+  await cacheDataLoaded;
+  let stopListener;
+  const stopWatching = dispatch(
+    watchSelector(
+      (state) => Boolean(selectSummary(state, peerId)),
+      (exists) => {
+        stopListener?.();
+        stopListener = exists ? dispatch(startListener(peerId)) : undefined;
+      },
+    ),
+  );
+  await cacheEntryRemoved;
+  stopWatching();
+  stopListener?.();
+}
+
+const loadEarlierMessages =
+  (peerId) =>
+  async (dispatch, getState, { firebase }) => {
+    const conversationId = selectConversationId(getState(), peerId);
+    const oldestMessage = selectThread(getState(), peerId).messages.at(-1);
+    const page = await readMessagePage(firebase, conversationId, oldestMessage);
+    const earlier = await dispatch(decryptMessages(conversationId, page.messages));
+    dispatch(
+      updateThread(peerId, ({ messages }) => {
+        const isAdjacent = messages.at(-1).id === oldestMessage.id;
+        return isAdjacent
+          ? { messages: [...messages, ...earlier], hasEarlier: page.hasEarlier }
+          : {};
+      }),
+    );
+  };
+
+const decryptLastMessage =
+  ({ conversationId }) =>
+  async (dispatch, getState) => {
+    const { lastMessage } = selectRecord(getState(), 'conversationSummaries', conversationId);
+    const [message] = await dispatch(decryptMessages(conversationId, [lastMessage]));
+    return message;
+  };
+
+/** Shows an uploaded message until the listener delivers it. */
+export const addUploadedMessage = (message) =>
+  updateThread(message.peerId, ({ messages }) =>
+    messages.some(({ id }) => id === message.id)
+      ? {}
+      : { messages: [{ ...message, state: 'sent', isUnconfirmed: true }, ...messages] },
+  );
+
+const threadApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    /** Takes a `peerId`. The data is `{ messages, hasEarlier, error }`, newest message first. */
+    getThread: build.query({
+      queryFn: createThunkQuery(loadStoredThread),
+      onCacheEntryAdded: listenWhileCached,
+    }),
+    loadEarlierMessages: build.mutation({ queryFn: createThunkQuery(loadEarlierMessages) }),
+    /** Takes `{ conversationId, messageId }`; `messageId` only keys the cache. */
+    getLastMessage: build.query({ queryFn: createThunkQuery(decryptLastMessage) }),
+  }),
+});
+
+export const { useGetThreadQuery, useLoadEarlierMessagesMutation, useGetLastMessageQuery } =
+  threadApi;
