@@ -111,10 +111,8 @@ test('private notes are included on request', async () => {
 });
 
 test.each(['docx', 'pptx'])('%s charts are native charts', async (format) => {
-  const { base64, preview } = await generateReport({ format });
-  expect(await readOfficeParts(base64, /charts\/chart\d+\.xml$/)).toHaveLength(
-    preview.charts.length,
-  );
+  const { base64, model } = await generateReport({ format });
+  expect(await readOfficeParts(base64, /charts\/chart\d+\.xml$/)).toHaveLength(model.charts.length);
 });
 
 describe('a print file', () => {
@@ -148,10 +146,10 @@ describe('languages', () => {
   });
 
   test.each(LANGUAGES)('a report in %s has no missing translation', async (locale) => {
-    const { preview } = await generateReport({ locale }, caller);
+    const { model } = await generateReport({ locale }, caller);
 
-    expect(preview.summary.title).toBe(REPORT_STRINGS[locale].summary.title);
-    expect(JSON.stringify(preview)).not.toMatch(
+    expect(model.summary.title).toBe(REPORT_STRINGS[locale].summary.title);
+    expect(JSON.stringify(model)).not.toMatch(
       /\{\{|(summary|labels|charts|actions|remarks|orbit)\.\w/,
     );
   });

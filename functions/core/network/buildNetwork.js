@@ -26,11 +26,14 @@ function listEventIds(contact, interactions) {
 /**
  * Joins contacts with their history. The map, suggestions, insights and reports all read this.
  *
+ * @param {Function} [getCompanyKey] pass the same one again to reuse its cache
  * @returns {object[]} each contact with `eventIds`, `companyKey`, `interactionCount`, `strength`,
  *   `isQuiet` and `isFollowedUp`
  */
-export function buildNetwork({ contacts, interactions, followUps, currentTime }) {
-  const getCompanyKey = createCompanyKeyGetter();
+export function buildNetwork(
+  { contacts, interactions, followUps, currentTime },
+  getCompanyKey = createCompanyKeyGetter(),
+) {
   const interactionsByContactId = groupBy(interactions, 'contactId');
   const followedUpContactIds = new Set(
     followUps

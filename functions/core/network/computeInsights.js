@@ -3,16 +3,18 @@ import range from 'lodash/range.js';
 
 export const MONTH_COUNT = 12;
 
-/** An imported contact whom the user never met at an event is owed no follow-up. */
-export function expectsFollowUp({ source, eventIds, isFollowedUp }) {
-  return isFollowedUp || source !== 'import' || eventIds.length > 0;
+/** An imported contact is owed a follow-up only after a dated meeting at an event. */
+export function isAwaitingFollowUp({ source, eventIds, metAt, isFollowedUp }) {
+  return !isFollowedUp && (source !== 'import' || (eventIds.length > 0 && Boolean(metAt)));
 }
 
 function summarizeContacts(contacts) {
-  const expectedCount = contacts.filter(expectsFollowUp).length;
+  const awaitingContacts = contacts.filter(isAwaitingFollowUp);
   const followedUpCount = contacts.filter(({ isFollowedUp }) => isFollowedUp).length;
+  const expectedCount = followedUpCount + awaitingContacts.length;
   return {
     contacts,
+    awaitingContacts,
     count: contacts.length,
     expectedCount,
     followedUpCount,
@@ -53,8 +55,8 @@ function listMonthKeys(lastMonthKey) {
 }
 
 /**
- * Counts a `buildNetwork` result. `total` and every group are `{ contacts, count, expectedCount,
- * followedUpCount, followUpRate }`; a group also has its `key`. A contact counts once for each
+ * Counts a `buildNetwork` result. `total` and every group have the fields of
+ * `summarizeContacts`; a group also has its `key`. A contact counts once for each
  * event where they were met. `byMonth` has the last twelve months, oldest first.
  *
  * @param {(time: string | Date) => string} [options.getMonthKey] YYYY-MM; local time by default
@@ -65,10 +67,14 @@ export function computeInsights(network, { currentTime, getMonthKey = getLocalMo
     total: summarizeContacts(network),
     byEvent: rankGroups(network, ({ eventIds }) => eventIds),
     bySector: rankGroups(network, ({ sector }) => [sector]),
-    byCompany: rankGroups(network, ({ companyKey }) => [companyKey]),
     byMonth: listMonthKeys(getMonthKey(currentTime)).map((key) => ({
       key,
       ...summarizeContacts(contactsByMonth.get(key) ?? []),
     })),
   };
+}
+
+/** Groups like those of `computeInsights`, one per company. */
+export function countByCompany(network) {
+  return rankGroups(network, ({ companyKey }) => [companyKey]);
 }

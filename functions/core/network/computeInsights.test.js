@@ -1,5 +1,5 @@
 import { buildNetwork } from './buildNetwork.js';
-import { computeInsights } from './computeInsights.js';
+import { computeInsights, countByCompany } from './computeInsights.js';
 
 const currentTime = '2027-02-15T12:00:00.000Z';
 const network = buildNetwork({
@@ -68,7 +68,7 @@ test('counts by sector', () => {
 });
 
 test('counts spellings of one company together', () => {
-  expect(listValues(insights.byCompany)).toEqual([
+  expect(listValues(countByCompany(network))).toEqual([
     ['nordwind', 2],
     ['fjord', 1],
   ]);
@@ -96,4 +96,9 @@ test('gives the follow-up rate of each event', () => {
 
 test('an empty network has no follow-up rate', () => {
   expect(computeInsights([], { currentTime }).total.followUpRate).toBeNull();
+});
+
+test('an event with only undated imports has no follow-up rate', () => {
+  const contact = { source: 'import', eventIds: ['essen'], metAt: null, isFollowedUp: false };
+  expect(computeInsights([contact], { currentTime }).byEvent[0].followUpRate).toBeNull();
 });

@@ -8,7 +8,7 @@ import { defineCallable } from '../defineCallable.js';
 export const generateReport = defineCallable({
   access: 'paid',
   schema: reportOptionsSchema,
-  options: { memory: '1GiB', concurrency: 1, timeoutSeconds: 180 },
+  options: { memory: '2GiB', concurrency: 1, timeoutSeconds: 180 },
   handler: async (dependencies, { user, input }) => {
     const { createReport } = await import('../../services/reports/createReport.js');
     return createReport(dependencies, user, input);

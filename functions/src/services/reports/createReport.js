@@ -12,7 +12,7 @@ import { buildReportModel } from './model/buildReportModel.js';
 import { readReportData } from './readReportData.js';
 
 const RATE_LIMIT = { name: 'reports', maxCount: 30, windowSeconds: 3600 };
-/** With base64 and the preview, this stays below the 32 MB limit of a response. */
+/** With base64 and the model, this stays below the 32 MB limit of a response. */
 const MAX_FILE_BYTES = 12_000_000;
 const MAX_FILE_TITLE_LENGTH = 50;
 
@@ -29,7 +29,7 @@ function formatFileName(title, format, localTime) {
  * Builds a report and adds it to the user's list. The file is returned and never stored.
  *
  * @param {object} options validated by `reportOptionsSchema`
- * @returns {Promise<{ report: object, preview: object, base64: string }>}
+ * @returns {Promise<{ report: object, model: object, base64: string }>}
  */
 export async function createReport(dependencies, user, options) {
   await consumeRateLimit(dependencies, RATE_LIMIT, user.id);
@@ -57,5 +57,5 @@ export async function createReport(dependencies, user, options) {
     createdAt: currentTime.toISOString(),
   };
   await writeRecords(dependencies, user.id, [{ collection: 'reports', id, fields }]);
-  return { report: { ...fields, id }, preview: model, base64: file.toString('base64') };
+  return { report: { ...fields, id }, model, base64: file.toString('base64') };
 }

@@ -1,14 +1,12 @@
-import { expectsFollowUp } from '@metwell/core/network/computeInsights';
 import { findIntroductions } from '@metwell/core/network/findIntroductions';
 import { findQuietContacts } from '@metwell/core/network/findQuietContacts';
 import orderBy from 'lodash/orderBy.js';
 
 const MAX_ACTIONS_PER_KIND = 3;
 
-function listFollowUps({ network, formatter }) {
-  const contacts = network.filter(
-    (contact) =>
-      expectsFollowUp(contact) && contact.metAt && !contact.isFollowedUp && !contact.isQuiet,
+function listFollowUps({ insights, formatter }) {
+  const contacts = insights.total.awaitingContacts.filter(
+    ({ metAt, isQuiet }) => metAt && !isQuiet,
   );
   return orderBy(contacts, 'strength', 'desc')
     .slice(0, MAX_ACTIONS_PER_KIND)

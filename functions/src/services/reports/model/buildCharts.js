@@ -47,9 +47,10 @@ export function buildCharts({ network, insights, scope, getName, formatter }) {
     createChart('bySector', listItems(bySector.slice(0, MAX_BARS), getSectorName)),
     createChart('byEvent', listItems(byEvent, getEventName)),
   ];
+  const ratedEvents = byEvent.filter(({ followUpRate }) => followUpRate !== null);
   const followUpChart =
-    byEvent.length > 1
-      ? createChart('followUpByEvent', listItems(byEvent, getEventName, 'followUpRate'), {
+    ratedEvents.length > 1
+      ? createChart('followUpByEvent', listItems(ratedEvents, getEventName, 'followUpRate'), {
           isPercent: true,
         })
       : createChart('followUpStatus', [

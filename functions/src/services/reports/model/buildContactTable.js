@@ -1,4 +1,4 @@
-import { expectsFollowUp } from '@metwell/core/network/computeInsights';
+import { isAwaitingFollowUp } from '@metwell/core/network/computeInsights';
 import { formatPhoneNumber } from '@metwell/core/phoneNumbers';
 import compact from 'lodash/compact.js';
 import keyBy from 'lodash/keyBy.js';
@@ -35,13 +35,16 @@ export function buildContactTable({ network, data, scope, includeNotes, getName,
       eventId: contact.eventId,
       at: contact.metAt,
     };
-    const followUpStatus = contact.isFollowedUp ? labels.followedUp : labels.awaitingFollowUp;
     const cells = [
       [contact.fullName, contact.title],
       [contact.company || '–', getSectorName(contact.sector)],
       [contact.emails[0], contact.phones[0] && formatPhoneNumber(contact.phones[0])],
       [getName('event', meeting.eventId), meeting.at && formatMediumDate(meeting.at)],
-      [expectsFollowUp(contact) && followUpStatus, contact.isQuiet && labels.quiet],
+      [
+        contact.isFollowedUp && labels.followedUp,
+        isAwaitingFollowUp(contact) && labels.awaitingFollowUp,
+        contact.isQuiet && labels.quiet,
+      ],
     ];
     const notes = includeNotes ? contact.notes : '';
     return {

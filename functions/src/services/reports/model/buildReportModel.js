@@ -1,6 +1,6 @@
 import { getTextDirection } from '@metwell/core/languages';
 import { buildNetwork } from '@metwell/core/network/buildNetwork';
-import { computeInsights } from '@metwell/core/network/computeInsights';
+import { computeInsights, countByCompany } from '@metwell/core/network/computeInsights';
 import { findBridges } from '@metwell/core/network/findBridges';
 import { getAffiliationName } from '@metwell/core/network/getAffiliationName';
 import cloneDeepWith from 'lodash/cloneDeepWith.js';
@@ -57,7 +57,11 @@ export async function buildReportModel(data, options) {
     ...options,
     data,
     network,
-    insights: { ...insights, byEvent: insights.byEvent.filter(({ key }) => getName('event', key)) },
+    insights: {
+      ...insights,
+      byCompany: countByCompany(network),
+      byEvent: insights.byEvent.filter(({ key }) => getName('event', key)),
+    },
     bridges: await findBridges(network, { dismissedSuggestions: data.dismissedSuggestions }),
     formatter,
     getName,

@@ -1,0 +1,99 @@
+import { seedNetworkRecords } from '../../demo/seedNetworkRecords.js';
+
+async function scrollDown(page, distance) {
+  const { width, height } = page.viewportSize();
+  await page.mouse.move(width / 2, height / 2);
+  await page.mouse.wheel(0, distance);
+}
+
+async function dragMap(page, distance) {
+  const { x, y, width, height } = await page.getByTestId('network-map').boundingBox();
+  await page.mouse.move(x + width / 2, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + distance, y + height / 2, { steps: 8 });
+  await page.mouse.up();
+}
+
+export const tours = [
+  {
+    name: 'map-and-insights',
+    account: 'paid',
+    async run({ page, t, press, capture }) {
+      await press(t('contacts:segments.map'));
+      await page.getByTestId('network-map').waitFor();
+      await capture('map');
+      await page.getByRole('radio').nth(1).click();
+      await press(t('network:map.clusterBy.company'));
+      await capture('map-introduce');
+      await page.getByRole('radio').nth(2).click();
+      await press(t('network:map.zoomIn'));
+      await capture('map-bridges');
+      await press(t('network:map.showList'));
+      await capture('map-list');
+      await press(t('actions.close'));
+      await press(t('network:map.fullScreen'));
+      await press(t('network:map.zoomIn'));
+      await capture('map-full-screen');
+      await press(t('actions.back'));
+      await press(t('contacts:segments.insights'));
+      await capture('insights');
+      await scrollDown(page, 2000);
+      await capture('insights-end');
+    },
+  },
+  {
+    name: 'reports',
+    account: 'paid',
+    async run({ page, t, press, waitForText, capture }) {
+      await press(t('contacts:segments.insights'));
+      await press(t('reports:entry.title'));
+      await press(t('reports:create'));
+      await capture('report-progress');
+      await waitForText(t('reports:preview.download'));
+      await capture('report-preview');
+      await scrollDown(page, 2200);
+      await capture('report-preview-map');
+      await scrollDown(page, 2400);
+      await capture('report-preview-contacts');
+      await Promise.all([page.waitForEvent('download'), press(t('reports:preview.download'))]);
+      await press(t('actions.back'));
+      await capture('reports');
+      await page.context().setOffline(true);
+      await press(t('reports:create'));
+      await waitForText(t('errors.unreachable'));
+      await capture('reports-offline');
+    },
+  },
+  {
+    name: 'first-contacts',
+    account: 'empty',
+    async run({ page, t, press, waitForText, capture, dependencies, user }) {
+      await press(t('contacts:segments.map'));
+      await waitForText(t('network:map.emptyTitle'));
+      await capture('map-empty');
+      await seedNetworkRecords(dependencies, user, 3);
+      await page.getByTestId('network-map').waitFor();
+      await capture('map-small');
+    },
+  },
+  {
+    name: 'large-network',
+    account: 'empty',
+    seed: ({ dependencies, user }) => seedNetworkRecords(dependencies, user, 800),
+    async run({ page, t, press, capture }) {
+      await press(t('contacts:segments.map'));
+      const map = page.getByTestId('network-map');
+      await map.waitFor();
+      await capture('map-large');
+      await map
+        .getByText(/^\p{N}+$/u)
+        .first()
+        .click({ force: true });
+      await capture('map-large-cluster');
+      await press(t('network:map.zoomIn'));
+      await press(t('network:map.zoomIn'));
+      await dragMap(page, 120);
+      await capture('map-large-names');
+    },
+  },
+];

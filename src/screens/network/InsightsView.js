@@ -1,0 +1,126 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { OfflineBanner } from '../../components/Banner';
+import { ListSkeleton } from '../../components/Skeleton';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { selectEventsById } from '../../store/events/eventCache';
+import { selectInsights, selectQuietContacts } from '../../store/network/networkSelectors';
+import { SPACING } from '../../theme/tokens';
+import { BarList } from './insights/BarList';
+import { createCountBars } from './insights/createCountBars';
+import { InsightCard } from './insights/InsightCard';
+import { KeyFigures } from './insights/KeyFigures';
+import { MonthCard } from './insights/MonthCard';
+import { QuietCard } from './insights/QuietCard';
+import { ReportsCard } from './insights/ReportsCard';
+import { NetworkStates } from './NetworkStates';
+import { useNetworkSelector } from './useNetworkSelector';
+import { useOpenContacts } from './useOpenContacts';
+
+function InsightFigures({ total, quietContacts }) {
+  const { t } = useTranslation('network');
+  const { formatNumber, formatPercent } = useFormatters();
+  const openContacts = useOpenContacts();
+  const createHandler = (title, contacts) =>
+    contacts.length > 0 ? () => openContacts(title, contacts) : undefined;
+  const figures = [
+    {
+      value: formatNumber(total.count),
+      label: t('insights.figures.contacts', { count: total.count }),
+    },
+    {
+      value: total.followUpRate === null ? '–' : formatPercent(total.followUpRate),
+      label: t('insights.figures.followedUp'),
+      onPress: createHandler(t('insights.awaitingFollowUp'), total.awaitingContacts),
+    },
+    {
+      value: formatNumber(quietContacts.length),
+      label: t('insights.figures.quiet'),
+      onPress: createHandler(t('insights.quiet'), quietContacts),
+    },
+  ];
+  return <KeyFigures figures={figures} />;
+}
+
+function BarCard({ title, bars }) {
+  if (bars.length === 0) return null;
+  return (
+    <InsightCard title={title}>
+      <BarList bars={bars} />
+    </InsightCard>
+  );
+}
+
+function Insights() {
+  const { t } = useTranslation('network');
+  const { formatNumber, formatPercent } = useFormatters();
+  const paddingBottom = useBottomInset();
+  const isWideLayout = useIsWideLayout();
+  const eventsById = useSelector(selectEventsById);
+  const { total, byMonth, bySector, byEvent } = useNetworkSelector(selectInsights);
+  const quietContacts = useNetworkSelector(selectQuietContacts);
+
+  const sectorBars = createCountBars(bySector, (sector) => t(`sectors.${sector}`), formatNumber);
+  const eventBars = createCountBars(
+    byEvent,
+    (id) => eventsById[id]?.name ?? t('fields.event'),
+    formatNumber,
+  );
+  const rateBars = byEvent
+    .map(({ followUpRate }, index) => ({
+      ...eventBars[index],
+      valueText: formatPercent(followUpRate),
+      fraction: followUpRate,
+    }))
+    .filter(({ fraction }) => fraction !== null);
+  const columnStyle = [styles.stack, isWideLayout && styles.fill];
+
+  return (
+    <ScrollView
+      testID="insights"
+      contentContainerStyle={[styles.content, styles.stack, { paddingBottom }]}
+    >
+      <OfflineBanner message={t('insights.offline')} />
+      <InsightFigures total={total} quietContacts={quietContacts} />
+      <View style={[styles.stack, isWideLayout && styles.columns]}>
+        <View style={columnStyle}>
+          <MonthCard byMonth={byMonth} />
+          <ReportsCard />
+          <BarCard title={t('insights.bySector')} bars={sectorBars} />
+        </View>
+        <View style={columnStyle}>
+          <BarCard title={t('insights.byEvent')} bars={eventBars} />
+          <BarCard title={t('insights.followUpByEvent')} bars={rateBars} />
+          <QuietCard contacts={quietContacts} />
+        </View>
+      </View>
+    </ScrollView>
+  );
+}
+
+export function InsightsView() {
+  const { t } = useTranslation('network');
+  return (
+    <NetworkStates
+      skeleton={<ListSkeleton rowCount={3} cardHeight={150} />}
+      emptyState={{
+        icon: 'chart-bar',
+        title: t('insights.emptyTitle'),
+        message: t('insights.emptyMessage'),
+      }}
+    >
+      <Insights />
+    </NetworkStates>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg },
+  stack: { gap: SPACING.md },
+  columns: { flexDirection: 'row' },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,57 @@
+import { getClusterColor } from '@metwell/core/network/map/clusterColors';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { Badge } from '../../../components/Badge';
+import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { Sheet } from '../../../components/Sheet';
+import { useTheme } from '../../../theme/ThemeProvider';
+import { SPACING } from '../../../theme/tokens';
+import { useOpenContacts } from '../useOpenContacts';
+
+/** The map's legend and its text equivalent. */
+export function ClusterSheet({ clusters, getClusterName, onClose }) {
+  const { t } = useTranslation('network');
+  const colorScheme = useTheme().isDark ? 'dark' : 'light';
+  const openContacts = useOpenContacts();
+
+  function handlePress(cluster) {
+    onClose();
+    openContacts(
+      getClusterName(cluster),
+      cluster.nodes.map(({ contact }) => contact),
+    );
+  }
+
+  return (
+    <Sheet title={t('map.title')} isScrollable={false} onClose={onClose}>
+      <View style={styles.legend}>
+        <Badge icon="circle" label={t('map.legend.contact')} />
+        <Badge icon="circle-outline" label={t('map.legend.quiet')} />
+        <Badge icon="rhombus-outline" label={t('map.legend.bridge')} />
+      </View>
+      <FlatList
+        data={clusters}
+        renderItem={({ item: cluster }) => (
+          <ListRow
+            leading={
+              <Icon
+                name="circle"
+                size={16}
+                color={getClusterColor(cluster.colorIndex, colorScheme)}
+              />
+            }
+            title={getClusterName(cluster)}
+            value={t('contactCount', { count: cluster.nodes.length })}
+            onPress={() => handlePress(cluster)}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});

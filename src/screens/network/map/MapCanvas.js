@@ -1,0 +1,106 @@
+import { buildMapScene } from '@metwell/core/network/map/buildMapScene';
+import { findTapTarget } from '@metwell/core/network/map/findTapTarget';
+import { getClusterViewport } from '@metwell/core/network/map/viewport';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useTextScale } from '../../../hooks/useTextScale';
+import { TEXT_VARIANTS } from '../../../theme/tokens';
+import { getControlBoxes, MapControls } from './MapControls';
+import { MapLabels } from './MapLabels';
+import { MapShapes } from './MapShapes';
+import { OVERSCAN, useMapCamera } from './useMapCamera';
+
+const DRAG_THRESHOLD = 10;
+
+function createMoveGesture({ applyGesture, rebuildScene }, { width, height }, allowsScrolling) {
+  const pan = Gesture.Pan()
+    .averageTouches(true)
+    .onChange((event) => applyGesture({ deltaX: event.changeX, deltaY: event.changeY }))
+    .onEnd(rebuildScene);
+  if (allowsScrolling) {
+    pan
+      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD]);
+  }
+  const pinch = Gesture.Pinch()
+    .withTestId('network-map-pinch')
+    .onChange(({ scaleChange, focalX, focalY }) =>
+      applyGesture({
+        factor: scaleChange,
+        focusX: focalX - width / 2,
+        focusY: focalY - height / 2,
+      }),
+    )
+    .onEnd(rebuildScene);
+  return Gesture.Simultaneous(pan, pinch);
+}
+
+/** With `isInScrollView`, a vertical drag scrolls the page until the map has been moved or zoomed. */
+export function MapCanvas({ layout, frame, getClusterName, isInScrollView, ...controlProps }) {
+  const { t } = useTranslation('network');
+  const navigation = useNavigation();
+  const { formatNumber: formatCount } = useFormatters();
+  const fontSize = TEXT_VARIANTS.small.fontSize * useTextScale();
+  const camera = useMapCamera(layout, frame);
+  const { viewport } = camera;
+  const scene = useMemo(() => {
+    const labelOptions = {
+      fontSize,
+      getClusterName,
+      formatCount,
+      reservedBoxes: getControlBoxes(frame),
+    };
+    return buildMapScene(layout, { viewport, frame, overscan: OVERSCAN, ...labelOptions });
+  }, [fontSize, formatCount, frame, getClusterName, layout, viewport]);
+
+  function handleTap({ x, y }, isRecognized) {
+    const target = isRecognized && findTapTarget(scene, { x, y });
+    if (!target) return;
+    if (target.contactId) {
+      navigation.navigate('ContactDetail', target);
+      return;
+    }
+    const clusterViewport = getClusterViewport(target.cluster, frame);
+    if (clusterViewport.scale > viewport.scale) camera.showViewport(clusterViewport);
+  }
+
+  const allowsScrolling = isInScrollView && camera.isHome;
+  const tap = Gesture.Tap()
+    .withTestId('network-map-tap')
+    .maxDistance(DRAG_THRESHOLD)
+    .runOnJS(true)
+    .onEnd(handleTap);
+
+  return (
+    <>
+      <GestureDetector
+        gesture={Gesture.Race(createMoveGesture(camera, frame, allowsScrolling), tap)}
+        touchAction={allowsScrolling ? 'pan-y' : 'none'}
+      >
+        <View
+          accessible
+          role="img"
+          aria-label={t('map.description', { count: layout.nodes.length })}
+          testID="network-map"
+          style={StyleSheet.absoluteFill}
+        >
+          <Animated.View style={[styles.layer, camera.liveStyle]}>
+            <View style={[styles.layer, camera.sceneStyle]}>
+              <MapShapes scene={scene} frame={frame} />
+              <MapLabels scene={scene} fontSize={fontSize} />
+            </View>
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      <MapControls camera={camera} {...controlProps} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ layer: { flex: 1, pointerEvents: 'none' } });

@@ -1,0 +1,93 @@
+import { getClusterColor } from '@metwell/core/network/map/clusterColors';
+import { getDiamondPath } from '@metwell/core/network/map/getDiamondPath';
+import { StyleSheet } from 'react-native';
+import Svg, { Circle, Line, Path } from 'react-native-svg';
+
+import { useTheme } from '../../../theme/ThemeProvider';
+import { OVERSCAN } from './useMapCamera';
+
+/** A dashed circle costs time in proportion to its length, also where it is off screen. */
+const MAX_RING_RADIUS = 1200;
+const SMALL_CLUSTER_RADIUS = 10;
+
+const getCircleProps = ({ x, y, radius }) => ({ cx: x, cy: y, r: radius });
+
+function getClusterOpacity({ radius }, isCollapsed) {
+  if (!isCollapsed) return 0.1;
+  return radius < SMALL_CLUSTER_RADIUS ? 0.6 : 0.2;
+}
+
+function NodeShape({ node, color }) {
+  const { colors } = useTheme();
+  if (node.isBridge) {
+    return (
+      <Path
+        d={getDiamondPath(node)}
+        fill={colors.surface}
+        stroke={colors.primary}
+        strokeWidth={2}
+        strokeLinejoin="round"
+      />
+    );
+  }
+  if (!node.contact.isQuiet) return <Circle {...getCircleProps(node)} fill={color} />;
+  return (
+    <Circle
+      {...getCircleProps(node)}
+      fill={colors.surface}
+      stroke={color}
+      strokeWidth={Math.min(2, node.radius / 2.5)}
+    />
+  );
+}
+
+export function MapShapes({ scene, frame }) {
+  const { colors, isDark } = useTheme();
+  const getColor = (colorIndex) => getClusterColor(colorIndex, isDark ? 'dark' : 'light');
+  const width = frame.width + 2 * OVERSCAN;
+  const height = frame.height + 2 * OVERSCAN;
+
+  return (
+    <Svg
+      width={width}
+      height={height}
+      viewBox={`${-OVERSCAN} ${-OVERSCAN} ${width} ${height}`}
+      style={styles.canvas}
+    >
+      {scene.ringRadii
+        .filter((radius) => radius < MAX_RING_RADIUS)
+        .map((radius, index) => (
+          <Circle
+            key={index}
+            {...getCircleProps({ ...scene.center, radius })}
+            fill="none"
+            stroke={colors.inputBorder}
+            strokeOpacity={0.35}
+            strokeDasharray="3 5"
+          />
+        ))}
+      {scene.spokes.map(({ key, colorIndex, ...line }) => (
+        <Line key={key} {...line} stroke={getColor(colorIndex)} strokeOpacity={0.2} />
+      ))}
+      {scene.clusters.map((mark) => (
+        <Circle
+          key={mark.cluster.key}
+          {...getCircleProps(mark)}
+          fill={getColor(mark.colorIndex)}
+          fillOpacity={getClusterOpacity(mark, scene.isCollapsed)}
+        />
+      ))}
+      {scene.bridgeLines.map(({ key, colorIndex, ...line }) => (
+        <Line key={key} {...line} stroke={colors.primary} strokeOpacity={0.6} />
+      ))}
+      {scene.nodes.map((node) => (
+        <NodeShape key={node.contact.id} node={node} color={getColor(node.colorIndex)} />
+      ))}
+      <Circle {...getCircleProps(scene.center)} fill={colors.primary} />
+    </Svg>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { position: 'absolute', left: -OVERSCAN, top: -OVERSCAN },
+});

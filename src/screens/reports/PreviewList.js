@@ -1,0 +1,50 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SectionHeader } from '../../components/SectionHeader';
+import { SPACING } from '../../theme/tokens';
+import { PreviewOverview } from './PreviewOverview';
+import { PreviewRow } from './PreviewRow';
+
+/** The content of a report, in the direction of the report's language. */
+export function PreviewList({ model }) {
+  const { tables, direction } = model;
+  const items = useMemo(
+    () =>
+      tables.flatMap(({ title, columns, rows }) => [
+        { title },
+        ...rows.map((row) => ({ columns, row })),
+      ]),
+    [tables],
+  );
+  const containerProps = { dir: direction, style: [styles.item, { direction }] };
+
+  return (
+    <FlashList
+      data={items}
+      getItemType={({ row }) => (row ? 'row' : 'heading')}
+      renderItem={({ item }) => (
+        <View {...containerProps}>
+          {item.row ? (
+            <PreviewRow {...item} />
+          ) : (
+            <SectionHeader title={item.title} style={styles.heading} />
+          )}
+        </View>
+      )}
+      ListHeaderComponent={
+        <View {...containerProps}>
+          <PreviewOverview model={model} />
+        </View>
+      }
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingVertical: SPACING.lg },
+  item: { paddingHorizontal: SPACING.lg },
+  heading: { marginTop: SPACING.xl },
+});
