@@ -13,6 +13,10 @@ const adapters = {
   deviceLocale,
   watchConnectivity,
   siteUrl: process.env.EXPO_PUBLIC_SITE_URL,
+  legalUrls: {
+    terms: process.env.EXPO_PUBLIC_TERMS_URL,
+    privacy: process.env.EXPO_PUBLIC_PRIVACY_URL,
+  },
 };
 
 const firebase = createFirebaseClient({

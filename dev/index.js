@@ -11,6 +11,7 @@ import { expoDeviceLocale } from './expoDeviceLocale';
 import { createFakeBilling } from './fakes/createFakeBilling';
 import { createFakeTextRecognizer } from './fakes/createFakeTextRecognizer';
 import { createFakeWatchConnectivity } from './fakes/createFakeWatchConnectivity';
+import { withDemoDeviceKeys } from './fakes/withDemoDeviceKeys';
 import { SampleCameraPreview } from './SampleCameraPreview';
 
 // Browser tests and screenshots set this before the page loads.
@@ -30,6 +31,7 @@ const adapters = {
   ...expoGoAdapters,
   billing: createFakeBilling(),
   deviceLocale: expoDeviceLocale,
+  secureStorage: withDemoDeviceKeys(commonAdapters.secureStorage),
   watchConnectivity: createFakeWatchConnectivity(),
   siteUrl: `http://${address.host}:${address.ports.functions}/${address.projectId}/us-central1/site`,
 };

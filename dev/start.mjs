@@ -40,6 +40,7 @@ Metwell is running. Ctrl-C stops it and keeps its data in ${DATA_DIRECTORY}.
   Sign in as     ${DEMO_ACCOUNTS.paid.email} (paid), ${DEMO_ACCOUNTS.free.email} (free), or any new address
   Sign-in codes  appear here and at ${servicesUrl}/mail
   Fake CRMs      ${servicesUrl}/crm
+  Fake stores    ${servicesUrl}/stores
   Function logs  ${LOG_PATH}
 `);
 }

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { saveEvents } from '../../functions/src/services/events/catalogue.js';
 import { createAccount } from './createAccount.js';
 import { createDemoRecords } from './createDemoRecords.js';
+import { DEMO_USER_ID_PREFIX } from './demoKeyPairs.js';
 import { seedDemoCommunities } from './seedDemoCommunities.js';
 import { seedDemoMessages } from './seedDemoMessages.js';
 import { seedRecords } from './seedRecords.js';
@@ -38,6 +39,11 @@ export async function seedDemoData(dependencies) {
   const currentTime = dependencies.getCurrentTime();
   const users = {};
   for (const [name, fields] of Object.entries(DEMO_ACCOUNTS)) {
+    await dependencies.auth.createUser({
+      uid: DEMO_USER_ID_PREFIX + name,
+      email: fields.email,
+      emailVerified: true,
+    });
     const user = await createAccount(dependencies, fields);
     await seedRecords(
       dependencies,

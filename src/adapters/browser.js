@@ -5,6 +5,12 @@ import { Share } from 'react-native';
 // On desktop, a sign-in window that returns to the app hands over its result and closes.
 maybeCompleteAuthSession();
 
+function rethrowSessionError(error) {
+  throw error.code === 'ERR_WEB_BROWSER_BLOCKED'
+    ? Object.assign(error, { reason: 'popupBlocked' })
+    : error;
+}
+
 export const browser = {
   openUrl: (url) => openURL(url),
   openSystemSettings: () => openSettings(),
@@ -15,7 +21,7 @@ export const browser = {
 
   /** Resolves to the URL at which the session returned to `returnUrl`, or null if it was cancelled. */
   async openAuthSession(url, returnUrl) {
-    const result = await openAuthSessionAsync(url, returnUrl);
+    const result = await openAuthSessionAsync(url, returnUrl).catch(rethrowSessionError);
     return result.type === 'success' ? result.url : null;
   },
 };

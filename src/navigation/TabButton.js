@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { UnreadBadge } from '../screens/messages/UnreadBadge';
+import { selectUnreadConversationCount } from '../store/messages/conversationSelectors';
 import { createStyles } from '../theme/ThemeProvider';
 import { SHADOWS } from '../theme/tokens';
 
@@ -13,6 +16,9 @@ const SCAN_BUTTON_SIZE = 54;
 export function TabButton({ tab, isActive, onPress, style }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const unreadCount = useSelector((state) =>
+    tab.name === 'Messages' ? selectUnreadConversationCount(state) : 0,
+  );
   const label = t(tab.labelKey);
   const color = isActive ? 'accent' : 'textSecondary';
 
@@ -21,6 +27,9 @@ export function TabButton({ tab, isActive, onPress, style }) {
       role="tab"
       aria-label={label}
       aria-selected={isActive}
+      accessibilityHint={
+        unreadCount > 0 ? t('messages:chats.unreadChats', { count: unreadCount }) : undefined
+      }
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
@@ -32,6 +41,7 @@ export function TabButton({ tab, isActive, onPress, style }) {
           size={tab.isStackRoute ? 28 : 24}
           color={tab.isStackRoute ? 'onAccent' : color}
         />
+        <UnreadBadge count={unreadCount} style={styles.badge} />
       </View>
       <Text
         variant="small"
@@ -60,5 +70,6 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.accent,
     boxShadow: SHADOWS.floating,
   },
+  badge: { position: 'absolute', top: -6, start: 14 },
   label: { fontSize: 11, lineHeight: 16 },
 }));

@@ -54,10 +54,21 @@ export function applyChange(record, change) {
   return { ...record, ...merged };
 }
 
+/** A conflict ends when a later edit replaces its value or chooses it. */
+function isConflictSuperseded({ field, value }, { fields, previous }) {
+  return field in fields && (value === previous[field] || value === fields[field]);
+}
+
 /** As `applyChange`, and keeps each overwritten edit in the record's `conflicts`. */
 export function applyChangeWithConflicts(record, change) {
   const result = applyChange(record, change);
-  const conflicts = record && change.type === 'update' ? findConflicts(record, change) : [];
-  if (conflicts.length === 0) return result;
-  return { ...result, conflicts: unionWith(result.conflicts, conflicts, isEqual) };
+  if (!record || change.type !== 'update') return result;
+
+  const { conflicts: earlierConflicts = [], ...fields } = result;
+  const conflicts = unionWith(
+    earlierConflicts.filter((conflict) => !isConflictSuperseded(conflict, change)),
+    findConflicts(record, change),
+    isEqual,
+  );
+  return conflicts.length > 0 ? { ...fields, conflicts } : fields;
 }

@@ -40,3 +40,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 jest.mock('./backend.js', () =>
   require('./requireOutsideJest').requireOutsideJest('tests/support/backend.js'),
 );
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+// A phone has no Buffer. With one, @exodus/bytes mistakes Expo's UTF-8-only TextDecoder for Node's.
+const NodeBuffer = global.Buffer;
+global.Buffer = undefined;
+require('@exodus/bytes/utf16.js');
+global.Buffer = NodeBuffer;

@@ -1,21 +1,49 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Illustration } from '../../components/Illustration';
 import { Text } from '../../components/Text';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
+import { Globe } from '../events/globe/Globe';
+
+const MAX_GLOBE_SIZE = 360;
+const GLOBE_SHARE_OF_HEIGHT = 0.25;
+
+/** Unnamed markers, as decoration. */
+const MARKERS = [
+  { lat: 40.7, lng: -74 },
+  { lat: 38.7, lng: -9.1 },
+  { lat: 51.4, lng: 7 },
+  { lat: 25.2, lng: 55.3 },
+  { lat: 6.4, lng: 3.4 },
+].map((position, index) => ({
+  ...position,
+  id: String(index),
+  name: '',
+  city: '',
+  isAttended: true,
+  peopleCount: 0,
+}));
 
 /** The picture gives way to the keyboard, which keeps the form in view on a small phone. */
 export function WelcomeHero() {
   const { t } = useTranslation('auth');
+  const { height } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
 
   return (
     <ThemeProvider isDark>
       <View style={styles.hero}>
-        {!isKeyboardVisible && <Illustration />}
+        {!isKeyboardVisible && (
+          <View aria-hidden>
+            <Globe
+              events={MARKERS}
+              size={Math.min(height * GLOBE_SHARE_OF_HEIGHT, MAX_GLOBE_SIZE)}
+              isRotating={false}
+            />
+          </View>
+        )}
         <Text role="heading" variant="display" align="center">
           {t('appName')}
         </Text>

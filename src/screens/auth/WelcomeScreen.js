@@ -11,6 +11,7 @@ import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { selectSessionErrorReason } from '../../store/session/sessionSlice';
 import { createStyles } from '../../theme/ThemeProvider';
 import { DARK_COLORS, RADIUS, SPACING } from '../../theme/tokens';
+import { ProviderSignInButtons } from '../providerSignIn/ProviderSignInButtons';
 import { EmailForm } from './EmailForm';
 import { WelcomeHero } from './WelcomeHero';
 
@@ -40,6 +41,7 @@ export function WelcomeScreen() {
           {hasSessionExpired && <Banner tone="warning" message={t('errors.sessionExpired')} />}
           <OfflineBanner message={t('welcome.offline')} />
           <EmailForm />
+          <ProviderSignInButtons />
           <Text variant="small" weight={500} color="textSecondary" align="center">
             {t('welcome.privacy')}
           </Text>

@@ -1,1 +1,3 @@
-export const syncRoutes = [];
+import { SyncIssuesScreen } from './SyncIssuesScreen';
+
+export const syncRoutes = [{ name: 'SyncIssues', component: SyncIssuesScreen, path: 'waiting' }];

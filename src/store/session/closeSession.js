@@ -1,6 +1,7 @@
 import { clearCredentials } from '../../services/authService';
 import { callFunction } from '../../services/callFunction';
 import { api } from '../api';
+import { deleteDeviceKey } from '../messages/deviceThunks';
 import { sessionClosed, sessionClosing } from './sessionSlice';
 
 export const ACTIVE_USER_KEY = 'metwell/activeUserId';
@@ -27,37 +28,38 @@ function clearSystemData({ notifications, reportFiles, watchConnectivity }, user
   ]);
 }
 
+/** Without an answer the account is taken to exist, because erasing its queue cannot be undone. */
+function checkIsAccountDeleted(firebase) {
+  return callFunction(firebase, 'checkAccountStatus').then(
+    ({ isDeleted }) => isDeleted,
+    () => false,
+  );
+}
+
 const closeSession =
-  ({ shouldKeepQueue, errorReason }) =>
+  ({ hasExpired }) =>
   async (dispatch, getState, { adapters, firebase, session }) => {
     const { accountStorage, userId } = session;
     if (!userId) return;
     dispatch(stopSession());
     dispatch(sessionClosing());
+    const isAccountDeleted = hasExpired && (await checkIsAccountDeleted(firebase));
+    const canResume = hasExpired && !isAccountDeleted;
     try {
-      const isQueueKept = await shouldKeepQueue(firebase);
       await clearCredentials(firebase);
       await accountStorage.eraseDownloads();
-      if (!isQueueKept) await accountStorage.eraseAll();
+      if (!canResume) await accountStorage.eraseAll();
+      if (isAccountDeleted) await dispatch(deleteDeviceKey(userId));
       await adapters.storage.removeItem(ACTIVE_USER_KEY);
       await clearSystemData(adapters, userId);
     } finally {
       dispatch(api.util.resetApiState());
-      dispatch(sessionClosed(errorReason));
+      dispatch(sessionClosed(canResume ? 'sessionExpired' : null));
     }
   };
 
 /** Erases the account's data from this device, pending operations included. */
-export const signOut = () => closeSession({ shouldKeepQueue: () => false });
-
-/** Without an answer the account is taken to exist, because erasing the queue cannot be undone. */
-function checkAccountExists(firebase) {
-  return callFunction(firebase, 'checkAccountStatus').then(
-    ({ isDeleted }) => !isDeleted,
-    () => true,
-  );
-}
+export const signOut = () => closeSession({ hasExpired: false });
 
 /** The server ended the session. Unless the account is deleted, the queue uploads after the next sign-in. */
-export const expireSession = () =>
-  closeSession({ shouldKeepQueue: checkAccountExists, errorReason: 'sessionExpired' });
+export const expireSession = () => closeSession({ hasExpired: true });

@@ -1,0 +1,35 @@
+import { findDefaultEvent } from './rankEvents.js';
+
+const DATES = { startDate: '2027-02-16', endDate: '2027-02-18' };
+const ESSEN = { ...DATES, id: 'essen', country: 'DE', lat: 51.43, lng: 6.99 };
+const LISBON = { ...DATES, id: 'lisbon', country: 'PT', lat: 38.77, lng: -9.09 };
+
+function findDefaultId(context) {
+  const defaults = { today: '2027-02-17', position: null, region: 'DE', attendanceById: {} };
+  return findDefaultEvent([ESSEN, LISBON], { ...defaults, ...context })?.id;
+}
+
+test("without a position, the current event in the profile's region is the default", () => {
+  expect(findDefaultId({})).toBe('essen');
+});
+
+test('with a position, the nearest current event is the default', () => {
+  expect(findDefaultId({ position: { lat: 38.7, lng: -9.1 } })).toBe('lisbon');
+});
+
+test('a scheduled event outranks the region', () => {
+  expect(findDefaultId({ attendanceById: { lisbon: { status: 'planned' } } })).toBe('lisbon');
+});
+
+test('far from every event there is no default', () => {
+  expect(findDefaultId({ position: { lat: 35.7, lng: 139.7 } })).toBeUndefined();
+});
+
+test.each([
+  ['2027-02-14', undefined],
+  ['2027-02-15', 'essen'],
+  ['2027-02-19', 'essen'],
+  ['2027-02-20', undefined],
+])('on %s the default is %s', (today, expectedId) => {
+  expect(findDefaultId({ today })).toBe(expectedId);
+});

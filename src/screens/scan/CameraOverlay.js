@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner, OfflineBanner } from '../../components/Banner';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Text } from '../../components/Text';
+import { useIsTextLarge } from '../../hooks/useTextScale';
+import { DARK_COLORS, RADIUS, SPACING } from '../../theme/tokens';
+import { EdgeGuide } from './EdgeGuide';
+
+function Hint({ capture, isScriptSupported }) {
+  const { t } = useTranslation('scan');
+  const isTextLarge = useIsTextLarge();
+  const idleHint = isScriptSupported ? t('camera.hint') : t('camera.unsupportedScript');
+
+  return (
+    <View style={styles.hint}>
+      <Text variant="label" align="center">
+        {capture.isReading ? t('camera.reading') : idleHint}
+      </Text>
+      {capture.isReading && (
+        <ProgressBar fraction={capture.progress} label={t('camera.reading')} color="accent" />
+      )}
+      {!isTextLarge && (
+        <Text variant="small" weight={500} color="primary" align="center">
+          {t('camera.privacy')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** What is drawn over the preview. A `problem` takes the place of the hint. */
+export function CameraOverlay({ capture, problem, isScriptSupported, children }) {
+  return (
+    <View style={styles.overlay}>
+      <View style={styles.top}>{children}</View>
+      <View style={styles.center}>
+        <EdgeGuide />
+      </View>
+      <OfflineBanner />
+      {problem && !capture.isReading ? (
+        <Banner tone="error" icon="alert-circle-outline" message={problem} />
+      ) : (
+        <Hint capture={capture} isScriptSupported={isScriptSupported} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    flex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 460,
+    gap: SPACING.sm,
+    paddingHorizontal: 20,
+    paddingVertical: SPACING.md,
+  },
+  top: { alignItems: 'center' },
+  center: { flex: 1, justifyContent: 'center' },
+  hint: {
+    gap: SPACING.xs,
+    padding: SPACING.md,
+    borderRadius: RADIUS.field,
+    backgroundColor: DARK_COLORS.backdrop,
+  },
+});

@@ -1,0 +1,50 @@
+import compact from 'lodash/compact';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { Button } from '../../components/Button';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Text } from '../../components/Text';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useFormatters } from '../../hooks/useFormatters';
+import { selectEventsById } from '../../store/events/eventCache';
+import { saveUnsavedScans } from '../../store/scans/scanLimit';
+import { findScanCreation } from '../../sync/scanOperations';
+import { useScanLimitSheet } from '../scan/useScanLimitSheet';
+import { IssueCard } from './IssueCard';
+
+export function UnsavedScans({ operations }) {
+  const { t } = useTranslation('sync');
+  const dispatch = useDispatch();
+  const { formatDay } = useFormatters();
+  const showScanLimitSheet = useScanLimitSheet();
+  const eventsById = useSelector(selectEventsById);
+  const save = useAsyncAction(async () => {
+    const unsavedCount = await dispatch(saveUnsavedScans());
+    if (unsavedCount > 0) showScanLimitSheet();
+  });
+
+  function renderScan(operation) {
+    const { fullName, company, eventId, metAt } = findScanCreation(operation).fields;
+    const description = compact([company, eventsById[eventId]?.name, formatDay(metAt)]).join(' · ');
+    return (
+      <IssueCard
+        key={operation.id}
+        name={fullName}
+        description={description}
+        operations={[operation]}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('unsavedScans.title')} />
+      <Text variant="caption" color="textSecondary">
+        {t('unsavedScans.message')}
+      </Text>
+      {operations.map(renderScan)}
+      <Button label={t('unsavedScans.save')} isLoading={save.isPending} onPress={save.run} />
+    </>
+  );
+}
