@@ -23,6 +23,11 @@ export function useCrmExport({ provider, status }, contactIds) {
     summary.rows.every(({ crmExport }) => crmExport?.includesPrivateNotes),
   );
 
+  // An export that was started elsewhere is followed like one that was started here.
+  if (summary.pendingCount > 0 && !lastRequest) {
+    setLastRequest({ missingContactIds: [], includesPrivateNotes });
+  }
+
   async function submitContacts(ids) {
     const missingContactIds = await dispatch(
       exportContacts({ provider, contactIds: ids, includesPrivateNotes }),

@@ -2,8 +2,9 @@ import { IMPORT_PROVIDERS } from '@metwell/core/crm/providers';
 
 import { createFakeAddressBook } from '../../../dev/services/contactImports/createFakeAddressBook.js';
 import { createSamplePeople } from '../../../dev/services/contactImports/samplePeople.js';
+import { grantConsent } from '../../../dev/services/providerKit/grantConsent.js';
 import { matchRefusal } from '../../support/functions.js';
-import { createProviderFixture, grantConsent, RETURN_URL } from './createProviderFixture.js';
+import { createProviderFixture, RETURN_URL } from './createProviderFixture.js';
 
 const fixture = createProviderFixture();
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { grantConsent, RETURN_URL } from './createProviderFixture.js';
+import { grantConsent } from '../../../dev/services/providerKit/grantConsent.js';
+import { RETURN_URL } from './createProviderFixture.js';
 
 export const AMARA = {
   id: 'amara',
@@ -27,6 +28,7 @@ export async function createCrmUser(fixture, provider, crm) {
   const crmUser = {
     user,
     callFunction,
+    readJobs,
     listPeople: () => crm.listPeople(crmUser.account.name),
     readExports: () => fixture.readRecords(user, 'crmExports'),
     readLink: async () => (await fixture.readRecords(user, 'crmLinks'))[0],

@@ -1,15 +1,11 @@
 import seedrandom from 'seedrandom';
 
 import { createFakeCrm } from '../../../dev/services/crm/createFakeCrm.js';
+import { getRedirectUrl, grantConsent } from '../../../dev/services/providerKit/grantConsent.js';
 import { deleteIntegrationData } from '../../../functions/src/services/integrations/deleteIntegrationData.js';
 import { matchRefusal } from '../../support/functions.js';
 import { AMARA, createCrmUser } from './createCrmUser.js';
-import {
-  createProviderFixture,
-  getRedirectUrl,
-  grantConsent,
-  RETURN_URL,
-} from './createProviderFixture.js';
+import { createProviderFixture, RETURN_URL } from './createProviderFixture.js';
 
 // Pipedrive has no upsert and no duplicate check, so it hides no duplicate request.
 const provider = 'pipedrive';
@@ -184,6 +180,32 @@ describe('queue', () => {
     await crmUser.runJobs();
 
     expect(crmUser.listPeople()).toHaveLength(5);
+  });
+
+  test('a job that crashed resumes once its lock has expired', async () => {
+    await crmUser.enqueueContacts([AMARA]);
+    const [job] = await crmUser.readJobs();
+    const expiresAt = new Date(fixture.dependencies.getCurrentTime().getTime() + 1_000);
+    await fixture.firestore
+      .doc(`crmExportLocks/${crmUser.user.id}_${provider}`)
+      .set({ jobId: job.id, expiresAt });
+    await expect(crmUser.runJobs()).rejects.toThrow('holds the lock');
+
+    fixture.advanceTime(1_000);
+    await crmUser.runJobs();
+
+    expect(await crmUser.readExports()).toMatchObject([{ state: 'done' }]);
+  });
+
+  test('a contact that is deleted while it is queued is not sent', async () => {
+    await crmUser.enqueueContacts([AMARA]);
+    await fixture.seedRecords(crmUser.user, {
+      contacts: [{ id: AMARA.id, deletedAt: AMARA.metAt }],
+    });
+
+    await crmUser.runJobs();
+
+    expect(crmUser.listPeople()).toEqual([]);
   });
 
   test('an id from another account of the CRM is not reused', async () => {

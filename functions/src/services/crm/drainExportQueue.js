@@ -47,7 +47,7 @@ async function exportItem(dependencies, userId, session, { crmExport, contact, n
 }
 
 function getResultFields(error, currentTime) {
-  if (!error) return { state: 'done', exportedAt: currentTime.toISOString() };
+  if (!error) return { state: 'done', error: null, exportedAt: currentTime.toISOString() };
   if (REPORTED_ERROR_KINDS.includes(error.kind)) return { state: 'failed', error: error.kind };
   return {
     state: 'failed',

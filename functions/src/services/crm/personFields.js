@@ -24,14 +24,15 @@ export function getPersonFields({ fullName, title, company, emails, phones }) {
 /**
  * Selects the `fields` to write to an existing `person`: those that are empty in the CRM, and those
  * that the user has changed since `exportedFields`. A first export also replaces the job title,
- * which a card states more recently than the CRM does.
+ * which a card states more recently than the CRM does, unless the names differ (a shared mailbox).
  */
 export function selectChangedFields(person, fields, exportedFields) {
   const storedFields = { ...person, email: person.emails[0], phone: person.phones[0] };
   return pickBy(fields, (value, key) => {
     if (!value || value === storedFields[key]) return false;
     if (!storedFields[key]) return true;
-    return exportedFields ? value !== exportedFields[key] : key === 'title';
+    if (exportedFields) return value !== exportedFields[key];
+    return key === 'title' && getNameKey(person.name) === getNameKey(fields.name);
   });
 }
 

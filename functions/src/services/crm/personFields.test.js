@@ -1,7 +1,7 @@
 import { matchesByName, selectChangedFields } from './personFields.js';
 
 const person = {
-  name: 'Amara N. Okafor',
+  name: 'Dr. Amara Okafor',
   title: 'Engineer',
   company: 'Nordwind AG',
   emails: ['a@nordwind.example'],
@@ -20,6 +20,12 @@ test('a first export fills empty fields and replaces only the title', () => {
     title: 'Director',
     phone: '+492015550142',
   });
+});
+
+test('the title of a differently named person is kept', () => {
+  expect(selectChangedFields({ ...person, name: 'Jonas Berg' }, fields, null)).not.toHaveProperty(
+    'title',
+  );
 });
 
 test('a later export keeps an edit made in the CRM', () => {

@@ -1,0 +1,27 @@
+export const tours = [
+  {
+    name: 'purchase',
+    account: 'empty',
+    async run({ page, t, press, waitForText, capture }) {
+      const purchaseLabel = t('billing:purchase.continue', { plan: t('tiers.professional') });
+      await press(t('tabs.me'));
+      await press(t('account:me.integrations'));
+      await press('HubSpot');
+      await waitForText(purchaseLabel);
+      await capture('upgrade-sheet');
+      await page.context().setOffline(true);
+      await press(purchaseLabel);
+      await waitForText(t('errors.unreachable'));
+      await capture('upgrade-sheet-offline');
+      await page.context().setOffline(false);
+      await press(t('actions.notNow'));
+      await press(t('actions.back'));
+      await press(t('account:me.plan'));
+      await waitForText(t('billing:usage.usedOfLimit', { used: 0, limit: 15 }));
+      await capture('plan-free');
+      await press(purchaseLabel);
+      await waitForText(t('billing:subscription.manage'));
+      await capture('plan-paid');
+    },
+  },
+];

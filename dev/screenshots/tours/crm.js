@@ -1,0 +1,69 @@
+import { readRecords, writeRecords } from '../../../functions/src/services/records.js';
+
+const CONTACT_COUNT = 9;
+
+async function seedPaidAccount({ dependencies, user, demoUsers }) {
+  await dependencies.firestore.doc(`users/${user.id}`).update({ tier: 'professional' });
+  const contacts = await readRecords(dependencies, demoUsers.paid.id, 'contacts', (query) =>
+    query.limit(CONTACT_COUNT),
+  );
+  const writes = contacts.map(({ id, ...fields }) => ({
+    collection: 'contacts',
+    id,
+    fields: { ...fields, eventId: null, groupId: null },
+  }));
+  await writeRecords(dependencies, user.id, writes);
+}
+
+/** The fake CRM accepts everything at once, so the other results are written directly. */
+async function seedMixedResults(dependencies, user) {
+  const results = [
+    {
+      state: 'failed',
+      error: 'rejected',
+      errorDetail: 'Some required properties were not set: Region',
+    },
+    { state: 'pending' },
+    { state: 'pending' },
+  ];
+  const crmExports = await readRecords(dependencies, user.id, 'crmExports');
+  const writes = results.map((fields, index) => ({
+    type: 'update',
+    collection: 'crmExports',
+    id: crmExports[index].id,
+    fields,
+  }));
+  await writeRecords(dependencies, user.id, writes);
+}
+
+export const tours = [
+  {
+    name: 'export',
+    account: 'empty',
+    seed: seedPaidAccount,
+    async run({ page, t, press, waitForText, capture, dependencies, user }) {
+      const sendLabel = t('crm:export.send', { crm: 'HubSpot' });
+      await press(t('contacts:list.sections.noEvent'));
+      await press(t('contacts:list.sendToCrm'));
+      await capture('connect');
+      const [consentPage] = await Promise.all([page.waitForEvent('popup'), press('HubSpot')]);
+      await consentPage.getByRole('button', { name: 'Allow' }).click({ noWaitAfter: true });
+      await waitForText(sendLabel);
+      await page
+        .getByText(t('crm:links.connectedToast', { crm: 'HubSpot' }))
+        .waitFor({ state: 'hidden' });
+      await capture('ready');
+      await press(sendLabel);
+      await waitForText(t('crm:progressHints.complete'));
+      await capture('complete');
+      await seedMixedResults(dependencies, user);
+      await waitForText(t('crm:progressHints.running'));
+      await capture('progress');
+      await press(t('actions.back'));
+      await capture('retry-banner');
+      await press(t('tabs.me'));
+      await press(t('account:me.integrations'));
+      await capture('integrations');
+    },
+  },
+];
