@@ -9,6 +9,7 @@ import defaults from './backend/defaults.json';
 import { createEmulatorClient } from './createEmulatorClient';
 import { expoDeviceLocale } from './expoDeviceLocale';
 import { createFakeBilling } from './fakes/createFakeBilling';
+import { createFakePhoneContacts } from './fakes/createFakePhoneContacts';
 import { createFakeTextRecognizer } from './fakes/createFakeTextRecognizer';
 import { createFakeWatchConnectivity } from './fakes/createFakeWatchConnectivity';
 import { withDemoDeviceKeys } from './fakes/withDemoDeviceKeys';
@@ -29,6 +30,9 @@ const expoGoAdapters = isRunningInExpoGo() && {
 const adapters = {
   ...commonAdapters,
   ...expoGoAdapters,
+  ...(automation.phoneContacts && {
+    phoneContacts: createFakePhoneContacts({ contacts: automation.phoneContacts }),
+  }),
   billing: createFakeBilling(),
   deviceLocale: expoDeviceLocale,
   secureStorage: withDemoDeviceKeys(commonAdapters.secureStorage),

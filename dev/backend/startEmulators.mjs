@@ -32,6 +32,15 @@ function getPersistenceArgs(dataDirectory) {
   return [...importArgs, '--export-on-exit', dataDirectory];
 }
 
+/**
+ * By default the emulator starts a process for each function and each concurrent call, which takes
+ * gigabytes. Its inspect mode runs them all in one, a call at a time. That mode opens a debugger
+ * port, so it is used only on loopback.
+ */
+async function getSingleProcessArgs(listenHost) {
+  return listenHost === LOOPBACK ? ['--inspect-functions', await getPort()] : [];
+}
+
 export async function startEmulators({ projectId, listenHost, ports, dataDirectory, env, onLine }) {
   // The CLI accepts only paths below its configuration file, so the file goes in the root.
   const configPath = `.firebase-${process.pid}.json`;
@@ -49,6 +58,7 @@ export async function startEmulators({ projectId, listenHost, ports, dataDirecto
     `--project=${projectId}`,
     `--config=${configPath}`,
     ...getPersistenceArgs(dataDirectory),
+    ...(await getSingleProcessArgs(listenHost)),
   ];
   return startProcess('firebase', args, {
     env: { ...env, TMPDIR: temporaryDirectory, FUNCTIONS_DISCOVERY_TIMEOUT: '120' },

@@ -9,5 +9,6 @@ export function normalizePhoneNumber(text, defaultCountry) {
 
 /** Groups the digits of an international number for display; other text is returned unchanged. */
 export function formatPhoneNumber(text) {
-  return parsePhoneNumberFromString(text, { extract: false })?.formatInternational() ?? text;
+  const phoneNumber = parsePhoneNumberFromString(text, { extract: false });
+  return phoneNumber?.isValid() ? phoneNumber.formatInternational() : text;
 }

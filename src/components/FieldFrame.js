@@ -57,7 +57,7 @@ const useStyles = createStyles((colors) => ({
   },
   borderless: { borderColor: 'transparent' },
   focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
-  invalid: { borderColor: colors.error },
+  invalid: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
   note: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,7 @@
-import { initializeApp } from 'firebase/app';
+import { initializeApp, setLogLevel } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
 import { initializeFirestore } from 'firebase/firestore';
-import { getFirestore, setLogLevel } from 'firebase/firestore/lite';
+import { getFirestore } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 
 import { createAuthPersistence } from './createAuthPersistence';

@@ -129,7 +129,7 @@ describe('the review form', () => {
     await device.press('Add the back of the card');
     await captureCard(device, ['Tel. +49 30 23125 100']);
 
-    expect(await device.findByDisplayValue('+493023125100')).toBeOnTheScreen();
+    expect(await device.findByDisplayValue('+49 30 23125100')).toBeOnTheScreen();
     expect(device.getByLabelText('Title')).toHaveDisplayValue('Chair');
   });
 

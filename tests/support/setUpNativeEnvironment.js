@@ -7,10 +7,15 @@ const NodeXmlHttpRequest = require('xhr2');
 const nodeFetch = runInThisContext('fetch');
 
 // The preset's fetch is a stub. Other hosts are refused because Firestore probes one after errors.
-global.fetch = (url, options) =>
-  String(url).startsWith('http://127.0.0.1:')
-    ? nodeFetch(String(url), options)
-    : Promise.reject(new TypeError(`Tests may fetch only loopback URLs, not ${url}`));
+global.fetch = async (url, options) => {
+  if (!String(url).startsWith('http://127.0.0.1:')) {
+    throw new TypeError(`Tests may fetch only loopback URLs, not ${url}`);
+  }
+  const response = await nodeFetch(String(url), options);
+  // Parsed here, because Firestore does not recognise an array from outside Jest's sandbox.
+  response.json = async () => JSON.parse(await response.text());
+  return response;
+};
 
 // A reused keep-alive socket that the server has closed delays Firestore by 10 s or more.
 NodeXmlHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });

@@ -6,3 +6,12 @@ configure({ asyncUtilTimeout: 30_000 });
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+/** Warnings that only the test set-up causes: the line above, two apps in one tree, and mocked worklets. */
+const HARNESS_WARNINGS =
+  /not configured to support act|linking in multiple places|are worklets and some are not/;
+
+const logError = console.error;
+console.error = (...args) => {
+  if (!HARNESS_WARNINGS.test(args[0])) logError(...args);
+};

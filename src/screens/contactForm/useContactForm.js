@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { CONTACT_LIMITS, contactSchema } from '@metwell/core/contactSchema';
 import { isValidEmail } from '@metwell/core/fieldSchemas';
-import { normalizePhoneNumber } from '@metwell/core/phoneNumbers';
+import { formatPhoneNumber, normalizePhoneNumber } from '@metwell/core/phoneNumbers';
 import compact from 'lodash/compact';
 import mapValues from 'lodash/mapValues';
 import uniq from 'lodash/uniq';
@@ -53,7 +53,11 @@ export function useContactForm(contact, { defaultCountry, extraShape, extraValue
 
   const form = useForm({
     resolver,
-    values: { ...contactValues, ...extraValues },
+    values: {
+      ...contactValues,
+      phones: contactValues.phones.map(formatPhoneNumber),
+      ...extraValues,
+    },
     resetOptions: { keepDirtyValues: true },
   });
   // Reading `dirtyFields` also subscribes to it, which `keepDirtyValues` needs.

@@ -22,7 +22,7 @@ export function DuplicateSheet({ duplicates, onMerge, onKeepBoth, onClose }) {
             option={{
               leading: <Avatar name={fullName} />,
               label: fullName,
-              description: compact([title, company, emails[0]]).join(' · '),
+              description: compact([title, company]).join(' · ') || emails[0],
             }}
             isSelected={id === selectedId}
             onPress={() => setSelectedId(id)}

@@ -100,8 +100,8 @@ export function ScanReviewScreen({ navigation, route }) {
           style={styles.backButton}
         />
       )}
-      <MeetingFields control={form.control} />
       <FilingChips control={form.control} />
+      <MeetingFields control={form.control} />
       {duplicatePrompt && <DuplicateSheet {...duplicatePrompt} />}
     </Screen>
   );
