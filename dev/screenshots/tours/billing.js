@@ -22,6 +22,14 @@ export const tours = [
       await press(purchaseLabel);
       await waitForText(t('billing:subscription.manage'));
       await capture('plan-paid');
+      const [storePage] = await Promise.all([
+        page.context().waitForEvent('page'),
+        press(t('billing:subscription.manage')),
+      ]);
+      await storePage.getByRole('button', { name: 'Put On Hold' }).first().click();
+      await page.bringToFront();
+      await waitForText(t('billing:subscription.onHold'));
+      await capture('plan-on-hold');
     },
   },
 ];

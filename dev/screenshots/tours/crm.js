@@ -49,9 +49,6 @@ export const tours = [
       const [consentPage] = await Promise.all([page.waitForEvent('popup'), press('HubSpot')]);
       await consentPage.getByRole('button', { name: 'Allow' }).click({ noWaitAfter: true });
       await waitForText(sendLabel);
-      await page
-        .getByText(t('crm:links.connectedToast', { crm: 'HubSpot' }))
-        .waitFor({ state: 'hidden' });
       await capture('ready');
       await press(sendLabel);
       await waitForText(t('crm:progressHints.complete'));
@@ -59,11 +56,17 @@ export const tours = [
       await seedMixedResults(dependencies, user);
       await waitForText(t('crm:progressHints.running'));
       await capture('progress');
+      await press('Amara Okafor');
+      await capture('contact-status');
+      await press(t('actions.back'));
       await press(t('actions.back'));
       await capture('retry-banner');
       await press(t('tabs.me'));
       await press(t('account:me.integrations'));
       await capture('integrations');
+      const { host, ports } = JSON.parse(process.env.METWELL_BACKEND);
+      await page.goto(`http://${host}:${ports.services}/crm`);
+      await capture('fake-crm-page');
     },
   },
 ];

@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsTextLarge } from '../../hooks/useTextScale';
 import { SPACING } from '../../theme/tokens';
 
 function getRenewalKey({ tier, renewalTier }) {
@@ -22,6 +23,7 @@ export function CurrentPlan({ tier, subscription }) {
   const { t } = useTranslation('billing');
   const { browser } = useAdapters();
   const { formatDate } = useFormatters();
+  const isTextLarge = useIsTextLarge();
   const openManagement = useAsyncAction(() => browser.openUrl(subscription.managementUrl));
   const date = subscription && formatDate(subscription.endsAt);
   const isActive = subscription?.state === 'active';
@@ -38,7 +40,7 @@ export function CurrentPlan({ tier, subscription }) {
               {t(`tiers.${tier}`)}
             </Text>
           </View>
-          <Icon name="license" size={36} color="onHeroSecondary" />
+          {!isTextLarge && <Icon name="license" size={36} color="onHeroSecondary" />}
         </View>
         <Text variant="caption" color="onHeroSecondary">
           {t(`benefits.${tier}`, TIER_LIMITS[tier])}

@@ -5,7 +5,6 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Card } from '../../components/Card';
 import { useConfirm } from '../../components/ConfirmProvider';
 import { ListSkeleton } from '../../components/Skeleton';
-import { useToast } from '../../components/ToastProvider';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { connectCrm, disconnectCrm } from '../../store/crm/crmThunks';
@@ -17,18 +16,13 @@ import { ProviderRow } from './ProviderRow';
 function ConnectRow({ provider, isExpired }) {
   const { t } = useTranslation('crm');
   const dispatch = useDispatch();
-  const showToast = useToast();
   const runPaidAction = usePaidAction('crm');
-  const crm = CRM_NAMES[provider];
-  const connect = useAsyncAction(async () => {
-    if (await dispatch(connectCrm(provider)))
-      showToast({ message: t('links.connectedToast', { crm }) });
-  });
+  const connect = useAsyncAction(() => dispatch(connectCrm(provider)));
 
   return (
     <ProviderRow
       provider={provider}
-      title={crm}
+      title={CRM_NAMES[provider]}
       subtitle={isExpired && t('links.expired')}
       actionLabel={t(isExpired ? 'links.reconnect' : 'links.connect')}
       isLoading={connect.isPending}

@@ -9,6 +9,7 @@ import { ProviderIcon } from './ProviderIcon';
 /** A service and the one action that pressing it performs. `actionColor` is a theme colour's name. */
 export function ProviderRow({
   provider,
+  subtitle,
   actionLabel,
   actionColor = 'accent',
   isLoading,
@@ -16,17 +17,25 @@ export function ProviderRow({
 }) {
   const { colors } = useTheme();
   const isTextLarge = useIsTextLarge();
-  const action = !isTextLarge && (
+  const action = (
     <Text variant="label" weight={700} color={actionColor}>
       {actionLabel}
     </Text>
+  );
+  const stackedSubtitle = (
+    <>
+      {subtitle && `${subtitle}\n`}
+      {action}
+    </>
   );
   return (
     <ListRow
       aria-busy={isLoading}
       leading={<ProviderIcon provider={provider} />}
-      value={isTextLarge && actionLabel}
-      trailing={isLoading ? <ActivityIndicator aria-hidden color={colors.accent} /> : action}
+      subtitle={isTextLarge ? stackedSubtitle : subtitle}
+      trailing={
+        isLoading ? <ActivityIndicator aria-hidden color={colors.accent} /> : !isTextLarge && action
+      }
       {...rowProps}
     />
   );

@@ -1,10 +1,11 @@
 import { FieldPath } from 'firebase-admin/firestore';
 
+import { getEventCollection } from '../events/catalogue.js';
 import { readRecord, readRecords } from '../records.js';
 import { composeCrmNote } from './composeCrmNote.js';
 
 async function readEventName(dependencies, userId, eventId) {
-  const catalogueEvent = await dependencies.firestore.collection('events').doc(eventId).get();
+  const catalogueEvent = await getEventCollection(dependencies.firestore).doc(eventId).get();
   return (
     catalogueEvent.get('name') ??
     (await readRecord(dependencies, userId, 'customEvents', eventId))?.name
