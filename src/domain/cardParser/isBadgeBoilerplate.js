@@ -13,7 +13,7 @@ function isCategory(words) {
 
 function isEventName(words, eventName) {
   if (words.some((word) => YEAR.test(word))) return true;
-  if (words.length > 1 && EVENT_TYPES.has(words[words.length - 1])) return true;
+  if (words.length > 1 && EVENT_TYPES.has(words.at(-1))) return true;
   const eventWords = splitWords(eventName).filter((word) => !YEAR.test(word));
   const sharedCount = words.filter((word) => eventWords.includes(word)).length;
   // One shared word can be the host company: "Acme" at "Acme Connect".

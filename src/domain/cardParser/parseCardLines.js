@@ -50,7 +50,7 @@ function selectIdentity(segments, evidence) {
  */
 export function parseCardLines(recognizedLines, { defaultCountry, eventName } = {}) {
   const details = extractDetails(prepareLines(recognizedLines), defaultCountry);
-  const { lines, emails, phones, websites, unparsedNumbers } = details;
+  const { lines, countries, emails, phones, websites, unparsedNumbers } = details;
   const emailAddresses = uniq(emails.map(({ address }) => address));
 
   const isBadge = emails.length === 0 && phones.length === 0;
@@ -58,7 +58,12 @@ export function parseCardLines(recognizedLines, { defaultCountry, eventName } = 
     .filter((line) => !(isBadge && isBadgeBoilerplate(line.text, eventName ?? '')))
     .flatMap((line) => splitSegments(line.text, line));
   const websiteDomains = websites.map(({ domain }) => domain);
-  const evidence = { lines, ...collectEvidence({ emailAddresses, websiteDomains }) };
+  const evidence = {
+    lines,
+    countries,
+    isBadge,
+    ...collectEvidence({ emailAddresses, websiteDomains }),
+  };
   const { name, title, company, unusedSegments } = selectIdentity(segments, evidence);
   const unusedTexts = unusedSegments
     .filter(({ key, isCjk }) => key.length > (isCjk ? 1 : 2))

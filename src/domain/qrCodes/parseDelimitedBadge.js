@@ -33,9 +33,12 @@ function joinNameFields(fields) {
   const index = fields.findIndex((field) => !field.includes('@'));
   const parts = fields.slice(index, index + 2);
   if (parts.length < 2 || !parts.every(isNamePart)) return fields;
-  const [isFirstGiven, isSecondGiven] = parts.map((part) => GIVEN_NAMES.has(splitWords(part)[0]));
-  const fullName = (isSecondGiven && !isFirstGiven ? parts.reverse() : parts).join(' ');
-  const isCertain = isFirstGiven || isSecondGiven || fields.some((field) => field.includes('@'));
+  const keys = parts.map((part) => splitWords(part)[0]);
+  const [isFirstGiven, isSecondGiven] = keys.map((key) => GIVEN_NAMES.has(key));
+  const email = fields.find((field) => field.includes('@'))?.toLowerCase();
+  const isReversed = !isFirstGiven && (isSecondGiven || email?.startsWith(`${keys[1]}.`));
+  const fullName = (isReversed ? parts.reverse() : parts).join(' ');
+  const isCertain = isFirstGiven || isSecondGiven || email;
   const nameField = isCertain ? `Name: ${fullName}` : fullName;
   return [...fields.slice(0, index), nameField, ...fields.slice(index + 2)];
 }

@@ -14,11 +14,13 @@ import { measureDomainEcho } from './measureDomainEcho.js';
 
 const LEADING_LOGO_FRAGMENT = /^(\w{3,}) (?:\S{1,2} )?(?=\1)/i;
 const LEGAL_NAME_BOUNDARY = / ?[|•·] ?| - |\b(?:division|member|subsidiary|unit|part) of /i;
-const MIN_LOGO_PROMINENCE = 0.45;
+const MIN_HEADING_PROMINENCE = 0.45;
 
 function removeLogoNoise(segment) {
   const keepsEnd = findLegalName(segment) !== null;
-  const cleanText = trimNoise(segment.text.replace(/[®©]/g, ''), { keepsEnd });
+  const cleanText = trimNoise(segment.text.replace(/[®©]|^(?:at|AT|bei|chez|@) /g, ''), {
+    keepsEnd,
+  });
   return cleanText === segment.text ? segment : createSegment(cleanText, segment.line);
 }
 
@@ -71,7 +73,7 @@ export function isGeneric({ words }) {
 
 /** Returns from 0 to 1 how likely it is that `lower` continues the company name in `upper`. */
 function measureContinuation(upper, lower, domainLabels) {
-  const lastWord = upper.words[upper.words.length - 1];
+  const lastWord = upper.words.at(-1);
   if (COMPANY_SUFFIXES.has(lastWord) && !COMPANY_SUFFIXES.has(lower.words[0])) return 0;
   const isUnfinished =
     (CONNECTORS.has(lastWord) && lastWord.length > 1) ||
@@ -98,14 +100,14 @@ function measureContinuation(upper, lower, domainLabels) {
     lower.parts.length === 1 &&
     lower.words.every(isDictionaryWord) &&
     isBusinessWord(lower.words.at(-1));
-  const isBrand = upper.line.prominence >= MIN_LOGO_PROMINENCE && !upper.hasOrganizationType;
+  const isBrand = upper.line.prominence >= MIN_HEADING_PROMINENCE && !upper.hasOrganizationType;
   if (isBrand && isCaption && upperEcho < 1) return 0.6;
-  const isLogo = Math.min(upper.line.prominence, lower.line.prominence) >= MIN_LOGO_PROMINENCE;
+  const isLogo = Math.min(upper.line.prominence, lower.line.prominence) >= MIN_HEADING_PROMINENCE;
   return isLogo ? 0.5 : 0;
 }
 
 function extendPhrase(phrase, segments, domainLabels) {
-  const upperLine = phrase.sources[phrase.sources.length - 1].segment.line;
+  const upperLine = phrase.sources.at(-1).segment.line;
   const lower = segments.find(({ line }) => isDirectlyAbove(upperLine, line));
   if (!lower || lower.isAddress || getRowGap(upperLine, lower.line) > 1) return null;
   if (phrase.content.key.length < 3 || lower.key.length < 3) return null;

@@ -4,7 +4,7 @@
  * tokens of its part.
  */
 import { findLineBefore, getRowGap, isDirectlyAbove } from '../text/layout.js';
-import { createNameTokens } from './nameTokens.js';
+import { createNameTokens, isFullWord } from './nameTokens.js';
 
 const MAX_NAME_TOKEN_COUNT = 6;
 const MAX_PART_TOKEN_COUNT = 12;
@@ -14,6 +14,13 @@ function canStartName(token) {
   const isUnknownWord = token.isBusinessWord && !token.isName;
   const isHonorific = token.isHonorific && (!token.isGivenName || token.text.endsWith('.'));
   return token.isNameShaped && !isUnknownWord && !isHonorific;
+}
+
+/** Skips single words and runs of ordinary words inside a longer text, to save scoring them. */
+function isPlausibleSpan(tokens, partTokenCount) {
+  if (partTokenCount - tokens.length <= 1 && tokens.length > 1) return true;
+  if (tokens.length === 1) return partTokenCount <= 2 || tokens[0].isGivenName;
+  return tokens.some((token) => token.isName || !token.isCommonWord);
 }
 
 function listPartSpans(segment, part, nextPart) {
@@ -30,6 +37,7 @@ function listPartSpans(segment, part, nextPart) {
         break;
       if (token.isCredential && end - start > 2) break;
       const spanTokens = tokens.slice(start, end);
+      if (!isPlausibleSpan(spanTokens, tokens.length)) continue;
       const before = tokens.slice(0, start);
       const usedTokens = before.every(({ isHonorific }) => isHonorific)
         ? tokens.slice(0, end)
@@ -76,10 +84,11 @@ function listJoinedSpans(spans, lines) {
           first.tokens.filter((token) => !token.isParticle).length === 1;
         return isInverted ? joinSpans(second, first, [{ segment, text: segment.text }]) : [];
       }
-      const countWords = ({ tokens }) => tokens.filter((t) => !t.isInitial && !t.isParticle).length;
+      const countWords = ({ tokens }) => tokens.filter(isFullWord).length;
       const isSplit =
         !first.nextPart &&
         second.part.separator === '' &&
+        first.tokens[0].key !== second.tokens[0].key &&
         (countWords(first) === 1 || first.tokens.every((token) => token.isGivenName)) &&
         isContinuedBy(first.part.line, second.part.line, lines);
       return isSplit ? joinSpans(first, second) : [];
@@ -87,7 +96,16 @@ function listJoinedSpans(spans, lines) {
   );
 }
 
-export function listNameSpans(segments, lines) {
+/** An address holds a name only where columns were joined, which the e-mail address reveals. */
+function mayHoldName(segment, mailboxes) {
+  if (!segment.isAddress || !/^\d|[.,] ?\d/.test(segment.text)) return true;
+  return segment.words.some(
+    (word) => word.length > 3 && mailboxes.some((box) => box.includes(word)),
+  );
+}
+
+export function listNameSpans(allSegments, { lines, mailboxes }) {
+  const segments = allSegments.filter((segment) => mayHoldName(segment, mailboxes));
   const spans = segments.flatMap((segment) =>
     segment.parts.flatMap((part, index) => listPartSpans(segment, part, segment.parts[index + 1])),
   );

@@ -18,15 +18,25 @@ export function findWordEcho(word, mailbox) {
   return null;
 }
 
+function countSharedPrefix(first, second) {
+  let length = 0;
+  while (length < first.length && first[length] === second[length]) length += 1;
+  return length;
+}
+
 /** Decides whether `text` consists of the beginnings of some of `words`, in any order. */
 function isAbbreviation(text, words) {
   if (text === '') return true;
-  return words.some((word, index) => {
-    let length = 0;
-    while (length < text.length && text[length] === word[length]) length += 1;
-    const otherWords = words.filter((_, otherIndex) => otherIndex !== index);
-    return length > 0 && isAbbreviation(text.slice(length), otherWords);
-  });
+  const lengths = words.map((word) => countSharedPrefix(text, word));
+  const length = Math.max(0, ...lengths);
+  const usedIndex = lengths.indexOf(length);
+  return (
+    length > 0 &&
+    isAbbreviation(
+      text.slice(length),
+      words.filter((_, index) => index !== usedIndex),
+    )
+  );
 }
 
 /** Returns from 0 to 1 how well the letters of an e-mail's local part match a name's words. */

@@ -3,7 +3,7 @@ import { isDirectlyAbove } from '../text/layout.js';
 /** Returns from 0 to 1 how well a title's segment fits a name with the given `sources`. */
 export function measureSegmentProximity(sources, { line, isCjk }) {
   const firstLine = sources[0].segment.line;
-  const lastLine = sources[sources.length - 1].segment.line;
+  const lastLine = sources.at(-1).segment.line;
   if (isDirectlyAbove(lastLine, line)) return 1;
   if (line.index === lastLine.index) return 0.8;
   // East Asian cards print the title first.

@@ -14,14 +14,15 @@ import {
 } from '../vocabularies/personNames.js';
 
 const LETTERS = 'A-Za-z\u00c0-\u024f\u0370-\u1fff';
-const NAME_SHAPE = new RegExp(`^[${LETTERS}]+(?:[-'’.\\d!$€£¢{}][${LETTERS}]+)*\\.?$`);
+const NAME_SHAPE = new RegExp(`^[${LETTERS}]+(?:[-'’.\\d!$€£¢{}][${LETTERS}]+)*[.€£$]?$`);
 const NICKNAME = new RegExp(`^["“(][${LETTERS}]+["”)]$`);
 const INITIALS = /^(?:[^.]\.-?)*[^.]\.?$/;
 const ABBREVIATED_NAME = /^(?:(?:Md|Mohd|Muhd|Sk|Ch|Kr|Wm|Ma|Abd|MD|MOHD|SK|CH|KR)\.|Md)$/;
 const ATTACHED_HONORIFIC = /^(Dr|Mr|Mrs|Ms|Prof|Er|Adv|Eng)\.(?=[A-Z])/i;
 const DETACHED_INITIAL_DOT = /\b([A-Z]) \./;
 const ATTACHED_INITIALS = /\b([A-Z]\.)(?=[A-Z][A-Za-z]{3})/;
-const ATTACHED_GIVEN_NAME = /^[A-Z][a-z]{2,}(?=[A-Z][A-Za-z]{2,}$)/;
+const ATTACHED_PARTICLE = /^(?:d['’]|de|di|du|la|le|van|[aeu][lrd]-)[A-Z]../;
+const UNPRONOUNCEABLE = /^[^aeiouy\u0370-\u1fff]+$|^[aeiou]+$|(.)\1\1/;
 
 function createToken(text) {
   const words = splitWords(text);
@@ -31,7 +32,8 @@ function createToken(text) {
   const isRole = words.some(isRoleWord);
   const isInitial = (casing === 'upper' && INITIALS.test(text)) || ABBREVIATED_NAME.test(text);
   const isParticle = NAME_PARTICLES.has(key) && !isInitial;
-  const isFunctionWord = CONNECTORS.has(key) || SENTENCE_WORDS.has(key) || isLabelWord(key);
+  const isFunctionWord =
+    !isName && (CONNECTORS.has(key) || SENTENCE_WORDS.has(key) || isLabelWord(key));
   return {
     text,
     words,
@@ -46,7 +48,7 @@ function createToken(text) {
     isGivenName: GIVEN_NAMES.has(words[0]) || NON_LATIN_NAMES.has(key),
     isFamilyName:
       FAMILY_NAMES.has(key) ||
-      FAMILY_NAMES.has(words[words.length - 1]) ||
+      FAMILY_NAMES.has(words.at(-1)) ||
       (key.length > 5 && FAMILY_NAME_PATTERN.test(key) && !ENGLISH_WORDS.has(key)),
     isCommonWord:
       words.every((word) => ENGLISH_WORDS.has(word)) || (!isName && COMMON_WORD_ENDING.test(key)),
@@ -58,14 +60,44 @@ function createToken(text) {
   };
 }
 
+/** Restores the space in "AnnLee", and in the "ANNLEE" that letter-spaced text becomes. */
+function splitAttachedNames(word) {
+  const key = word.toLowerCase();
+  if (isKnownName(key) || ENGLISH_WORDS.has(key)) return word;
+  for (let index = word.length - 3; index >= 3; index -= 1) {
+    const isBoundary =
+      /^[a-z][A-Z]/.test(word.slice(index - 1)) || FAMILY_NAMES.has(key.slice(index));
+    if (isBoundary && GIVEN_NAMES.has(key.slice(0, index)))
+      return `${word.slice(0, index)} ${word.slice(index)}`;
+  }
+  return word;
+}
+
+/** A capital I is often read as a small l: "lan", "lbrahim". */
+function restoreCapitalI(word) {
+  return isKnownName(`i${word.slice(1)}`) && !ENGLISH_WORDS.has(word) ? `I${word.slice(1)}` : word;
+}
+
 /** Splits `text` at spaces and describes each token as a possible word of a name. */
 export function createNameTokens(text) {
-  const spacedText = text
+  const repairedText = text
     .replace(ATTACHED_HONORIFIC, '$1. ')
+    .replace(/\b([OD]['’]) /, '$1')
+    .replace(/ [lI]{2,3}$/, (numeral) => numeral.replace(/l/g, 'I'))
     .replace(DETACHED_INITIAL_DOT, '$1.')
     .replace(ATTACHED_INITIALS, '$1 ')
-    .replace(ATTACHED_GIVEN_NAME, (name) =>
-      GIVEN_NAMES.has(name.toLowerCase()) ? `${name} ` : name,
-    );
-  return spacedText.split(' ').map(createToken);
+    .replace(/^[A-Za-z]{6,}$/, splitAttachedNames)
+    .replace(/\bl[a-z]{2,}\b/g, restoreCapitalI);
+  return repairedText.split(' ').map(createToken);
+}
+
+export const isBareInitial = (token) => token.isInitial && token.text.length === 1;
+
+export const isFullWord = (token) =>
+  !token.isInitial && !token.isParticle && !token.isNickname && !token.isGenerationSuffix;
+
+export function isNoise({ text, key, casing, isName }) {
+  if (casing === 'mixed') return !ATTACHED_PARTICLE.test(text);
+  if (isName || casing === 'none') return false;
+  return key.length <= 2 || UNPRONOUNCEABLE.test(key);
 }

@@ -1,9 +1,10 @@
 import { selectBestCandidate } from '../text/candidates.js';
 import { isDictionaryWord, isKnownName } from '../text/vocabularyMatches.js';
-import { GIVEN_NAMES } from '../vocabularies/personNames.js';
+import { GENERATION_SUFFIXES, GIVEN_NAMES } from '../vocabularies/personNames.js';
 import { capitalizeWords, formatName } from './formatName.js';
 import { listCjkNameCandidates } from './listCjkNameCandidates.js';
 import { listNameSpans } from './listNameSpans.js';
+import { createNameTokens } from './nameTokens.js';
 import { scoreNameSpan } from './scoreNameSpan.js';
 
 const THRESHOLDS = { minScore: 1.5, confidentScore: 5.5 };
@@ -14,6 +15,13 @@ function inferNameFromEmail(address = '') {
   if (!GIVEN_NAMES.has(givenName)) return null;
   if (isDictionaryWord(familyName) && !isKnownName(familyName)) return null;
   return { value: capitalizeWords(`${givenName} ${familyName}`), sources: [], isConfident: false };
+}
+
+/** Returns the token of the "Jr." in "Sam Lee, Jr.", if there is one. */
+function getGenerationSuffix({ after, nextPart }) {
+  return after.length === 0 && GENERATION_SUFFIXES.has(nextPart?.key)
+    ? createNameTokens(nextPart.text)
+    : [];
 }
 
 /** Returns the best candidate for the card holder's name, or null. */
@@ -27,8 +35,8 @@ export function selectName(segments, evidence) {
     ...segments.flatMap((segment) =>
       segment.isCjk ? listCjkNameCandidates(segment, context) : [],
     ),
-    ...listNameSpans(segments, evidence.lines).map((span) => ({
-      tokens: span.tokens,
+    ...listNameSpans(segments, evidence).map((span) => ({
+      tokens: [...span.tokens, ...getGenerationSuffix(span)],
       sources: span.sources,
       score: scoreNameSpan(span, context),
     })),

@@ -16,16 +16,16 @@ const SHARED_LINE_LABEL =
 export function classifyNumberLabel(text) {
   const allWords = splitWords(text);
   const words = allWords.filter((word) => !NUMBER_WORDS.has(word) && !/^\d$/.test(word));
-  const word = words[words.length - 1] ?? '';
+  const word = words.at(-1) ?? '';
   if (SHARED_LINE_LABEL.test(text.slice(-20))) return 'phone';
   if (FAX_LABELS.has(word) || word.endsWith('fax') || CJK_FAX_LABEL.test(word)) return 'fax';
   if (PHONE_LABELS.has(word) || CJK_PHONE_LABEL.test(word)) {
     // "Fax (office)"
-    return words[words.length - 2] === 'fax' && text.includes('(') ? 'fax' : 'phone';
+    return words.at(-2) === 'fax' && text.includes('(') ? 'fax' : 'phone';
   }
   const isIdentifier =
     words.slice(-2).some((lastWord) => IDENTIFIER_LABELS.has(lastWord)) ||
     CJK_IDENTIFIER_LABEL.test(words.slice(-2).join('')) ||
-    (word !== '' && NUMBER_WORDS.has(allWords[allWords.length - 1]));
+    (word !== '' && NUMBER_WORDS.has(allWords.at(-1)));
   return isIdentifier ? 'identifier' : null;
 }

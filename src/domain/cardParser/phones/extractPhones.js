@@ -89,7 +89,7 @@ function cutRuns(text, runs) {
 }
 
 /**
- * Returns `{ phones: [{ number, isConfident }], unparsedNumbers, lines }`. Numbers are in E.164
+ * Returns `{ phones: [{ number, isConfident }], unparsedNumbers, countries, lines }`. Numbers are in E.164
  * form, without extensions. Fax numbers are left out, and all are cut from the lines.
  */
 export function extractPhones(lines, { domains, defaultCountry }) {
@@ -119,6 +119,7 @@ export function extractPhones(lines, { domains, defaultCountry }) {
   return {
     phones: results.filter((result) => result.number),
     unparsedNumbers: results.flatMap((result) => result.unparsedText ?? []),
+    countries,
     lines: remainingLines,
   };
 }

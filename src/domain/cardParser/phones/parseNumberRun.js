@@ -84,10 +84,8 @@ export function parsePossibleNumber(text, countries) {
 function listSplitPositions(text) {
   const positions = [...text.matchAll(DIGIT_GROUP)].slice(1).map((match) => match.index);
   const isStrong = (position) => /[/·•]| [-.] | \(/.test(text.slice(position - 2, position + 2));
-  const usablePositions = positions.filter(
-    (position) => isStrong(position) || text[position] === ' ',
-  );
-  return [...usablePositions.filter(isStrong), ...usablePositions.filter((p) => !isStrong(p))];
+  const isWeak = (position) => !isStrong(position) && text[position] === ' ';
+  return [...positions.filter(isStrong), ...positions.filter(isWeak)];
 }
 
 function sliceRun(run, start, end = run.text.length) {

@@ -1,5 +1,8 @@
 /** Geometry of prepared lines. Without frames, the recognizer's order is used. */
 
+export const MIN_LOGO_PROMINENCE = 0.9;
+const MAX_ROW_GAP = 2;
+
 const getBottom = (frame) => frame.top + frame.height;
 const getRight = (frame) => frame.left + frame.width;
 const getMiddle = (frame) => frame.top + frame.height / 2;
@@ -19,8 +22,6 @@ export function getRowGap(upperLine, lowerLine) {
   if (!upper || !lower) return 0;
   return (lower.top - getBottom(upper)) / Math.max(upper.height, lower.height);
 }
-
-const MAX_ROW_GAP = 2;
 
 /** Returns the nearest line under `line` in the same block of text. */
 export function findLineBelow(line, lines) {

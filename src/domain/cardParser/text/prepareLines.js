@@ -7,6 +7,7 @@ import { CJK_CHARACTER, getTextKey } from './words.js';
 // No card comes near these limits. They bound the time that any input can take.
 const MAX_LINE_COUNT = 80;
 const MAX_LINE_LENGTH = 200;
+const MAX_CARD_LENGTH = 2500;
 
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff™℠]/g;
 const NON_LATIN_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f]+/g;
@@ -29,8 +30,16 @@ function cleanText(rawText) {
     .slice(0, MAX_LINE_LENGTH)
     .trim();
   // Letter-spaced text: "A C M E", and most CJK text from the desktop recognizer.
-  if (/^(?:[A-Za-z] ){3,}[A-Za-z]$/.test(text)) return text.replace(/ /g, '');
+  if (/^(?:[A-Za-z.@] ){3,}[A-Za-z]$/.test(text)) return text.replace(/ /g, '');
   return SPACED_CJK_TEXT.test(text) ? text.replace(CJK_SPACE, '$1') : text;
+}
+
+function limitCardLength(lines) {
+  let length = 0;
+  return lines.filter(({ text }) => {
+    length += text.length;
+    return length <= MAX_CARD_LENGTH;
+  });
 }
 
 function readFrame(frame) {
@@ -71,7 +80,10 @@ export function prepareLines(recognizedLines) {
     .slice(0, MAX_LINE_COUNT)
     .map((line) => ({ text: cleanText(line.text ?? ''), frame: readFrame(line.frame) }))
     .filter(({ text }) => getTextKey(text));
-  const lines = rotateUpright(cleanLines).map((line, index) => ({ ...line, index }));
+  const lines = rotateUpright(limitCardLength(cleanLines)).map((line, index) => ({
+    ...line,
+    index,
+  }));
   const framedLines = lines.filter((line) => line.frame);
   const sizes = framedLines.map(measureTextSize).sort((first, second) => first - second);
   const medianSize = sizes[Math.floor((sizes.length - 1) / 2)];

@@ -29,8 +29,9 @@ const TRAILING_LABEL =
 const ADDRESS_START =
   / (?:(\d{2,5},? [A-Z][\w.]* [A-Z]|ul\. |P\.? ?O\.? Box|Suite \d)|(?:(?:San|Santa|Los|Las|New|Palo|Fort|St\.) )?[A-Z][a-z]+(?: City| Park| View| Beach)?, [A-Z]{2} \d{5})/;
 const MISREAD_INITIAL = /^((?:[A-Z][A-Za-z.]+ ){1,2}[A-Z]), (?=[A-Z][A-Za-z]{2})/;
+const DOTTED_ABBREVIATION = /^(?:[A-Z]\. ?){1,3}[A-Z]\b(?!\.? ?[A-Z][A-Za-z]{2})/;
 const PART_SEPARATOR =
-  /( ?[|•·¦;] ?|, ?| [-/*~=@«»] | (?:at(?! [Ll]a(?:w|rge))|AT(?! LA(?:W|RGE))|bei|chez) )/;
+  /( ?[|•·¦;] ?|, ?| ?: (?!\d)| [-/*~=@«»] | (?:at(?! [Ll]a(?:w|rge))|AT(?! LA(?:W|RGE))|bei|chez) )/;
 
 /** Removes the symbols that icons and rules leave at either end of `text`. */
 export function trimSymbols(text) {
@@ -41,8 +42,9 @@ export function trimSymbols(text) {
 
 function isAddressText(text, words, places) {
   if (!/\d/.test(text)) {
+    const isPerson = words.length === 2 && words.every(isKnownName);
     const isPlaceList = text.includes(',') && places.some((place) => place.endsWith(words.at(-1)));
-    return isPlaceList || (words.length > 1 && STREET_TYPES.has(words[words.length - 1]));
+    return isPlaceList || (words.length > 1 && !isPerson && STREET_TYPES.has(words.at(-1)));
   }
   return (
     places.length > 0 ||
@@ -72,6 +74,7 @@ export function createSegment(rawText, line) {
     isSentence: words.length > 1 && (hasEntry(SENTENCE_WORDS) || /[!?]|\.\.\./.test(text)),
     hasRole:
       FREQUENT_ROLE.test(key) ||
+      ROLES.has(getTextKey(DOTTED_ABBREVIATION.exec(text)?.[0] ?? '')) ||
       words.some(isRoleWord) ||
       hasEntry(ROLES) ||
       (isCjk && CJK_ROLE.test(key)),
@@ -122,7 +125,7 @@ export function splitSegments(text, line) {
     .map((piece, index, pieces) => (index < pieces.length - 1 ? removeTrailingLabel(piece) : piece))
     .filter((piece) => piece.trim().length > 1)
     .map((piece) => createSegment(piece, line))
-    .filter((segment) => !isLabelOnly(segment))
+    .filter((segment) => segment.hasRole || !isLabelOnly(segment))
     .map((segment) => ({ ...segment, parts: splitParts(segment) }));
 }
 

@@ -1,4 +1,8 @@
-import { AMBIGUOUS_COMPANY_SUFFIXES, COMPANY_PREFIXES } from '../vocabularies/organizations.js';
+import {
+  AMBIGUOUS_COMPANY_SUFFIXES,
+  COMPANY_PREFIXES,
+  SENTENCE_WORDS,
+} from '../vocabularies/organizations.js';
 import { HONORIFICS, NAME_PARTICLES } from '../vocabularies/personNames.js';
 import { isDictionaryWord, isKnownName, isRoleWord } from './vocabularyMatches.js';
 import { CJK_CHARACTER, getCasing, getTextKey } from './words.js';
@@ -9,6 +13,7 @@ const SHORT_WORD_VOCABULARIES = [
   COMPANY_PREFIXES,
   HONORIFICS,
   NAME_PARTICLES,
+  SENTENCE_WORDS,
 ];
 
 function isShortWord(key) {
@@ -25,7 +30,8 @@ function isNoiseToken(token, neighbor) {
   if (key.length > MAX_NOISE_LENGTH || CJK_CHARACTER.test(token) || /^[&+]$/.test(neighbor))
     return false;
   if (/^\d?$/.test(key) || /[?=~^\\{}<>[\]¥£¢§%]/.test(token)) return true;
-  if (/[.&/()]/.test(token)) return false;
+  if (/[.&/()]|^[ei][A-Z]{2}$/.test(token)) return false;
+  if (/^(?:of|and|for|the)$/.test(key)) return false;
   const casing = getCasing(token.replace(/^\d+/, ''));
   if (casing === 'none') return false;
   if (/^([eostw])\1+$|^[a-z]$/.test(key) || casing === 'mixed') return true;

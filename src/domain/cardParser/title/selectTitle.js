@@ -42,7 +42,7 @@ function createCandidate(segment, { domainLabels }, name) {
 
   const text = readTitleText(segment, roleIndex, domainLabels);
   const words = part.words.filter((word) => !CONNECTORS.has(word));
-  const lastWord = words[words.length - 1] ?? '';
+  const lastWord = words.at(-1) ?? '';
   const isWholePart = text.includes(part.text);
   const score = sumWeights(WEIGHTS, {
     hasRole: part.hasRole,
@@ -56,7 +56,10 @@ function createCandidate(segment, { domainLabels }, name) {
       isWholePart &&
       (findLegalName(part) !== null ||
         (!words.every(isRoleWord) && measureDomainEcho(part.words, domainLabels) >= 0.75)),
-    hasOrganizationType: part.hasOrganizationType && !isRoleWord(lastWord) ? 2 - part.hasRole : 0,
+    hasOrganizationType:
+      part.hasOrganizationType && !isRoleWord(lastWord) && !words.every(isTitleWord)
+        ? 2 - part.hasRole
+        : 0,
     isDepartment: !part.hasRole && part.isDepartment,
     isAddress: /\d{2}/.test(text) || (segment.isAddress && nameProximity === 0),
     isSentence: part.isSentence && !isRoleWord(lastWord),
@@ -70,14 +73,16 @@ function createCandidate(segment, { domainLabels }, name) {
 function isWrapped(upper, lower) {
   if (!isDirectlyAbove(upper.line, lower.line) || /\d{2}/.test(lower.text)) return false;
   if (findLegalName(lower) || findLegalName(upper)) return false;
-  const lastWord = upper.words[upper.words.length - 1];
-  const startsWithModifier = ROLE_MODIFIERS.has(upper.words[0]) && upper.words.every(isTitleWord);
+  const lastWord = upper.words.at(-1);
+  const isRolePrefix =
+    upper.words.every(isTitleWord) &&
+    (ROLE_MODIFIERS.has(upper.words[0]) || (lower.words.length === 1 && upper.words.length > 1));
   return (
     (CONNECTORS.has(lastWord) && lastWord.length > 1) ||
     (/[&,/-]$/.test(upper.line.text) && (lower.hasRole || lower.words.some(isTitleWord))) ||
     /^(?:of|and|for|de|für|ds\.?) /i.test(lower.text) ||
     (lower.line.text.startsWith('& ') && (lower.hasRole || lower.words.some(isTitleWord))) ||
-    (startsWithModifier && !upper.hasRole && lower.hasRole)
+    (isRolePrefix && !upper.hasRole && lower.hasRole)
   );
 }
 

@@ -2,7 +2,7 @@ import { createAlternation, createVocabulary } from './createVocabulary.js';
 
 const ROLES_BY_LANGUAGE = {
   abbreviations: `ceo cto cfo coo cio cmo cso cco cpo cro cdo ciso chro vp svp evp avp gm agm dgm mgr
-    engr exec pdg drh daf dsi sde swe sdr bdr bdm`,
+    mngr engr exec pdg drh daf dsi sde swe sdr bdr bdm`,
   english: `accountant actor actress actuary adjuster administrator adviser advisor advocate agent
     ambassador analyst anchor animator announcer apprentice appraiser arbitrator arborist architect
     archivist artisan artist assessor assistant associate attache attorney auctioneer auditor author
@@ -116,7 +116,7 @@ export const ROLE_MODIFIERS = createVocabulary(`
   senior sr junior jr assistant asst associate assoc deputy dy vice chief executive managing general
   regional national global area district territory country branch zonal key co acting interim
   principal lead staff certified licensed registered chartered technical founding adjunct
-  postdoctoral corporate commercial creative
+  postdoctoral enterprise channel inside field corporate commercial creative
 `);
 
 /** Fields of work. Beside the name they are a title even without a role ("Sales & Marketing"). */

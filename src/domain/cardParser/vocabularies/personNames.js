@@ -34,6 +34,7 @@ const ADDITIONAL_GIVEN_NAMES = `
   takahiro takao takashi takayuki takeshi takuya taro tatsuya tetsuya tomoko tomoyuki toru toshio
   toshiyuki tsuyoshi yasuhiro yasuo yoko yoshiaki yoshihiro yoshio yosuke yuichi yuji yuki yuko yumi
   yusuke yuta
+  ah ai an ha he jo ly mo my na qi su vy xi ye yi
   bin bo chao cheng fang fei feng gang hao hong hua hui jian jie jing lei li ling ming ping qiang
   qing tao ting wei wen xia xiao xin yan ying yong yu yun dong eun hee hye hyun jae ji jin joon min
   minjun sang seung soo sung woo young anh binh cuong duc dung hai hieu hoa hung huong huy khanh lan
@@ -52,14 +53,14 @@ const ADDITIONAL_FAMILY_NAMES = `
   cheung chiang chiu chong chou chow chu chua deng gao goh guo han ho hsieh hsu hu huang jiang koh kuo
   lai lam lau leung li liang liao lim lin liu lu luo ma ng ong pan peng shen song sun tan tang teo tsai
   wang wong wu xie xu yang yeh yeo yu zhang zhao zheng zhou zhu ahn bae cho choi chung hwang jang jeon
-  jeong jung kang kim kwon lee oh park seo shin yoo yoon bui dang dinh duong hoang huynh le ngo nguyen
+  jeong jung kang kim kwon lee oh park seo shin yoo yoon bui do dang dinh duong hoang huynh le ngo nguyen
   pham phan tran truong vo vu agarwal agrawal arora banerjee bansal bhatia bhatt chatterjee chaudhary
   chauhan chopra chowdhury das desai deshmukh deshpande gandhi ghosh goel goyal gupta iyer jain joshi
   kapoor kaur khanna krishnan kulkarni kumar malhotra mehta menon mishra mukherjee naidu nair pandey
   patel patil pillai rao reddy roy saxena sen shah sharma shetty shukla singh sinha srivastava tiwari
   verma yadav abbas ahmad ahmed akhtar ali ansari baig bhatti butt haddad hossain hussain islam khalil
   khan khoury mahmood malik mirza qureshi rahman raza rehman saleh shaikh sheikh siddiqui cohen
-  friedman katz levi levy mizrahi peretz shapiro
+  best church fox love power street friedman katz levi levy mizrahi peretz shapiro
 `;
 
 export const GIVEN_NAMES = createVocabulary(`${GIVEN_NAME_LIST} ${ADDITIONAL_GIVEN_NAMES}`);
@@ -81,7 +82,7 @@ export const FAMILY_NAME_PATTERN =
 
 export const NAME_PARTICLES = createVocabulary(`
   van von vom der den de del della di da das do dos du la le el al bin binti bint ben ibn abu ter ten
-  zu af y e st بن بنت آل أبو בן
+  zu af y e st v ul ur ud abd بن بنت آل أبو בן
 `);
 
 export const HONORIFICS = createVocabulary(`

@@ -87,7 +87,8 @@ const PLACES_BY_COUNTRY = {
     pennsylvania rhode_island tennessee texas utah vermont virginia washington wisconsin wyoming
     los_angeles san_francisco san_diego san_jose chicago houston dallas boston seattle atlanta miami
     denver philadelphia las_vegas portland detroit minneapolis brooklyn palo_alto mountain_view
-    santa_clara sunnyvale`,
+    santa_clara sunnyvale beverly_hills santa_monica santa_cruz santa_barbara san_mateo san_antonio
+    menlo_park ann_arbor new_orleans st_louis`,
   UY: 'uruguay montevideo',
   VN: 'vietnam viet_nam hanoi ha_noi ho_chi_minh hcmc hcm da_nang',
   ZA: 'south_africa johannesburg cape_town pretoria durban',

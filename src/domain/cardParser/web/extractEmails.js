@@ -14,8 +14,23 @@ const MISREAD_AT_LETTER =
 const EMAIL_LABEL = /\be?-?mai[l1i]\b|^e ?[:.]/i;
 const ATTACHED_LABEL =
   /^(?:e[-.]?mai[l1](?:id)?[.-]*(?=\w{2})|Mail[.-]+|E[.-]?[Mm][Aa][Ii][Ll][.-]*(?=\w{2})|E[.-]+(?=[a-z]))/;
+const HANDLE_PREFIX = /^(?:twitter|instagram|insta|ig|facebook|tiktok|follow|me|us|on)$/i;
 const LOCAL_PART = /[\w.+'-]+$/;
 const PRECEDING_FRAGMENT = /(?:^|[ :])([A-Za-z][\w.-]*?)([._-] | |[,:])$/;
+
+function repairSpacing(text) {
+  return text
+    .replace(/([a-z]) \. (?=[a-z]+ ?@)/, '$1.')
+    .replace(/\.(?:c om|co m)$/, '.com')
+    .replace(/(\.[a-z]{2,3})(?=www\.)/, '$1 ');
+}
+
+/** "Follow @acme.design" is a social handle, but "ann @acme.com" is an address. */
+function isSocialHandle(lineText, localPart, domain) {
+  return (
+    lineText.includes(' @') && HANDLE_PREFIX.test(localPart) && !/\.(?:com|net|org)\b/.test(domain)
+  );
+}
 
 function restoreAtSigns(text) {
   const restoredText = text.replace(AT_SIGN, '@');
@@ -59,15 +74,15 @@ function readLocalPart(text, isNameWord) {
 
 function extractLineEmails(lineText, isNameWord) {
   const emails = [];
-  let text = restoreAtSigns(lineText.replace(/\S*@\S*/g, deburr));
+  let text = restoreAtSigns(
+    repairSpacing(lineText).replace(/\S+/g, (word) => (word.includes('@') ? deburr(word) : word)),
+  );
   for (let index = text.indexOf('@'); index >= 0; index = text.indexOf('@', index + 1)) {
     const local = readLocalPart(text.slice(0, index), isNameWord);
     const host = readDomain(text.slice(index + 1));
     if (!local || !host || host.domain.startsWith('www.')) continue;
     const address = `${local.localPart}@${host.domain}`.toLowerCase();
-    const isHandle =
-      /(?:twitter|instagram|insta|ig|facebook|us)@/.test(address) && / @/.test(lineText);
-    if (!isValidEmail(address) || (isHandle && !/\.(?:com|net|org)\b/.test(address))) continue;
+    if (!isValidEmail(address) || isSocialHandle(lineText, local.localPart, host.domain)) continue;
     emails.push({
       address,
       isRepaired: !lineText.toLowerCase().replace(/ ?@ ?/g, '@').includes(address),

@@ -18,7 +18,7 @@ const PRINTER_CREDIT = /(?:designed|printed|powered|made) by|vistaprint|\bmoo\.c
 function isBareDomain(match, text) {
   const ending = match[1] ?? match[2];
   const precedingText = text.slice(0, match.index);
-  if (/mail\W*$|@$/i.test(precedingText)) return false;
+  if (/mail\W*$|@$/i.test(precedingText) || /^(?:asp|vb|pvt|co)\./i.test(match[0])) return false;
   if (WEBSITE_LABEL.test(precedingText) || /\.(?:com|net|org|edu)\b/i.test(match[0])) return true;
   return TOP_LEVEL_DOMAINS.has(ending) && /[a-z][\w-]{2}/i.test(match[0].slice(0, -ending.length));
 }
@@ -35,7 +35,7 @@ function findUrlStart(text) {
 
 function extractLineUrls(lineText) {
   const urls = [];
-  let text = lineText.replace(/www\S+/gi, deburr);
+  let text = lineText.replace(/www\S+/gi, deburr).replace(/\.(?:c om|co m)$/, '.com');
   for (let position = findUrlStart(text); position; position = findUrlStart(text)) {
     const { start, domainStart, hasWww } = position;
     const host = readDomain(text.slice(domainStart));

@@ -87,6 +87,6 @@ export function readDomain(text) {
 /** Returns the labels that name the owner, the main one first: "eu.acme.co.uk" gives acme, eu. */
 export function getOwnerLabels(domain) {
   const labels = domain.split('.').slice(0, -1);
-  if (labels.length > 1 && SECOND_LEVEL_DOMAINS.has(labels[labels.length - 1])) labels.pop();
+  if (labels.length > 1 && SECOND_LEVEL_DOMAINS.has(labels.at(-1))) labels.pop();
   return labels.filter((label) => label !== 'www').reverse();
 }

@@ -1,0 +1,13 @@
+import { normalizeCompanyName } from './normalizeCompanyName.js';
+
+test.each([
+  ['The Müller & Söhne GmbH & Co. KG', 'mullersohne'],
+  ['Almex, S.A. de C.V.', 'almex'],
+  ['Budmax Sp. z o.o.', 'budmax'],
+  ['PT Sinar Data Tbk', 'sinardata'],
+  ['㈜한빛', '한빛'],
+  ['Limited', 'limited'],
+  ['', ''],
+])('"%s" has the key "%s"', (name, expected) => {
+  expect(normalizeCompanyName(name)).toBe(expected);
+});

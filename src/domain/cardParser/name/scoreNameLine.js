@@ -1,0 +1,65 @@
+import { findLegalName } from '../company/findLegalName.js';
+import { sumWeights } from '../text/candidates.js';
+import { CREDENTIALS } from '../vocabularies/personNames.js';
+import { isBareInitial, isFullWord, isNoise } from './nameTokens.js';
+
+const WEIGHTS = {
+  hasHonorific: 3,
+  hasCredential: 3.5,
+  cutWordCount: -2.2,
+  otherWordCount: -0.3,
+  isInCompanyName: -3.5,
+  isInAddress: -4,
+  isInSentence: -1.5,
+  isInTitle: -3,
+};
+
+/** Decides whether the nearest of `neighbors` looks like one more word of the same name. */
+function isCutWord(neighbors, edgeToken, tokens) {
+  const [neighbor] = neighbors;
+  if (!neighbor?.isNameShaped || neighbor.isHonorific || neighbor.isCredential) return false;
+  if (neighbor.isGenerationSuffix) return true;
+  if (neighbor.isInitial) return !isBareInitial(neighbor);
+  if (isNoise(neighbor)) return false;
+  const hasSameCasing = neighbor.casing === edgeToken.casing || edgeToken.isInitial;
+  if (!neighbor.isBusinessWord) return hasSameCasing || neighbor.isName;
+  // "Ann Singer" is one name, but "Ann Lee Singer" is a name and a title.
+  const isIncomplete = tokens.filter(isFullWord).length < 2 && tokens[0].isGivenName;
+  return (
+    hasSameCasing &&
+    neighbors.length === 1 &&
+    (isIncomplete || (neighbor.isName && !neighbor.isRole))
+  );
+}
+
+function isInCompanyName({ part, nextPart, sources }, otherTokens) {
+  const isCompanyToken = ({ text, key, isBusinessWord }) =>
+    text === '&' || (isBusinessWord && key.length > 2);
+  if (otherTokens.some(isCompanyToken) || findLegalName(part)) return true;
+  // "Hale, Whitman LLP" is one name, but "Ann Lee | Acme Ltd" is two.
+  const isCommaList = nextPart?.separator.startsWith(',') && !nextPart.hasRole;
+  return Boolean(isCommaList && findLegalName(sources[0].segment));
+}
+
+/** Scores a span of tokens by the rest of its line. */
+export function scoreNameLine(span) {
+  const { tokens, before, after, part, nextPart, sources } = span;
+  const otherTokens = [...before, ...after].filter(
+    (token) => !token.isHonorific && !token.isCredential,
+  );
+  const hasRoleBeside = otherTokens.some((token) => token.isRole);
+  const precedesCredential = after[0]?.isCredential ?? CREDENTIALS.has(nextPart?.key);
+  const { isAddress } = sources[0].segment;
+  return sumWeights(WEIGHTS, {
+    hasHonorific:
+      !isAddress && before.length > 0 && before[0].isHonorific && before.at(-1).isHonorific,
+    hasCredential: !isAddress && precedesCredential && tokens.length > 1,
+    cutWordCount:
+      isCutWord([...before].reverse(), tokens[0], tokens) + isCutWord(after, tokens.at(-1), tokens),
+    otherWordCount: otherTokens.length,
+    isInCompanyName: !hasRoleBeside && isInCompanyName(span, otherTokens),
+    isInAddress: part.isAddress ? 1 : 0.7 * isAddress,
+    isInSentence: part.isSentence,
+    isInTitle: hasRoleBeside && !tokens.some((token) => token.isName),
+  });
+}

@@ -1,0 +1,85 @@
+import { sumWeights } from '../text/candidates.js';
+import { COUNTRIES_BY_PLACE } from '../vocabularies/places.js';
+import { isBareInitial, isFullWord, isNoise } from './nameTokens.js';
+
+const SCORES_BY_WORD_COUNT = [-9, -2, 1, 1, 0.3, -1, -2];
+const PATRONYMIC = /[ое]в(?:ич|на)$/;
+
+const WEIGHTS = {
+  startsWithGivenName: 2.5,
+  hasLaterGivenName: 1.3,
+  hasFamilyName: 1.2,
+  hasInitial: 1.2,
+  hasNoCommonWord: 0.8,
+  hasOnlyCommonWords: -1,
+  commonWordCount: -1.3,
+  businessWordCount: -3,
+  ambiguousWordCount: -1,
+  roleCount: -1.5,
+  noiseWordCount: -2.2,
+  hasMixedCasing: -3,
+  lacksFamilyName: -4.5,
+  isLowerCase: -0.8,
+  hasDanglingEnd: -2.5,
+  isPlace: -4,
+};
+
+const countTokens = (tokens, predicate) => tokens.filter(predicate).length;
+
+/** "Al", "Ben" and "Le" are particles only between other words. */
+function listFullWords(tokens) {
+  const isOuterName = (token) =>
+    token.isName && token.casing !== 'lower' && (token === tokens[0] || token === tokens.at(-1));
+  return tokens.filter((token) => isFullWord(token) || (token.isParticle && isOuterName(token)));
+}
+
+function describeVocabulary(words) {
+  const startsWithGivenName = Boolean(words[0]?.isGivenName);
+  const isFamilyName = (token, index) =>
+    token.isFamilyName &&
+    (startsWithGivenName ? index > 0 : index === words.length - 1 || !token.isCommonWord);
+  return {
+    startsWithGivenName,
+    hasLaterGivenName: !startsWithGivenName && words.some((token) => token.isGivenName),
+    hasFamilyName: words.some(isFamilyName),
+    hasNoCommonWord: !words.some((token) => token.isCommonWord),
+    hasOnlyCommonWords: words.every((token) => token.isCommonWord),
+    commonWordCount: countTokens(words, (token) => token.isCommonWord && !token.isName),
+    // Many family names are occupations.
+    businessWordCount: countTokens(
+      words,
+      (token) => token.isBusinessWord && !token.isName && !(startsWithGivenName && token.isRole),
+    ),
+    ambiguousWordCount: countTokens(words, (token) => token.isBusinessWord && token.isName),
+    roleCount: countTokens(words, (token) => token.isRole && !token.isName),
+    lacksFamilyName: words.length === 2 && PATRONYMIC.test(words[1].key),
+  };
+}
+
+function describeShape(tokens, words) {
+  const [firstToken, lastToken] = [tokens[0], tokens.at(-1)];
+  const isOuterLetter = (token) =>
+    isBareInitial(token) && (token === firstToken || token === lastToken);
+  const isPartly = (predicate) => words.some(predicate) && !words.every(predicate);
+  return {
+    hasInitial: tokens.some((token) => token.isInitial && !isOuterLetter(token)),
+    noiseWordCount: countTokens(words, isNoise) + (isBareInitial(firstToken) ? 0.4 : 0),
+    hasMixedCasing:
+      isPartly((token) => token.casing === 'lower') || isPartly((token) => /[a-z]/.test(token.key)),
+    isLowerCase: firstToken.casing === 'lower',
+    hasDanglingEnd:
+      isBareInitial(lastToken) || (lastToken.isParticle && !words.includes(lastToken)),
+    isPlace: COUNTRIES_BY_PLACE.has(tokens.map((token) => token.key).join('_')),
+  };
+}
+
+/** Scores how much `tokens` look like a person's name, whatever surrounds them. */
+export function scoreNameWords(tokens) {
+  const words = listFullWords(tokens);
+  const isInitialAndWord = words.length === 1 && tokens.some((token) => token.isInitial);
+  return (
+    SCORES_BY_WORD_COUNT[isInitialAndWord ? 2 : words.length] +
+    sumWeights(WEIGHTS, describeVocabulary(words)) +
+    sumWeights(WEIGHTS, describeShape(tokens, words))
+  );
+}

@@ -1,0 +1,262 @@
+import fc from 'fast-check';
+
+import { readCardCorpus } from '../../../benchmarks/readCardCorpus.mjs';
+import { scoreCorpus } from '../../../benchmarks/scoreCard.mjs';
+import { parseCardLines } from './parseCardLines.js';
+
+/** Parses lines stacked in one column. A line is its text, or `[text, text height]`. */
+function parseCard(entries, options = { defaultCountry: 'US' }) {
+  let top = 0;
+  const lines = entries.map((entry) => {
+    const [text, height = 28] = [entry].flat();
+    top += height + 12;
+    return {
+      text,
+      frame: { left: 40, top: top - height, width: (text.length * height) / 2, height },
+    };
+  });
+  return parseCardLines(lines, options);
+}
+
+test('reads every field of a plain card, and leaves the address as an unused line', () => {
+  const card = parseCard([
+    ['Amara Okafor', 48],
+    'Head of Grid Storage',
+    'Nordwind Energie GmbH',
+    'Kruppstraße 5, 45128 Essen',
+    'Tel 0201 5550142  Fax 0201 5550143',
+    'amara@nordwind.example | www.nordwind.example',
+  ]);
+
+  expect(card).toEqual({
+    fullName: 'Amara Okafor',
+    title: 'Head of Grid Storage',
+    company: 'Nordwind Energie GmbH',
+    emails: ['amara@nordwind.example'],
+    phones: ['+492015550142'],
+    website: 'www.nordwind.example',
+    lowConfidenceFields: [],
+    unusedLines: ['Kruppstraße 5, 45128 Essen'],
+  });
+});
+
+describe('name', () => {
+  test.each([
+    ['Prof. Dr.-Ing. Uwe Klein', 'Uwe Klein'],
+    ['Sarah Connor PhD MBA', 'Sarah Connor'],
+    ['Sam Whitlock, Jr.', 'Sam Whitlock Jr.'],
+    ["ANN O'NEIL-MCKAY", "Ann O'Neil-McKay"],
+    ['Pieter van der Meulen', 'Pieter van der Meulen'],
+    ['Smith, John A.', 'John A. Smith'],
+    ['M A R K D A V I S', 'Mark Davis'],
+    ['lan McGregor', 'Ian McGregor'],
+    ['Ann Singer', 'Ann Singer'],
+    ['Le Thi My', 'Le Thi My'],
+    ['陳 大 文 博士', '陳大文'],
+    ['م. خالد بن سعيد الغامدي', 'خالد بن سعيد الغامدي'],
+  ])('%s is read as %s', (text, expected) => {
+    expect(parseCard([[text, 44], 'Sales Manager']).fullName).toBe(expected);
+  });
+
+  test('joins a name on two lines', () => {
+    expect(parseCard([['XOLANI', 50], ['QWABE', 50], 'Director']).fullName).toBe('Xolani Qwabe');
+  });
+
+  test('the e-mail address decides between a person and a company named after one', () => {
+    const card = parseCard([['Morgan Bradley', 70], 'Xiaowen Ouyang', 'xouyang@mb.example']);
+    expect(card.fullName).toBe('Xiaowen Ouyang');
+  });
+
+  test('the e-mail address corrects a misread letter', () => {
+    expect(parseCard(['Pawet Nowak', 'pawel.nowak@orbis.example']).fullName).toBe('Pawel Nowak');
+  });
+
+  test('a card without a person has no name', () => {
+    const card = parseCard([['Harbor Grill', 80], 'Open 7 days', 'Tel 415 555 0134']);
+    expect(card).toMatchObject({ fullName: '', company: 'Harbor Grill' });
+  });
+});
+
+describe('title', () => {
+  test.each([
+    [['Director of', 'Business Development'], 'Director of Business Development'],
+    [['Senior Software', 'Engineer'], 'Senior Software Engineer'],
+    [['Manager, R&D'], 'Manager, R&D'],
+    [['C.E.O.'], 'C.E.O.'],
+    [['Founder 8 CTO'], 'Founder & CTO'],
+    [['Vertriebsleiterin'], 'Vertriebsleiterin'],
+    [['Broker Associate Lic. #123456'], 'Broker Associate'],
+    [['Quality you can trust'], ''],
+  ])('%j is read as "%s"', (texts, expected) => {
+    expect(parseCard([['Janet Wilson', 44], ...texts]).title).toBe(expected);
+  });
+});
+
+describe('company', () => {
+  test('joins a logo on two lines', () => {
+    const card = parseCard([['HARBOR', 80], ['Plumbing & Heating', 36], 'Tel 415 555 0134']);
+    expect(card.company).toBe('HARBOR Plumbing & Heating');
+  });
+
+  test('ends at the legal form', () => {
+    expect(parseCard(['Orbis Pty Ltd ABN 98 081 508 054']).company).toBe('Orbis Pty Ltd');
+  });
+
+  test('falls back to the domain, with low confidence', () => {
+    const card = parseCard(['Janet Wilson', 'janet@orbis.example']);
+    expect(card).toMatchObject({ company: 'Orbis', lowConfidenceFields: ['company'] });
+  });
+
+  test('is never a mail provider', () => {
+    expect(parseCard(['Janet Wilson', 'janet@gmail.com']).company).toBe('');
+  });
+});
+
+test.each([
+  ['Janet Wilson, Founder at Orbis', ['Janet Wilson', 'Founder', 'Orbis']],
+  ['Janet Wilson | CTO | Orbis Ltd', ['Janet Wilson', 'CTO', 'Orbis Ltd']],
+  ['대표 이수진', ['이수진', '대표', '']],
+])('splits the fields of the line "%s"', (text, [fullName, title, company]) => {
+  expect(parseCard([text])).toMatchObject({ fullName, title, company });
+});
+
+describe('e-mail addresses', () => {
+  test.each([
+    'E-mail:janet.wilson@example.com',
+    'janet.wilson @ example.com',
+    'janet. wilson@example. com',
+    'janet wilson@example,com',
+    'janet.wilson©example.corn',
+    'janet.wilson(at)examplecom',
+  ])('repairs "%s"', (text) => {
+    expect(parseCard([text]).emails).toEqual(['janet.wilson@example.com']);
+  });
+
+  test('a social handle is not an address', () => {
+    expect(parseCard(['Follow @orbis.design']).emails).toEqual([]);
+  });
+
+  test('a domain one letter from the website is marked', () => {
+    const card = parseCard(['janet@nordwlnd.example', 'www.nordwind.example']);
+    expect(card.lowConfidenceFields).toContain('emails');
+  });
+});
+
+describe('phones', () => {
+  test.each([
+    ['T 415 555 0134 x21 F 415 555 0135', ['+14155550134']],
+    ['415.555.0134 cell 415.555.0135 fax', ['+14155550134']],
+    ['Tel/Fax: (415) 555-0134', ['+14155550134']],
+    ['P: 4l5-555-O134', ['+14155550134']],
+    ['+44 (0)20 7946 0321', ['+442079460321']],
+    ['Tel: +91 44 28475500, 28475501', ['+914428475500', '+914428475501']],
+    ['Tel ٠٠٩٧١ ٥٠ ١٢٣ ٤٥٦٧', ['+971501234567']],
+    ['License No. 4155550134', []],
+    ['San Jose, CA 95124-3400', []],
+  ])('"%s" has %j', (text, expected) => {
+    expect(parseCard([text]).phones).toEqual(expected);
+  });
+
+  test("the card's country comes before the default", () => {
+    const card = parseCard(['London EC1A 1BB', '020 7946 0321'], { defaultCountry: 'DE' });
+    expect(card.phones).toEqual(['+442079460321']);
+  });
+
+  test('the default country applies when the card names none', () => {
+    expect(parseCard(['030 23125042'], { defaultCountry: 'DE' }).phones).toEqual(['+493023125042']);
+  });
+
+  test('a fax label in a column of its own applies to the number in its row', () => {
+    const createLine = (text, left, top) => ({ text, frame: { left, top, width: 90, height: 20 } });
+    const { phones } = parseCardLines([
+      createLine('Phone', 0, 0),
+      createLine('Fax', 0, 30),
+      createLine('+1 415 555 0134', 100, 0),
+      createLine('+1 415 555 0135', 100, 30),
+    ]);
+    expect(phones).toEqual(['+14155550134']);
+  });
+
+  test('an incomplete number is offered as an unused line', () => {
+    expect(parseCard(['Tel +1 415 555 01'])).toMatchObject({
+      phones: [],
+      unusedLines: ['+1 415 555 01'],
+    });
+  });
+});
+
+test.each([
+  ['WWW.EXAMPLE.COM', 'www.example.com'],
+  ['vvww. example .com', 'www.example.com'],
+  ['http://example.org/team/', 'example.org/team'],
+  ['Web: orbis.example', 'orbis.example'],
+  ['linkedin.com/in/janet', ''],
+  ['Printed by www.example.com', ''],
+  ['B.Com, M.Sc', ''],
+])('the website of "%s" is "%s"', (text, expected) => {
+  expect(parseCard([text]).website).toBe(expected);
+});
+
+test("a badge's category and event are ignored", () => {
+  const badge = parseCard(
+    [
+      ['ENERGY WEEK ESSEN', 50],
+      '16-18 February 2027',
+      ['Amara', 90],
+      ['Okafor', 60],
+      ['Nordwind', 40],
+      ['TRADE VISITOR', 80],
+    ],
+    { eventName: 'Energy Week Essen' },
+  );
+  expect(badge).toMatchObject({ fullName: 'Amara Okafor', title: '', company: 'Nordwind' });
+});
+
+test('a badge that repeats the given name has it once', () => {
+  const badge = parseCard([['AMARA', 120], ['Amara Okafor', 44], ['IBM', 36], 'Essen, Germany']);
+  expect(badge).toMatchObject({ fullName: 'Amara Okafor', company: 'IBM' });
+});
+
+test('nine in ten invented cards are right in every field', () => {
+  expect(scoreCorpus(parseCardLines, readCardCorpus()).accuracy.allFields).toBeGreaterThan(0.9);
+});
+
+describe('any input', () => {
+  const fragment = fc.oneof(
+    fc.string({ unit: 'binary', maxLength: 6 }),
+    fc.constantFrom(
+      ...'@ . , | - / + ( ) & : www. .com http:// Tel Fax 415 555 0134 00 Ann Lee Dr. van of at CEO GmbH constructor __proto__ 王 经理'.split(
+        ' ',
+      ),
+      ' ',
+      ' ',
+    ),
+  );
+  const size = fc.integer({ min: -5, max: 400 });
+  const frame = fc.record({ left: size, top: size, width: size, height: size });
+  const text = fc.array(fragment, { maxLength: 20 }).map((fragments) => fragments.join(''));
+  const lines = fc.array(fc.record({ text, frame }, { requiredKeys: ['text'] }));
+
+  test('gives well-formed fields', () => {
+    const checkCard = (cardLines) => {
+      const card = parseCardLines(cardLines, { defaultCountry: 'US' });
+      expect([card.fullName, card.title, card.company].join()).not.toMatch(/undefined|\t/);
+      card.phones.forEach((phone) => expect(phone).toMatch(/^\+\d{5,17}$/));
+      card.emails.forEach((email) => expect(email).toMatch(/^[^@\s]+@[^@\s]+\.[a-z]+$/));
+    };
+    fc.assert(fc.property(lines, checkCard), { seed: 1, numRuns: 500 });
+  });
+
+  test('with many equal initials does not make the e-mail comparison backtrack', () => {
+    const card = parseCard(['a.'.repeat(100), 'aaaaaaaaaaaab@orbis.example']);
+    expect(card.emails).toHaveLength(1);
+  });
+
+  // These limits bound the time.
+  test.each([
+    ['80 lines', Array(80).fill('word')],
+    ['2,500 characters', Array(20).fill('word '.repeat(30))],
+  ])('is read only up to %s', (description, texts) => {
+    expect(parseCard([...texts, 'ann@orbis.example']).emails).toEqual([]);
+  });
+});
