@@ -1,6 +1,6 @@
 import { Router } from 'express';
 
-import { SAMPLE_COMPANIES } from './sampleCompanies.js';
+import { findSampleCompany } from './sampleCompanies.js';
 
 function renderHomePage({ name, description, industry, city, employeeRange, color }) {
   const organization = {
@@ -25,11 +25,15 @@ function renderLogo({ color }) {
 /** Serves each sample company's site under `/<domain>/`. Any other domain answers 404. */
 export function createService({ baseUrl }) {
   const router = Router();
-  for (const [domain, company] of Object.entries(SAMPLE_COMPANIES)) {
-    router.get(`/${domain}`, (request, response) => response.send(renderHomePage(company)));
-    router.get(`/${domain}/logo.svg`, (request, response) =>
-      response.type('svg').send(renderLogo(company)),
-    );
-  }
+  router.use('/:domain', (request, response, next) => {
+    response.locals.company = findSampleCompany(request.params.domain);
+    return response.locals.company ? next() : response.sendStatus(404);
+  });
+  router.get('/:domain', (request, response) =>
+    response.send(renderHomePage(response.locals.company)),
+  );
+  router.get('/:domain/logo.svg', (request, response) =>
+    response.type('svg').send(renderLogo(response.locals.company)),
+  );
   return { router, config: { companySites: { baseUrl } } };
 }

@@ -1,5 +1,15 @@
-/** Invented companies by domain, including those of the sample cards. */
-export const SAMPLE_COMPANIES = {
+import startCase from 'lodash/startCase.js';
+
+const CITIES = ['Hamburg', 'Amsterdam', 'Lisbon', 'Copenhagen', 'Vienna'];
+const EMPLOYEE_RANGES = [
+  [11, 50],
+  [51, 200],
+  [201, 500],
+  [1001, 5000],
+];
+
+/** The companies of the sample cards, by domain. */
+const SAMPLE_COMPANIES = {
   'nordwind.example': {
     name: 'Nordwind Energie',
     description: 'Grid-scale battery storage for utilities and industrial sites across Europe.',
@@ -35,3 +45,15 @@ export const SAMPLE_COMPANIES = {
   // This site states only its name, as many real ones do.
   'ledgerline.example': { name: 'Ledgerline' },
 };
+
+/** Every `.example` domain has a site, so that the demo contacts have one too. */
+export function findSampleCompany(domain) {
+  if (!domain.endsWith('.example')) return null;
+  return (
+    SAMPLE_COMPANIES[domain] ?? {
+      name: startCase(domain.split('.')[0]),
+      city: CITIES[domain.length % CITIES.length],
+      employeeRange: EMPLOYEE_RANGES[domain.length % EMPLOYEE_RANGES.length],
+    }
+  );
+}
