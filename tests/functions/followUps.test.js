@@ -147,7 +147,7 @@ describe('sendFollowUp', () => {
 
 describe('SMTP failures', () => {
   /** Sends through an SMTP server that has `handlers`, and returns the refusal. */
-  async function sendThroughFailingServer(handlers, { isListening = true } = {}) {
+  async function sendThroughFailingServer(handlers, { isListening = true, ...fields } = {}) {
     const smtpServer = new SMTPServer({
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
@@ -161,7 +161,7 @@ describe('SMTP failures', () => {
 
     const smtp = { host, port, requireTLS: false, fromAddress: 'hello@metwell.example' };
     server.dependencies.mailer = createMailer({ getConfig: () => ({ smtp }) });
-    const refusal = await sendFollowUp().catch((error) => error);
+    const refusal = await sendFollowUp(fields).catch((error) => error);
     server.dependencies.mailer = catcherMailer;
     smtpServer.close();
     return refusal;
@@ -174,6 +174,15 @@ describe('SMTP failures', () => {
 
     expect(refusal).toEqual(matchRefusal('mailRejected'));
     expect(await readMailCount()).toBe(0);
+  });
+
+  test("acceptance of only the sender's copy is a rejection", async () => {
+    const onRcptTo = ({ address }, session, callback) =>
+      callback(address === recipient ? new Error('No such user') : null);
+
+    expect(await sendThroughFailingServer({ onRcptTo }, { shouldCopySender: true })).toEqual(
+      matchRefusal('mailRejected'),
+    );
   });
 
   test('a mail is sent on retry after the server was unreachable', async () => {

@@ -35,7 +35,7 @@ function JoinedCommunities({ communities, limit, onOpen }) {
       {communities.map((community) => (
         <CommunityCard
           key={community.id}
-          community={{ ...community, description: '' }}
+          community={community}
           isHighlighted
           onPress={() => onOpen(community)}
         />

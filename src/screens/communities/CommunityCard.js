@@ -7,13 +7,14 @@ import { Text } from '../../components/Text';
 import { SPACING } from '../../theme/tokens';
 import { SectorIcon } from './SectorIcon';
 
-/** With `onPress` it is a list entry, whose description is cut to two lines. */
+/** With `onPress` it is a list entry, whose description is cut to two lines or, if highlighted, omitted. */
 export function CommunityCard({ community, isHighlighted = false, onPress, style }) {
   const { t } = useTranslation('communities');
   const { name, description, sector, memberCount } = community;
   const [color, secondaryColor] = isHighlighted
     ? ['onHero', 'onHeroSecondary']
     : ['text', 'textSecondary'];
+  const hasDescription = Boolean(description) && !(isHighlighted && onPress);
 
   return (
     <Card variant={isHighlighted ? 'hero' : 'outlined'} onPress={onPress} style={style}>
@@ -29,7 +30,7 @@ export function CommunityCard({ community, isHighlighted = false, onPress, style
         </View>
         {onPress && <Icon name="chevron-right" size={22} color={secondaryColor} />}
       </View>
-      {Boolean(description) && (
+      {hasDescription && (
         <Text variant="caption" color={secondaryColor} numberOfLines={onPress && 2}>
           {description}
         </Text>

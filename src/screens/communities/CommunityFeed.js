@@ -71,4 +71,4 @@ export function CommunityFeed({ community, isModerator, onRefresh }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { marginTop: SPACING.sm } });
+const styles = StyleSheet.create({ card: { marginTop: SPACING.xs } });

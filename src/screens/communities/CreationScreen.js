@@ -13,7 +13,16 @@ import { createId } from '../../sync/changes';
 import { FORM_MAX_WIDTH } from '../../theme/tokens';
 
 /** A form that creates a server document. `onCreate(values, id)` gets the same id on every retry. */
-export function CreationScreen({ title, note, submitLabel, form, onCreate, onCreated, children }) {
+export function CreationScreen({
+  title,
+  note,
+  offlineMessage,
+  submitLabel,
+  form,
+  onCreate,
+  onCreated,
+  children,
+}) {
   const { t } = useTranslation('communities');
   const { haptics } = useAdapters();
   const [id] = useState(createId);
@@ -39,7 +48,7 @@ export function CreationScreen({ title, note, submitLabel, form, onCreate, onCre
       {submit.error ? (
         <ErrorBanner error={submit.error} onRetry={submit.run} />
       ) : (
-        <OfflineBanner message={t('offline')} />
+        <OfflineBanner message={offlineMessage ?? t('offline')} />
       )}
       {children}
       <Text variant="caption" color="textSecondary">

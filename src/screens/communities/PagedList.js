@@ -21,6 +21,7 @@ export function PagedList({
   query,
   header,
   emptyState,
+  offlineMessage,
   skeletonHeight,
   isItemVisible = Boolean,
   renderItem,
@@ -46,7 +47,13 @@ export function PagedList({
   function renderPlaceholder() {
     if (currentData) return emptyState;
     if (error)
-      return <ErrorState error={error} offlineMessage={t('offline')} onRetry={handleRefresh} />;
+      return (
+        <ErrorState
+          error={error}
+          offlineMessage={offlineMessage ?? t('offline')}
+          onRetry={handleRefresh}
+        />
+      );
     return <ListSkeleton rowCount={4} cardHeight={skeletonHeight} style={styles.item} />;
   }
 
@@ -80,6 +87,6 @@ export function PagedList({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: SPACING.sm, gap: SPACING.sm },
+  header: { paddingTop: SPACING.md, gap: SPACING.sm },
   item: { paddingTop: SPACING.sm },
 });

@@ -5,15 +5,13 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Banner, ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
-import { useToast } from '../../components/ToastProvider';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useTextScale } from '../../hooks/useTextScale';
-import { useUndoableSave } from '../../hooks/useUndoableSave';
+import { saveFollowUp } from '../../store/followUps/draftThunks';
 import { selectOutboxEntry } from '../../store/followUps/followUpSelectors';
 import { markFollowUpSent } from '../../store/followUps/sendThunks';
 import { selectRecord } from '../../store/recordSelectors';
-import { updateRecord } from '../../sync/changes';
 import { FORM_MAX_WIDTH } from '../../theme/tokens';
 import { DraftFields } from './DraftFields';
 import { DraftSettings } from './DraftSettings';
@@ -36,12 +34,13 @@ function DeliveryErrorBanner({ followUpId, onMarkSent }) {
   return <Banner tone="warning" message={t('errors.deliveryUnknown')} action={action} />;
 }
 
-/** Edits, sends or skips one draft. Other props go to `Screen`. */
-export function DraftEditor({ followUp, onSent, onSkipped, ...screenProps }) {
+/**
+ * Edits, sends or skips one draft, then calls `onFinished({ message, action? })`, where `action`
+ * undoes a skip. `notice` is shown above the buttons. Other props go to `Screen`.
+ */
+export function DraftEditor({ followUp, notice, onFinished, ...screenProps }) {
   const { t } = useTranslation('followUps');
   const dispatch = useDispatch();
-  const showToast = useToast();
-  const saveWithUndo = useUndoableSave();
   const { haptics } = useAdapters();
   const hasFixedFooter = useWindowDimensions().height / useTextScale() >= MIN_HEIGHT_FOR_FOOTER;
   const { draft, saveError, editText, saveDraft } = useDraft(followUp);
@@ -51,31 +50,37 @@ export function DraftEditor({ followUp, onSent, onSkipped, ...screenProps }) {
 
   function finishSending(message) {
     haptics.signalSuccess();
-    showToast({ message });
-    onSent();
+    onFinished({ message });
   }
 
   const retrySave = useAsyncAction(saveDraft);
   const markSent = useAsyncAction(async () => {
     await dispatch(markFollowUpSent(draft.id));
-    finishSending(t('send.markedSent'));
+    finishSending(t('send.markedSent', { name: contacts[0].fullName }));
   });
+  const undoSkip = useAsyncAction(() =>
+    dispatch(saveFollowUp({ ...draft, status: 'skipped' }, { status: 'draft' })),
+  );
   const skip = useAsyncAction(async () => {
-    await saveDraft();
-    const message = t('editor.skipped', { name: contacts[0].fullName });
-    await saveWithUndo([updateRecord('followUps', draft, { status: 'skipped' })], message);
-    onSkipped?.();
+    await saveDraft({ status: 'skipped' });
+    onFinished({
+      message: t('editor.skipped', { name: contacts[0].fullName }),
+      action: { label: t('actions.undo'), onPress: undoSkip.run },
+    });
   });
 
   const skipButton = <Button variant="link" label={t('editor.skip')} onPress={skip.run} />;
   const sendActions = (
-    <SendActions
-      draft={draft}
-      contacts={contacts}
-      saveDraft={saveDraft}
-      onSent={markSent.run}
-      onQueued={finishSending}
-    />
+    <>
+      {notice}
+      <SendActions
+        draft={draft}
+        contacts={contacts}
+        saveDraft={saveDraft}
+        onSent={markSent.run}
+        onQueued={finishSending}
+      />
+    </>
   );
 
   return (

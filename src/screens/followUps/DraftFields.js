@@ -16,6 +16,8 @@ export function DraftFields({ draft, isReadOnly, onEdit }) {
     label: t(`editor.${name}`),
     value: draft[name],
     maxLength: MAIL_LIMITS[name],
+    multiline: true,
+    scrollEnabled: false,
     readOnly: isReadOnly,
     error: getMessage(mailContentSchema.shape[name].safeParse(draft[name]).error?.issues[0]),
     onChangeText: (text) => onEdit({ [name]: text }),
@@ -24,20 +26,23 @@ export function DraftFields({ draft, isReadOnly, onEdit }) {
 
   return (
     <>
-      <TextField {...subjectProps} inputStyle={directionStyle} />
       <TextField
-        {...bodyProps}
-        multiline
-        scrollEnabled={false}
-        inputStyle={[styles.body, directionStyle]}
+        {...subjectProps}
+        weight={600}
+        submitBehavior="blurAndSubmit"
+        enterKeyHint="done"
+        onChangeText={(text) => onEdit({ subject: text.replace(/[\r\n]+/g, ' ') })}
+        inputStyle={[styles.growing, directionStyle]}
       />
+      <TextField {...bodyProps} inputStyle={[styles.growing, styles.body, directionStyle]} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   // A native multiline input grows with its text by itself.
-  body: { minHeight: 260, ...Platform.select({ web: { fieldSizing: 'content' } }) },
+  growing: Platform.select({ web: { fieldSizing: 'content' }, default: {} }),
+  body: { minHeight: 260 },
   ltr: { textAlign: 'left', writingDirection: 'ltr' },
   rtl: { textAlign: 'right', writingDirection: 'rtl' },
 });

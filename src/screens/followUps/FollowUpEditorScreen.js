@@ -6,6 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ListSkeleton } from '../../components/Skeleton';
+import { useToast } from '../../components/ToastProvider';
 import { prepareFollowUp } from '../../store/followUps/draftThunks';
 import {
   selectDeliveryStatus,
@@ -34,20 +35,23 @@ function ContactMail({ params }) {
   const { t } = useTranslation('followUps');
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const showToast = useToast();
   const [preparedFollowUp] = useState(() => dispatch(prepareFollowUp(params)));
   const followUp =
     useSelector((state) => selectRecord(state, 'followUps', preparedFollowUp.id)) ??
     preparedFollowUp;
   const status = useSelector((state) => selectDeliveryStatus(state, followUp.id));
   const title = t(`titles.${followUp.kind}`);
-  // "Mark as sent" on a toast can be pressed after the user has left.
-  const leaveScreen = () => navigation.isFocused() && navigation.goBack();
+
+  function handleFinished(outcome) {
+    showToast(outcome);
+    // "Mark as sent" on a toast can be pressed after the user has left.
+    if (navigation.isFocused()) navigation.goBack();
+  }
 
   if (status === 'sent' || status === 'queued')
     return <OutgoingMail followUp={followUp} title={title} />;
-  return (
-    <DraftEditor followUp={followUp} title={title} onSent={leaveScreen} onSkipped={leaveScreen} />
-  );
+  return <DraftEditor followUp={followUp} title={title} onFinished={handleFinished} />;
 }
 
 /** One contact's mail. Route params: `{ contactId, kind?, otherContactId? }`. */

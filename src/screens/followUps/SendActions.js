@@ -64,7 +64,8 @@ export function SendActions({ draft, contacts, saveDraft, onSent, onQueued }) {
       queueMail({ followUpId: draft.id, recipients, subject, body, shouldCopySender }),
     );
     closeSheet();
-    onQueued(isOffline ? t('status.queuedOffline') : t('send.onItsWay'));
+    const name = contacts[0].fullName;
+    onQueued(isOffline ? t('send.queued', { name }) : t('send.onItsWay', { name }));
   }
 
   function renderButtons() {

@@ -13,6 +13,7 @@ import {
   selectWaitingFollowUps,
 } from '../../store/followUps/followUpSelectors';
 import { DraftEditor } from './DraftEditor';
+import { OutcomeNotice } from './OutcomeNotice';
 
 function Summary({ waitingCount, failedCount, onRestart }) {
   const { t } = useTranslation('followUps');
@@ -51,13 +52,14 @@ export function WaitingDrafts() {
   const waitingById = useMemo(() => new Map(waiting.map((draft) => [draft.id, draft])), [waiting]);
 
   const createRound = () => ({ ids: union(failed, waiting).map(({ id }) => id), passedIds: [] });
-  const [{ ids, passedIds }, setRound] = useState(createRound);
+  const [{ ids, passedIds, outcome }, setRound] = useState(createRound);
   const index = ids.findIndex((id) => waitingById.has(id) && !passedIds.includes(id));
   const followUp = waitingById.get(ids[index]);
   const title = followUp
     ? t('titles.position', { position: index + 1, total: ids.length })
     : t('titles.list');
   useAnnouncement(title);
+  const notice = outcome && !waitingById.has(outcome.followUpId) && <OutcomeNotice {...outcome} />;
 
   if (!followUp) {
     return (
@@ -67,19 +69,29 @@ export function WaitingDrafts() {
           failedCount={failed.length}
           onRestart={() => setRound(createRound())}
         />
+        {notice}
       </Screen>
     );
   }
 
-  const passDraft = () =>
-    setRound((round) => ({ ...round, passedIds: [...round.passedIds, followUp.id] }));
+  function advance(nextOutcome) {
+    // A skipped draft stops waiting without being passed, so Undo returns to it.
+    const newIds = nextOutcome?.action ? [] : [followUp.id];
+    setRound((round) => ({
+      ...round,
+      passedIds: [...round.passedIds, ...newIds],
+      outcome: nextOutcome && { ...nextOutcome, followUpId: followUp.id },
+    }));
+  }
+
   return (
     <DraftEditor
       key={followUp.id}
       followUp={followUp}
       title={title}
-      actions={[{ icon: 'chevron-right', label: t('editor.next'), onPress: passDraft }]}
-      onSent={passDraft}
+      actions={[{ icon: 'chevron-right', label: t('editor.next'), onPress: advance }]}
+      notice={notice}
+      onFinished={advance}
     />
   );
 }

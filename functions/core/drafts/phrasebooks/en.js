@@ -68,7 +68,7 @@ export const en = {
   },
   reminder: {
     warm: [
-      "In case it helps, I'm {senderGivenName} from {senderCompany}.",
+      "In case you need a reminder, I'm {senderGivenName} from {senderCompany}.",
       "As a quick reminder, I'm {senderGivenName} from {senderCompany}.",
     ],
     formal: 'As you may recall, I am with {senderCompany}.',

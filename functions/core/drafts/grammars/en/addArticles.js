@@ -25,12 +25,13 @@ const INDEFINITE_HEAD = createHeadPattern(
     partner, deal, decision, discount, unit`),
 );
 const MEAL_HEAD = createHeadPattern('(?:coffee|lunch|dinner|breakfast|drinks|beers?)');
+const BARE_SINGULAR = /^(?:[a-z-]+ ){1,2}[a-z]+(?<!s|ing|ly|tion|data|feedback)$/;
 const TENTATIVE_PHRASE = /^(?:possible|potential|joint|paid|free|quick|short) .*[^s]$/;
 const DETERMINED_PHRASE = new RegExp(
   `(?:^| )(?:${DETERMINER}|${AUXILIARY}|you|me|us|it|I|we|how|what|why|whether|if)(?: |$)|'s |^\\d+ .*s$`,
 );
 const PHRASE_BOUNDARY = new RegExp(
-  `((?:^| )(?:${PREPOSITION}|${TIME_WORD}|and|or|that|so|if|I|we|you|online|internally)(?= |$|,)|[,;:]| \\(| [-–—](?= ))`,
+  `((?:^| )(?:${PREPOSITION}|${TIME_WORD}|and|or|that|so|if|I|we|you|online|internally)(?= |$|,)|[,;:](?= )| \\(| [-–—](?= ))`,
 );
 const VERB_GROUP = new RegExp(
   `^(?:(?:also|just|then|\\w+(?<!app|rep|supp)ly) )?\\S+(?: and ${VERB}(?= ))?(?: (?:you|me|us)(?= |$))?(?: (?:up|out|over|back|together|through|along|across|off)(?= |$))?`,
@@ -88,8 +89,10 @@ export function addArticles(text, possessive = '') {
 /** Applies `addArticles` to what follows the verb of `verbPhrase`. */
 export function addObjectArticles(verbPhrase, possessive) {
   const [verbGroup] = verbPhrase.match(VERB_GROUP);
-  const isOwnDocument = /^(?:send|e-?mail|share|submit|update|upload)/.test(verbGroup);
-  return (
-    verbGroup + addArticles(verbPhrase.slice(verbGroup.length), isOwnDocument ? possessive : 'the')
-  );
+  const isDelivery = /^(?:send|e-?mail|share|submit|upload)/.test(verbGroup);
+  const object = addArticles(verbPhrase.slice(verbGroup.length), isDelivery ? possessive : 'the');
+  const head = getLeadingPhrase(object);
+  // Whatever is sent was named in the conversation, so an unknown singular noun is definite.
+  const isBareSingular = BARE_SINGULAR.test(head) && !DETERMINED_PHRASE.test(head);
+  return isDelivery && isBareSingular ? `${verbGroup} the${object}` : verbGroup + object;
 }

@@ -1,7 +1,7 @@
 import escapeRegExp from 'lodash/escapeRegExp.js';
 
 import { applyRewrites, joinAlternatives } from '../../patterns.js';
-import { DELIVERY_VERB, DETERMINER, PREPOSITION, TIME_WORD } from './lexicon.js';
+import { DELIVERY_VERB, DETERMINER, PREPOSITION, TIME_WORD, VERB } from './lexicon.js';
 
 const IRREGULAR_VERBS = {
   is: 'are',
@@ -19,6 +19,7 @@ const ADVERB = joinAlternatives('also, still, just, already, never, always, now,
 const OBJECT_FOLLOWER = joinAlternatives(`${DETERMINER}, ${PREPOSITION}, ${TIME_WORD}, and, or, if,
   know, back, up, out, posted, updated, informed, how, what, whether, where, there, access, \\d+`);
 
+const EARLIER_CLAUSES = new RegExp(`.*(?:[.;]|(?<!s) and ${VERB}) `);
 // A pronoun after one of these refers to somebody else: "ask Tom for his slides".
 const THIRD_PERSON = /\b(?:ask|tell|get|remind|with|to|call|ping) (?:[A-Z][a-z]+|(?:my|our) \w+)\b/;
 // "heat pumps and their maintenance", "how banks manage their risk".
@@ -88,7 +89,7 @@ function replacePronouns(text, rewrites, antecedentPattern) {
     pattern,
     (match, ...rest) => {
       const [offset, source] = rest.slice(-2);
-      return antecedentPattern.test(source.slice(0, offset).replace(/.*[.;] /, ''))
+      return antecedentPattern.test(source.slice(0, offset).replace(EARLIER_CLAUSES, ''))
         ? match
         : getReplacement(...rest);
     },

@@ -28,7 +28,7 @@ const COMMON_WORDS = new Set(
     crypto, current, custom, customer, cyber, cyberattack, cybersecurity, dairy,
     database, day, deadline, deal, debt, deep, defence, defense, delay, delivery,
     demand, depot, design, desk, developer, device, diabetes, diet, direct, disaster,
-    discount, disease, district, doctor, dog, domain, donor, door, drive, driver, drone,
+    discount, disease, district, doctor, dog, domain, donor, door, downtime, drive, driver, drone,
     drug, due, duty, e, early, earth, eco, ecommerce, edge, elder, emission, employee,
     employer, end, endpoint, energy, engine, engineer, enterprise, entry, error, escrow,
     event, exam, exchange, exit, expense, expert, export, fabric, fabrication, family,

@@ -19,7 +19,8 @@ export const VERB = joinAlternatives(`${DELIVERY_VERB}, add, answer, apply, arra
 
 export const MEETING_NOUN = joinAlternatives(`call, meeting, demo, demonstration, coffee, lunch,
   dinner, breakfast, drinks?, beers?, chat, visit, tour, workshop, interview, walk-?through,
-  catch-up, check-in, session, sync, deep.dive, kick-?off, zoom, phone screen, appointment`);
+  catch-up, check-in, session, sync, deep.dive, kick-?off, zoom, phone screen, appointment,
+  briefing, conversation, discussion, consultation, training, tasting`);
 
 export const PERSONAL_DOCUMENT = joinAlternatives(
   'CV, r[eé]sum[eé], portfolio, application, transcript, cover letter, availability',
@@ -37,7 +38,8 @@ export const EXISTING_DOCUMENT = joinAlternatives(`deck, slides, presentation, r
   description, recording, video, docs?, documents?, documentation, details, info, figures, numbers,
   metrics, model, roadmap, plan, kit, guide, checklist, template, form, questionnaire, drawings,
   requirements, dataset, repo, code, calculator, analysis, timeline, invoice, brief, PDF, photos?,
-  rate card, certificates?, table, forecast, benchmarks?, manual, book, login, key`);
+  rate card, certificates?, table, forecast, benchmarks?, manual, book, login, key, abstract,
+  chapter, thesis, flyer, menu, schedule, syllabus`);
 
 export const DOCUMENT_NOUN = joinAlternatives(`${PERSONAL_DOCUMENT}, ${NEW_DOCUMENT}s?,
   ${EXISTING_DOCUMENT}s?, studies, pricing, prices, information, data, materials?, financials`);

@@ -74,7 +74,7 @@ const IDIOM_REWRITES = [
   ],
   [/^(invite|add|refer|connect|put)(?= to | in touch)/, '$1 you'],
   [/^connect (?=with (?:our|my) )/, 'connect you '],
-  [/^(get back|reach out)(?! to)/, '$1 to you'],
+  [/^(get back|reach out)(?! to | in touch)/, '$1 to you'],
   [/^(call|ring|let|keep)(?= (?:back|know|posted|updated)\b)/, '$1 you'],
   [
     new RegExp(

@@ -9,6 +9,7 @@ test.each([
   ['Green Hydrogen Alliance in Chile', 'phrase', 'Green Hydrogen Alliance in Chile'],
   ['SOLAR PANEL RECYCLING', 'phrase', 'solar panel recycling'],
   ['We talked about pricing, onboarding, SSO', 'phrase', 'pricing, onboarding and SSO'],
+  ['1:1 device rollout', 'phrase', 'the 1:1 device rollout'],
   ['Q3 roadmap', 'phrase', 'the Q3 roadmap'],
   ['fraud detection w/ ai', 'phrase', 'fraud detection with AI'],
   ['reduce packaging waste', 'phrase', 'how to reduce packaging waste'],

@@ -1,0 +1,53 @@
+async function openCommunities({ t, press, waitForText }) {
+  await press(new RegExp(`^${t('tabs.messages')}`));
+  await press(t('messages:segments.communities'));
+  await waitForText('Electric Freight');
+}
+
+export const tours = [
+  {
+    name: 'moderator',
+    account: 'paid',
+    async run(controls) {
+      const { page, t, press, waitForText, capture } = controls;
+      await openCommunities(controls);
+      await waitForText(t('communities:list.mine'));
+      await capture('list');
+      await page.getByText('Grid Storage Europe').click();
+      await waitForText('Nadia Rahimi');
+      await capture('feed');
+      await press(t('communities:reports.review'));
+      await waitForText(t('communities:reports.keep'));
+      await capture('reports');
+      await press(t('actions.back'));
+      await press(t('actions.more'));
+      await press(t('communities:members.title'));
+      await waitForText('Diego Arrieta');
+      await capture('members');
+      await press(t('actions.back'));
+      await press(t('communities:post.write'));
+      await capture('new-post');
+    },
+  },
+  {
+    name: 'newcomer',
+    account: 'empty',
+    async run(controls) {
+      const { page, t, press, waitForText, capture } = controls;
+      await openCommunities(controls);
+      await capture('list-empty');
+      await page.getByText('Grid Storage Europe').click();
+      await waitForText(t('communities:community.join'));
+      await capture('preview');
+      await press(t('actions.back'));
+      await press(t('communities:list.start'));
+      await press(t('communities:create.submit'));
+      await capture('create');
+      await press(t('actions.close'));
+      await page.context().setOffline(true);
+      await press(t('sectors.energy'));
+      await waitForText(t('communities:offline'));
+      await capture('offline');
+    },
+  },
+];

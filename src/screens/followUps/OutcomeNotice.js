@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { SPACING } from '../../theme/tokens';
+
+/** What happened to the previous draft. A toast would cover the next draft's recipient. */
+export function OutcomeNotice({ message, action }) {
+  useAnnouncement(message);
+  return (
+    <View role="status" style={styles.notice}>
+      <Icon name="check-circle" size={18} color="success" />
+      <Text variant="caption" color="textSecondary" style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button variant="link" {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  message: { flex: 1 },
+});
