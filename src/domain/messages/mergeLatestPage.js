@@ -1,7 +1,7 @@
 /**
  * Merges the listener's latest page into a thread. Both are `{ messages, hasEarlier }`, newest
  * first. A page that does not overlap the thread replaces it, because messages may lie between.
- * An `isUnconfirmed` message is uploaded but has not come back from the listener yet.
+ * An `isUnconfirmed` message is on the server, but the listener has not delivered it yet.
  */
 export function mergeLatestPage(thread, page) {
   const pageIds = new Set(page.messages.map(({ id }) => id));

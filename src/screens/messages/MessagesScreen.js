@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useIsTextLarge } from '../../hooks/useTextScale';
 import { selectContactsByMemberId } from '../../store/messages/conversationSelectors';
 import { SPACING } from '../../theme/tokens';
 import { CommunitiesView } from '../communities/CommunitiesView';
@@ -40,6 +41,7 @@ export function MessagesScreen({ navigation }) {
   const [isRecipientSheetVisible, setIsRecipientSheetVisible] = useState(false);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const hasMemberContacts = useSelector((state) => !isEmpty(selectContactsByMemberId(state)));
+  const isTextLarge = useIsTextLarge();
   const isSplit = useIsWideLayout() && segment === 'chats';
 
   const openConversation = useCallback(
@@ -50,11 +52,18 @@ export function MessagesScreen({ navigation }) {
   const openPeople = () => navigation.navigate('PeopleYouKnow');
   const startMessage = () => (hasMemberContacts ? setIsRecipientSheetVisible(true) : openPeople());
 
-  const headerActions = [
-    { icon: 'square-edit-outline', label: t('chats.newMessage'), onPress: startMessage },
-    { icon: 'dots-horizontal', label: t('actions.more'), onPress: () => setIsMenuVisible(true) },
-  ];
+  const newMessageAction = {
+    icon: 'square-edit-outline',
+    label: t('chats.newMessage'),
+    onPress: startMessage,
+  };
+  const moreAction = {
+    icon: 'dots-horizontal',
+    label: t('actions.more'),
+    onPress: () => setIsMenuVisible(true),
+  };
   const menuActions = [
+    isTextLarge && newMessageAction,
     { icon: 'devices', label: t('devices.title'), onPress: () => navigation.navigate('Devices') },
     {
       icon: 'cancel',
@@ -69,7 +78,7 @@ export function MessagesScreen({ navigation }) {
         <Screen
           title={t('tabs.messages')}
           leading={{ icon: 'account-search', label: t('people.title'), onPress: openPeople }}
-          actions={headerActions}
+          actions={isTextLarge ? [moreAction] : [newMessageAction, moreAction]}
           isScrollable={false}
         >
           <SegmentedControl

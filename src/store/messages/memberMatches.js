@@ -3,7 +3,7 @@ import { MAX_HASHES_PER_CALL } from '@metwell/core/members/limits';
 import { createSelector } from '@reduxjs/toolkit';
 import chunk from 'lodash/chunk';
 
-import { hashIdentifiers } from '../../domain/members/hashIdentifiers';
+import { hashEntries } from '../../domain/members/hashIdentifiers';
 import { listKnownMembers } from '../../domain/members/listKnownMembers';
 import { callFunction } from '../../services/callFunction';
 import { createRecord } from '../../sync/changes';
@@ -13,7 +13,6 @@ import { selectUser } from '../session/sessionSlice';
 import { saveChanges } from '../sync/syncThunks';
 
 const RESULT_MAX_AGE_MS = 24 * 60 * 60 * 1000;
-const ENTRIES_PER_TASK = 20;
 const EMPTY_RESULT = { checkedAt: null, checkedIds: [], matches: [] };
 
 const selectResult = (state, source) => selectLocalRecord(state, 'memberMatches', source);
@@ -51,20 +50,6 @@ const selectCardEntries = (state) =>
   selectContacts(state)
     .filter(({ memberUserId, phones }) => !memberUserId && phones.length > 0)
     .map(({ id, fullName, phones }) => ({ id, fullName, phones }));
-
-/** Returns a Map from hash to identifier. Yields between chunks, so that input stays responsive. */
-export async function hashEntries(entries, defaultCountry) {
-  const identifiersByHash = new Map();
-  for (const entryChunk of chunk(entries, ENTRIES_PER_TASK)) {
-    await new Promise((resolve) => setTimeout(resolve));
-    for (const entry of entryChunk) {
-      for (const { hash, value } of hashIdentifiers(entry, defaultCountry)) {
-        identifiersByHash.set(hash, { value, entryId: entry.id, entryName: entry.fullName });
-      }
-    }
-  }
-  return identifiersByHash;
-}
 
 async function matchEntries(firebase, entries, defaultCountry) {
   const identifiersByHash = await hashEntries(entries, defaultCountry);

@@ -11,8 +11,8 @@ import { selectRecord } from '../recordSelectors';
 import { selectUserId } from '../session/sessionSlice';
 import { watchSelector } from '../watchSelector';
 import { selectSummary } from './conversationSelectors';
-import { decryptMessages } from './decryptMessages';
 import { createThunkQuery } from './createThunkQuery';
+import { decryptMessages } from './decryptMessages';
 
 const EMPTY_THREAD = { messages: [], hasEarlier: false, error: null };
 
@@ -27,17 +27,17 @@ const updateThread = (peerId, getChanges) => (dispatch, getState) => {
   dispatch(threadApi.util.updateQueryData('getThread', peerId, () => nextThread));
 };
 
-/** The page that was stored when the thread was last open, else the summary's last message. */
+/** The page that was stored when the thread was last open, and the last message if that is newer. */
 const loadStoredThread = (peerId) => async (dispatch, getState) => {
   const summary = selectSummary(getState(), peerId);
   if (!summary?.lastMessage) return EMPTY_THREAD;
-  const storedPage = selectLocalRecord(getState(), 'messagePages', peerId);
-  const { messages, hasEarlier } = storedPage ?? {
-    messages: [summary.lastMessage],
-    hasEarlier: false,
-  };
-  const decrypted = await dispatch(decryptMessages(summary.id, messages));
-  return { ...EMPTY_THREAD, messages: decrypted, hasEarlier };
+  const page = selectLocalRecord(getState(), 'messagePages', peerId) ?? EMPTY_THREAD;
+  const [lastMessage, ...messages] = await dispatch(
+    decryptMessages(summary.id, [summary.lastMessage, ...page.messages]),
+  );
+  const isPageCurrent = messages[0]?.sentAt >= lastMessage.sentAt;
+  if (!isPageCurrent) messages.unshift({ ...lastMessage, isUnconfirmed: true });
+  return { ...EMPTY_THREAD, messages, hasEarlier: page.hasEarlier };
 };
 
 const applyLatestPage = (peerId, page) => async (dispatch, getState) => {

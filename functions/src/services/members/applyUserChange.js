@@ -34,8 +34,8 @@ export async function applyUserChange(dependencies, { userId, before, after }) {
   const hasChanged = (fields) => !isEqual(pick(before, fields), pick(after, fields));
   if (!hasChanged([...IDENTITY_FIELDS, ...ROLE_FIELDS])) return;
 
+  if (hasChanged(IDENTITY_FIELDS)) await updateMemberIdentifiers(dependencies, userId);
   const user = await readUser(dependencies, userId);
-  if (hasChanged(IDENTITY_FIELDS)) await updateMemberIdentifiers(dependencies, userId, user);
   if (isDiscoverableMember(user) && getDiscoverableEmail(before) !== getDiscoverableEmail(after)) {
     await linkHeldCards(dependencies, user);
   }

@@ -3,6 +3,7 @@ import { hashEmail, hashPhoneNumber } from '@metwell/core/members/hashIdentifier
 import { normalizePhoneNumber } from '@metwell/core/phoneNumbers';
 import uniq from 'lodash/uniq.js';
 
+import { getUserReference } from '../users.js';
 import { queryInChunks, readUsers } from './batchReads.js';
 import { consumeLookupLimit } from './lookupLimit.js';
 import { getMemberProfile, isDiscoverableMember } from './memberProfiles.js';
@@ -15,11 +16,15 @@ function getIdentifiers(user) {
   return identifiers;
 }
 
-/** Stores the current hashes of `user`, or deletes them if `user` is null or undiscoverable. */
-export async function updateMemberIdentifiers({ firestore }, userId, user) {
-  const reference = firestore.collection('memberIdentifiers').doc(userId);
-  const hashes = getIdentifiers(user).map(({ hash }) => hash);
-  await (hashes.length > 0 ? reference.set({ userId, hashes }) : reference.delete());
+/** Stores the user's current hashes, or deletes them if the user is deleted or undiscoverable. */
+export function updateMemberIdentifiers(dependencies, userId) {
+  const reference = dependencies.firestore.collection('memberIdentifiers').doc(userId);
+  return dependencies.firestore.runTransaction(async (transaction) => {
+    const user = (await transaction.get(getUserReference(dependencies, userId))).data();
+    const hashes = getIdentifiers(user).map(({ hash }) => hash);
+    if (hashes.length > 0) transaction.set(reference, { userId, hashes });
+    else transaction.delete(reference);
+  });
 }
 
 /**

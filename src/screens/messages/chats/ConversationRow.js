@@ -19,6 +19,9 @@ const OUTGOING_BADGES = {
   failed: { icon: 'alert-circle-outline', tone: 'error' },
 };
 
+/** Keeps a message in its own writing direction inside a sentence of the other direction. */
+const isolateDirection = (text) => `\u2068${text}\u2069`;
+
 function usePreview({ peerId, summary, outgoingMessage }) {
   const { t } = useTranslation('messages');
   const { currentData } = useGetLastMessageQuery(
@@ -30,7 +33,9 @@ function usePreview({ peerId, summary, outgoingMessage }) {
   if (!message.content) return t('thread.unreadable');
   const text =
     message.content.text ?? t('chats.globePreview', { count: message.content.events.length });
-  return message.senderId === peerId ? text : t('chats.ownPreview', { text });
+  return message.senderId === peerId
+    ? text
+    : t('chats.ownPreview', { text: isolateDirection(text) });
 }
 
 export const ConversationRow = memo(function ConversationRow({ conversation, isSelected, onOpen }) {

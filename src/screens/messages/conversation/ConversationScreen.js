@@ -9,6 +9,8 @@ import { Badge } from '../../../components/Badge';
 import { Banner, OfflineBanner } from '../../../components/Banner';
 import { Screen } from '../../../components/Screen';
 import { Touchable } from '../../../components/Touchable';
+import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
+import { useIsTextLarge } from '../../../hooks/useTextScale';
 import { selectIsRequest } from '../../../store/messages/conversationSelectors';
 import { SPACING, TOUCH_TARGET } from '../../../theme/tokens';
 import { useFingerprint } from '../security/useFingerprint';
@@ -22,6 +24,8 @@ import { usePeer } from './usePeer';
 function LockIndicator({ peerId, onPress }) {
   const { t } = useTranslation('messages');
   const { isVerified } = useFingerprint(peerId);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  if (useIsTextLarge() && isKeyboardVisible) return null;
   const badge = isVerified
     ? { icon: 'shield-check', label: t('thread.verified') }
     : { icon: 'lock', label: t('thread.encrypted') };

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { Banner, ErrorBanner } from '../../../components/Banner';
+import { ErrorBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { buildThreadRows } from '../../../domain/messages/buildThreadRows';
@@ -26,6 +27,20 @@ function EarlierMessagesControl({ error, isLoading, onLoad }) {
   if (error) return <ErrorBanner error={error} onRetry={onLoad} />;
   return (
     <Button variant="link" label={t('thread.loadEarlier')} isLoading={isLoading} onPress={onLoad} />
+  );
+}
+
+function KeyChangeNotice({ onCompareCodes }) {
+  const { t } = useTranslation('messages');
+  const styles = useStyles();
+  return (
+    <View role="status" style={styles.keyChange}>
+      <Icon name="shield-key-outline" size={20} color="warning" />
+      <Text variant="caption" color="warning" align="center">
+        {t('thread.keyChange')}
+      </Text>
+      <Button variant="link" label={t('thread.compareCodes')} onPress={onCompareCodes} />
+    </View>
   );
 }
 
@@ -59,19 +74,9 @@ export function MessageList({ peer, messages, hasEarlier, onCompareCodes }) {
         />
       );
     }
-    if (type === 'keyChange') {
-      const action = { label: t('thread.compareCodes'), onPress: onCompareCodes };
-      return (
-        <Banner
-          icon="shield-key-outline"
-          message={t('thread.keyChange')}
-          action={action}
-          style={styles.notice}
-        />
-      );
-    }
+    if (type === 'keyChange') return <KeyChangeNotice onCompareCodes={onCompareCodes} />;
     return (
-      <Text variant="caption" color="textSecondary" align="center" style={styles.notice}>
+      <Text variant="caption" color="textSecondary" align="center" style={styles.day}>
         {formatDay(time)}
       </Text>
     );
@@ -113,7 +118,8 @@ export function MessageList({ peer, messages, hasEarlier, onCompareCodes }) {
 const useStyles = createStyles((colors) => ({
   container: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: SPACING.lg },
-  notice: { marginVertical: SPACING.sm },
+  day: { marginVertical: SPACING.sm },
+  keyChange: { alignItems: 'center', marginTop: SPACING.md, paddingHorizontal: SPACING.xl },
   latestButton: {
     position: 'absolute',
     end: SPACING.lg,

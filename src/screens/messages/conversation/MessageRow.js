@@ -20,6 +20,7 @@ export const MessageRow = memo(function MessageRow({ message, peer, endsGroup, a
       {content?.kind === 'text' && (
         <TextBubble
           text={content.text}
+          peerName={peer.name}
           isOwn={isOwn}
           areLinksEnabled={areLinksEnabled}
           style={shape}

@@ -27,11 +27,16 @@ function renderLinks(text) {
   );
 }
 
-export function TextBubble({ text, isOwn, areLinksEnabled, style }) {
+export function TextBubble({ text, isOwn, peerName, areLinksEnabled, style }) {
+  const { t } = useTranslation('messages');
   const styles = useStyles();
   return (
     <View style={[style, styles.bubble, isOwn ? styles.own : styles.received]}>
-      <Text selectable color={isOwn ? 'onPrimary' : 'text'}>
+      <Text
+        selectable
+        accessibilityHint={isOwn ? t('updates.you') : peerName}
+        color={isOwn ? 'onPrimary' : 'text'}
+      >
         {areLinksEnabled ? renderLinks(text) : text}
       </Text>
     </View>

@@ -16,30 +16,23 @@ import { addMemberAsContact } from '../../../store/messages/memberMatches';
 import { createStyles } from '../../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../../theme/tokens';
 
-function MemberDetails({ member }) {
+const AVATAR_SIZE = 44;
+
+function MatchNote({ member: { name, entryName, isPossibleMatch }, style }) {
   const { t } = useTranslation('messages');
-  const styles = useStyles();
-  const { name, entryName, isPossibleMatch } = member;
-  const matchHint = isPossibleMatch
-    ? t('people.possibleMatchHint', { name: entryName || name })
-    : entryName && entryName !== name && t('people.savedAs', { name: entryName });
+  const hasOtherName = Boolean(entryName) && entryName !== name;
+  if (!isPossibleMatch && !hasOtherName) return null;
 
   return (
-    <View style={styles.details}>
-      <Text variant="row">{name}</Text>
-      {[formatCardSubtitle(member), matchHint].filter(Boolean).map((caption) => (
-        <Text key={caption} variant="caption" color="textSecondary">
-          {caption}
-        </Text>
-      ))}
+    <View style={style}>
       {isPossibleMatch && (
-        <Badge
-          tone="warning"
-          icon="help-circle-outline"
-          label={t('people.possibleMatch')}
-          style={styles.badge}
-        />
+        <Badge tone="warning" icon="help-circle-outline" label={t('people.possibleMatch')} />
       )}
+      <Text variant="small" weight={500} color="textSecondary">
+        {t(isPossibleMatch ? 'people.possibleMatchHint' : 'people.savedAs', {
+          name: entryName || name,
+        })}
+      </Text>
     </View>
   );
 }
@@ -52,6 +45,7 @@ export function KnownMemberRow({ member }) {
   const showToast = useToast();
   const isTextLarge = useIsTextLarge();
   const { name, memberId, contactId, isAdded } = member;
+  const role = formatCardSubtitle(member);
   const Person = contactId ? Touchable : View;
 
   const openContact = () => navigation.navigate('ContactDetail', { contactId });
@@ -62,35 +56,47 @@ export function KnownMemberRow({ member }) {
   });
 
   return (
-    <View style={styles.row}>
-      <Person onPress={contactId && openContact} style={styles.person}>
-        {!isTextLarge && <Avatar name={name} />}
-        <MemberDetails member={member} />
-      </Person>
-      {!contactId && !isAdded && (
+    <View style={styles.member}>
+      <View style={styles.row}>
+        <Person onPress={contactId && openContact} style={styles.person}>
+          {!isTextLarge && <Avatar name={name} size={AVATAR_SIZE} />}
+          <View style={styles.details}>
+            <Text variant="row">{name}</Text>
+            {Boolean(role) && (
+              <Text variant="caption" color="textSecondary">
+                {role}
+              </Text>
+            )}
+          </View>
+        </Person>
+        {!contactId && !isAdded && (
+          <IconButton
+            icon="account-plus-outline"
+            size={22}
+            label={t('people.add', { name })}
+            onPress={addContact}
+            style={styles.action}
+          />
+        )}
         <IconButton
-          icon="account-plus-outline"
-          size={22}
-          label={t('people.add', { name })}
-          onPress={addContact}
+          icon="message-outline"
+          size={20}
+          label={t('thread.messagePerson', { name })}
+          onPress={openConversation}
           style={styles.action}
         />
-      )}
-      <IconButton
-        icon="message-outline"
-        size={20}
-        label={t('thread.messagePerson', { name })}
-        onPress={openConversation}
-        style={styles.action}
-      />
+      </View>
+      <MatchNote member={member} style={[styles.note, !isTextLarge && styles.indented]} />
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  row: { flexDirection: 'row', gap: SPACING.sm, paddingVertical: SPACING.sm },
+  member: { gap: 2, paddingVertical: SPACING.sm },
+  row: { flexDirection: 'row', gap: SPACING.sm },
   person: { flex: 1, flexDirection: 'row', gap: SPACING.md },
   details: { flex: 1, justifyContent: 'center' },
-  badge: { alignSelf: 'flex-start', marginTop: SPACING.xs },
+  note: { alignItems: 'flex-start', gap: SPACING.xs },
+  indented: { marginStart: AVATAR_SIZE + SPACING.md },
   action: { borderRadius: RADIUS.card, backgroundColor: colors.fill },
 }));

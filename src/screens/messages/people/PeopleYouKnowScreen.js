@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { ErrorBanner, OfflineBanner } from '../../../components/Banner';
+import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
@@ -18,7 +19,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { selectKnownMembers } from '../../../store/messages/memberMatches';
 import { SPACING } from '../../../theme/tokens';
 import { KnownMemberRow } from './KnownMemberRow';
-import { PhoneSourceSection } from './PhoneSourceSection';
+import { PhoneOptIn, PhoneOptOut } from './PhoneSourceControls';
 import { useMemberMatching, usePhoneSource } from './useMemberMatching';
 
 const SOURCES = ['cards', 'phone'];
@@ -42,6 +43,22 @@ function useRows(members, query) {
     );
     return rows.length > 0 ? [{ key: source, source, count: rows.length }, ...rows] : [];
   });
+}
+
+function SummaryCard({ members }) {
+  const { t } = useTranslation('messages');
+  const count = members.filter(({ isPossibleMatch }) => !isPossibleMatch).length;
+  if (count === 0) return null;
+  return (
+    <Card variant="hero" style={[styles.block, styles.summary]}>
+      <Text variant="section" color="onHero">
+        {t('people.summary', { count })}
+      </Text>
+      <Text variant="caption" color="onHeroSecondary">
+        {t('people.summaryHint')}
+      </Text>
+    </Card>
+  );
 }
 
 function SourceHeader({ source, count }) {
@@ -89,6 +106,7 @@ export function PeopleYouKnowScreen({ navigation }) {
     <>
       <OfflineBanner message={t('people.offline')} style={styles.block} />
       <ErrorBanner error={error} onRetry={checkAgain} style={styles.block} />
+      <SummaryCard members={members} />
       {(members.length >= MIN_SEARCHABLE_COUNT || query !== '') && (
         <SearchField
           value={query}
@@ -102,8 +120,9 @@ export function PeopleYouKnowScreen({ navigation }) {
 
   const footer = (
     <View style={[styles.block, styles.footer]}>
+      {phoneSource.status === 'offered' && <PhoneOptIn onOptIn={phoneSource.optIn} />}
       {isLoading && <ListSkeleton rowCount={members.length > 0 ? 1 : 4} />}
-      {!isLoading && members.length === 0 && (
+      {!isLoading && !error && members.length === 0 && (
         <EmptyState
           icon="account-search"
           title={t('people.emptyTitle')}
@@ -116,10 +135,12 @@ export function PeopleYouKnowScreen({ navigation }) {
           {t('states.noMatches')}
         </Text>
       )}
-      <PhoneSourceSection
-        phoneSource={phoneSource}
-        hasNoMatches={isChecked && members.every(({ contactId }) => contactId)}
-      />
+      {phoneSource.status === 'enabled' && (
+        <PhoneOptOut
+          hasNoMatches={isChecked && members.every(({ contactId }) => contactId)}
+          onOptOut={phoneSource.optOut}
+        />
+      )}
     </View>
   );
 
@@ -142,5 +163,6 @@ export function PeopleYouKnowScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   block: { marginTop: SPACING.lg },
+  summary: { gap: SPACING.xs },
   footer: { gap: SPACING.md },
 });

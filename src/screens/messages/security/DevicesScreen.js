@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { useConfirm } from '../../../components/ConfirmProvider';
 import { ErrorState } from '../../../components/ErrorState';
+import { Illustration } from '../../../components/Illustration';
 import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { ListSkeleton } from '../../../components/Skeleton';
@@ -80,7 +81,10 @@ export function DevicesScreen() {
       ) : (
         <>
           <OfflineBanner message={t('devices.offline')} />
-          <Text color="textSecondary">{t('devices.explanation')}</Text>
+          <Illustration icon="devices" />
+          <Text color="textSecondary" align="center">
+            {t('devices.explanation')}
+          </Text>
           {devices ? (
             <Card variant="list">
               {devices.map((device) => (

@@ -1,4 +1,3 @@
-import { formatCardSubtitle } from '@metwell/core/card/publishedCard';
 import { useNavigation } from '@react-navigation/native';
 import isMatch from 'lodash/isMatch';
 import pickBy from 'lodash/pickBy';
@@ -29,13 +28,14 @@ function RoleBody({ update, contact }) {
   const saveWithUndo = useUndoableSave();
   // A field that the member left empty keeps what the user has.
   const fields = pickBy({ title: update.title, company: update.company });
+  const [title, subtitle] = Object.values(fields);
   const { run: updateContact } = useAsyncAction(() =>
     saveWithUndo([updateRecord('contacts', contact, fields)], t('updates.contactUpdated')),
   );
 
   return (
     <Card variant="filled" style={styles.attachment}>
-      <ListRow icon="briefcase-outline" title={formatCardSubtitle(update)} />
+      <ListRow icon="briefcase-outline" title={title} subtitle={subtitle} />
       {contact && isMatch(contact, fields) && (
         <Badge
           tone="success"

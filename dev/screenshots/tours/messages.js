@@ -1,0 +1,128 @@
+import { updateMemberIdentifiers } from '../../../functions/src/services/members/memberIdentifiers.js';
+import { publishDevice } from '../../../functions/src/services/messages/devices.js';
+import { createAccount } from '../../demo/createAccount.js';
+import { deriveDemoKeyPair } from '../../demo/demoKeyPairs.js';
+import { seedConversation } from '../../demo/seedConversation.js';
+import { seedRecords } from '../../demo/seedRecords.js';
+
+function addTablet(dependencies, user) {
+  const { publicKey } = deriveDemoKeyPair(`${user.id}/tablet`);
+  return publishDevice(dependencies, user.id, {
+    publicKey,
+    platform: 'ios',
+    model: 'iPad',
+    authTime: 0,
+  });
+}
+
+export const tours = [
+  {
+    name: 'chats',
+    account: 'paid',
+    async run({ t, press, waitForText, capture }) {
+      await press(t('tabs.messages'));
+      await waitForText('Coffee next time?');
+      await capture('chats');
+      await press('Jonas Lindqvist');
+      await waitForText('Likewise!');
+      await capture('thread');
+      await press(t('messages:globe.share'));
+      await capture('send-globe');
+      await press(t('actions.close'));
+      await press(t('messages:globe.ownTitle.year'));
+      await capture('globe');
+      await press(t('actions.back'));
+      await press(t('messages:thread.encrypted'));
+      await waitForText(t('messages:fingerprint.unverified'));
+      await capture('fingerprint');
+    },
+  },
+  {
+    name: 'members',
+    account: 'paid',
+    async run({ t, press, waitForText, capture }) {
+      await press(t('tabs.messages'));
+      await press(t('messages:segments.updates'));
+      await waitForText(t('messages:updates.updateContact'));
+      await capture('updates');
+      await press(t('messages:updates.compose'));
+      await capture('new-update');
+      await press(t('actions.close'));
+      await press(t('messages:people.title'));
+      await press(t('messages:people.checkAgain'));
+      await capture('people');
+      await press(t('actions.back'));
+      await press(t('messages:segments.chats'));
+      await press(t('messages:requests.title'));
+      await press('Oskar Niemi');
+      await waitForText('cell supply');
+      await capture('request');
+      await press(t('messages:report.action'));
+      await capture('report');
+    },
+  },
+  {
+    name: 'phone-contacts',
+    account: 'empty',
+    async run({ page, t, press, waitForText, capture, dependencies, demoUsers }) {
+      const phone = '+493023125999';
+      const member = await createAccount(dependencies, {
+        email: 'yusuf@anadolu.example',
+        name: 'Yusuf Demir',
+        company: 'Anadolu Solar',
+        card: { phone },
+      });
+      await updateMemberIdentifiers(dependencies, member.id);
+      const contacts = [
+        { id: '1', fullName: 'Jonas Fjord', emails: [demoUsers.free.email], phones: [] },
+        { id: '2', fullName: 'Yusuf', emails: [], phones: [phone] },
+      ];
+      await page.addInitScript(
+        `globalThis.metwellAutomation.phoneContacts = ${JSON.stringify(contacts)}`,
+      );
+      await page.reload();
+      await press(t('tabs.messages'));
+      await press(t('messages:people.title'));
+      await waitForText(t('messages:people.emptyTitle'));
+      await capture('people-opt-in');
+      await press(t('messages:people.optIn'));
+      await waitForText(member.name);
+      await capture('people-phone');
+    },
+  },
+  {
+    name: 'states',
+    account: 'empty',
+    seed: ({ dependencies, user }) => addTablet(dependencies, user),
+    async run({ page, t, press, fill, waitForText, capture, dependencies, user }) {
+      await press(t('tabs.messages'));
+      await waitForText(t('messages:chats.emptyTitle'));
+      await capture('chats-empty');
+      await press(t('actions.more'));
+      await press(t('messages:devices.title'));
+      await waitForText('iPad');
+      await capture('devices');
+      await press(t('actions.back'));
+
+      const peer = await createAccount(dependencies, {
+        email: `noor.${user.email}`,
+        name: 'Noor Haddad',
+      });
+      const messages = [{ sender: peer, minutesAgo: 3_000, text: 'Encrypted for another device' }];
+      await seedConversation(dependencies, { starter: user, recipient: peer, messages });
+      await seedRecords(dependencies, peer, {
+        blockedUsers: [{ id: user.id, createdAt: peer.createdAt }],
+      });
+      await press(peer.name);
+      await fill(t('messages:thread.placeholder'), 'Could you send that again?');
+      await page.keyboard.press('Enter');
+      await waitForText(t('messages:errors.messageRefused'));
+      await addTablet(dependencies, peer);
+      await waitForText(t('messages:thread.keyChange'));
+      await page.context().setOffline(true);
+      await fill(t('messages:thread.placeholder'), 'I have a new phone.');
+      await press(t('messages:thread.send'));
+      await capture('thread-states');
+    },
+  },
+];

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Text } from '../../../components/Text';
+
+export function PhoneOptIn({ onOptIn }) {
+  const { t } = useTranslation('messages');
+  return (
+    <Card>
+      <SectionHeader title={t('people.optInTitle')} />
+      <Text variant="caption" color="textSecondary">
+        {t('people.optInMessage')}
+      </Text>
+      <Button label={t('people.optIn')} icon="contacts-outline" onPress={onOptIn} />
+    </Card>
+  );
+}
+
+export function PhoneOptOut({ hasNoMatches, onOptOut }) {
+  const { t } = useTranslation('messages');
+  return (
+    <>
+      {hasNoMatches && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('people.noPhoneMatches')}
+        </Text>
+      )}
+      <Button variant="outline" label={t('people.optOut')} onPress={onOptOut} />
+    </>
+  );
+}
