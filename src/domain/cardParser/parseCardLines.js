@@ -76,7 +76,13 @@ export function parseCardLines(recognizedLines, { defaultCountry, eventName } = 
     emails: emailAddresses,
     phones: uniq(phones.map(({ number }) => number)),
     website: websites[0]?.url ?? '',
-    lowConfidenceFields: listLowConfidenceFields({ ...details, name, title, company, unusedTexts }),
+    lowConfidenceFields: listLowConfidenceFields({
+      ...details,
+      name,
+      title,
+      company,
+      unusedSegments,
+    }),
     unusedLines: uniq([...unusedTexts, ...unparsedNumbers]),
   };
 }

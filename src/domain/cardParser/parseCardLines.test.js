@@ -92,6 +92,16 @@ describe('title', () => {
   });
 });
 
+test('a second person on the card marks the name', () => {
+  const card = parseCard(['Janet Wilson', '415 555 0134', 'Peter Miller', '415 555 0135']);
+  expect(card.lowConfidenceFields).toContain('fullName');
+});
+
+test('unknown text under the name marks the missing title', () => {
+  const card = parseCard([['Janet Wilson', 44], 'Prif Weithredwr', 'janet@orbis.example']);
+  expect(card.lowConfidenceFields).toContain('title');
+});
+
 describe('company', () => {
   test('joins a logo on two lines', () => {
     const card = parseCard([['HARBOR', 80], ['Plumbing & Heating', 36], 'Tel 415 555 0134']);

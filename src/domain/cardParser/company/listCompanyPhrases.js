@@ -12,6 +12,7 @@ import {
 import { findLegalName } from './findLegalName.js';
 import { measureDomainEcho } from './measureDomainEcho.js';
 
+// A partly read logo before the legal name: "ACM ACME Ltd".
 const LEADING_LOGO_FRAGMENT = /^(\w{3,}) (?:\S{1,2} )?(?=\1)/i;
 const LEGAL_NAME_BOUNDARY = / ?[|•·] ?| - |\b(?:division|member|subsidiary|unit|part) of /i;
 const MIN_HEADING_PROMINENCE = 0.45;

@@ -2,7 +2,10 @@ import { getSimilarity } from '../text/words.js';
 import { isBusinessWord } from '../text/vocabularyMatches.js';
 import { COMPANY_SUFFIXES, CONNECTORS } from '../vocabularies/organizations.js';
 
-/** Decides whether `label` is made of the beginnings of consecutive words: "polito", "scch". */
+const MAX_CONTRACTION_WORD_COUNT = 6;
+const MAX_CONTRACTION_LENGTH = 16;
+
+/** Decides whether `label` is made of the beginnings of consecutive words: "nordtech", "ngs". */
 function isContraction(label, words) {
   if (label === '') return true;
   if (words.length === 0) return false;
@@ -16,9 +19,6 @@ function isContraction(label, words) {
   }
   return false;
 }
-
-const MAX_CONTRACTION_WORD_COUNT = 6;
-const MAX_CONTRACTION_LENGTH = 16;
 
 function measureLabelEcho(words, label) {
   const fullKey = words.join('');

@@ -10,6 +10,7 @@ import { findLegalName } from './findLegalName.js';
 import { isGeneric } from './listCompanyPhrases.js';
 import { measureDomainEcho } from './measureDomainEcho.js';
 
+// Small print that names a parent or a partner, not the employer.
 const AFFILIATION =
   /\b(?:(?:division|member|subsidiary|unit|part|affiliate|franchisee?) of|(?:operated|owned|supported|powered) by|offered through|authori[sz]ed|^an? .+ company$)/i;
 

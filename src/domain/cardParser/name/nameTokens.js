@@ -14,6 +14,7 @@ import {
 } from '../vocabularies/personNames.js';
 
 const LETTERS = 'A-Za-z\u00c0-\u024f\u0370-\u1fff';
+// Letters, with the punctuation of names and the symbols that letters are misread as.
 const NAME_SHAPE = new RegExp(`^[${LETTERS}]+(?:[-'’.\\d!$€£¢{}][${LETTERS}]+)*[.€£$]?$`);
 const NICKNAME = new RegExp(`^["“(][${LETTERS}]+["”)]$`);
 const INITIALS = /^(?:[^.]\.-?)*[^.]\.?$/;

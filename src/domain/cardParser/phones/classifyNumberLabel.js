@@ -9,6 +9,7 @@ import {
 } from '../vocabularies/labels.js';
 
 const NUMBER_WORDS = new Set(['no', 'nr', 'nos', 'number', 'n']);
+// "Tel/Fax" is also a voice line.
 const SHARED_LINE_LABEL =
   /(?:\b(?:t|p|ph|tel|tél|phone|fone|telefon|telp)|тел|電話|电话)\.? ?(?:[/&+,-]|and|i) ?(?:f|факс|傳真|传真)|\bf(?:ax)?\.? ?[/&] ?(?:t|ph)/i;
 

@@ -26,15 +26,19 @@ const EDGE_SYMBOLS =
 const CLOSING_QUOTES = { '"': '"', '«': '»' };
 const TRAILING_LABEL =
   /\b(?:(?:e-?mail|tel|phone|mob|cell|fax|url)\b[ .:-]*|[a-z]{1,9}\.? ?-?: ?)$/i;
+// A street ("14 Main St", captured) or a city with its state ("Reno, NV 89501").
 const ADDRESS_START =
   / (?:(\d{2,5},? [A-Z][\w.]* [A-Z]|ul\. |P\.? ?O\.? Box|Suite \d)|(?:(?:San|Santa|Los|Las|New|Palo|Fort|St\.) )?[A-Z][a-z]+(?: City| Park| View| Beach)?, [A-Z]{2} \d{5})/;
+// "Ann B, Lee"
 const MISREAD_INITIAL = /^((?:[A-Z][A-Za-z.]+ ){1,2}[A-Z]), (?=[A-Z][A-Za-z]{2})/;
+// "C.E.O.", but not the initials of "G.M. Rao".
 const DOTTED_ABBREVIATION = /^(?:[A-Z]\. ?){1,3}[A-Z]\b(?!\.? ?[A-Z][A-Za-z]{2})/;
+// Punctuation, and "at" except in "Attorney at Law" and "Editor at Large".
 const PART_SEPARATOR =
   /( ?[|•·¦;] ?|, ?| ?: (?!\d)| [-/*~=@«»] | (?:at(?! [Ll]a(?:w|rge))|AT(?! LA(?:W|RGE))|bei|chez) )/;
 
 /** Removes the symbols that icons and rules leave at either end of `text`. */
-export function trimSymbols(text) {
+function trimSymbols(text) {
   const trimmedText = text.replace(/ ?_+ ?/g, ' ').replace(EDGE_SYMBOLS, '');
   const [, openingQuote] = /^[^"«]* (["«])[^"»]+$/.exec(trimmedText) ?? [];
   return trimmedText.replace(/ [.!$+)]+$/, '') + (CLOSING_QUOTES[openingQuote] ?? '');
@@ -83,7 +87,7 @@ export function createSegment(rawText, line) {
 }
 
 /** Splits a segment at its separators. Each part has the `separator` that precedes it. */
-export function splitParts(segment) {
+function splitParts(segment) {
   const pieces = segment.text.split(PART_SEPARATOR);
   if (pieces.length === 1) return [{ ...segment, separator: '' }];
   return pieces

@@ -8,10 +8,13 @@ import { ROLE_MAILBOXES } from '../vocabularies/domains.js';
 import { readDomain } from './readDomain.js';
 
 const AT_SIGN = / ?(?:[(©®]?@[)©®]?|[([{]at[)\]}]|\(a\)) ?/gi;
+// "ann©acme.com"
 const MISREAD_AT_SIGN = /([a-z0-9]) ?(?:[©®€&#]|\(a|\(d) ?(?=[a-z0-9-]{2,}\.[a-z]{2})/;
+// "annQacme.com", "annagmail.com"
 const MISREAD_AT_LETTER =
   /([a-z0-9])[QGOB](?=[a-z][a-z0-9-]+\.[a-z]{2})|([a-z0-9])[ae0](?=(?:gmail|yahoo|hotmail|outlook)\.)/;
 const EMAIL_LABEL = /\be?-?mai[l1i]\b|^e ?[:.]/i;
+// "Email.ann@", "E-ann@"
 const ATTACHED_LABEL =
   /^(?:e[-.]?mai[l1](?:id)?[.-]*(?=\w{2})|Mail[.-]+|E[.-]?[Mm][Aa][Ii][Ll][.-]*(?=\w{2})|E[.-]+(?=[a-z]))/;
 const HANDLE_PREFIX = /^(?:twitter|instagram|insta|ig|facebook|tiktok|follow|me|us|on)$/i;
@@ -85,7 +88,10 @@ function extractLineEmails(lineText, isNameWord) {
     if (!isValidEmail(address) || isSocialHandle(lineText, local.localPart, host.domain)) continue;
     emails.push({
       address,
-      isRepaired: !lineText.toLowerCase().replace(/ ?@ ?/g, '@').includes(address),
+      isRepaired: !lineText
+        .toLowerCase()
+        .replace(/ ?([@.]) ?/g, '$1')
+        .includes(address),
     });
     text = text.slice(0, local.start) + FIELD_GAP + text.slice(index + 1 + host.length);
     index = local.start;

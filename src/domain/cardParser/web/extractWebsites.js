@@ -5,6 +5,7 @@ import { FIELD_GAP } from '../text/segments.js';
 import { MAIL_PROVIDERS, SOCIAL_NETWORKS, TOP_LEVEL_DOMAINS } from '../vocabularies/domains.js';
 import { getOwnerLabels, readDomain } from './readDomain.js';
 
+// Both patterns include misreadings, such as "http:ll" and "vvww,".
 const SCHEME = 'h[tl]{2}ps? ?[:;]? ?[/|l1i\\\\]{2} ?|https?:/? ?';
 const WWW = '[wv]{3,5} ?[.,:] ?|ww\\.|w ?w ?w ?\\. ?|www[ -]?';
 const URL_PREFIX = new RegExp(`(?:${SCHEME})(${WWW})?|(www\\. ?|\\b(?:${WWW}))`, 'i');
@@ -46,7 +47,10 @@ function extractLineUrls(lineText) {
       domain: host.domain,
       url: `${hasWww ? 'www.' : ''}${host.domain}${path.replace(/[/.]+$/, '')}`,
       hasPrefix: domainStart > start,
-      isRepaired: !lineText.toLowerCase().includes(host.domain),
+      isRepaired: !lineText
+        .toLowerCase()
+        .replace(/ ?\. ?/g, '.')
+        .includes(host.domain),
     });
     text = text.slice(0, start) + FIELD_GAP + text.slice(domainEnd + path.length);
   }

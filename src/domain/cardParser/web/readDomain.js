@@ -1,8 +1,10 @@
 import { SECOND_LEVEL_DOMAINS, TOP_LEVEL_DOMAINS } from '../vocabularies/domains.js';
 
+// One domain label, after a dot that may be a comma, be surrounded by spaces or be missing.
 const LABEL = /^( ?[.,]{1,2} ?| |)([a-z0-9]+(?:(?:-| - |- | -(?=[a-z]))[a-z0-9]+)*)/i;
 const MISREAD_COM = /^(?:corn|c0m|con|cam|eom|oom|cont|comm|coin|cor|ccm)$/;
 const MISREAD_COUNTRY_DOMAINS = { ip: 'jp', pi: 'pl', p1: 'pl', n1: 'nl', '1n': 'in', ln: 'in' };
+// "acmecom", "acmecouk"
 const ATTACHED_ENDING =
   /^(.{3,}?)(com|net|org|co(?=uk|jp|kr|in|za|nz))(uk|jp|kr|in|za|nz|br|au|cn|tw)?$/;
 const FREQUENT_COUNTRY = /^(?:ar|au|br|cn|hk|mx|my|np|pk|pl|sg|tr|tw|vn)$/;

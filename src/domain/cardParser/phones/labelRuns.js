@@ -1,0 +1,44 @@
+import { findLineBefore } from '../text/layout.js';
+import { FIELD_GAP, isLabelOnly } from '../text/segments.js';
+import { splitWords } from '../text/words.js';
+import { classifyNumberLabel } from './classifyNumberLabel.js';
+
+const TRAILING_LABEL = /^[ ([|:-]*([^\s\d()[\]|:,]+)/;
+// A label with a colon or digits after it belongs to a later, unreadable number.
+const NEXT_FIELD = /^[^\d\t]{0,12}:|^\W*\w+\W*\d/;
+
+/** Returns the label that the recognizer put in a line of its own, before `line`. */
+function getDetachedLabel(line, lines) {
+  const text = findLineBefore(line, lines)?.text ?? '';
+  return !text.includes(FIELD_GAP) && isLabelOnly({ words: splitWords(text) }) ? text : '';
+}
+
+/** Sets each run's `kind` from its label. Labels either all precede or all follow the numbers. */
+export function labelRuns(runs, line, lines) {
+  const gaps = [0, ...runs.map((run) => run.end)].map((start, index) =>
+    line.text.slice(start, runs[index]?.start),
+  );
+  const trailingKinds = gaps
+    .slice(1)
+    .map((gap) => classifyNumberLabel(TRAILING_LABEL.exec(gap)?.[1] ?? ''));
+  const lastGap = gaps[runs.length];
+  const hasTrailingLabels =
+    ['phone', 'fax'].includes(trailingKinds[runs.length - 1]) &&
+    !NEXT_FIELD.test(lastGap) &&
+    (!classifyNumberLabel(gaps[0]) || /^ ?\(/.test(lastGap));
+
+  let previousKind = null;
+  return runs.map((run, index) => {
+    const hasWords = splitWords(gaps[index]).length > 0;
+    const label = index === 0 && !hasWords ? getDetachedLabel(line, lines) : gaps[index];
+    const isListItem =
+      !hasWords && /[,/;&]/.test(line.text.slice(runs[index - 1]?.end - 1, run.start));
+    const leadingKind = classifyNumberLabel(label) ?? (isListItem ? previousKind : null);
+    previousKind = hasTrailingLabels ? trailingKinds[index] : leadingKind;
+    return {
+      ...run,
+      kind: previousKind,
+      followsNumber: index > 0 && (!hasWords || previousKind === 'phone'),
+    };
+  });
+}
