@@ -10,7 +10,7 @@ export const watchConnectivity = {
    * Queues the card for the paired Apple Watch, replacing the previous one. Rejects if the
    * transfer fails.
    *
-   * @param {{ name: string, subtitle: string, url: string }} card
+   * @param {{ name: string, url: string }} card
    * @returns {Promise<'sent' | 'notPaired' | 'appNotInstalled'>}
    */
   sendCard: (card) => nativeModule.sendCard(card),

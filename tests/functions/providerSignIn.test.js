@@ -2,7 +2,7 @@ import * as logger from 'firebase-functions/logger';
 import { decodeJwt } from 'jose';
 
 import { createTestServerWithSite } from '../support/accountSite.js';
-import { createEmailAddress, readMail } from '../support/backend.js';
+import { createEmailAddress, readMail, SERVICES_URL } from '../support/backend.js';
 import { matchRefusal } from '../support/functions.js';
 import { authorizeAtFakeProvider } from '../support/identityProviders.js';
 
@@ -208,6 +208,16 @@ test('a provider without configuration is refused as not configured', async () =
   delete server.config.appleSignIn;
 
   await expect(startSignIn('apple')).rejects.toEqual(matchRefusal('notConfigured'));
+});
+
+test('deleting the account revokes the token from Apple', async () => {
+  const userId = getUserId(await completeSignIn(await authorize('apple')));
+
+  await server.callFunction('deleteAccount', {}, { id: userId });
+  await server.functions.purgeDeletedAccount.run({ params: { userId } });
+
+  const response = await fetch(`${SERVICES_URL}/identityProviders/apple/revocations`);
+  expect(await response.json()).toContain(email);
 });
 
 describe('after a change of the sign-in address', () => {

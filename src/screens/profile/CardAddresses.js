@@ -33,5 +33,5 @@ const styles = StyleSheet.create({
   list: { gap: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   centeredRow: { justifyContent: 'center' },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
 });

@@ -7,7 +7,8 @@ import QRCode from 'react-native-qrcode-svg';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 import { LIGHT_COLORS, RADIUS, SPACING } from '../../theme/tokens';
 
-const QUIET_ZONE = SPACING.lg;
+// The rest of the frame is the quiet zone that scanners need.
+const CODE_SIZE_RATIO = 0.82;
 
 /** The white square of a code. It is light in both themes, because scanners expect dark on light. */
 export function CodeFrame({ size, children, ...props }) {
@@ -30,7 +31,7 @@ export function CardCode({ card, url, size }) {
     >
       <QRCode
         value={url ?? formatCompactVcard(card)}
-        size={size - 2 * QUIET_ZONE}
+        size={size * CODE_SIZE_RATIO}
         color={CARD_GRADIENTS[card.color][0]}
         ecl="L"
       />
@@ -45,7 +46,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
     maxWidth: '100%',
-    padding: QUIET_ZONE,
+    padding: SPACING.lg,
     borderRadius: RADIUS.card,
     backgroundColor: LIGHT_COLORS.surface,
   },

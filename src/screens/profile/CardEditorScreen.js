@@ -1,25 +1,27 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { cardSchema, PUBLISHABLE_FIELDS } from '@metwell/core/card/cardSchema';
 import { getPublishedCard } from '@metwell/core/card/publishedCard';
-import { normalizePhoneNumber } from '@metwell/core/phoneNumbers';
-import pick from 'lodash/pick';
+import { formatPhoneNumber, normalizePhoneNumber } from '@metwell/core/phoneNumbers';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Banner, ErrorBanner, OfflineBanner } from '../../components/Banner';
+import { Badge } from '../../components/Badge';
+import { ErrorBanner, OfflineBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormFields';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
 import { useToast } from '../../components/ToastProvider';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { saveCardEdit, selectCardOwner } from '../../store/account/ownCard';
-import { FORM_MAX_WIDTH } from '../../theme/tokens';
+import { FORM_MAX_WIDTH, SPACING } from '../../theme/tokens';
+import { ListField } from '../contactForm/ListField';
 import { CardAddresses } from './CardAddresses';
 import { CardFace } from './CardFace';
-import { CardLinkFields } from './CardLinkFields';
 import { CardStyleFields } from './CardStyleFields';
 
 const resolver = zodResolver(cardSchema);
@@ -41,7 +43,12 @@ export function CardEditorScreen({ navigation }) {
   const owner = useSelector(selectCardOwner);
   const { control, handleSubmit, formState } = useForm({
     resolver,
-    defaultValues: { ...getPublishedCard(owner), ...pick(owner.card, PUBLISHABLE_FIELDS) },
+    defaultValues: {
+      ...getPublishedCard(owner),
+      email: owner.card.email,
+      phone: formatPhoneNumber(owner.card.phone),
+      links: owner.card.links,
+    },
   });
   const allowLeaving = useDiscardPrompt(formState.isDirty);
 
@@ -57,12 +64,11 @@ export function CardEditorScreen({ navigation }) {
     { isErrorInline: true },
   );
 
-  function getPublishingHint(field) {
-    const { publishedFields } = owner.card;
-    return publishedFields && !publishedFields.includes(field)
-      ? t('editor.unpublished')
-      : undefined;
-  }
+  const isHidden = (field) => owner.card.publishedFields?.includes(field) === false;
+  const renderHiddenBadge = (field) =>
+    isHidden(field) && (
+      <Badge icon="eye-off-outline" label={t('editor.hidden')} style={styles.badge} />
+    );
 
   return (
     <Screen
@@ -71,9 +77,6 @@ export function CardEditorScreen({ navigation }) {
       maxWidth={FORM_MAX_WIDTH}
       footer={
         <>
-          {formState.errors.links && (
-            <Banner tone="error" icon="alert-circle-outline" message={t('editor.checkLinks')} />
-          )}
           <ErrorBanner error={save.error} onRetry={save.run} />
           <Button label={t('actions.save')} isLoading={save.isPending} onPress={save.run} />
         </>
@@ -97,7 +100,7 @@ export function CardEditorScreen({ navigation }) {
         kind="email"
         autoComplete="email"
         label={t('fields.email')}
-        hint={getPublishingHint('email')}
+        trailing={renderHiddenBadge('email')}
       />
       <FormTextField
         control={control}
@@ -105,9 +108,23 @@ export function CardEditorScreen({ navigation }) {
         kind="phone"
         autoComplete="tel"
         label={t('fields.phone')}
-        hint={getPublishingHint('phone')}
+        trailing={renderHiddenBadge('phone')}
       />
-      <CardLinkFields control={control} hint={getPublishingHint('links')} />
+      <ListField
+        control={control}
+        name="links"
+        kind="url"
+        label={t('editor.link')}
+        addLabel={t('editor.addLink')}
+        trailing={renderHiddenBadge('links')}
+      />
+      {PUBLISHABLE_FIELDS.some(isHidden) && (
+        <Text variant="caption" color="textSecondary">
+          {t('editor.unpublished')}
+        </Text>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ badge: { marginEnd: SPACING.sm } });

@@ -46,7 +46,6 @@ export function MeScreen({ navigation }) {
         },
       ]}
     >
-      <OfflineBanner message={t('me.offline')} />
       {receivedCardCount > 0 && (
         <Banner
           tone="accent"
@@ -59,6 +58,7 @@ export function MeScreen({ navigation }) {
         />
       )}
       <OwnCard onPublish={() => setPublishRequest({})} />
+      <OfflineBanner message={t('me.offline')} />
       <CardActions runWhenPublished={runWhenPublished} />
       <Card variant="list">
         {isPublished && (

@@ -64,9 +64,11 @@ export function OwnCard({ onPublish }) {
       <ErrorBanner error={error} onRetry={refresh} />
       <CardFace card={card}>
         {renderCode()}
-        <Text variant="small" weight={500} color="onHero" align="center">
-          {isVcard ? t('code.vcardCaption') : t('code.linkCaption')}
-        </Text>
+        {isPublished && (
+          <Text variant="small" weight={500} color="onHero" align="center">
+            {isVcard ? t('code.vcardCaption') : t('code.linkCaption')}
+          </Text>
+        )}
       </CardFace>
       {isEnlarged && (
         <LargeCodeSheet

@@ -2,9 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { OfflineBanner } from '../../components/Banner';
+import { Illustration } from '../../components/Illustration';
 import { Screen } from '../../components/Screen';
 import { isolateLeftToRight, Text } from '../../components/Text';
 import { useToast } from '../../components/ToastProvider';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { confirmEmailChange, requestEmailChange } from '../../store/account/emailChange';
 import { selectUser } from '../../store/session/sessionSlice';
 import { FORM_MAX_WIDTH } from '../../theme/tokens';
@@ -14,6 +16,7 @@ export function ChangeEmailScreen({ navigation }) {
   const { t } = useTranslation('account');
   const dispatch = useDispatch();
   const showToast = useToast();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const user = useSelector(selectUser);
 
   async function handleConfirm(confirmation) {
@@ -25,6 +28,7 @@ export function ChangeEmailScreen({ navigation }) {
   return (
     <Screen title={t('email.title')} maxWidth={FORM_MAX_WIDTH}>
       <OfflineBanner message={t('settings.needsConnection')} />
+      {!isKeyboardVisible && <Illustration icon="email-sync-outline" />}
       <EmailConfirmationForm
         introduction={t('email.introduction', { email: isolateLeftToRight(user.email) })}
         label={t('email.label')}

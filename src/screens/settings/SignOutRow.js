@@ -7,11 +7,17 @@ import { ListRow } from '../../components/ListRow';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { selectPendingCardEdit } from '../../store/account/ownCard';
 import { selectUnresolvedMemberCards } from '../../store/account/receivedCardSelectors';
+import { selectQueuedEntries } from '../../store/followUps/followUpSelectors';
 import { selectOutbox } from '../../store/messages/conversationSelectors';
 import { signOut } from '../../store/session/closeSession';
 import { selectPendingOperations } from '../../store/sync/syncSelectors';
 
-const QUEUE_SELECTORS = [selectPendingOperations, selectOutbox, selectUnresolvedMemberCards];
+const QUEUE_SELECTORS = [
+  selectPendingOperations,
+  selectOutbox,
+  selectQueuedEntries,
+  selectUnresolvedMemberCards,
+];
 
 function selectPendingChangeCount(state) {
   const cardEditCount = selectPendingCardEdit(state) ? 1 : 0;

@@ -1,4 +1,7 @@
+import noop from 'lodash/noop';
+
 import { callFunction } from '../../services/callFunction';
+import { registerDevice } from '../messages/deviceThunks';
 import { signInWithCustomToken } from '../session/sessionThunks';
 
 export const requestEmailChange =
@@ -11,4 +14,6 @@ export const confirmEmailChange =
   async (dispatch, getState, { firebase }) => {
     const { customToken } = await callFunction(firebase, 'confirmEmailChange', { email, code });
     await dispatch(signInWithCustomToken(customToken));
+    // Binds the device to its new session. After a failure, the next app start does so.
+    dispatch(registerDevice()).catch(noop);
   };

@@ -19,7 +19,7 @@ export const deleteAccount = defineCallable({
 export const checkAccountStatus = defineCallable({
   access: 'public',
   async handler(dependencies, { token }) {
-    return { isDeleted: Boolean(token) && (await readUser(dependencies, token.uid)) === null };
+    return { isDeleted: Boolean(token) && (await readUser(dependencies, token.sub)) === null };
   },
 });
 

@@ -1,12 +1,15 @@
 import pick from 'lodash/pick.js';
 
 import { exportCommunityData } from '../communities/exportCommunityData.js';
+import { readActiveDevices } from '../messages/devices.js';
 import { consumeRateLimit } from '../rateLimits.js';
 
 const EXPORT_LIMIT = { name: 'accountExports', maxCount: 20, windowSeconds: 86_400 };
 
 /** Fields are listed, so that no token or other credential can reach an exported file. */
 const EXPORTED_FIELDS = {
+  memberReports: ['reason', 'messageTexts', 'createdAt'],
+  memberUpdates: ['kind', 'text', 'title', 'company', 'event', 'createdAt'],
   providerIdentities: ['providerName', 'isWorkAccount'],
   purchases: ['store', 'tier', 'state', 'endsAt'],
   shareLinks: ['kind', 'period', 'revoked', 'createdAt'],
@@ -24,7 +27,7 @@ export async function readAccountData(dependencies, user) {
 
   const accountData = {
     account: user,
-    devices: await readDocuments(firestore.collection(`profiles/${user.id}/devices`)),
+    devices: await readActiveDevices(dependencies, user.id),
     communities: await exportCommunityData(dependencies, user.id),
   };
   for (const [collection, fields] of Object.entries(EXPORTED_FIELDS)) {

@@ -1,0 +1,133 @@
+import { randomUUID } from 'node:crypto';
+
+import { getOrCreateCardUrl } from '../../../functions/src/services/card/cardLinks.js';
+import { saveCardReply } from '../../../functions/src/services/card/saveCardReply.js';
+import { getUserReference } from '../../../functions/src/services/users.js';
+import { createAccount } from '../../demo/createAccount.js';
+
+const CARD = {
+  color: 'navy',
+  layout: 'classic',
+  email: 'lena@voltaro.example',
+  phone: '+492015550142',
+  links: ['https://voltaro.example/team'],
+  publishedFields: null,
+};
+
+const REPLIES = [
+  {
+    fullName: 'Amara Okafor',
+    title: 'Head of Grid Storage',
+    company: 'Nordwind',
+    email: 'amara@nordwind.example',
+    phone: '+492015550177',
+    note: 'At the storage panel',
+  },
+  {
+    fullName: 'Kenji Tanaka',
+    title: '',
+    company: 'Hoshi Logistics',
+    email: 'kenji@hoshi.example',
+    phone: '',
+    note: '',
+  },
+];
+
+async function createMemberCardPath(dependencies) {
+  const { id } = await createAccount(dependencies, {
+    email: `${randomUUID()}@solvia.example`,
+    name: 'Marta Ruiz',
+    title: 'CTO',
+    company: 'Solvia Labs',
+    card: {
+      ...CARD,
+      color: 'plum',
+      layout: 'bold',
+      email: 'marta@solvia.example',
+      publishedFields: ['email', 'phone'],
+    },
+  });
+  return `/c/${(await getOrCreateCardUrl(dependencies, id)).split('/').at(-1)}`;
+}
+
+export const tours = [
+  {
+    name: 'card',
+    account: 'empty',
+    seed: ({ dependencies, user }) =>
+      getUserReference(dependencies, user.id).update({ card: CARD }),
+    async run({ page, t, press, capture }) {
+      await press(t('tabs.me'));
+      await capture('me-unpublished');
+      await press(t('account:code.create'));
+      await capture('publish');
+      await press(t('account:publish.confirm'));
+      await page.getByLabel(t('account:code.linkLabel')).waitFor();
+      await capture('me');
+      await page.context().setOffline(true);
+      await capture('me-offline');
+      await press(t('account:code.enlarge'));
+      await capture('large-code');
+      await press(t('actions.close'));
+      await page.context().setOffline(false);
+      await press(t('account:sharing.title'));
+      await press(t('fields.phone'));
+      await capture('sharing');
+      await press(t('actions.back'));
+      await press(t('account:editor.title'));
+      await press(t('account:colors.teal'));
+      await press(t('account:layouts.centered'));
+      await capture('editor');
+      await press(t('account:editor.addLink'));
+      await capture('editor-links');
+    },
+  },
+  {
+    name: 'received',
+    account: 'empty',
+    async seed({ dependencies, user }) {
+      for (const reply of REPLIES)
+        await saveCardReply(dependencies, { ownerId: user.id, reply, clientAddress: '127.0.0.1' });
+    },
+    async run({ page, t, press, waitForText, capture, dependencies }) {
+      await press(t('tabs.me'));
+      await waitForText(t('account:received.review'));
+      await capture('me-replies');
+      await press(t('account:received.review'));
+      await capture('replies');
+      await press(t('account:received.accept'));
+      await waitForText(t('account:received.view'));
+      await press(t('account:received.dismiss'));
+      await capture('replies-empty');
+      await page.goto(new URL(await createMemberCardPath(dependencies), page.url()).href);
+      await waitForText('Marta Ruiz');
+      await capture('member-card');
+    },
+  },
+  {
+    name: 'settings',
+    account: 'paid',
+    async run({ t, press, capture }) {
+      await press(t('tabs.me'));
+      await press(t('account:settings.title'));
+      await capture('settings');
+      for (const screen of ['email', 'privacy', 'licenses', 'deletion']) {
+        await press(t(`account:${screen}.title`));
+        await capture(screen);
+        await press(t('actions.back'));
+      }
+    },
+  },
+  {
+    name: 'provider',
+    async run({ page, t, press, waitForText, capture }) {
+      const popupPromise = page.waitForEvent('popup');
+      await press(t('account:provider.continue', { provider: 'Microsoft' }));
+      const popup = await popupPromise;
+      await popup.getByLabel('Email').fill('noor@voltaro.example');
+      await popup.getByLabel('Email').press('Enter');
+      await waitForText(t('account:provider.confirmTitle'));
+      await capture('provider-email');
+    },
+  },
+];
