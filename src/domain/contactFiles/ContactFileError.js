@@ -2,14 +2,15 @@ export const MAX_FILE_MEGABYTES = 50;
 export const MAX_IMPORT_CONTACTS = 10_000;
 
 /**
- * A file that cannot be imported at all. `code` is 'emptyFile', 'fileTooLarge',
- * 'tooManyContacts', 'spreadsheetFile' or 'unsupportedFile'.
+ * A file that cannot be imported at all. `reason` is 'emptyFile', 'fileTooLarge',
+ * 'tooManyImportContacts', 'spreadsheetFile' or 'unsupportedFile'.
  */
 export class ContactFileError extends Error {
-  constructor(code, message) {
+  constructor(reason, message, details) {
     super(message);
     this.name = 'ContactFileError';
-    this.code = code;
+    this.reason = reason;
+    this.details = details;
   }
 }
 
@@ -18,6 +19,7 @@ export function assertFileSize(byteCount) {
     throw new ContactFileError(
       'fileTooLarge',
       `The file has ${byteCount} bytes; the limit is ${MAX_FILE_MEGABYTES} MB.`,
+      { limit: MAX_FILE_MEGABYTES },
     );
   }
 }
@@ -25,8 +27,9 @@ export function assertFileSize(byteCount) {
 export function assertContactCount(contactCount) {
   if (contactCount > MAX_IMPORT_CONTACTS) {
     throw new ContactFileError(
-      'tooManyContacts',
+      'tooManyImportContacts',
       `The file has more than ${MAX_IMPORT_CONTACTS} contacts.`,
+      { limit: MAX_IMPORT_CONTACTS },
     );
   }
 }

@@ -1,8 +1,9 @@
+import { foldText } from '@metwell/core/text/foldText';
 import minBy from 'lodash/minBy.js';
 
 import { classifyHeader } from './classifyHeader.js';
 import { isEmailLike, isPhoneLike, isUrlLike } from './contactValues.js';
-import { HONORIFIC, INDIRECT_HEADER } from './headerNames.js';
+import { FAX_LABEL, HONORIFIC, INDIRECT_HEADER, NUMBER_HEADER } from './headerNames.js';
 import { parseDateCell } from './parseDateCell.js';
 
 /** What a column can be read as. The values of an `unmapped` column go into the notes. */
@@ -122,14 +123,26 @@ function inferFieldsFromValues(columns) {
   return fields;
 }
 
-function findUnlabelledEmailColumn(columns) {
-  if (columns.some(({ field }) => field === 'email')) return undefined;
-  return columns.find(
-    ({ field, header, values }) =>
-      field === 'unmapped' &&
-      !INDIRECT_HEADER.test(header.toLowerCase()) &&
-      isMostly(values, isEmailLike),
+function holdsEmails({ values }) {
+  return isMostly(values, isEmailLike);
+}
+
+/** Digits alone could be a ticket number, so a plus sign or the header has to agree. */
+function holdsPhones({ header, values }) {
+  const isIndicated = NUMBER_HEADER.test(foldText(header)) || values[0]?.startsWith('+');
+  return isIndicated && !FAX_LABEL.test(header) && inferField(values) === 'phone';
+}
+
+/** If no header names `field`, gives it to the first unmapped column that `holdsField`. */
+function mapColumnByValues(columns, field, holdsField) {
+  if (columns.some((column) => column.field === field)) return;
+  const match = columns.find(
+    (column) =>
+      column.field === 'unmapped' &&
+      !INDIRECT_HEADER.test(foldText(column.header)) &&
+      holdsField(column),
   );
+  if (match) match.field = field;
 }
 
 /** Returns one of `COLUMN_FIELDS` for each column of a table from `readCsvTable`. */
@@ -139,6 +152,7 @@ export function detectColumnFields({ headers, rows }) {
 
   unmapOutrankedColumns(columns);
   resolveNameColumns(columns, rows);
-  const emailColumn = findUnlabelledEmailColumn(columns);
-  return columns.map((column) => (column === emailColumn ? 'email' : column.field));
+  mapColumnByValues(columns, 'email', holdsEmails);
+  mapColumnByValues(columns, 'phone', holdsPhones);
+  return columns.map(({ field }) => field);
 }

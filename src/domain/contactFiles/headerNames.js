@@ -26,11 +26,13 @@ export const PRIMARY_HEADERS = {
     efternavn, etternavn, nazwisko, фамилия`,
   title: `job title, position, position title, job position, designation, organization title,
     work title, business title, cargo, puesto, puesto de trabajo, fonction, poste, intitulé du poste,
-    titre du poste, funktion, jobtitel, berufsbezeichnung, stellenbezeichnung, função, posizione,
+    titre du poste, funktion, jobtitel, arbeitstitel, berufsbezeichnung,
+    stellenbezeichnung, função, posizione,
     qualifica, mansione, 职位, 职务, 職位, 職稱, 役職, 役職名, 직함, 직책, 직위, पद, पदनाम,
     المسمى الوظيفي, المنصب, الوظيفة, תפקיד, functie, stanowisko, должность`,
   company: `company, company name, organization, organisation, organization name,
     organisation name, org, employer, firm, associated company, account name, business name,
+    name company, name organization, name organisation, firm name, employer name, org name,
     empresa, compañía, organización, nombre de la empresa, société, entreprise,
     nom de l'entreprise, nom de la société, firma, firmenname, unternehmen, unternehmensname,
     organização, nome da empresa, azienda, società, organizzazione, nome azienda, ragione sociale,
@@ -73,7 +75,8 @@ export const SECONDARY_HEADERS = {
 /** Words that can be dropped from a header such as "Attendee First Name". */
 export const QUALIFIER_WORDS = `contact, attendee, participant, visitor, delegate, guest, speaker,
   lead, customer, client, member, candidate, registrant, person, badge, your, primary, current,
-  value, de, del, du, do, contacto, contato, kontakt`;
+  employee, student, staff, recipient, recruiter, prospect, value, of, the, de, del, du, do,
+  contacto, contato, kontakt`;
 
 // The patterns below are tested on the folded header, with single spaces between its words.
 
@@ -83,11 +86,14 @@ export const EMAIL_HEADER =
 export const PHONE_HEADER =
   /phone(?!ti)|\b(tel|telf|tlf|ph|mob|cell|gsm|fon)\b|telefoo?n|mobi[el]|movil|movel|cell?ular|portable|handy|festnetz|rufnummer|whats ?app|pager|contact (no|number)|电话|電話|手机|手機|携帯|전화|휴대폰|핸드폰|연락처|फोन|मोबाइल|दूरभाष|هاتف|جوال|موبايل|محمول|טלפון|נייד|телефон/;
 
+/** Names a phone column only if its values are phone numbers. */
+export const NUMBER_HEADER = /^(contacts?|contacto|contato|kontakt|numbers?|numero|nummer)\b/;
+
 export const FAX_LABEL = /fax|传真|傳真|ファッ?クス|팩스|फैक्स|فاكس|פקס|факс/i;
 
 /** Another person's details, or data about an address or number rather than the value itself. */
 export const INDIRECT_HEADER =
-  /assist|asistente|secreta|manager|owner|spouse|\b(by|date|time|ext|extension|code|id|count)\b|秘書|助理|비서/;
+  /assist|asistente|secreta|manager|owner|spouse|\bby\b|^(?!.*\b(with|incl)).*\b(date|time|ext|extension|code|count)$|秘書|助理|비서/;
 
 /** Columns that only describe another column or the exporter's own state. */
 export const METADATA_HEADER =

@@ -1,6 +1,7 @@
 import { assertContactCount, assertFileSize, MAX_IMPORT_CONTACTS } from './ContactFileError.js';
 import { decodeContactFile } from './decodeContactFile.js';
 import { detectColumnFields } from './detectColumnFields.js';
+import { skipNamelessContacts } from './parseContactEntries.js';
 import { parseVcardText } from './parseVcardText.js';
 import { readCsvTable } from './readCsvTable.js';
 import { readTableContacts } from './readTableContacts.js';
@@ -13,14 +14,11 @@ function assertRowCount(rowCount) {
   if (rowCount > MAX_ROW_COUNT) assertContactCount(rowCount);
 }
 
-function parseVcardFile(text, options) {
-  const cards = parseVcardText(text, options);
-  const skippedRows = cards.flatMap(({ fullName, company, emails, phones }, index) => {
-    if (fullName) return [];
-    const summary = [company, ...emails, ...phones].filter(Boolean).join(', ');
-    return { rowNumber: index + 1, reason: 'missingName', text: summary };
-  });
-  return { contacts: cards.filter(({ fullName }) => fullName), skippedRows };
+/** A card that follows a quote character is the content of a CSV cell. */
+function countCards(text) {
+  const firstIndex = text.search(CARD_START);
+  if (firstIndex < 0 || text.lastIndexOf('"', firstIndex) >= 0) return 0;
+  return text.match(CARD_START).length;
 }
 
 function parseCsvFile(text, options) {
@@ -43,9 +41,12 @@ function parseCsvFile(text, options) {
 export function parseContactFile(bytes, options = {}) {
   assertFileSize(bytes.byteLength);
   const text = decodeContactFile(new Uint8Array(bytes), options.encoding);
-  const cardCount = text.match(CARD_START)?.length ?? 0;
+  const cardCount = countCards(text);
   assertRowCount(cardCount);
-  const result = cardCount > 0 ? parseVcardFile(text, options) : parseCsvFile(text, options);
+  const result =
+    cardCount > 0
+      ? skipNamelessContacts(parseVcardText(text, options))
+      : parseCsvFile(text, options);
   assertContactCount(result.contacts.length);
   return result;
 }

@@ -39,6 +39,11 @@ describe('file forms', () => {
     expect(contacts.at(-1)).toMatchObject(ZOE);
   });
 
+  test('reads a card inside a cell as that cell', () => {
+    const notes = 'From the badge:\nBEGIN:VCARD\nFN:Other\nEND:VCARD';
+    expect(parseRow('Name,Notes', `Ann,"${notes}"`)).toMatchObject({ fullName: 'Ann', notes });
+  });
+
   test('uses the given encoding', () => {
     const bytes = [...Buffer.from('Name\n'), 0xe3, 0xe5, 0xe3];
     expect(parse(bytes, { encoding: 'windows-1255' }).contacts[0].fullName).toBe('דוד');
@@ -78,6 +83,13 @@ describe('headers', () => {
     ['Sr. Engineer', 'Sr. Engineer'],
   ])('reads a Title of %s as job title %j', (cell, expected) => {
     expect(parseRow('Title,Name', `${cell},Ann Lee`).title).toBe(expected);
+  });
+
+  test.each([
+    'Name of the Participant,Name of Company,Email ID,Phone (with country code)',
+    'Employee Name,Organisation (optional),Address,Contact',
+  ])('maps the hand-made header %s', (header) => {
+    expect(parseRow(header, ROW)).toMatchObject(ZOE);
   });
 
   test('prefers the name parts to a less specific name column', () => {
@@ -180,7 +192,7 @@ test.each([
   ['spreadsheetFile', 'PK\x03\x04workbook'],
   ['unsupportedFile', '%PDF-1.7'],
   ['fileTooLarge', new ArrayBuffer(51 * 1024 * 1024)],
-  ['tooManyContacts', `Name\n${'Ann\n'.repeat(10_001)}`],
-])('refuses a file with code %s', (code, content) => {
-  expect(() => parse(content)).toThrow(expect.objectContaining({ code }));
+  ['tooManyImportContacts', `Name\n${'Ann\n'.repeat(10_001)}`],
+])('refuses a file with reason %s', (reason, content) => {
+  expect(() => parse(content)).toThrow(expect.objectContaining({ reason }));
 });

@@ -1,3 +1,5 @@
+import uniq from 'lodash/uniq.js';
+
 import { createFileContact } from './createFileContact.js';
 import { COLUMN_FIELDS } from './detectColumnFields.js';
 import { FAX_LABEL } from './headerNames.js';
@@ -40,7 +42,7 @@ function getFullName(cells, columns) {
     columns.givenName,
     columns.middleName,
     columns.familyName,
-  ].map((nameColumns) => listCells(cells, nameColumns).join(' '));
+  ].map((nameColumns) => uniq(listCells(cells, nameColumns)).join(' '));
   const prefersParts = givenName && familyName && /[,@]/.test(displayName);
   if (displayName && !prefersParts) return displayName;
   return joinNameParts({ givenName, middleName, familyName });

@@ -1,8 +1,9 @@
 import { foldText } from '@metwell/core/text/foldText';
 
 import { tokenizeText } from './searchTokens.js';
+import { createVocabulary } from './vocabulary.js';
 
-const FIELD_WEIGHTS = Object.entries({
+const FIELD_WEIGHTS = {
   fullName: 10,
   company: 6,
   title: 4,
@@ -11,7 +12,8 @@ const FIELD_WEIGHTS = Object.entries({
   website: 1,
   notes: 1,
   historyText: 1,
-});
+};
+const TEXT_FIELDS = Object.keys(FIELD_WEIGHTS);
 const EMAIL_WEIGHT = 2;
 const PHONE_WEIGHT = 2;
 
@@ -19,32 +21,31 @@ const PHONE_WEIGHT = 2;
  * Builds an inverted index for `searchContacts`. Beside its own fields, a contact may have
  * `eventName`, `groupName` and `historyText`. Pass a memoized `tokenize` to rebuild quickly.
  *
- * `postingsByToken` maps a token to a flat list of contact position and weight pairs.
- * `vocabulary` holds every token between spaces, so that one `indexOf` scans them all.
+ * `postingLists[tokenId]` is a flat list of pairs: a contact's index, and its field's weight.
  */
 export function createSearchIndex(contacts, { tokenize = tokenizeText } = {}) {
   const postingsByToken = new Map();
 
-  function addTokens(tokens, position, weight) {
+  function addTokens(tokens, contactIndex, weight) {
     for (const token of tokens) {
       const postings = postingsByToken.get(token);
-      if (postings) postings.push(position, weight);
-      else postingsByToken.set(token, [position, weight]);
+      if (postings) postings.push(contactIndex, weight);
+      else postingsByToken.set(token, [contactIndex, weight]);
     }
   }
 
-  contacts.forEach((contact, position) => {
-    for (const [field, weight] of FIELD_WEIGHTS) {
-      if (contact[field]) addTokens(tokenize(contact[field]), position, weight);
+  contacts.forEach((contact, contactIndex) => {
+    for (const field of TEXT_FIELDS) {
+      if (contact[field]) addTokens(tokenize(contact[field]), contactIndex, FIELD_WEIGHTS[field]);
     }
-    contact.emails?.forEach((email) => addTokens(tokenize(email), position, EMAIL_WEIGHT));
+    contact.emails?.forEach((email) => addTokens(tokenize(email), contactIndex, EMAIL_WEIGHT));
     const phoneDigits = (contact.phones ?? []).map((phone) => foldText(phone).replace(/\D/g, ''));
-    addTokens(phoneDigits, position, PHONE_WEIGHT);
+    addTokens(phoneDigits, contactIndex, PHONE_WEIGHT);
   });
 
   return {
     contactIds: contacts.map(({ id }) => id),
-    postingsByToken,
-    vocabulary: ` ${[...postingsByToken.keys()].join(' ')} `,
+    postingLists: [...postingsByToken.values()],
+    vocabulary: createVocabulary([...postingsByToken.keys()]),
   };
 }

@@ -1,13 +1,14 @@
 import { findApproximateTokens, findExactTokens } from './findMatchingTokens.js';
 import { joinDigitGroups, splitQuery } from './searchTokens.js';
+import { findTokenIds } from './vocabulary.js';
 
 const MAX_QUERY_LENGTH = 200;
 const MATCH_QUALITY = { wholeWord: 3, prefix: 2, approximate: 1 };
 
-/** Raises each contact's entry in `scores` to its best match among `tokens`. */
-function scoreTokens(searchIndex, scores, tokens, quality) {
-  for (const token of tokens) {
-    const postings = searchIndex.postingsByToken.get(token) ?? [];
+/** Raises each contact's entry in `scores` to its best match among `tokenIds`. */
+function scoreTokens(searchIndex, scores, tokenIds, quality) {
+  for (const tokenId of tokenIds) {
+    const postings = searchIndex.postingLists[tokenId];
     for (let index = 0; index < postings.length; index += 2) {
       const score = postings[index + 1] * quality;
       if (score > scores[postings[index]]) scores[postings[index]] = score;
@@ -18,23 +19,28 @@ function scoreTokens(searchIndex, scores, tokens, quality) {
 
 function scoreTerm(searchIndex, term) {
   const scores = new Uint8Array(searchIndex.contactIds.length);
-  const tokens = findExactTokens(searchIndex.vocabulary, term);
-  scoreTokens(searchIndex, scores, tokens, MATCH_QUALITY.prefix);
-  return scoreTokens(searchIndex, scores, [term], MATCH_QUALITY.wholeWord);
+  const tokenIds = findExactTokens(searchIndex.vocabulary, term);
+  scoreTokens(searchIndex, scores, tokenIds, MATCH_QUALITY.prefix);
+  return scoreTokens(
+    searchIndex,
+    scores,
+    findTokenIds(searchIndex.vocabulary, ` ${term} `),
+    MATCH_QUALITY.wholeWord,
+  );
 }
 
 /** Returns the ids that score on every term. Scores are small integers, hence a bucket sort. */
 function rankContacts({ contactIds }, scoresByTerm) {
   const idsByScore = [];
-  for (let position = 0; position < contactIds.length; position += 1) {
+  for (let contactIndex = 0; contactIndex < contactIds.length; contactIndex += 1) {
     let totalScore = 0;
     let termIndex = 0;
-    while (termIndex < scoresByTerm.length && scoresByTerm[termIndex][position] > 0) {
-      totalScore += scoresByTerm[termIndex][position];
+    while (termIndex < scoresByTerm.length && scoresByTerm[termIndex][contactIndex] > 0) {
+      totalScore += scoresByTerm[termIndex][contactIndex];
       termIndex += 1;
     }
     if (termIndex === scoresByTerm.length)
-      (idsByScore[totalScore] ??= []).push(contactIds[position]);
+      (idsByScore[totalScore] ??= []).push(contactIds[contactIndex]);
   }
   return idsByScore.reduceRight((ids, bucket) => ids.concat(bucket), []);
 }
@@ -61,8 +67,8 @@ export function searchContacts(searchIndex, query) {
   }
 
   const approximateScores = terms.map((term, index) => {
-    const tokens = findApproximateTokens(searchIndex.vocabulary, term);
-    return scoreTokens(searchIndex, scoresByTerm[index], tokens, MATCH_QUALITY.approximate);
+    const tokenIds = findApproximateTokens(searchIndex.vocabulary, term);
+    return scoreTokens(searchIndex, scoresByTerm[index], tokenIds, MATCH_QUALITY.approximate);
   });
   return rankContacts(searchIndex, approximateScores);
 }

@@ -1,0 +1,126 @@
+const ATTENDEES_CSV = `Energy Week attendees
+
+First name;Last name;Company;Job title;E-mail;Mobile;Stand
+Amara;Okafor;Nordwind Energie;Head of Grid Storage;a.okafor@nordwind.example;0171 2345678;4B
+Ingrid;Solberg;Fjellkraft;Head of Trading;ingrid@fjellkraft.example;4,79123E+11;2A
+Mateo;Ibarra;Sol Andino;Founder;mateo@solandino.example;;7C
+;;Messe Service;;info@messe.example;;
+`;
+
+async function chooseFile({ page, t, press }, name, content) {
+  const chooser = page.waitForEvent('filechooser');
+  await press(t('contacts:import.chooseFile'));
+  await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+}
+
+async function swipeRow(page, name) {
+  const { y } = await page.getByText(name, { exact: true }).first().boundingBox();
+  const isRightToLeft = (await page.getByTestId('app-root').getAttribute('dir')) === 'rtl';
+  const [startX, endX] = isRightToLeft ? [120, 300] : [300, 120];
+  await page.mouse.move(startX, y);
+  await page.mouse.down();
+  await page.mouse.move(endX, y, { steps: 4 });
+  await page.mouse.up();
+}
+
+const scrollTo = (page, text) =>
+  page
+    .getByText(text, { exact: true })
+    .last()
+    .evaluate((element) => element.scrollIntoView());
+
+export const tours = [
+  {
+    name: 'empty',
+    account: 'empty',
+    async run({ page, t, waitForText, capture }) {
+      await waitForText(t('contacts:list.emptyTitle'));
+      await page.context().setOffline(true);
+      await waitForText(t('states.offline'));
+      await capture('empty-offline');
+    },
+  },
+  {
+    name: 'list',
+    account: 'paid',
+    async run({ page, t, press, fill, waitForText, capture }) {
+      await waitForText(t('contacts:status.draft'));
+      await capture('list');
+      await swipeRow(page, 'Amara Okafor');
+      await capture('swipe');
+      await fill(t('contacts:list.search'), 'nordwnd');
+      await capture('search');
+      await fill(t('contacts:list.search'), 'zzzz');
+      await capture('no-matches');
+      await press(t('actions.clear'));
+      await press(t('contacts:list.options'));
+      await capture('options');
+      await press(t('contacts:selection.start'));
+      await press(t('contacts:selection.selectAll'));
+      await capture('selection');
+      await press(t('contacts:selection.export'));
+      await capture('export');
+      await press(t('actions.back'));
+      await press(t('contacts:list.options'));
+      await press(t('contacts:groups.title'));
+      await capture('groups');
+      await press(t('contacts:groups.create'));
+      await capture('group-editor');
+    },
+  },
+  {
+    name: 'detail',
+    account: 'paid',
+    async run({ page, t, press, fill, waitForText, capture }) {
+      await fill(t('contacts:list.search'), 'amara');
+      await waitForText(t('contacts:contactCount', { count: 1 }));
+      await press('Amara Okafor');
+      await capture('detail');
+      await scrollTo(page, t('contacts:history.title'));
+      await capture('history');
+      await press(t('contacts:history.addNote'));
+      await press(t('contacts:history.kinds.meeting'));
+      await capture('history-entry');
+      await press(t('actions.close'));
+      await press(t('actions.discard'));
+      await press(t('contacts:reminders.remindMe'));
+      await capture('reminder');
+      await press(t('actions.close'));
+      await press(t('actions.edit'));
+      await capture('edit');
+    },
+  },
+  {
+    name: 'import',
+    account: 'paid',
+    async run(controls) {
+      const { page, t, press, waitForText, capture } = controls;
+      await press(t('contacts:add.title'));
+      await press(t('contacts:import.title'));
+      await capture('import');
+      await chooseFile(controls, 'attendees.xlsx', 'PK\x03\x04');
+      await waitForText(t('contacts:errors.spreadsheetFile'));
+      await capture('import-error');
+      await press(t('actions.back'));
+      await chooseFile(controls, 'attendees.csv', ATTENDEES_CSV);
+      await waitForText('Ingrid Solberg');
+      await capture('import-preview');
+      await scrollTo(page, t('contacts:import.duplicates'));
+      await capture('import-columns');
+      await scrollTo(page, t('contacts:import.skippedRows'));
+      await capture('import-problems');
+    },
+  },
+  {
+    name: 'import-result',
+    account: 'empty',
+    async run(controls) {
+      const { t, press, waitForText, capture } = controls;
+      await press(t('contacts:import.title'));
+      await chooseFile(controls, 'attendees.csv', ATTENDEES_CSV);
+      await press(t('contacts:import.submit', { count: 3 }));
+      await waitForText(t('contacts:import.undo'));
+      await capture('import-result');
+    },
+  },
+];

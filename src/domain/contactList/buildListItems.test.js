@@ -1,0 +1,39 @@
+import { buildListItems } from './buildListItems.js';
+
+const CONTACTS = [
+  { id: 'zoe', fullName: 'Zoë', eventId: 'spring', metAt: '2026-03-01', groupId: 'press' },
+  { id: 'oskar', fullName: 'Øskar', eventId: 'autumn', metAt: '2026-10-01', groupId: 'deleted' },
+  { id: 'olga', fullName: 'olga', eventId: 'deleted', metAt: '2026-06-01' },
+  { id: 'ann', fullName: 'Ann', source: 'import', metAt: null },
+];
+
+function listEntries(grouping, interactions = []) {
+  const context = {
+    grouping,
+    interactions,
+    eventsById: { spring: {}, autumn: {} },
+    groupsById: { press: { name: 'Press' } },
+  };
+  return buildListItems(CONTACTS, context)
+    .map(({ section, contactId }) => contactId ?? `[${section.id ?? section.kind}]`)
+    .join(' ');
+}
+
+test('by event, the newest section comes first and imports come last', () => {
+  expect(listEntries('event')).toBe('[autumn] oskar [noEvent] olga [spring] zoe [imported] ann');
+});
+
+test('a contact met again is listed under both events', () => {
+  const meeting = { contactId: 'zoe', eventId: 'autumn', at: '2026-10-02' };
+  expect(listEntries('event', [meeting])).toBe(
+    '[autumn] zoe oskar [noEvent] olga [spring] zoe [imported] ann',
+  );
+});
+
+test('by group, a deleted group counts as none', () => {
+  expect(listEntries('group')).toBe('[press] zoe [noGroup] ann olga oskar');
+});
+
+test('by name, case and accents do not affect the order', () => {
+  expect(listEntries('name')).toBe('[A] ann [O] olga oskar [Z] zoe');
+});

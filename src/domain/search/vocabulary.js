@@ -1,0 +1,29 @@
+/**
+ * Joins `tokens` into one text, each between spaces, so that `indexOf` scans them all natively.
+ * A token's id is its index in `tokens`, and its offset is that of the space before it.
+ */
+export function createVocabulary(tokens) {
+  const text = ` ${tokens.join(' ')} `;
+  const offsets = [0];
+  const tokenIdsByOffset = new Uint32Array(text.length);
+  tokens.forEach((token, tokenId) => {
+    offsets.push(offsets[tokenId] + token.length + 1);
+    tokenIdsByOffset.fill(tokenId, offsets[tokenId], offsets[tokenId + 1]);
+  });
+  return { tokens, text, offsets, tokenIdsByOffset };
+}
+
+/**
+ * Returns the ids of the tokens that contain `fragment` at an index of at most `maxIndex`.
+ * A space before or after `fragment` anchors it to a token's start or end.
+ */
+export function findTokenIds({ text, offsets, tokenIdsByOffset }, fragment, maxIndex = Infinity) {
+  const tokenIds = [];
+  let offset = text.indexOf(fragment);
+  while (offset >= 0) {
+    const tokenId = tokenIdsByOffset[offset];
+    if (offset - offsets[tokenId] - 1 <= maxIndex) tokenIds.push(tokenId);
+    offset = text.indexOf(fragment, offsets[tokenId + 1]);
+  }
+  return tokenIds;
+}

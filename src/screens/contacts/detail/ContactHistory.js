@@ -1,0 +1,95 @@
+import orderBy from 'lodash/orderBy';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { Icon } from '../../../components/Icon';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { selectEvent } from '../../../store/events/eventCache';
+import { selectContactInteractions } from '../../../store/recordSelectors';
+import { SPACING, TOUCH_TARGET } from '../../../theme/tokens';
+import { PagedRows } from '../PagedRows';
+
+const ICONS = {
+  meeting: 'handshake',
+  email: 'email-outline',
+  message: 'message-outline',
+  note: 'note-text-outline',
+};
+
+function HistoryRow({ interaction, onEdit }) {
+  const { t } = useTranslation('contacts');
+  const { formatDay } = useFormatters();
+  const { kind, at, eventId, topic, nextStep, note } = interaction;
+  const event = useSelector((state) => selectEvent(state, eventId)?.name);
+  const details = [topic, nextStep && t('detail.nextStep', { nextStep }), note]
+    .filter(Boolean)
+    .join('\n');
+
+  return (
+    <Touchable
+      accessibilityHint={t('history.editEntry')}
+      onPress={() => onEdit(interaction)}
+      style={styles.row}
+    >
+      <Icon name={ICONS[kind]} size={22} color="textSecondary" />
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <Text variant="row" style={styles.title}>
+            {kind === 'meeting' && event
+              ? t('history.metAt', { event })
+              : t(`history.kinds.${kind}`)}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {formatDay(at)}
+          </Text>
+        </View>
+        {details !== '' && (
+          <Text variant="caption" color="textSecondary">
+            {details}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+/** `onEdit` gets an entry, or the start of a new one. */
+export function ContactHistory({ contact, onEdit }) {
+  const { t } = useTranslation('contacts');
+  const interactions = useSelector((state) => selectContactInteractions(state, contact.id));
+  const addAction = { label: t('history.addNote'), onPress: () => onEdit({ kind: 'note' }) };
+
+  return (
+    <View>
+      <SectionHeader title={t('history.title')} action={addAction} />
+      <PagedRows
+        items={orderBy(interactions, 'at', 'desc')}
+        initialCount={10}
+        renderItem={(interaction) => (
+          <HistoryRow key={interaction.id} interaction={interaction} onEdit={onEdit} />
+        )}
+      />
+      {interactions.length === 0 && (
+        <Text variant="caption" color="textSecondary">
+          {t('history.empty')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md, minHeight: TOUCH_TARGET, paddingVertical: 10 },
+  texts: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+  },
+  title: { flexGrow: 1, flexBasis: '60%' },
+});

@@ -1,0 +1,75 @@
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback } from 'react';
+import { Platform, RefreshControl } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useBottomInset } from '../../../hooks/useBottomInset';
+import { synchronize } from '../../../store/sync/syncThunks';
+import { useTheme } from '../../../theme/ThemeProvider';
+import { SPACING } from '../../../theme/tokens';
+import { ContactRow } from './ContactRow';
+import { ListSectionHeader } from './ListSectionHeader';
+import { SelectionBar } from './SelectionBar';
+
+const getItemKey = ({ key }) => key;
+const getItemType = ({ section }) => (section ? 'section' : 'row');
+// Otherwise a contact that is added at the top stays out of view.
+const CONTENT_POSITION = { disabled: true };
+
+/** The virtualised list of `buildListItems` or `createRowItems`, with `selection` from `useSelection`. */
+export function ContactList({ items, selection, activeId, onOpen, ...listProps }) {
+  const dispatch = useDispatch();
+  const { colors } = useTheme();
+  const isFocused = useIsFocused();
+  const bottomInset = useBottomInset();
+  const refresh = useAsyncAction(() => dispatch(synchronize()));
+  const { selectedIds, addIds, toggleId, endSelection } = selection;
+
+  const renderItem = useCallback(
+    ({ item: { section, contactId } }) =>
+      section ? (
+        <ListSectionHeader section={section} onSelect={addIds} />
+      ) : (
+        <ContactRow
+          contactId={contactId}
+          isChecked={selectedIds?.has(contactId)}
+          isActive={contactId === activeId}
+          onOpen={onOpen}
+          onToggle={toggleId}
+        />
+      ),
+    [activeId, addIds, onOpen, selectedIds, toggleId],
+  );
+
+  return (
+    <>
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        maintainVisibleContentPosition={CONTENT_POSITION}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+        refreshControl={
+          <RefreshControl
+            refreshing={refresh.isPending}
+            onRefresh={refresh.run}
+            tintColor={colors.textSecondary}
+          />
+        }
+        contentContainerStyle={{ paddingBottom: selectedIds ? SPACING.lg : bottomInset }}
+        {...listProps}
+      />
+      {selectedIds && isFocused && (
+        <SelectionBar
+          selectedIds={selectedIds}
+          onSelectAll={() => addIds(items.flatMap(({ contactId }) => contactId ?? []))}
+          onEnd={endSelection}
+        />
+      )}
+    </>
+  );
+}

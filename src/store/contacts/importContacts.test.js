@@ -1,0 +1,124 @@
+import { createOfflineStore } from '../../../dev/createOfflineStore';
+import { parseContactFile } from '../../domain/contactFiles/parseContactFile';
+import { createImportCandidate } from '../../domain/contactImport/createImportCandidate';
+import { findImportDuplicates, planImport } from '../../domain/contactImport/planImport';
+import { createRecord, updateRecord } from '../../sync/changes';
+import {
+  selectContacts,
+  selectFollowUps,
+  selectGroups,
+  selectInteractions,
+} from '../recordSelectors';
+import { saveChanges } from '../sync/syncThunks';
+import { createHistoryChanges } from './contactChanges';
+import { importContacts, undoImport } from './importContacts';
+
+const CURRENT_TIME = '2026-10-20T12:00:00.000Z';
+let store;
+
+beforeEach(async () => {
+  store = await createOfflineStore(CURRENT_TIME);
+});
+
+const getContacts = () => selectContacts(store.getState());
+const save = (...changes) => store.dispatch(saveChanges(changes));
+
+function importCsv(text, { resolution = 'merge', ...options } = {}) {
+  const { contacts } = parseContactFile(new TextEncoder().encode(text), { defaultCountry: 'DE' });
+  const candidates = contacts.map((contact) => createImportCandidate(contact, String));
+  const entries = planImport(findImportDuplicates(candidates, getContacts()), () => resolution);
+  return store.dispatch(
+    importContacts(entries, { eventId: null, onProgress: () => {}, ...options }),
+  );
+}
+
+test('an undated row gets no date, meeting or draft', async () => {
+  await importCsv('Name\nAnn Lee');
+
+  expect(getContacts()).toMatchObject([{ source: 'import', metAt: null, lastInteractionAt: null }]);
+  expect([...selectInteractions(store.getState()), ...selectFollowUps(store.getState())]).toEqual(
+    [],
+  );
+});
+
+test('drafts are created on request', async () => {
+  await importCsv('Name\nAnn Lee', { createsDrafts: true });
+
+  expect(selectFollowUps(store.getState())).toMatchObject([
+    { body: expect.stringContaining('Ann') },
+  ]);
+});
+
+test.each([
+  ['2026-10-14', new Date('2026-10-14T12:00:00').toISOString()],
+  ['2026-11-01', null],
+])('an event that starts on %s gives the meeting time %s', async (startDate, metAt) => {
+  await save(createRecord('customEvents', { id: 'fair', name: 'Fair', startDate }));
+
+  await importCsv('Name\nAnn Lee', { eventId: 'fair' });
+
+  expect(getContacts()).toMatchObject([{ eventId: 'fair', metAt }]);
+});
+
+test('unmapped and over-long values go into the notes', async () => {
+  const title = 'x'.repeat(250);
+
+  await importCsv(`Name,Title,Booth,Notes\nAnn Lee,${title},4B,Keen`);
+
+  expect(getContacts()).toMatchObject([
+    { title: title.slice(0, 200), notes: `Keen\nBooth: 4B\n${title}` },
+  ]);
+});
+
+test('importing a file again changes nothing', async () => {
+  const text =
+    'Name,Email,Phone,Booth,Date Met\nAnn Lee,ann@a.example,,4B,2026-03-14\nBo Ek,,030 23125101,,\nCy,,,,';
+  await importCsv(text);
+  const { records } = store.getState();
+
+  await importCsv(text);
+
+  expect(store.getState().records).toEqual(records);
+});
+
+test.each([
+  ['merge', [{ title: 'CTO', notes: 'Founder' }]],
+  ['keepBoth', [{ title: 'CTO' }, { title: 'Founder' }]],
+  ['skip', [{ title: 'CTO', notes: '' }]],
+])('resolves a duplicate row by %s', async (resolution, expected) => {
+  await importCsv('Name,Company,Title\nAnn Lee,Acme,CTO\nAnn Lee,ACME,Founder', { resolution });
+
+  expect(getContacts()).toMatchObject(expected);
+});
+
+test('undo removes only the unedited contacts that the import created', async () => {
+  await importCsv('Name\nEarlier');
+  await importCsv('Name\nEarlier\nEdited\nAnnotated\nUnedited');
+  const [, edited, annotated] = getContacts();
+  await save(
+    updateRecord('contacts', edited, { priority: true }),
+    createRecord('interactions', { contactId: annotated.id, kind: 'note', at: CURRENT_TIME }),
+  );
+
+  expect(await store.dispatch(undoImport())).toEqual({ removedCount: 1, keptCount: 2 });
+  expect(getContacts().map(({ fullName }) => fullName)).toEqual(['Earlier', 'Edited', 'Annotated']);
+});
+
+test('undo removes a group that the import created', async () => {
+  await importCsv('Name,Group\nAnn Lee,Buyers\nBo Ek,buyers');
+  expect(selectGroups(store.getState())).toMatchObject([{ name: 'Buyers' }]);
+
+  await store.dispatch(undoImport());
+
+  expect(selectGroups(store.getState())).toEqual([]);
+});
+
+test('a backdated meeting becomes the first meeting and leaves lastInteractionAt', async () => {
+  await importCsv('Name,Date Met\nAnn Lee,2026-03-14');
+  const [contact] = getContacts();
+  const values = { kind: 'meeting', at: '2025-01-01T10:00:00.000Z', eventId: 'fair' };
+
+  await save(...createHistoryChanges(store.getState(), contact, { values }));
+
+  expect(getContacts()).toEqual([{ ...contact, metAt: values.at, eventId: 'fair' }]);
+});

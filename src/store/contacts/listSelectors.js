@@ -1,0 +1,136 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+
+import { buildListItems } from '../../domain/contactList/buildListItems';
+import { filterContacts, hasActiveFilter } from '../../domain/contactList/filterContacts';
+import { getContactStatus } from '../../domain/contactList/getContactStatus';
+import { selectExportedContactIds } from '../crm/selectors';
+import { selectEventsById } from '../events/eventCache';
+import { saveLocalRecords, selectLocalRecord } from '../localRecords';
+import { selectNetwork } from '../network/networkSelectors';
+import {
+  selectContact,
+  selectContactFollowUps,
+  selectContactInteractions,
+  selectContacts,
+  selectInteractions,
+  selectInteractionsByContact,
+  selectRecordsById,
+} from '../recordSelectors';
+import { selectContactSyncState } from '../sync/syncSelectors';
+
+const POSITION_FIELDS = ['id', 'fullName', 'eventId', 'groupId', 'metAt'];
+
+export const saveGrouping = (grouping) =>
+  saveLocalRecords('listSettings', [{ id: 'connect', grouping }]);
+
+export const selectGrouping = (state) =>
+  selectLocalRecord(state, 'listSettings', 'connect')?.grouping ?? 'event';
+
+function hasSamePositions(first, second) {
+  const isSameContact = (contact, index) =>
+    contact === second[index] ||
+    POSITION_FIELDS.every((field) => contact[field] === second[index][field]);
+  return first.length === second.length && first.every(isSameContact);
+}
+
+/** Keeps its result through edits that move no row, so that they do not rebuild the list. */
+const selectListedContacts = createSelector([selectContacts], (contacts) => [...contacts], {
+  memoize: lruMemoize,
+  memoizeOptions: { resultEqualityCheck: hasSamePositions },
+});
+
+const selectMatchingIds = createSelector(
+  [
+    (state, filters, currentTime) => selectNetwork(state, currentTime),
+    (state, filters) => filters,
+    (state, filters, currentTime) => currentTime,
+    selectInteractionsByContact,
+    selectExportedContactIds,
+  ],
+  (network, filters, currentTime, interactionsByContact, exportedContactIds) => {
+    const context = { filters, currentTime, interactionsByContact, exportedContactIds };
+    return new Set(filterContacts(network, context).map(({ id }) => id));
+  },
+);
+
+/** The Set of the ids that pass `filters`, or null while no filter is active. */
+export function selectFilteredIds(state, filters, currentTime) {
+  return hasActiveFilter(filters) ? selectMatchingIds(state, filters, currentTime) : null;
+}
+
+/** Takes `(state, filteredIds)`. See `buildListItems`. */
+export const selectListItems = createSelector(
+  [
+    selectListedContacts,
+    (state, filteredIds) => filteredIds,
+    selectGrouping,
+    selectInteractions,
+    selectEventsById,
+    (state) => selectRecordsById(state, 'groups'),
+  ],
+  (contacts, filteredIds, grouping, interactions, eventsById, groupsById) => {
+    const visibleContacts = filteredIds
+      ? contacts.filter(({ id }) => filteredIds.has(id))
+      : contacts;
+    return buildListItems(visibleContacts, { grouping, interactions, eventsById, groupsById });
+  },
+);
+
+export function selectContactStatus(state, contactId, currentTime) {
+  const contact = selectContact(state, contactId);
+  if (!contact) return null;
+  return getContactStatus(contact, {
+    syncState: selectContactSyncState(state, contactId),
+    followUps: selectContactFollowUps(state, contactId),
+    interactionCount: selectContactInteractions(state, contactId).length,
+    currentTime,
+  });
+}
+
+/** Takes `(state, currentTime)`. Returns `{ key, name, count }` for each company, largest first. */
+export const selectCompanies = createSelector([selectNetwork], (network) => {
+  const companies = new Map();
+  for (const { companyKey: key, company: name } of network.filter(({ companyKey }) => companyKey)) {
+    if (!companies.has(key)) companies.set(key, { key, name, count: 0 });
+    companies.get(key).count += 1;
+  }
+  return [...companies.values()].sort(
+    (first, second) => second.count - first.count || (first.key < second.key ? -1 : 1),
+  );
+});
+
+function getHistoryText(interactions) {
+  return interactions
+    .map(({ topic, nextStep, note }) => `${topic} ${nextStep} ${note}`)
+    .join(' ')
+    .trim();
+}
+
+/** The contacts with the further texts that `createSearchIndex` reads. */
+export const selectSearchDocuments = createSelector(
+  [
+    selectContacts,
+    selectInteractionsByContact,
+    selectEventsById,
+    (state) => selectRecordsById(state, 'groups'),
+  ],
+  (contacts, interactionsByContact, eventsById, groupsById) =>
+    contacts.map((contact) => {
+      const interactions = interactionsByContact[contact.id] ?? [];
+      const eventIds = new Set([contact, ...interactions].map(({ eventId }) => eventId));
+      const { id, fullName, title, company, emails, phones, website, notes } = contact;
+      return {
+        id,
+        fullName,
+        title,
+        company,
+        emails,
+        phones,
+        website,
+        notes,
+        eventName: [...eventIds].map((eventId) => eventsById[eventId]?.name ?? '').join(' '),
+        groupName: groupsById[contact.groupId]?.name,
+        historyText: getHistoryText(interactions),
+      };
+    }),
+);
