@@ -43,7 +43,7 @@ export function NetworkStates({ skeleton, emptyState, children }) {
     if (!hasDownloaded || hasContacts) return skeleton;
     const action = {
       label: t('scanCard'),
-      icon: 'line-scan',
+      icon: 'credit-card-scan-outline',
       onPress: () => navigation.navigate('Scan'),
     };
     return <EmptyState {...emptyState} action={action} />;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { useTextScale } from '../../hooks/useTextScale';
+import { useIsTextLarge } from '../../hooks/useTextScale';
 import { createStyles } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
 
@@ -15,12 +15,10 @@ export const FORMAT_ICONS = {
   print: 'printer-outline',
 };
 
-const MIN_TILE_WIDTH = 130;
-
 export function FormatPicker({ value, onChange }) {
   const { t } = useTranslation('reports');
   const styles = useStyles();
-  const flexBasis = MIN_TILE_WIDTH * useTextScale();
+  const flexBasis = useIsTextLarge() ? '100%' : '40%';
 
   return (
     <View role="radiogroup" aria-label={t('format')} style={styles.grid}>

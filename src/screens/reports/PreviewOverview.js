@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
+import { useIsTextLarge } from '../../hooks/useTextScale';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { BarRow } from '../network/insights/BarRow';
 import { InsightCard } from '../network/insights/InsightCard';
@@ -17,7 +18,12 @@ function Cover({ cover }) {
       <Text variant="label" color="onHeroSecondary">
         {cover.kind}
       </Text>
-      <Text role="heading" aria-level={2} variant="title" color="onHero">
+      <Text
+        role="heading"
+        aria-level={2}
+        variant={useIsTextLarge() ? 'header' : 'title'}
+        color="onHero"
+      >
         {cover.title}
       </Text>
       <Text variant="caption" color="onHeroSecondary">

@@ -41,7 +41,8 @@ function listClusterCandidates({ center, clusters, isCollapsed }, obstacles, opt
   function createOuterCandidate(mark, text) {
     const verticalSides = mark.y < center.y ? ['top', 'bottom'] : ['bottom', 'top'];
     const softObstacles = marks.filter((otherMark) => otherMark !== mark);
-    const sides = [...verticalSides, 'right', 'left'];
+    const edgeSides = mark.radius >= MIN_INNER_LABEL_RADIUS ? ['topEdge', 'bottomEdge'] : [];
+    const sides = [...verticalSides, ...edgeSides, 'right', 'left'];
     return createClusterCandidate('cluster', mark, { text, sides, obstacles, softObstacles });
   }
 

@@ -1,6 +1,6 @@
 export const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
-const FIRST_ANGLE = -0.75 * Math.PI;
+const FIRST_ANGLE = -Math.PI / 2;
 const BIN_COUNT = 128;
 const BIN_ANGLE = (2 * Math.PI) / BIN_COUNT;
 

@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp.js';
+import minBy from 'lodash/minBy.js';
 import sumBy from 'lodash/sumBy.js';
 
 export const LABEL_LINE_HEIGHT_EM = 1.4;
@@ -35,6 +36,10 @@ function getLabelBox(anchor, side, { width, height }, frame) {
       return { x: centeredX, y: anchor.y - offset - height, width, height };
     case 'bottom':
       return { x: centeredX, y: anchor.y + offset, width, height };
+    case 'topEdge':
+      return { x: centeredX, y: centeredY - anchor.radius, width, height };
+    case 'bottomEdge':
+      return { x: centeredX, y: centeredY + anchor.radius, width, height };
     case 'left':
       return { x: anchor.x - offset - width, y: centeredY, width, height };
     case 'right':
@@ -91,7 +96,10 @@ export function positionLabels(candidates, { frame, fontSize, maxCount, reserved
           !occupiedBoxes.some((occupiedBox) => doBoxesOverlap(box, occupiedBox)) &&
           isClearOfCircles(box, obstacles),
       );
-    const freeBox = freeBoxes.find((box) => isClearOfCircles(box, softObstacles)) ?? freeBoxes[0];
+    const freeBox = minBy(
+      freeBoxes,
+      (box) => softObstacles.filter((circle) => doesBoxOverlapCircle(box, circle)).length,
+    );
     if (!freeBox) continue;
     occupiedBoxes.push(freeBox);
     labels.push({ ...label, ...freeBox });

@@ -3,32 +3,12 @@ import { getDiamondPath } from '@metwell/core/network/map/getDiamondPath';
 import { createCanvas, Path2D } from '@napi-rs/canvas';
 
 import { getCanvasFont } from '../fonts/registerCanvasFonts.js';
+import { createArc, paintPath } from './canvasPaths.js';
 import { COLORS } from './reportTheme.js';
 
 /** About 300 dots per inch at the width of a page. */
 const PIXEL_RATIO = 3;
 const JPEG_QUALITY = 92;
-
-function paintPath(context, path, { fill, stroke, lineWidth = 1, opacity = 1, dash = [] }) {
-  context.save();
-  Object.assign(context, { globalAlpha: opacity, lineWidth });
-  context.setLineDash(dash);
-  if (fill) {
-    context.fillStyle = fill;
-    context.fill(path);
-  }
-  if (stroke) {
-    context.strokeStyle = stroke;
-    context.stroke(path);
-  }
-  context.restore();
-}
-
-function createArc({ x, y, radius }, startAngle = 0) {
-  const path = new Path2D();
-  path.arc(x, y, radius, startAngle, 2 * Math.PI);
-  return path;
-}
 
 const createLine = ({ x1, y1, x2, y2 }) => new Path2D(`M${x1} ${y1}L${x2} ${y2}`);
 

@@ -19,24 +19,28 @@ import { OVERSCAN, useMapCamera } from './useMapCamera';
 const DRAG_THRESHOLD = 10;
 
 function createMoveGesture({ applyGesture, rebuildScene }, { width, height }, allowsScrolling) {
+  // An omitted option would keep its previous value, so both modes set a limit.
+  const verticalLimit = allowsScrolling ? DRAG_THRESHOLD - 1 : height;
   const pan = Gesture.Pan()
+    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .failOffsetY([-verticalLimit, verticalLimit])
     .averageTouches(true)
-    .onChange((event) => applyGesture({ deltaX: event.changeX, deltaY: event.changeY }))
+    .onChange(({ changeX, changeY }) => {
+      'worklet';
+      applyGesture({ deltaX: changeX, deltaY: changeY });
+    })
     .onEnd(rebuildScene);
-  if (allowsScrolling) {
-    pan
-      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-      .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD]);
-  }
   const pinch = Gesture.Pinch()
     .withTestId('network-map-pinch')
-    .onChange(({ scaleChange, focalX, focalY }) =>
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      'worklet';
       applyGesture({
         factor: scaleChange,
         focusX: focalX - width / 2,
         focusY: focalY - height / 2,
-      }),
-    )
+      });
+    })
     .onEnd(rebuildScene);
   return Gesture.Simultaneous(pan, pinch);
 }

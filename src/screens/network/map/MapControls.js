@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
@@ -41,6 +41,8 @@ function MapButton({ icon, label, onPress, style, ...props }) {
 export function MapControls({ camera, clusterBy, onClusterByChange, onShowList }) {
   const { t } = useTranslation('network');
   const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const isCompact = useIsTextLarge() || width < 3 * CHIP_WIDTH;
   const otherClusterBy = clusterBy === 'sector' ? 'company' : 'sector';
   const switchProps = {
     icon: 'swap-horizontal',
@@ -51,7 +53,7 @@ export function MapControls({ camera, clusterBy, onClusterByChange, onShowList }
   return (
     <>
       <View style={styles.clusterBy}>
-        {useIsTextLarge() ? (
+        {isCompact ? (
           <MapButton {...switchProps} />
         ) : (
           <Chip label={t(`fields.${clusterBy}`)} {...switchProps} />

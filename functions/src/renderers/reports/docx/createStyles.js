@@ -13,9 +13,9 @@ function createStyle(size, color, { bold = false, before = 0, after = 0, ...para
 
 const CUSTOM_STYLES = {
   Brand: createStyle(16, COLORS.primary, { bold: true }),
-  CoverKind: createStyle(14, COLORS.accent, { bold: true, before: 220, after: 4 }),
+  CoverKind: createStyle(14, COLORS.accent, { bold: true, before: 70, after: 4 }),
   CoverDetail: createStyle(12, COLORS.textSecondary, { after: 3 }),
-  CoverAuthorLabel: createStyle(10, COLORS.textSecondary, { before: 140, after: 3 }),
+  CoverAuthorLabel: createStyle(10, COLORS.textSecondary, { before: 100, after: 3 }),
   Summary: createStyle(11, COLORS.text, { after: 14 }),
   FigureValue: createStyle(22, COLORS.primary, { bold: true, before: 4 }),
   FigureLabel: createStyle(9, COLORS.textSecondary, { after: 6 }),

@@ -1,10 +1,20 @@
 import { PAPER_SIZES } from '@metwell/core/reports/reportOptions';
-import { Document, Footer, ImageRun, Packer, PageNumber, Paragraph, TextRun } from 'docx';
+import {
+  AlignmentType,
+  Document,
+  Footer,
+  ImageRun,
+  Packer,
+  PageNumber,
+  Paragraph,
+  TextRun,
+} from 'docx';
 import { ChartRun } from 'docx/charts';
 
 import { OFFICE_COLORS as COLORS, OFFICE_FONT, PRODUCT_NAME } from '../reportTheme.js';
 import { createParagraph, createTextRuns } from './createParagraph.js';
 import { createStyles, TWIPS_PER_POINT } from './createStyles.js';
+import { renderCoverImage } from './renderCoverImage.js';
 import { createDataTable, createKeyFigureTable } from './tables.js';
 
 const PAGE_MARGIN = 48 * TWIPS_PER_POINT;
@@ -53,8 +63,12 @@ function createOrbit({ title, caption, imageUrl, aspectRatio }, { direction, wid
 }
 
 function createCover({ cover, direction }) {
-  return [
-    [PRODUCT_NAME, 'Brand'],
+  const artwork = new ImageRun({
+    type: 'png',
+    data: renderCoverImage(),
+    transformation: { width: 340, height: 340 },
+  });
+  const details = [
     [cover.kind, 'CoverKind'],
     [cover.title, 'Title'],
     [cover.subtitle, 'CoverDetail'],
@@ -63,6 +77,15 @@ function createCover({ cover, direction }) {
     [cover.authorRole, 'CoverDetail'],
     [cover.date, 'CoverDetail'],
   ].map(([text, style]) => createParagraph(text, style, direction));
+  return [
+    createParagraph(PRODUCT_NAME, 'Brand', direction),
+    new Paragraph({
+      children: [artwork],
+      bidirectional: direction === 'rtl',
+      alignment: AlignmentType.END,
+    }),
+    ...details,
+  ];
 }
 
 function createBody({ summary, keyFigures, charts, orbit, tables, direction }, width) {

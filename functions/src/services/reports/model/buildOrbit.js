@@ -6,7 +6,7 @@ import { getFittedViewport } from '@metwell/core/network/map/viewport';
 import { renderOrbitImage } from '../../../renderers/reports/renderOrbitImage.js';
 
 const FRAME = { width: 660, height: 440 };
-const FONT_SIZE = 12;
+const FONT_SIZE = 10;
 
 export function buildOrbit({ network, bridges, locale, formatter }) {
   const { t, formatNumber, getSectorName } = formatter;
@@ -22,7 +22,7 @@ export function buildOrbit({ network, bridges, locale, formatter }) {
   const image = renderOrbitImage(scene, { frame: FRAME, fontSize: FONT_SIZE, locale });
   return {
     title: t('orbit.title'),
-    caption: t('orbit.caption'),
+    caption: scene.isCollapsed ? t('charts.bySector') : t('orbit.caption'),
     aspectRatio: FRAME.width / FRAME.height,
     imageUrl: `data:image/jpeg;base64,${image.toString('base64')}`,
   };

@@ -1,0 +1,32 @@
+import { launchBrowser } from '../../dev/browser/launchBrowser.js';
+import { openWebApp } from '../../dev/browser/openWebApp.js';
+import { seedNetworkRecords } from '../../dev/demo/seedNetworkRecords.js';
+import { connectBackend } from '../support/backend.js';
+
+const backend = connectBackend();
+let browser;
+
+beforeAll(async () => {
+  browser = await launchBrowser();
+});
+afterAll(() => browser.close());
+
+test('a zoomed map follows a vertical drag', async () => {
+  const user = await backend.createUser();
+  await seedNetworkRecords(backend.dependencies, user, 20);
+  const customToken = await backend.dependencies.auth.createCustomToken(user.id);
+  const { page, press } = await openWebApp(browser, { customToken });
+  await press('Map');
+  await press('Zoom in');
+  const centerLabel = page.getByTestId('network-map').getByText('You', { exact: true });
+  await page.getByTestId('network-map').hover();
+  const { x, y } = await centerLabel.boundingBox();
+
+  await page.mouse.down();
+  await page.mouse.move(x + 22, y + 100, { steps: 10 });
+  await page.mouse.up();
+
+  const hasMovedDown = ([element, top]) => element.getBoundingClientRect().top > top + 50;
+  await page.waitForFunction(hasMovedDown, [await centerLabel.elementHandle(), y]);
+  expect((await centerLabel.boundingBox()).x).toBeCloseTo(x, 0);
+});
