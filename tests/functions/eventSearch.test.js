@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import times from 'lodash/times.js';
 
 import catalogue from '../../data/events.json';
+import { ServiceError } from '../../functions/src/services/ServiceError.js';
 import { saveEvents } from '../../functions/src/services/events/catalogue.js';
 import { createTestServer, matchRefusal } from '../support/functions.js';
 
@@ -125,4 +126,18 @@ test('paging lists each event once and costs one search', async () => {
   );
   expect(eventIds.sort()).toEqual(expected.map((event) => event.id).sort());
   expect(await readSearchCount()).toBe(1);
+});
+
+test('a search that fails in the database costs nothing', async () => {
+  const { firestore } = server;
+  const getCollection = firestore.collection.bind(firestore);
+  const collectionSpy = jest.spyOn(firestore, 'collection').mockImplementation((name) => {
+    if (name === 'events') throw new ServiceError('unavailable', 'unreachable', 'Simulated outage');
+    return getCollection(name);
+  });
+
+  await expect(searchEvents().finally(() => collectionSpy.mockRestore())).rejects.toEqual(
+    matchRefusal('unreachable'),
+  );
+  expect(await readSearchCount()).toBe(0);
 });

@@ -3,14 +3,16 @@ import { PATH_SCALE } from './projection.js';
 import {
   GLOBE_COLORS,
   GRATICULE_WIDTH,
-  LABEL_BASELINE_OFFSET,
   LABEL_FONT_SIZE,
-  LABEL_OUTLINE_WIDTH,
   MARKER_GLOW_WIDTH,
   MARKER_STROKE_WIDTH,
   ROUTE_DASH,
   ROUTE_WIDTH,
 } from './style.js';
+
+const LABEL_OUTLINE_WIDTH = 2.5;
+/** The distance from the vertical centre of a label to its baseline. */
+const LABEL_BASELINE_OFFSET = 4;
 
 function fillCircle(context, { x = 0, y = 0, radius, fill }) {
   context.beginPath();

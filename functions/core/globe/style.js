@@ -18,6 +18,3 @@ export const ROUTE_DASH = [3, 4];
 export const MARKER_GLOW_WIDTH = 4;
 export const MARKER_STROKE_WIDTH = 2;
 export const LABEL_FONT_SIZE = 11;
-export const LABEL_OUTLINE_WIDTH = 2.5;
-/** The distance from the vertical centre of a label to its baseline. */
-export const LABEL_BASELINE_OFFSET = 4;

@@ -5,12 +5,20 @@ import { cacheMemberAttendees } from './knownAttendees';
 const RENDER_TIMEOUT_MS = 180_000;
 const LINK_TAGS = ['GlobeLinks'];
 
-async function cacheEventDetail({ eventId }, { dispatch, queryFulfilled }) {
-  // The screen reports a failed request through the query's own state.
-  const result = await queryFulfilled.catch(() => null);
-  if (!result?.data.event) return;
-  await dispatch(cacheEvents([result.data.event]));
-  await dispatch(cacheMemberAttendees([{ id: eventId, contactIds: result.data.memberContactIds }]));
+/** Screens read the event from the device's cache, so a failure to store it fails the query. */
+async function downloadEventDetail({ eventId }, { dispatch }, extraOptions, baseQuery) {
+  const result = await baseQuery(createCallableQuery('getEventDetail')({ eventId }));
+  if (!result.data?.event) return result;
+  try {
+    await dispatch(cacheEvents([result.data.event]));
+    await dispatch(
+      cacheMemberAttendees([{ id: eventId, contactIds: result.data.memberContactIds }]),
+    );
+    return result;
+  } catch (error) {
+    if (!error.reason) throw error;
+    return { error: { reason: error.reason } };
+  }
 }
 
 export const {
@@ -22,10 +30,7 @@ export const {
   useRevokeLinkMutation,
 } = api.enhanceEndpoints({ addTagTypes: LINK_TAGS }).injectEndpoints({
   endpoints: (build) => ({
-    getEventDetail: build.query({
-      query: createCallableQuery('getEventDetail'),
-      onQueryStarted: cacheEventDetail,
-    }),
+    getEventDetail: build.query({ queryFn: downloadEventDetail }),
     renderGlobe: build.mutation({
       query: createCallableQuery('renderGlobe', { timeoutMs: RENDER_TIMEOUT_MS }),
     }),

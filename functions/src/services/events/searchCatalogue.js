@@ -8,7 +8,7 @@ import { findMemberAttendees } from '../members/findMemberAttendees.js';
 import { getEventCollection, toEvent } from './catalogue.js';
 import { checkSearchAllowed, countSearch } from './searchUsage.js';
 
-export const PAGE_SIZE = 20;
+const PAGE_SIZE = 20;
 
 function queryRegion({ firestore }, regionKey) {
   return getEventCollection(firestore).where('regionKeys', 'array-contains', regionKey);

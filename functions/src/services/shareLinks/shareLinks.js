@@ -8,7 +8,7 @@ import orderBy from 'lodash/orderBy.js';
 
 import { ServiceError } from '../ServiceError.js';
 
-export const MAX_ACTIVE_LINKS = 50;
+const MAX_ACTIVE_LINKS = 50;
 
 const TOKEN_BYTES = 16;
 const TOKEN_PATTERN = /^[\w-]{22}$/;

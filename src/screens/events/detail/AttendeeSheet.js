@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import sortBy from 'lodash/sortBy';
 import xor from 'lodash/xor';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -9,33 +9,27 @@ import { Button } from '../../../components/Button';
 import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
-import { createSearchIndex } from '../../../domain/search/createSearchIndex';
-import { searchContacts } from '../../../domain/search/searchContacts';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { saveAttendance, selectAttendance } from '../../../store/events/schedule';
 import { selectContactsById } from '../../../store/recordSelectors';
+import { useContactSearch } from '../../contacts/list/useContactSearch';
 import { CheckMark } from '../CheckMark';
 import { PersonRow } from './PersonRow';
 
 /** The contacts that match `query`; without one, all contacts with `firstIds` at the top. */
 function useMatchingContacts(query, firstIds) {
   const contactsById = useSelector(selectContactsById);
-  const hasQuery = query !== '';
-  const searchIndex = useMemo(
-    () => hasQuery && createSearchIndex(Object.values(contactsById)),
-    [contactsById, hasQuery],
-  );
-  return useMemo(
+  const matchingIds = useContactSearch(query, false);
+  const sortedContacts = useMemo(
     () =>
-      searchIndex
-        ? searchContacts(searchIndex, query).map((id) => contactsById[id])
-        : sortBy(
-            contactsById,
-            ({ id }) => !firstIds.includes(id),
-            ({ fullName }) => fullName.toLowerCase(),
-          ),
-    [contactsById, firstIds, query, searchIndex],
+      sortBy(
+        contactsById,
+        ({ id }) => !firstIds.includes(id),
+        ({ fullName }) => fullName.toLowerCase(),
+      ),
+    [contactsById, firstIds],
   );
+  return matchingIds?.map((id) => contactsById[id]) ?? sortedContacts;
 }
 
 export function AttendeeSheet({ eventId, onClose }) {
@@ -44,7 +38,7 @@ export function AttendeeSheet({ eventId, onClose }) {
   const [query, setQuery] = useState('');
   const markedIds = useSelector((state) => selectAttendance(state, eventId))?.contactIds ?? [];
   const [initialIds] = useState(markedIds);
-  const contacts = useMatchingContacts(useDeferredValue(query.trim()), initialIds);
+  const contacts = useMatchingContacts(query, initialIds);
   const toggle = useAsyncAction((contactId) =>
     dispatch(saveAttendance(eventId, { contactIds: xor(markedIds, [contactId]) })),
   );

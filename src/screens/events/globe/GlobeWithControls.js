@@ -18,7 +18,7 @@ export function GlobeWithControls(globeProps) {
   const pauseRotation = useCallback(() => setIsPaused(true), []);
 
   return (
-    <View style={styles.square}>
+    <View style={styles.frame}>
       <Globe
         {...globeProps}
         ref={globeRef}
@@ -42,7 +42,7 @@ export function GlobeWithControls(globeProps) {
 }
 
 const styles = StyleSheet.create({
-  square: { alignSelf: 'center' },
+  frame: { alignItems: 'center' },
   zoomButtons: {
     start: 0,
     end: 0,

@@ -16,9 +16,11 @@ const REGIONAL_CREDITS = {
   geoNames: 'https://www.geonames.org/',
 };
 
+/** Keeps its height while `map` is loading, so that the map above it is laid out once. */
 export function MapAttribution({ map }) {
   const { t } = useTranslation('events');
   const { run: openUrl } = useAsyncAction(useAdapters().browser.openUrl);
+  if (!map) return <View style={styles.credits} />;
   return (
     <View style={styles.credits}>
       {Object.entries(map.isRegional ? REGIONAL_CREDITS : STREET_CREDITS).map(([name, url]) => (
@@ -36,9 +38,10 @@ const styles = StyleSheet.create({
   credits: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    minHeight: TOUCH_TARGET,
     columnGap: SPACING.sm,
     marginVertical: -SPACING.sm,
   },
   link: { flexShrink: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
-  text: { textDecorationLine: 'underline' },
+  text: { fontSize: 10, textDecorationLine: 'underline' },
 });

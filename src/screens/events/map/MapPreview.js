@@ -45,7 +45,7 @@ export function MapPreview({ event }) {
           <Icon name="arrow-expand" size={16} />
         </View>
       </Touchable>
-      <View style={styles.attribution}>{map && <MapAttribution map={map} />}</View>
+      <MapAttribution map={map} />
     </View>
   );
 }
@@ -67,5 +67,4 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surface,
   },
-  attribution: { minHeight: 28 },
 }));

@@ -72,7 +72,7 @@ export function StreetMapScreen({ route }) {
 
   const footer = (
     <View style={styles.footer}>
-      {map && <MapAttribution map={map} />}
+      <MapAttribution map={map} />
       <View>
         {Boolean(event.venueName) && <Text variant="section">{event.venueName}</Text>}
         <Text variant="caption" color="textSecondary">

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { getCalendarDate } from '@metwell/core/events/calendarDates';
 import { customEventSchema } from '@metwell/core/events/eventSchema';
 import mapValues from 'lodash/mapValues';
 import { useState } from 'react';
@@ -14,9 +13,9 @@ import { Screen } from '../../../components/Screen';
 import { useToast } from '../../../components/ToastProvider';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
 import { useSectorOptions } from '../../../hooks/useFieldOptions';
+import { useToday } from '../../../hooks/useToday';
 import { selectNormalizedEvent } from '../../../store/events/schedule';
 import { selectRecord } from '../../../store/recordSelectors';
 import { saveChanges } from '../../../store/sync/syncThunks';
@@ -49,7 +48,7 @@ export function CustomEventScreen({ navigation, route }) {
   );
   const form = useForm({
     resolver: zodResolver(customEventSchema),
-    defaultValues: getInitialValues(event, getCalendarDate(useCurrentTime())),
+    defaultValues: getInitialValues(event, useToday()),
   });
   const { control } = form;
   const allowLeaving = useDiscardPrompt(form.formState.isDirty);

@@ -1,0 +1,92 @@
+import { launchBrowser } from '../../dev/browser/launchBrowser.js';
+import { openWebApp } from '../../dev/browser/openWebApp.js';
+import { addGlobeLink } from '../../functions/src/services/events/globeLinks.js';
+import { connectBackend } from '../support/backend.js';
+
+const EVENT = {
+  id: 'dinner',
+  name: 'Board dinner',
+  venueName: '',
+  city: 'Lagos',
+  country: 'NG',
+  lat: 6.45,
+  lng: 3.39,
+};
+
+const backend = connectBackend();
+let browser;
+
+beforeAll(async () => {
+  browser = await launchBrowser();
+});
+afterEach(() => Promise.all(browser.contexts().map((context) => context.close())));
+afterAll(() => browser.close());
+
+async function dragFromCenter(locator, offsetX) {
+  const { x, y, width, height } = await locator.boundingBox();
+  const { mouse } = locator.page();
+  await mouse.move(x + width / 2, y + height / 2);
+  await mouse.down();
+  await mouse.move(x + width / 2 + offsetX, y + height / 2, { steps: 10 });
+  await mouse.up();
+}
+
+/** Resolves once the element has moved `distance` points to the right of `startX`. */
+async function waitForMovement(locator, startX, distance) {
+  const hasMoved = ([element, minX]) => element.getBoundingClientRect().x > minX;
+  const result = await locator
+    .page()
+    .waitForFunction(hasMoved, [await locator.elementHandle(), startX + distance]);
+  return result.jsonValue();
+}
+
+async function openGlobe(contextOptions) {
+  const user = await backend.createUser();
+  await backend.seedRecords(user, { customEvents: [{ ...EVENT, createdAt: user.createdAt }] });
+  const customToken = await backend.dependencies.auth.createCustomToken(user.id);
+  const { page, press } = await openWebApp(browser, { customToken, ...contextOptions });
+  await press('Events');
+  await press('Globe');
+  const globe = page.getByRole('img', { name: 'Globe with 1 event' });
+  const label = globe.getByText('Lagos');
+  return { page, globe, label, startX: (await label.boundingBox()).x };
+}
+
+test('the globe rotates by itself', async () => {
+  const { label, startX } = await openGlobe({ reducedMotion: 'no-preference' });
+
+  expect(await waitForMovement(label, startX, 5)).toBe(true);
+});
+
+test('a drag turns the globe', async () => {
+  const { globe, label, startX } = await openGlobe();
+
+  await dragFromCenter(globe, 80);
+
+  expect(await waitForMovement(label, startX, 50)).toBe(true);
+});
+
+test("a marker opens the event's map, which a drag pans", async () => {
+  const { page, globe } = await openGlobe();
+  await globe.click();
+  const map = page.getByRole('img', { name: 'Map of Lagos' });
+  const pinLabel = map.getByText('Lagos');
+  const { x: startX } = await pinLabel.boundingBox();
+
+  await dragFromCenter(map, 80);
+
+  expect(await waitForMovement(pinLabel, startX, 50)).toBe(true);
+});
+
+test('a drag turns the globe of a live link under its content security policy', async () => {
+  const settings = { period: 'year', expiryDays: 30, pickedEventIds: [], hiddenEventIds: [] };
+  const { url } = await addGlobeLink(backend.dependencies, await backend.createUser(), settings);
+  const page = await browser.newPage({ reducedMotion: 'reduce' });
+  await page.goto(url);
+  const canvas = page.getByRole('img');
+  const initialImage = await canvas.screenshot();
+
+  await dragFromCenter(canvas, 80);
+
+  expect(initialImage.equals(await canvas.screenshot())).toBe(false);
+});
