@@ -5,6 +5,7 @@ import { basename, join } from 'node:path';
 import { SECTOR_NAMES } from '@metwell/core/sectorNames';
 import { createInstance } from 'i18next';
 
+import { findAccessibilityViolations } from '../browser/findAccessibilityViolations.js';
 import { openWebApp } from '../browser/openWebApp.js';
 import { createAccount } from '../demo/createAccount.js';
 import { DEMO_ACCOUNTS } from '../demo/seedDemoData.js';
@@ -79,6 +80,9 @@ export async function runTour(tour, variant, { browser, dependencies, demoUsers,
   async function capture(name) {
     await page.waitForTimeout(SETTLE_DELAY_MS);
     await page.screenshot({ path: getImagePath(name) });
+    if (!variant.isAudited) return;
+    for (const violation of await findAccessibilityViolations(page))
+      console.error(`${name}: ${violation}`);
   }
 
   try {

@@ -17,5 +17,10 @@ export const VARIANTS = {
     viewport: { width: 820, height: 1180 },
     safeAreaInsets: { top: 24, bottom: 20 },
   },
-  desktop: { ...PHONE, viewport: { width: 1280, height: 800 }, safeAreaInsets: {} },
+  desktop: {
+    ...PHONE,
+    viewport: { width: 1280, height: 800 },
+    safeAreaInsets: {},
+    isAudited: true,
+  },
 };

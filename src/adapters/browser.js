@@ -1,6 +1,6 @@
-import { createURL, openSettings, openURL } from 'expo-linking';
+import { createURL } from 'expo-linking';
 import { maybeCompleteAuthSession, openAuthSessionAsync } from 'expo-web-browser';
-import { Share } from 'react-native';
+import { Linking, Share } from 'react-native';
 
 // On desktop, a sign-in window that returns to the app hands over its result and closes.
 maybeCompleteAuthSession();
@@ -12,8 +12,8 @@ function rethrowSessionError(error) {
 }
 
 export const browser = {
-  openUrl: (url) => openURL(url),
-  openSystemSettings: () => openSettings(),
+  openUrl: (url) => Linking.openURL(url),
+  openSystemSettings: () => Linking.openSettings(),
   shareText: (message) => Share.share({ message }),
 
   /** A URL that opens `path` in this app. */

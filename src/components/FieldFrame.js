@@ -37,12 +37,8 @@ export function FieldFrame({ error, hint, isFocused, isBorderless, style, childr
   );
 }
 
-export function FieldLabel({ children }) {
-  return (
-    <Text aria-hidden variant="small" weight={500} color="textSecondary">
-      {children}
-    </Text>
-  );
+export function FieldLabel(props) {
+  return <Text variant="small" weight={500} color="textSecondary" {...props} />;
 }
 
 const useStyles = createStyles((colors) => ({

@@ -19,12 +19,7 @@ export function PickerField({
   const text = valueLabel || placeholder || t('states.choose');
   return (
     <FieldFrame {...frameProps}>
-      <Touchable
-        aria-label={label}
-        accessibilityValue={{ text }}
-        onPress={onPress}
-        style={styles.content}
-      >
+      <Touchable onPress={onPress} style={styles.content}>
         <View style={styles.texts}>
           <FieldLabel>{label}</FieldLabel>
           <Text variant={valueLabel ? 'row' : 'body'} color={valueLabel ? 'text' : 'textSecondary'}>

@@ -58,7 +58,7 @@ export function TextField({
         onPress={() => inputRef.current.focus()}
         style={styles.content}
       >
-        <FieldLabel>{label}</FieldLabel>
+        <FieldLabel aria-hidden>{label}</FieldLabel>
         <Input
           ref={inputRef}
           aria-label={label}

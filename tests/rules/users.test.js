@@ -3,7 +3,23 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { AUTH_TIME, setUpRulesProject } from '../support/rules.js';
 
 const PROFILE = { name: 'Lena Berg', title: '', company: '' };
-const SERVER_ONLY_COLLECTIONS = ['emailCodes', 'rateLimits'];
+const SERVER_ONLY_COLLECTIONS = [
+  'accountDeletions',
+  'billingAccounts',
+  'companyCache',
+  'crmConnections',
+  'crmExportJobs',
+  'crmExportLocks',
+  'emailCodes',
+  'memberIdentifiers',
+  'memberReports',
+  'memberUpdates',
+  'oauthStates',
+  'providerIdentities',
+  'purchases',
+  'rateLimits',
+  'unreadReminders',
+];
 
 const { backend, connectAs } = setUpRulesProject();
 let user;

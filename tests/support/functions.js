@@ -18,7 +18,15 @@ export function createTestServer(overrides) {
     callFunction(name, data, user, claims) {
       const authTime = Math.floor(backend.dependencies.getCurrentTime().getTime() / 1000);
       const auth = user && { uid: user.id, token: { auth_time: authTime, ...claims } };
-      return functions[name].run({ data, auth, rawRequest: { headers: {}, ip: '127.0.0.1' } });
+      return functions[name].run({
+        data,
+        auth,
+        rawRequest: {
+          headers: {},
+          ip: '127.0.0.1',
+          rawBody: Buffer.from(JSON.stringify({ data })),
+        },
+      });
     },
   };
 }

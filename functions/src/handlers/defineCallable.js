@@ -6,6 +6,15 @@ import { ServiceError } from '../services/ServiceError.js';
 import { assertPaidTier, readSignedInUser } from '../services/users.js';
 import { getClientAddress } from './getClientAddress.js';
 
+const MAX_REQUEST_BYTES = 2_000_000;
+
+function assertRequestSize({ rawBody }) {
+  if (rawBody?.length > MAX_REQUEST_BYTES) {
+    const message = `The request has ${rawBody.length} bytes; the limit is ${MAX_REQUEST_BYTES}`;
+    throw new ServiceError('invalid-argument', 'invalidInput', message);
+  }
+}
+
 function parseInput(schema, data) {
   const result = schema.safeParse(data ?? {});
   if (!result.success) {
@@ -39,6 +48,7 @@ export function defineCallable({
   return (dependencies) =>
     onCall(options, async ({ auth, data, rawRequest }) => {
       try {
+        assertRequestSize(rawRequest);
         const user = access === 'public' ? null : await readSignedInUser(dependencies, auth);
         if (access === 'paid') assertPaidTier(dependencies, user);
         return await handler(dependencies, {
