@@ -122,6 +122,22 @@ describe('the mail app', () => {
     expect(device.adapters.mailComposer.composedMails).toMatchObject([{ recipients: [email] }]);
   });
 
+  test('an introduction is recorded for both of its recipients', async () => {
+    const contacts = ['Marta Ruiz', 'Kenji Tanaka'].map((fullName) =>
+      buildContact({ fullName, emails: [createEmailAddress()] }),
+    );
+    const [contactId, otherContactId] = contacts.map(({ id }) => id);
+    const followUps = [
+      buildRecord('followUps', { kind: 'introduction', contactId, otherContactId }),
+    ];
+    const { device, user } = await openDrafts({ otherRecords: { contacts, followUps } });
+
+    await device.press('Open in my mail app');
+
+    await waitForRecord(user, 'interactions', { kind: 'email', contactId });
+    await waitForRecord(user, 'interactions', { kind: 'email', contactId: otherContactId });
+  });
+
   test('a cancelled composer leaves the draft waiting', async () => {
     const { device } = await openDrafts();
     device.adapters.mailComposer.setOutcome('cancelled');

@@ -91,8 +91,8 @@ export function DraftEditor({ followUp, notice, onFinished, ...screenProps }) {
         <RecipientRow key={contact.id} contact={contact} trailing={index === 0 && skipButton} />
       ))}
       <DraftSettings draft={draft} onChange={rewriting.changeSettings} />
-      <DraftFields draft={draft} isReadOnly={rewriting.isRewriting} onEdit={editText} />
       <DraftTools draft={draft} contact={contacts[0]} meeting={meeting} rewriting={rewriting} />
+      <DraftFields draft={draft} isReadOnly={rewriting.isRewriting} onEdit={editText} />
       {!hasFixedFooter && sendActions}
     </Screen>
   );

@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { SPACING } from '../../theme/tokens';
 import { MeetingSheet } from './MeetingSheet';
 
-/** The links below the text: the meeting that it is written from, and Reword. */
+/** The links above the text: the meeting that it is written from, and Reword. */
 export function DraftTools({ draft, contact, meeting, rewriting }) {
   const { t } = useTranslation('followUps');
   const [isMeetingOpen, setIsMeetingOpen] = useState(false);
@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
-    marginVertical: -SPACING.sm,
+    marginTop: -SPACING.md,
+    marginBottom: -SPACING.sm,
   },
 });

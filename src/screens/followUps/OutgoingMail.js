@@ -1,3 +1,4 @@
+import { getTextDirection } from '@metwell/core/languages';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -34,9 +35,11 @@ function QueueBanner({ followUpId }) {
 
 /** A mail that is queued or sent, and so can no longer be edited. */
 export function OutgoingMail({ followUp, title }) {
-  const { t } = useTranslation('followUps');
+  const { t, i18n } = useTranslation('followUps');
   const { formatDate } = useFormatters();
   const contacts = useRecipients(followUp);
+  const align =
+    getTextDirection(followUp.locale) === getTextDirection(i18n.language) ? 'start' : 'end';
 
   return (
     <Screen title={title} maxWidth={FORM_MAX_WIDTH}>
@@ -53,10 +56,12 @@ export function OutgoingMail({ followUp, title }) {
         <RecipientRow key={contact.id} contact={contact} />
       ))}
       <Card>
-        <Text variant="section" selectable>
+        <Text variant="section" align={align} selectable>
           {followUp.subject}
         </Text>
-        <Text selectable>{followUp.body}</Text>
+        <Text align={align} selectable>
+          {followUp.body}
+        </Text>
       </Card>
     </Screen>
   );
