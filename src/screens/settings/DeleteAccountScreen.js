@@ -64,12 +64,6 @@ export function DeleteAccountScreen({ navigation }) {
       }
     >
       <OfflineBanner message={t('settings.needsConnection')} />
-      <Text color="textSecondary">{t('deletion.introduction')}</Text>
-      <Card variant="list">
-        {Object.entries(ICONS_BY_DATA_KIND).map(([kind, icon]) => (
-          <ListRow key={kind} icon={icon} title={t(`deletion.items.${kind}`)} />
-        ))}
-      </Card>
       <Banner
         tone={isPaid ? 'warning' : 'neutral'}
         message={t('deletion.subscription')}
@@ -80,6 +74,12 @@ export function DeleteAccountScreen({ navigation }) {
           }
         }
       />
+      <Text color="textSecondary">{t('deletion.introduction')}</Text>
+      <Card variant="list">
+        {Object.entries(ICONS_BY_DATA_KIND).map(([kind, icon]) => (
+          <ListRow key={kind} icon={icon} title={t(`deletion.items.${kind}`)} />
+        ))}
+      </Card>
       <Button
         variant="outline"
         icon="tray-arrow-down"
