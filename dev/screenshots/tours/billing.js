@@ -22,10 +22,9 @@ export const tours = [
       await press(purchaseLabel);
       await waitForText(t('billing:subscription.manage'));
       await capture('plan-paid');
-      const [storePage] = await Promise.all([
-        page.context().waitForEvent('page'),
-        press(t('billing:subscription.manage')),
-      ]);
+      const { host, ports } = JSON.parse(process.env.METWELL_BACKEND);
+      const storePage = await page.context().newPage();
+      await storePage.goto(`http://${host}:${ports.services}/stores`);
       await storePage.getByRole('button', { name: 'Put On Hold' }).first().click();
       await page.bringToFront();
       await waitForText(t('billing:subscription.onHold'));

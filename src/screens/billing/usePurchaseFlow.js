@@ -15,6 +15,10 @@ export function usePurchaseFlow(isTierOffered) {
   const offersQuery = useGetOffersQuery(undefined, { skip: !hasStore });
   const [selectedTier, setSelectedTier] = useState(null);
   const [progress, setProgress] = useState({ operation: null, outcome: null });
+  // Once the tier has changed, the new plan is the outcome.
+  if (progress.outcome && progress.initialTier !== activeTier) {
+    setProgress({ ...progress, outcome: null });
+  }
 
   const offers = (offersQuery.data ?? []).filter(({ tier }) => isTierOffered(tier));
   const selectedOffer = offers.find(({ tier }) => tier === selectedTier) ?? offers[0];
@@ -33,8 +37,7 @@ export function usePurchaseFlow(isTierOffered) {
     offers,
     selectedOffer,
     setSelectedTier,
-    // Once the tier has changed, the new plan is the outcome.
-    outcome: progress.initialTier === activeTier ? progress.outcome : null,
+    outcome: progress.outcome,
     error,
     runningOperation: isPending ? progress.operation : null,
     purchase: () => run('purchase', purchaseOffer(selectedOffer)),
