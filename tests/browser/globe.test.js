@@ -90,3 +90,23 @@ test('a drag turns the globe of a live link under its content security policy', 
 
   expect(initialImage.equals(await canvas.screenshot())).toBe(false);
 });
+
+test('a pinch magnifies the globe', async () => {
+  const { page, globe, label, startX } = await openGlobe({ hasTouch: true });
+  await dragFromCenter(globe, 40);
+  await waitForMovement(label, startX, 25);
+  const { x, y, width } = await globe.boundingBox();
+  const session = await page.context().newCDPSession(page);
+
+  for (let spread = 20; spread <= 140; spread += 10) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: spread === 20 ? 'touchStart' : 'touchMove',
+      touchPoints: [-spread, spread].map((offset) => ({
+        x: x + width / 2,
+        y: y + width / 2 + offset,
+      })),
+    });
+  }
+
+  expect(await waitForMovement(label, startX, 60)).toBe(true);
+});
