@@ -53,7 +53,7 @@ describe('Map', () => {
     await device.findByText('Finance · 2');
     device.goOffline();
 
-    await device.press('Cluster by company');
+    await device.press('Sector');
 
     expect(await device.findByText('Fjord Capital · 3')).toBeOnTheScreen();
   });

@@ -23,7 +23,7 @@ export const tours = [
       await page.getByTestId('network-map').waitFor();
       await capture('map');
       await page.getByRole('radio').nth(1).click();
-      await press(t('network:map.clusterBy.company'));
+      await press(t('fields.sector'));
       await capture('map-introduce');
       await page.getByRole('radio').nth(2).click();
       await press(t('network:map.zoomIn'));

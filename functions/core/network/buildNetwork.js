@@ -44,14 +44,14 @@ export function buildNetwork(
   return contacts.map((contact) => {
     const contactInteractions = interactionsByContactId[contact.id] ?? [];
     const interactionCount = contactInteractions.length;
-    return {
-      ...contact,
+    // Adding properties after a spread is several times slower.
+    return Object.assign({}, contact, {
       eventIds: listEventIds(contact, contactInteractions),
       companyKey: getCompanyKey(contact.company),
       interactionCount,
       strength: getStrength(contact, interactionCount, currentTime),
       isQuiet: isQuietContact(contact, { interactionCount, currentTime }),
       isFollowedUp: followedUpContactIds.has(contact.id),
-    };
+    });
   });
 }

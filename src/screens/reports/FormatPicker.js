@@ -28,7 +28,7 @@ export function FormatPicker({ value, onChange }) {
           <Card
             key={format}
             role="radio"
-            aria-label={t(`formats.${format}.name`)}
+
             aria-checked={isSelected}
             onPress={() => onChange(format)}
             style={[styles.tile, { flexBasis }, isSelected && styles.selected]}

@@ -22,6 +22,7 @@ export function PreviewList({ model }) {
 
   return (
     <FlashList
+      tabIndex={0}
       data={items}
       getItemType={({ row }) => (row ? 'row' : 'heading')}
       renderItem={({ item }) => (

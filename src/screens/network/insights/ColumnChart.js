@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
 
 import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
 import { useIsRightToLeft } from '../../../hooks/useIsRightToLeft';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useTheme } from '../../../theme/ThemeProvider';
@@ -56,17 +55,17 @@ export function ColumnChart({ bars }) {
         />
       </View>
       {visualBars.map(({ key, label, shortLabel, valueText, fraction, contacts }) => (
-        <Touchable
-          key={key}
-          aria-label={t('insights.barDescription', { label, count: contacts.length })}
-          disabled={contacts.length === 0}
-          onPress={() => openContacts(label, contacts)}
-          style={styles.column}
-        >
-          <Text variant="small" align="center" style={{ marginBottom: fraction * PLOT_HEIGHT + 2 }}>
+        <View key={key} style={styles.column}>
+          <Text
+            aria-hidden
+            variant="small"
+            align="center"
+            style={{ marginBottom: fraction * PLOT_HEIGHT + 2 }}
+          >
             {valueText}
           </Text>
           <Text
+            aria-hidden
             variant="small"
             weight={500}
             color="textSecondary"
@@ -76,7 +75,18 @@ export function ColumnChart({ bars }) {
           >
             {shortLabel}
           </Text>
-        </Touchable>
+          <Pressable
+            role="button"
+
+            aria-label={t('insights.barDescription', { label, count: contacts.length })}
+            disabled={contacts.length === 0}
+            onPress={() => openContacts(label, contacts)}
+            style={({ pressed }) => [
+              StyleSheet.absoluteFill,
+              pressed && { backgroundColor: colors.surface, opacity: 0.4 },
+            ]}
+          />
+        </View>
       ))}
     </View>
   );

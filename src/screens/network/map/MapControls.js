@@ -46,18 +46,15 @@ export function MapControls({ camera, clusterBy, onClusterByChange, onShowList }
   const otherClusterBy = clusterBy === 'sector' ? 'company' : 'sector';
   const switchProps = {
     icon: 'swap-horizontal',
-    'aria-label': t(`map.clusterBy.${otherClusterBy}`),
+    label: t(`fields.${clusterBy}`),
+    accessibilityHint: t(`map.clusterBy.${otherClusterBy}`),
     onPress: () => onClusterByChange(otherClusterBy),
   };
 
   return (
     <>
       <View style={styles.clusterBy}>
-        {isCompact ? (
-          <MapButton {...switchProps} />
-        ) : (
-          <Chip label={t(`fields.${clusterBy}`)} {...switchProps} />
-        )}
+        {isCompact ? <MapButton {...switchProps} /> : <Chip {...switchProps} />}
       </View>
       <MapButton
         icon="format-list-bulleted"
