@@ -15,10 +15,10 @@ const USER = {
 };
 
 /** A signed-in store on the real queue and in-memory storage, whose sync workers never run. */
-export async function createOfflineStore(currentTime) {
+export async function createOfflineStore(currentTime, storage = createFakeStorage()) {
   const clock = { getCurrentTime: () => new Date(currentTime) };
   const store = createStore({ adapters: { clock, deviceLocale: { getTimeZone: () => 'UTC' } } });
-  const accountStorage = createAccountStorage(createFakeStorage(), USER.id);
+  const accountStorage = createAccountStorage(storage, USER.id);
   const stored = await accountStorage.load();
   const onChange = (change) => store.dispatch(replicaChanged(change));
   const syncEngine = createSyncEngine({

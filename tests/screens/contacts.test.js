@@ -89,6 +89,20 @@ describe('list', () => {
     expect(device.queryByText('No group')).toBeNull();
   });
 
+  test('a group cannot take the name of another', async () => {
+    const { device } = await launchWithContacts();
+    await device.press('Filters and tools');
+    await device.press('Groups');
+
+    for (const name of ['Buyers', 'buyers']) {
+      await device.press('New group');
+      await device.fill('Group name', name);
+      await device.press('Save');
+    }
+
+    expect(await device.findByText('You already have a group with this name.')).toBeOnTheScreen();
+  });
+
   test('setting the event of a selection also moves its first meetings', async () => {
     const { device, user } = await launchWithContacts();
 
@@ -144,6 +158,16 @@ describe('detail', () => {
     await device.press(label);
 
     expect(device.adapters.browser.openedUrls).toEqual([url]);
+  });
+
+  test("Save to phone opens the system's contact form", async () => {
+    const { device } = await launchWithContacts();
+
+    await device.press('Amara Okafor');
+    await device.press('More');
+    await device.press('Save to phone');
+
+    expect(device.adapters.phoneContacts.addedContacts).toMatchObject([{ phones: amara.phones }]);
   });
 
   test('a note joins the history and ends the quiet status', async () => {

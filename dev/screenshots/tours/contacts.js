@@ -14,7 +14,9 @@ async function chooseFile({ page, t, press }, name, content) {
 }
 
 async function swipeRow(page, name) {
-  const { y } = await page.getByText(name, { exact: true }).first().boundingBox();
+  const row = page.getByText(name, { exact: true }).first();
+  await row.hover();
+  const { y } = await row.boundingBox();
   const isRightToLeft = (await page.getByTestId('app-root').getAttribute('dir')) === 'rtl';
   const [startX, endX] = isRightToLeft ? [120, 300] : [300, 120];
   await page.mouse.move(startX, y);
@@ -44,7 +46,7 @@ export const tours = [
     name: 'list',
     account: 'paid',
     async run({ page, t, press, fill, waitForText, capture }) {
-      await waitForText(t('contacts:status.draft'));
+      await waitForText(t('followUps:banner.ready', { count: 3 }));
       await capture('list');
       await swipeRow(page, 'Amara Okafor');
       await capture('swipe');

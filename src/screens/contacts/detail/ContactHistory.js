@@ -25,9 +25,7 @@ function HistoryRow({ interaction, onEdit }) {
   const { formatDay } = useFormatters();
   const { kind, at, eventId, topic, nextStep, note } = interaction;
   const event = useSelector((state) => selectEvent(state, eventId)?.name);
-  const details = [topic, nextStep && t('detail.nextStep', { nextStep }), note]
-    .filter(Boolean)
-    .join('\n');
+  const details = [topic, nextStep && t('detail.nextStep', { nextStep }), note].filter(Boolean);
 
   return (
     <Touchable
@@ -47,11 +45,11 @@ function HistoryRow({ interaction, onEdit }) {
             {formatDay(at)}
           </Text>
         </View>
-        {details !== '' && (
-          <Text variant="caption" color="textSecondary">
-            {details}
+        {details.map((text, index) => (
+          <Text key={index} variant="caption" color="textSecondary">
+            {text}
           </Text>
-        )}
+        ))}
       </View>
     </Touchable>
   );

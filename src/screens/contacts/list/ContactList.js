@@ -10,6 +10,7 @@ import { synchronize } from '../../../store/sync/syncThunks';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { SPACING } from '../../../theme/tokens';
 import { ContactRow } from './ContactRow';
+import { ListCell } from './ListCell';
 import { ListSectionHeader } from './ListSectionHeader';
 import { SelectionBar } from './SelectionBar';
 
@@ -50,6 +51,7 @@ export function ContactList({ items, selection, activeId, onOpen, ...listProps }
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
+        CellRendererComponent={ListCell}
         maintainVisibleContentPosition={CONTENT_POSITION}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}

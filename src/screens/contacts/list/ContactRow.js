@@ -37,20 +37,21 @@ function RowContent({ contact, isChecked }) {
       )}
       <Avatar name={contact.fullName} />
       <View style={styles.texts}>
-        <View style={styles.nameLine}>
-          <Text variant="row" numberOfLines={lineCount} style={styles.name}>
-            {contact.fullName}
-          </Text>
-          {contact.priority && <Icon name="star" size={15} color="warning" />}
+        <View style={styles.firstLine}>
+          <View style={styles.nameLine}>
+            <Text variant="row" numberOfLines={lineCount} style={styles.name}>
+              {contact.fullName}
+            </Text>
+            {contact.priority && <Icon name="star" size={15} color="warning" />}
+          </View>
+          <StatusBadge status={status} />
         </View>
         {description !== '' && (
           <Text variant="caption" color="textSecondary" numberOfLines={lineCount}>
             {description}
           </Text>
         )}
-        {isTextLarge && <StatusBadge status={status} style={styles.stackedBadge} />}
       </View>
-      {!isTextLarge && <StatusBadge status={status} />}
     </>
   );
 }
@@ -126,11 +127,19 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: 7,
+    paddingVertical: SPACING.sm,
   },
   highlighted: { backgroundColor: colors.fill },
-  texts: { flex: 1 },
-  nameLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  texts: { flex: 1, gap: 1 },
+  // The badge moves below a name that leaves it no room.
+  firstLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    minHeight: 23,
+  },
+  nameLine: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   name: { flexShrink: 1 },
-  stackedBadge: { alignSelf: 'flex-start', marginTop: SPACING.xs },
 }));

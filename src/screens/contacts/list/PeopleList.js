@@ -64,6 +64,11 @@ export function PeopleList({ activeId, onOpen }) {
     listRef.current?.scrollToTop({ animated: false });
   }, [query, filters]);
 
+  function startSelection() {
+    selection.addIds([]);
+    listRef.current?.scrollToIndex({ index: 0 });
+  }
+
   function showEveryone() {
     setQuery('');
     setFilters(NO_FILTERS);
@@ -102,7 +107,7 @@ export function PeopleList({ activeId, onOpen }) {
           <ListOptionsButton
             filters={filters}
             onChange={setFilters}
-            onStartSelection={() => selection.addIds([])}
+            onStartSelection={startSelection}
           />
         }
         style={styles.search}

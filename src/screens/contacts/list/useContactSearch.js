@@ -1,5 +1,5 @@
 import memoize from 'lodash/memoize';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 
 import { createSearchIndex } from '../../../domain/search/createSearchIndex';
@@ -35,8 +35,8 @@ function useTokenCacheWarmUp(tokenize) {
  */
 export function useContactSearch(query, isExpected) {
   const [tokenize] = useState(() => memoize(tokenizeText));
-  const deferredQuery = useDeferredValue(query.trim());
-  const needsIndex = useDeferredValue(isExpected) || deferredQuery !== '';
+  const trimmedQuery = query.trim();
+  const needsIndex = isExpected || trimmedQuery !== '';
   const documents = useSelector((state) => (needsIndex ? selectSearchDocuments(state) : null));
   const searchIndex = useMemo(
     () => documents && createSearchIndex(documents, { tokenize }),
@@ -45,7 +45,7 @@ export function useContactSearch(query, isExpected) {
   useTokenCacheWarmUp(tokenize);
 
   return useMemo(
-    () => (deferredQuery ? searchContacts(searchIndex, deferredQuery) : null),
-    [deferredQuery, searchIndex],
+    () => (trimmedQuery ? searchContacts(searchIndex, trimmedQuery) : null),
+    [trimmedQuery, searchIndex],
   );
 }
