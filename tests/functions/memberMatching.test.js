@@ -30,7 +30,8 @@ async function matchHashes(hashes) {
   return (await server.callFunction('matchMembers', { hashes }, lena)).matches;
 }
 
-const seedContact = (fields) => server.seedRecords(lena, { contacts: [buildContact(fields)] });
+const seedContact = (fields) =>
+  server.seedRecords(lena, { contacts: [buildContact({ id: 'contact-1', ...fields })] });
 const linkContacts = () => server.callFunction('linkContacts', {}, lena);
 
 function updateContact(fields) {

@@ -1,9 +1,12 @@
 import { messageContentSchema } from '@metwell/core/messages/messageSchemas';
+import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
 
 import { decryptMessage } from '../../domain/encryption/messageCipher';
 import { downloadMemberDevices, selectMemberDevices } from './deviceThunks';
 import { loadLocalDevice } from './localDevice';
+
+const MESSAGES_PER_TASK = 8;
 
 const loadSenderDevices = (senderId, messages) => (dispatch, getState) => {
   const devices = selectMemberDevices(getState(), senderId) ?? [];
@@ -30,7 +33,7 @@ export const decryptMessages = (conversationId, messages) => async (dispatch) =>
     devicesBySenderId[senderId] = await dispatch(loadSenderDevices(senderId, sentMessages));
   }
 
-  return messages.map((message) => ({
+  const convertMessage = (message) => ({
     id: message.id,
     senderId: message.senderId,
     sentAt: message.sentAt,
@@ -39,5 +42,13 @@ export const decryptMessages = (conversationId, messages) => async (dispatch) =>
       { ...message, conversationId },
       { localDevice, senderDevices: devicesBySenderId[message.senderId] },
     ),
-  }));
+  });
+
+  const decrypted = [];
+  for (const messageChunk of chunk(messages, MESSAGES_PER_TASK)) {
+    // A whole page takes longer than a frame without a JIT.
+    if (decrypted.length > 0) await new Promise((resolve) => setTimeout(resolve));
+    decrypted.push(...messageChunk.map(convertMessage));
+  }
+  return decrypted;
 };
