@@ -40,6 +40,10 @@ describe.each(LANGUAGES)('%s', (locale) => {
     expect(Object.keys(PHRASEBOOKS[locale].ask)).toEqual(expect.arrayContaining(expectedAsks));
   });
 
+  test('has every remark', () => {
+    expect(Object.keys(PHRASEBOOKS[locale].remark)).toEqual(Object.keys(PHRASEBOOKS.en.remark));
+  });
+
   test.each(DRAFT_KINDS)('the next variant rewords a %s mail in every tone', (kind) => {
     for (const tone of DRAFT_TONES) {
       const [first, second] = [0, 1].map((variant) =>

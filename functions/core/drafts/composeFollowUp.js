@@ -2,31 +2,31 @@ import { planFollowUp } from './planning/planFollowUp.js';
 import { createWriter } from './wording/createWriter.js';
 import { parsePersonName } from './wording/parsePersonName.js';
 
-const MAX_SUBJECT_TOPIC_LENGTH = 45;
-const MIN_DAYS_FOR_REMINDER = 10;
+const MAX_SUBJECT_TOPIC_LENGTH = 60;
 
-function renderSubject({ topics, steps, relationship }, { renderPhrase }) {
-  const deliverable = steps.find((step) => step.deliverable)?.deliverable;
-  const topic = topics.find(
-    ({ headline }) => headline?.length <= MAX_SUBJECT_TOPIC_LENGTH,
+/** Names the topic, else what will be sent, else the event and the sender. */
+function renderSubject({ topics, steps, relationship }, { renderPhrase, baseValues }) {
+  const topic = [...topics, ...steps].find(
+    ({ headline }) => headline && headline.length <= MAX_SUBJECT_TOPIC_LENGTH,
   )?.headline;
-  return (
-    renderPhrase('subject.promise', { deliverable }) ||
-    renderPhrase('subject.topic', { topic }) ||
-    renderPhrase(`subject.${relationship}`)
-  );
+  if (topic) {
+    return (
+      renderPhrase('subject.eventTopic', { topic }) || renderPhrase('subject.topic', { topic })
+    );
+  }
+  const { senderName, senderCompany } = baseValues;
+  const subject = renderPhrase(`subject.${relationship}`);
+  if (subject.includes(senderName)) return subject;
+  return `${subject} – ${senderName}${senderCompany && ` (${senderCompany})`}`;
 }
 
 function renderContext(plan, { renderPhrase, renderClauses, renderTime }) {
-  const { topics, steps, recency, relationship, eventKind, isLate } = plan;
+  const { topics, recency, relationship, eventKind, isLate } = plan;
   const hasTopic = topics.length > 0;
-  const isSenderUnfamiliar =
-    relationship !== 'repeat' &&
-    (topics.length + steps.length === 0 || recency.elapsedDays >= MIN_DAYS_FOR_REMINDER);
   return [
     renderPhrase(`opening.${relationship}`, { when: renderTime(recency) }),
     isLate && renderPhrase('delay'),
-    isSenderUnfamiliar && renderPhrase('reminder'),
+    !hasTopic && relationship !== 'repeat' && renderPhrase('reminder'),
     ...renderClauses('topic', topics),
     !hasTopic && !isLate && renderPhrase(`eventRemark.${eventKind}`),
   ];
@@ -58,6 +58,10 @@ export function composeFollowUp(input) {
   const plan = planFollowUp(input, { grammar: writer.grammar, name });
   return writer.renderMail({
     subject: renderSubject(plan, writer),
-    paragraphs: [renderContext(plan, writer), renderRequest(plan, writer)],
+    paragraphs: [
+      renderContext(plan, writer),
+      renderRequest(plan, writer),
+      [plan.remark && writer.renderPhrase(`remark.${plan.remark}`)],
+    ],
   });
 }

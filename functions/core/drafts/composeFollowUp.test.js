@@ -17,7 +17,7 @@ const composeMail = (overrides) => composeFollowUp(merge({}, INPUT, overrides));
 test('quotes the topic and the next step', () => {
   const { subject, body } = composeMail({ meeting: { nextStep: 'send the pilot results' } });
 
-  expect(subject).toContain('pilot results');
+  expect(subject).toMatch(/Energy Week.*battery storage/);
   expect(body).toMatch(
     /^Hi Amara,\n\n.*Energy Week today.*battery storage.*\n\n.*I'll send the pilot results/,
   );
@@ -62,12 +62,70 @@ test.each([
   expect(composeMail(overrides).body).toMatch(expectedPattern);
 });
 
-test.each(['not hiring', 'confidential: they are hiring a new CFO'])(
-  'the note "%s" changes nothing',
-  (notes) => {
-    expect(composeMail({ contact: { notes } })).toEqual(composeMail());
+test.each([
+  [
+    'a recruiter',
+    { contact: { title: 'Recruiter' }, event: { name: 'Career Fair' } },
+    /role|opportunities/,
+  ],
+  ['an investor', { contact: { title: 'Investor' } }, /investor/],
+  [
+    'a customer',
+    { contact: { notes: 'bought from us in 2023' } },
+    /your business|working with you/,
+  ],
+])(
+  'with a next step, %s gets a fitting remark and no second request',
+  (description, overrides, expectedPattern) => {
+    const { body } = composeMail({ ...overrides, meeting: { nextStep: 'call on Friday' } });
+
+    expect(body).toMatch(expectedPattern);
+    expect(body).not.toMatch(/minutes|\?[^]*\?/);
   },
 );
+
+test('a customer who wants a demo is still a returning customer', () => {
+  const { body } = composeMail({ contact: { notes: 'existing customer, wants a demo' } });
+
+  expect(body).toMatch(/again[^]*demo/);
+});
+
+test('an investor who declined is not asked for a pitch meeting', () => {
+  const { body } = composeMail({
+    contact: { title: 'Investor' },
+    meeting: { topic: 'too early for them' },
+  });
+
+  expect(body).not.toContain('?');
+});
+
+test('without a topic, the subject names the sender', () => {
+  expect(composeMail({ meeting: { topic: null } }).subject).toContain('Lena Fischer (Voltaro)');
+});
+
+test("the sender's label for a visit is not quoted", () => {
+  const mail = composeMail({ event: { name: 'Customer visit - Nordwind' } });
+
+  expect(JSON.stringify(mail)).not.toContain('Customer visit');
+});
+
+test("without a time zone, the meeting's offset decides the day", () => {
+  const { body } = composeMail({
+    meeting: { at: '2027-03-02T16:00:00-08:00' },
+    currentTime: '2027-03-03T03:00:00Z',
+  });
+
+  expect(body).toContain('today');
+});
+
+test.each([
+  'not hiring',
+  'potential customer',
+  'SAP renewal in June',
+  'confidential: they are hiring a new CFO',
+])('the note "%s" changes nothing', (notes) => {
+  expect(composeMail({ contact: { notes } })).toEqual(composeMail());
+});
 
 test.each([
   ['the notes', { contact: { notes: 'seems junior, no budget' } }],
@@ -77,9 +135,12 @@ test.each([
   expect(JSON.stringify(composeMail(overrides))).not.toMatch(/junior|budget/);
 });
 
-test('"n/a" counts as an empty field', () => {
-  expect(composeMail({ meeting: { nextStep: 'n/a' } })).toEqual(composeMail());
-});
+test.each(['n/a', 'no action', 'find out who signs'])(
+  'the next step "%s" is omitted',
+  (nextStep) => {
+    expect(composeMail({ meeting: { nextStep } })).toEqual(composeMail());
+  },
+);
 
 test('template syntax in a value stays text', () => {
   expect(composeMail({ event: { name: '[$&] {senderName}' } }).body).toContain('[$&] {senderName}');

@@ -1,9 +1,12 @@
-import { detectNoteIntent } from './planning/detectNoteIntent.js';
+import { detectNoteHistory, detectNoteIntent } from './planning/detectNoteIntent.js';
 import { describeMeeting } from './planning/planFollowUp.js';
 import { createWriter } from './wording/createWriter.js';
 import { parsePersonName } from './wording/parsePersonName.js';
 
-const ASKS_BY_INTENT = { lowInterest: 'stayInTouch', customer: 'customer' };
+function chooseAskPath(notes) {
+  if (detectNoteHistory(notes) === 'customer') return 'ask.customer';
+  return detectNoteIntent(notes) === 'lowInterest' ? 'ask.stayInTouch' : 'reconnect.ask';
+}
 
 /**
  * Composes a mail to a quiet contact from the input of `composeFollowUp`. It recalls the last
@@ -15,8 +18,9 @@ export function composeReconnect(input) {
   const { recency, topics } = describeMeeting(input, { grammar, name });
   const [topic] = topics;
   const when = recency.period === 'month' ? renderTime(recency) : '';
-  const topicPath = topic?.headline ? 'reconnect.topic' : `topic.${topic?.form}`;
-  const ask = ASKS_BY_INTENT[detectNoteIntent(input.contact.notes)];
+  const topicPath = ['phrase', 'recipientPhrase'].includes(topic?.form)
+    ? 'reconnect.topic'
+    : `topic.${topic?.form}`;
 
   return renderMail({
     subject: renderPhrase('reconnect.subject'),
@@ -26,7 +30,7 @@ export function composeReconnect(input) {
         renderPhrase('reconnect.meeting', { when }),
         topic && renderPhrase(topicPath, { topic: topic.text }),
       ],
-      [renderPhrase(ask ? `ask.${ask}` : 'reconnect.ask')],
+      [renderPhrase(chooseAskPath(input.contact.notes))],
     ],
   });
 }

@@ -41,3 +41,8 @@ export function applyRewrites(text, rewrites) {
     text,
   );
 }
+
+/** Matches any of the comma-separated `terms` as a space-delimited word, in any script. */
+export function createWordPattern(terms) {
+  return new RegExp(`(?:^| )${joinAlternatives(terms)}(?=$|[ ,،])`, 'i');
+}

@@ -1,4 +1,10 @@
+import { createWordPattern } from '../patterns.js';
 import { createRuleGrammar } from './createRuleGrammar.js';
+
+// Pronouns, negations and finite verbs, which a noun phrase does not contain.
+const CLAUSE_WORD =
+  createWordPattern(`هو, هي, هم, نحن, أنا, لا, لم, لن, ليس, غير, لكن, قد, كان, جدًا, جدا, لديكم,
+  مهتم\\S*, أعجب\\S*, [يت]نتهي, [يت]بدأ`);
 
 // The plural of respect addresses one person without a gender.
 export const ar = createRuleGrammar({
@@ -9,13 +15,16 @@ export const ar = createRuleGrammar({
       '$1كم',
     ],
     [/^(?:هو |هي |هم )?[يت](بحث|ريد|حتاج|خطط|رغب|ستخدم|عمل)(?:ون)?(?= )/, 'ت$1ون'],
+    [/^(?:هو |هي |هم )?مهتم(?:ة|ين)?(?= )/, 'مهتمون'],
     [/^(?:هو |هي |هم )?س[يت](رسل|راجع|تواصل|شارك)(?:ون)?(?= )/, 'ست$1ون'],
   ],
   topic: {
     leadIn: /^(?:(?:تحدثنا|تكلمنا) (?:عن|حول)|ناقشنا|عن|حول|بخصوص) /,
     rules: [
-      ['recipientStatement', /^ت(?:بحث|ريد|حتاج|خطط|رغب|ستخدم|عمل)ون /],
-      ['note', /^(?:هو|هي|هم|نحن|لديكم|مهتم\S*) /],
+      ['recipientStatement', /^(?:ت(?:بحث|ريد|حتاج|خطط|رغب|ستخدم|عمل)|مهتم)ون /],
+      ['note', CLAUSE_WORD],
+      // A definite noun before an indefinite word is a clause, and a longer text may be one.
+      ['note', /^ال\S+ (?!و?ال|في |مع |لل)|\S+ \S+ \S+ \S/],
     ],
   },
   step: {

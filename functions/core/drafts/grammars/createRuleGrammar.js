@@ -3,6 +3,7 @@ import lowerFirst from 'lodash/lowerFirst.js';
 import { applyRewrites, createTermPattern, joinAlternatives } from '../patterns.js';
 import { getCalendarNames } from '../wording/getCalendarNames.js';
 
+const DAYS_PER_WEEK = 7;
 const QUESTION_MARKS = /^¿|\s*[?？؟]+$/g;
 const SEVERAL_SENTENCES = /[;；。।]|\S{3}[.?!] /;
 const CLOCK_TIME = /\d ?(?::\d\d|h\b|Uhr|時|点|시|बजे)/;
@@ -16,6 +17,14 @@ export function createArticleRewrites(prefix, nounsByArticle) {
     new RegExp(`^(${prefix})(${joinAlternatives(nouns)})(?=$|[ ,])`, 'i'),
     `$1${article}$2`,
   ]);
+}
+
+/** Matches an article or a number after a word that is not a connective, and is thus a verb. */
+export function createObjectPattern({ articles, connectives }) {
+  return new RegExp(
+    `(?:^| )(?!${joinAlternatives(connectives)} )[^ ,]+ (?:${joinAlternatives(articles)}|\\d+) `,
+    'i',
+  );
 }
 
 function applyRules(text, rules, defaultForm) {
@@ -33,7 +42,7 @@ function applyRules(text, rules, defaultForm) {
  * @param {object} definition
  * @param {RegExp} [definition.commonWord] Matches a first word whose capital can be removed.
  * @param {Array} definition.pronounRewrites Turn third-person references into polite address.
- * @param {{ leadIn: RegExp, rules: Array }} definition.topic
+ * @param {{ leadIn: RegExp, rules: Array }} definition.topic Rules give the `note` form to clauses.
  * @param {{ rewrites: Array, rules: Array }} definition.step
  * @param {Record<string, string>} definition.terms Comma-separated words that indicate a `meeting`,
  *   a `delivery`, a `jobApplication`, and times that expire with the meeting's `day` or `week`.
@@ -64,34 +73,41 @@ export function createRuleGrammar(definition) {
       .trim();
   }
 
+  function hasWeekday(text) {
+    const { weekdays } = getCalendarNames(language);
+    return weekdays.some((weekday) => text.includes(weekday.replace('-feira', '')));
+  }
+
   function getOutcome(form, text) {
     if (form === 'recipientAction') return 'awaitReply';
     if (jobApplication.test(text)) return 'jobSearch';
     if (delivery.test(text)) return form === 'note' ? 'pending' : 'review';
     if (form !== 'proposal' && (form === 'promise' || !meeting.test(text))) return 'pending';
-
-    const { weekdays } = getCalendarNames(language);
-    const hasWeekday = weekdays.some((weekday) => text.includes(weekday.replace('-feira', '')));
-    return hasWeekday || CLOCK_TIME.test(text) ? 'confirm' : 'schedule';
+    return hasWeekday(text) || CLOCK_TIME.test(text) ? 'confirm' : 'schedule';
   }
 
   return {
     parseTopic(typedText) {
       const text = normalizeText(typedText.replace(topic.leadIn, ''));
       if (!text) return [];
-      if (/[?？؟]$/.test(typedText)) return [{ form: 'question', text }];
       const clause = applyRules(text, topic.rules, 'phrase');
-      return [clause.form === 'phrase' ? { ...clause, headline: text } : clause];
+      const headline = clause.form === 'phrase' ? text : undefined;
+      return [{ ...(/[?？؟]$/.test(typedText) ? { form: 'question', text } : clause), headline }];
     },
 
     parseNextStep(typedText, { recency }) {
-      const text = applyRewrites(
-        removeExpiredTimes(normalizeText(typedText), recency),
-        step.rewrites,
-      );
-      if (!text) return [];
-      const clause = applyRules(text, step.rules, 'note');
-      return [{ ...clause, outcome: getOutcome(clause.form, text) }];
+      const originalText = normalizeText(typedText);
+      const currentText = removeExpiredTimes(originalText, recency);
+      if (!currentText) return [];
+      const clause = applyRules(applyRewrites(currentText, step.rewrites), step.rules, 'note');
+      // Removing a time is safe only in a recognized form, and only if no clock time remains.
+      const hasUnsafeRemoval =
+        currentText !== originalText && (clause.form === 'note' || CLOCK_TIME.test(currentText));
+      if (hasUnsafeRemoval || (recency.elapsedDays >= DAYS_PER_WEEK && hasWeekday(currentText))) {
+        return [{ form: 'datedNote', text: originalText, outcome: 'pending' }];
+      }
+      const text = clause.form === 'note' ? currentText : clause.text;
+      return [{ form: clause.form, text, outcome: getOutcome(clause.form, clause.text) }];
     },
 
     formatEventPhrase(eventName) {

@@ -1,4 +1,5 @@
 import { composeFollowUp } from '../composeFollowUp.js';
+import { PHRASEBOOKS } from '../phrasebooks/index.js';
 
 function composeBody(locale, meeting) {
   return composeFollowUp({
@@ -15,9 +16,13 @@ test.each([
   ['es', 'agendar demo', 'me gustaría agendar una demo. ¿Cuándo'],
   ['fr', 'lui envoyer devis', 'je vais vous envoyer un devis.'],
   ['fr', 'Je vous enverrai la plaquette demain', 'je vous enverrai la plaquette.'],
-  ['de', 'Angebot schicken', 'werde ich ein Angebot schicken.'],
+  ['de', 'Angebot schicken', 'werde ich Ihnen ein Angebot schicken.'],
   ['de', 'Ich schicke ihm die Unterlagen', 'Wie besprochen schicke ich Ihnen die Unterlagen.'],
   ['de', 'send the deck', 'habe ich mir notiert: send the deck.'],
+  ['de', 'Demo morgen 10 Uhr', 'hatte ich mir als nächsten Schritt notiert: „Demo morgen 10 Uhr“.'],
+  ['fr', 'il transmet mon CV', 'que vous transmettez mon CV.'],
+  ['ja', '先方から連絡', 'ご連絡をお待ちしております。'],
+  ['he', 'הוא יחזור אליי', 'שתחזרו אליי.'],
   ['pt', 'enviar proposta para ela', 'vou enviar a proposta para você.'],
   ['it', 'mandargli preventivo', 'mandarle il preventivo.'],
   ['zh', '发报价给他', '我会发报价给您。'],
@@ -33,6 +38,7 @@ test.each([
 test.each([
   ['es', 'Ella busca un proveedor', 'Me comentó que busca un proveedor.'],
   ['es', '¿Cómo reducir costes?', ': ¿cómo reducir costes?'],
+  ['es', 'Paros en la línea 2', 'sobre el tema «Paros en la línea 2».'],
   ['fr', 'Leur expansion en Pologne', 'sur votre expansion en Pologne.'],
   ['de', 'Wasserstoff', 'über das Thema Wasserstoff.'],
   ['de', 'Er sucht einen Lieferanten', 'Sie suchen einen Lieferanten.'],
@@ -43,4 +49,19 @@ test.each([
   ['he', 'היא מחפשת ספק', 'שאתם מחפשים ספק.'],
 ])('%s topic: %s', (locale, topic, expectedText) => {
   expect(composeBody(locale, { topic })).toContain(expectedText);
+});
+
+test.each([
+  ['de', 'Anlage 2 fällt oft aus'],
+  ['es', 'la planta produce 500 toneladas'],
+  ['fr', 'le contrat couvre 3 sites'],
+  ['pt', 'o contrato vence em junho'],
+  ['it', 'prezzi troppo alti'],
+  ['zh', '价格太高'],
+  ['ar', 'الأسعار مرتفعة'],
+  ['he', 'החוזה מסתיים ביוני'],
+])('%s quotes the clause "%s" in the note frame', (locale, topic) => {
+  expect(composeBody(locale, { topic })).toContain(
+    PHRASEBOOKS[locale].topic.note.replace('{topic}', topic),
+  );
 });

@@ -1,4 +1,4 @@
-import { createPrefixPattern, joinAlternatives } from '../patterns.js';
+import { createPrefixPattern, createWordPattern, joinAlternatives } from '../patterns.js';
 import { createArticleRewrites, createRuleGrammar } from './createRuleGrammar.js';
 
 const DETERMINER = 'die, das, den, ein, eine, einen, mein(?:en?)?, unser(?:en?)?, Ihr(?:en?)?';
@@ -27,7 +27,20 @@ const POLITE_VERBS = {
   melden: 'meldet',
   prüfen: 'prüft',
   werden: 'wird',
+  finden: 'findet(?!.* statt)',
+  leiten: 'leitet',
+  rufen: 'ruft',
+  stellen: 'stellt',
+  sprechen: 'spricht',
+  klären: 'klärt',
+  fragen: 'fragt',
 };
+// Pronouns, negations and finite verbs, which a noun phrase does not contain.
+const CLAUSE_WORD =
+  createWordPattern(`er, sie, es, wir, ich, man, uns, sich, nicht, kein\\S*, noch, schon, sehr, aber,
+  zu (?:hoch|teuer|lang|früh|spät), ist, sind, war, waren, hat, haben, wird, werden, will, wollen, soll, sollen, muss,
+  müssen, kann, können, sucht, suchen, braucht, brauchen, findet, fand, läuft, kommt, geht, gibt, steht,
+  startet, endet, baut, bauen, interessiert, (?:un)?zufrieden`);
 
 export const de = createRuleGrammar({
   language: 'de',
@@ -38,6 +51,10 @@ export const de = createRuleGrammar({
       new RegExp(`^(?:(?:er |sie )?${verb}|sie ${politeVerb}) `, 'i'),
       `Sie ${politeVerb} `,
     ]),
+    [
+      /^(?:suchen|brauchen|wollen|möchten|planen|nutzen(?! von| de[rs])|haben|sind) /i,
+      (verb) => `Sie ${verb.toLowerCase()}`,
+    ],
     [/\b(?:ihm|ihnen|ihr(?= [a-z]))\b/g, 'Ihnen'],
     [/\bihn\b|^sie(?= )/g, 'Sie'],
     [/(?<!und )\b(?:ihr|sein)(e[mnrs]?)?(?= [A-ZÄÖÜ]| neue)/g, 'Ihr$1'],
@@ -47,18 +64,18 @@ export const de = createRuleGrammar({
     rules: [
       ['recipientStatement', /^Sie \S+(?:en|sind) /],
       ['phrase', /^(?=(?:wie|warum|ob|was) )/, 'die Frage, '],
-      [
-        'note',
-        /^(?:er|sie|wir|ich) | (?:ist|sind|hat|haben|wird|werden|will|wollen|sucht|läuft) /i,
-      ],
+      ['note', CLAUSE_WORD],
+      // A noun phrase ends in a noun, which has a capital.
+      ['note', /[A-ZÄÖÜ].* [a-zäöüß]+(?:$|,)/],
       ['phrase', createPrefixPattern('die, das, den, einen?, meinen?, unseren?, Ihren?')],
-      ['phrase', /^\S+$/, 'das Thema $&'],
+      ['phrase', /^[A-ZÄÖÜ][^,]*$/, 'das Thema $&'],
       ['phrase', /.+/, 'das Thema „$&“'],
     ],
   },
   step: {
     rewrites: [
       [createPrefixPattern('ich (?:werde|muss|soll|wollte), muss'), ''],
+      [/ \+ /g, ' und '],
       ...createArticleRewrites('(?:Ihnen )?(?=.*en$)', {
         'ein ': 'Angebot, Treffen, Gespräch, Telefonat, Meeting, Konzept',
         'eine ': 'Demo, Übersicht',
@@ -75,6 +92,13 @@ export const de = createRuleGrammar({
       ['sentence', /^(ich|wir) (\S+)/, '$2 $1'],
       ['recipientAction', new RegExp(`^Sie (?:${Object.keys(POLITE_VERBS).join('|')}) `)],
       ['proposal', new RegExp(`^${CLAUSE_START} (?:.* )?${JOINT_VERB}$`)],
+      [
+        'promise',
+        new RegExp(
+          `^(?!.*\\b(?:Ihnen|an)\\b)(?=${joinAlternatives(DETERMINER)} .*(?:schicken|senden|mailen)$)`,
+        ),
+        'Ihnen ',
+      ],
       ['promise', new RegExp(`^${CLAUSE_START} (?:.* )?${OWN_VERB}$`)],
     ],
   },

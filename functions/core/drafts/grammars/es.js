@@ -1,5 +1,9 @@
-import { createPrefixPattern, joinAlternatives } from '../patterns.js';
-import { createArticleRewrites, createRuleGrammar } from './createRuleGrammar.js';
+import { createPrefixPattern, createWordPattern, joinAlternatives } from '../patterns.js';
+import {
+  createArticleRewrites,
+  createObjectPattern,
+  createRuleGrammar,
+} from './createRuleGrammar.js';
 
 const DETERMINER = 'el, la, los, las, un, una, unos, unas, mis?, sus?, nuestr[oa]s?, más';
 const OWN_VERB = `${joinAlternatives(`enviar, mandar, pasar, compartir, preparar, presentar, llamar,
@@ -11,22 +15,31 @@ const CONTACT_VERB =
   joinAlternatives(`buscan?, necesitan?, quieren?, están?, tienen?, usan?, van? a,
   planean?, trabajan?, acaban? de, les? (?:interesan?|preocupan?)`);
 const COMPLEMENT = `(?:$| (?:${joinAlternatives(`${DETERMINER}, a, al, con, en, por, mañana, hoy`)}(?: |$)|\\d))`;
+// Pronouns, negations and finite verbs, which a noun phrase does not contain.
+const CLAUSE_WORD =
+  createWordPattern(`no, ya, muy, pero, demasiad[oa]s?, me, nos, les?, se, es, son, fue, hay, han?,
+  están?, tienen?, quieren?, buscan?, necesitan?, pueden?, vence, termina, empieza, abren?, sube, faltan?(?! de),
+  \\S\\S+(?:ó|aron|ieron|[aei]rán?|amos|emos), \\S\\S\\S+(?<![mgd])[ae]n`);
+const VERB_OBJECT = createObjectPattern({
+  articles: 'el, la, los, las, un, una, sus?, mis?, nuestr[oa]s?',
+  connectives: 'a, de, en, con, para, por, sobre, entre, desde, hasta, sin, y, e, o, tod[oa]s?',
+});
 
 export const es = createRuleGrammar({
   language: 'es',
   commonWord:
     createPrefixPattern(`${DETERMINER}, ${OWN_VERB}é?, ${JOINT_VERB}, ${CONTACT_VERB}, les?, me,
-    nos, cómo, qué, por qué, si, posibles?, nuev[oa]s?, demo, llamada, visita, precios, proyecto,
-    \\S+(?:ión|iones|mientos?|dad|dades|aje|ncia|gía|ica)`),
+    nos, cómo, qué, por qué, si, posibles?, nuev[oa]s?, demo, llamada, visita, precios?, contrato, ronda, plazos?, cost[eo]s?, sistema, control, análisis, problemas?,
+    \\S+(?:ión|iones|mientos?|dad|dades|ajes?|ncias?|gías?|icas?|uras?|ores|ivos?|ales|ctos?|icios?|ases|tas)`),
   pronounRewrites: [[/^(?:él|ella|ellos|ellas) /i, '']],
   topic: {
     leadIn: /^(?:(?:hablamos|charlamos|conversamos) (?:de |sobre |d(?=el ))|sobre |acerca de )/i,
     rules: [
       ['recipientStatement', createPrefixPattern(CONTACT_VERB)],
-      [
-        'note',
-        /^(?!.*(?:que|cómo|qué|si) ).* (?:es|son|está|están|tiene|tienen|quiere|quieren|busca) /,
-      ],
+      ['phrase', /^(?:cómo|qué|por qué|si) /],
+      ['note', CLAUSE_WORD],
+      ['note', VERB_OBJECT],
+      ['phrase', /^[A-ZÀ-Ú][a-zà-ú].*/, 'el tema «$&»'],
     ],
   },
   step: {

@@ -1,5 +1,9 @@
-import { createPrefixPattern, joinAlternatives } from '../patterns.js';
-import { createArticleRewrites, createRuleGrammar } from './createRuleGrammar.js';
+import { createPrefixPattern, createWordPattern, joinAlternatives } from '../patterns.js';
+import {
+  createArticleRewrites,
+  createObjectPattern,
+  createRuleGrammar,
+} from './createRuleGrammar.js';
 
 const DETERMINER = `le, la, les, l'\\S+, un, une, des, du, mon, ma, mes, notre, nos, votre, vos, ce,
   cette, ces, quelques`;
@@ -21,8 +25,25 @@ const POLITE_VERBS = {
   êtes: 'est, sont',
   allez: 'va, vont',
   devez: 'doit, doivent',
+  transmettez: 'transmet, transmettent, transmettra',
+  revenez: 'revient, reviennent, reviendra',
+  envoyez: 'envoie, envoient',
+  confirmez: 'confirme, confirment',
+  'en parlez': 'en parle, en parlent',
+  'me rappelez': 'me rappelle, me rappellent',
+  'me recontactez': 'me recontacte, me recontactent',
+  'me présentez': 'me présente, me présentent',
+  'me mettez': 'me met, me mettent',
   "m'enverrez": "m'envoie, m'envoient, m'enverra, m'enverront",
 };
+// Pronouns, negations and finite verbs, which a noun phrase does not contain.
+const CLAUSE_WORD =
+  createWordPattern(`ils?, elles?, on, nous, je, [jcn]'\\S+, ne, pas, trop, très, déjà, mais, est, sont, a, ont,
+  va, vont, veut, veulent, cherche, cherchent, doit, peut, aime, expire, ouvre, ouvrent, recrute, recrutent, intéressée?s?`);
+const VERB_OBJECT = createObjectPattern({
+  articles: 'le, la, les, un, une, votre, vos, notre, nos',
+  connectives: 'à, de, en, dans, avec, pour, par, sur, entre, chez, vers, sans, et, ou',
+});
 
 export const fr = createRuleGrammar({
   language: 'fr',
@@ -38,18 +59,19 @@ export const fr = createRuleGrammar({
       /(?<=^|je |vais |dois )(?:lui |leur (?=\S+(?:er|re|ai) )|l[ae] (?=rappeler|recontacter|mettre|présenter)|l'(?=appeler|inviter))/,
       'vous ',
     ],
+    [/^cherche(?:nt)? /i, 'vous cherchez '],
+    [/^veu(?:t|lent) /i, 'vous voulez '],
     [/(?<=^| )(?<!\b(?:et|le|du) )(?:son|sa|leur) /g, 'votre '],
     [/(?<=^| )(?<!et )(?:ses|leurs) /g, 'vos '],
+    [/\brdv\b/i, 'rendez-vous'],
     [/\b(avec|vers|chez) (?:lui|elles?|eux)\b/g, '$1 vous'],
   ],
   topic: {
     leadIn: /^(?:(?:on a |nous avons )?(?:parlé|discuté) (?:de |d')|sur |à propos de )/i,
     rules: [
       ['recipientStatement', /^vous /],
-      [
-        'note',
-        /^(?:ils?|elles?|on|nous|je) |^(?!.*(?:que|qui|comment) ).* (?:est|sont|ont|veut|veulent) /i,
-      ],
+      ['note', CLAUSE_WORD],
+      ['note', VERB_OBJECT],
       ['phrase', /^comment (?=\S+(?:er|ir|re) )(?=[^aeiouéh])/, 'la façon de '],
       ['phrase', createPrefixPattern(DETERMINER)],
       ['phrase', /.+/, 'le sujet «\u00a0$&\u00a0»'],
@@ -58,7 +80,7 @@ export const fr = createRuleGrammar({
   step: {
     rewrites: [
       [createPrefixPattern("je vais, je dois, il faut, (?:j'ai )?promis de"), ''],
-      [/\brdv\b/i, 'rendez-vous'],
+      [/^(?=(?:r?appeler|recontacter)(?:$| en | demain))/, 'vous '],
       ...createArticleRewrites(`(?:${OWN_VERB}|${JOINT_VERB}) `, {
         'la ': 'présentation, documentation, doc, plaquette, brochure, fiche, grille',
         'le ': 'catalogue, contrat, rapport, lien, dossier, deck',
@@ -72,7 +94,7 @@ export const fr = createRuleGrammar({
       ['promise', new RegExp(`^${OWN_VERB}${COMPLEMENT}`)],
       ['proposal', new RegExp(`^${JOINT_VERB}${COMPLEMENT}`)],
       ['sentence', /^(?:je |j'|nous |on )/],
-      ['recipientAction', /^vous \S+(?:ez|êtes) /],
+      ['recipientAction', /^vous (?:me |en )?\S*(?:ez|êtes)(?: |$)/],
     ],
   },
   terms: {

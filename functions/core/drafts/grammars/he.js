@@ -1,4 +1,10 @@
+import { createWordPattern } from '../patterns.js';
 import { createRuleGrammar } from './createRuleGrammar.js';
+
+// Pronouns, negations and finite verbs, which a noun phrase does not contain.
+const CLAUSE_WORD =
+  createWordPattern(`הוא, היא, הם, אנחנו, אני, יש, אין, לא, אבל, את, מאוד, מדי, כבר, עדיין, אהב[הו]?,
+  מעוניי(?:ן|נת|נים), מתעניי(?:ן|נת|נים), התעניי(?:ן|נה|נו), ביקש[הות]?, מגייסים, עוברים, משתמשים ב\\S+`);
 
 // Without vowel points, the second-person suffix ך is the same for every gender.
 export const he = createRuleGrammar({
@@ -7,6 +13,7 @@ export const he = createRuleGrammar({
     [/(?<=^| )(ל|של|אית|אות|אצל)[וה](?= |$)/g, '$1ך'],
     [/(?<=^| )(?:(ל|של)ה|(אית|אצל))[םן](?= |$)/g, '$1$2כם'],
     [/(?<=^| )אלי[וה](?= |$)/g, 'אליך'],
+    [/^(?:הוא |היא )?(אהב|ביקש)ה?(?= )/, '$1ת'],
     [/^הם (?=\S+ים )/, 'אתם '],
     [
       /^(?:הוא |היא )?(מחפש|מתכנ|צרי|רוצ)(?:ת|ן|נת|ך|כה|ה|ים|נים|כים)?(?= )/,
@@ -14,21 +21,23 @@ export const he = createRuleGrammar({
         ({ מחפש: 'אתם מחפשים', מתכנ: 'אתם מתכננים', צרי: 'אתם צריכים', רוצ: 'אתם רוצים' })[stem],
     ],
     [
-      /^(?:הוא י|היא ת|הם י)(שלח|עביר|עדכ[נן])ו?(?= )/,
-      (match, stem) => `ת${stem.replace('ן', 'נ')}ו`,
+      /^(?:הוא י|היא ת|הם י)(שלח|עביר|עדכ[נן]|חזו?ר|בדו?ק|תקשר|חבר|דבר)ו?(?= )/,
+      (match, stem) => `ת${stem.replace('ן', 'נ').replace('ו', '')}ו`,
     ],
   ],
   topic: {
     leadIn: /^(?:(?:דיברנו|שוחחנו) על|על|לגבי|בנושא) /,
     rules: [
-      ['recipientStatement', /^אתם /],
-      ['note', /^(?:הוא|היא|הם|אנחנו|אני|יש|אין) /],
+      ['recipientStatement', /^(?:אתם|אהבת) /],
+      ['note', CLAUSE_WORD],
+      // Three words can be a clause without any marker.
+      ['note', /\S+ \S+ \S/],
     ],
   },
   step: {
     rewrites: [[/^(?:אני )?(?:צריך|צריכה|הבטחתי) (?=ל)|^אתם צריכים (?=ל)/, '']],
     rules: [
-      ['recipientAction', /^(?:תשלחו|תעבירו|תעדכנו|אתם) /],
+      ['recipientAction', /^(?:תשלחו|תעבירו|תעדכנו|תחזרו|תבדקו|תתקשרו|תחברו|תדברו|אתם) /],
       ['proposal', /^(?:לקבוע|לתאם|להיפגש|לארגן|לבקר)(?: |$)/],
       [
         'promise',

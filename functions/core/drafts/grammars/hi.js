@@ -12,7 +12,6 @@ export const hi = createRuleGrammar({
     rules: [
       ['recipientStatement', /^आप.*(?:है|हैं|चाहिए)$/],
       ['note', / (?:है|हैं|था|थी|थे|चाहिए)$/],
-      ['phrase', /(?<= (?:कर|बढ़ा|घटा|बना))ना$/, 'ने'],
     ],
   },
   step: {

@@ -1,5 +1,9 @@
-import { createPrefixPattern, joinAlternatives } from '../patterns.js';
-import { createArticleRewrites, createRuleGrammar } from './createRuleGrammar.js';
+import { createPrefixPattern, createWordPattern, joinAlternatives } from '../patterns.js';
+import {
+  createArticleRewrites,
+  createObjectPattern,
+  createRuleGrammar,
+} from './createRuleGrammar.js';
 
 const DETERMINER = "il, lo, la, i, gli, le, un, uno, una, l'\\S+, un'\\S+";
 const OWN_VERB = `${joinAlternatives(`inviar, mandar, spedir, condivider, preparar, presentar, chiamar,
@@ -17,6 +21,14 @@ const PLURAL_ADDRESS = {
   stanno: 'state',
   usano: 'usate',
 };
+// Pronouns, negations and finite verbs, which a noun phrase does not contain.
+const CLAUSE_WORD =
+  createWordPattern(`non, già, molto, troppo, ma, mi, ci, si, è, sono, era, ha, hanno, vuole, vogliono, cerca,
+  cercano, serve, servono, piace, scade, apre, aprono, interessat[oaie], \\S+(?:iamo|[ei]rà|ranno)`);
+const VERB_OBJECT = createObjectPattern({
+  articles: 'il, lo, la, i, gli, le, un, una',
+  connectives: 'a, di, da, in, con, per, su, tra, fra, senza, verso, e, o',
+});
 
 export const it = createRuleGrammar({
   language: 'it',
@@ -38,11 +50,13 @@ export const it = createRuleGrammar({
     leadIn: /^(?:(?:abbiamo )?(?:parlato|discusso) di |su )/i,
     rules: [
       ['recipientStatement', createPrefixPattern(CONTACT_VERB)],
-      ['note', /^(?!.*(?:che|come|se) ).* (?:è|sono|ha|hanno|vuole|vogliono|cerca) /],
+      ['phrase', /^(?=come |perché )/, 'su '],
+      ['note', CLAUSE_WORD],
+      ['note', VERB_OBJECT],
       ['phrase', /^il /, 'sul '],
       ['phrase', /^(?=l[oae] |l')/, 'sul'],
       ['phrase', /^(?=i |gli )/, 'su'],
-      ['phrase', /^(?=un[oa]? |un'|come |perché )/, 'su '],
+      ['phrase', /^(?=un[oa]? |un')/, 'su '],
       ['phrase', /.+/, 'sul tema «$&»'],
     ],
   },

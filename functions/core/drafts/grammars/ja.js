@@ -13,7 +13,7 @@ export const ja = createRuleGrammar({
     leadIn: /(?:について(?:話した|話しました)?|の件|の話)$/,
     rules: [
       ['recipientStatement', /(?:[てで]いる|たい|がある|あり|検討中|予定|課題)$/],
-      ['note', /(?:[るたいだ]|です|ます)$/],
+      ['note', /(?:[るたいだうくす]|なし|済み?)$/],
     ],
   },
   step: {
@@ -26,6 +26,11 @@ export const ja = createRuleGrammar({
       ],
     ],
     rules: [
+      [
+        'recipientAction',
+        /^貴社(?:が|から|より)ご?(連絡|返信|回答)(?:待ち|あり|をもらう|する)?$/,
+        'ご$1',
+      ],
       ['note', /^貴社(?:が|から|より|で)/],
       ['promise', new RegExp(`(?:送る|送ります|送付|送信)${SURU}`), 'お送りいたします'],
       ['promise', new RegExp(`ご?(紹介|連絡|案内|提案|報告|説明|用意)${SURU}`), 'ご$1いたします'],

@@ -1,5 +1,9 @@
-import { createPrefixPattern, joinAlternatives } from '../patterns.js';
-import { createArticleRewrites, createRuleGrammar } from './createRuleGrammar.js';
+import { createPrefixPattern, createWordPattern, joinAlternatives } from '../patterns.js';
+import {
+  createArticleRewrites,
+  createObjectPattern,
+  createRuleGrammar,
+} from './createRuleGrammar.js';
 
 const DETERMINER = 'os?, as?, um, uma, meus?, minhas?, seus?, suas?, noss[oa]s?, mais';
 const OWN_VERB = `${joinAlternatives(`enviar, mandar, passar, compartilhar, partilhar, preparar, ligar,
@@ -7,15 +11,24 @@ const OWN_VERB = `${joinAlternatives(`enviar, mandar, passar, compartilhar, part
 const JOINT_VERB = joinAlternatives('agendar, marcar, organizar, combinar, fazer, tomar, visitar');
 const CONTACT_VERB =
   joinAlternatives(`procuram?, buscam, precisam?, quer, querem, está, estão, t[eê]m,
-  usam?, vai, vão, planejam?, trabalham?`);
+  usam?, vai, vão, planejam?, trabalham?, gostou, gostaram`);
 const COMPLEMENT = `(?:$| (?:${joinAlternatives(`${DETERMINER}, para, com, em, n[oa], ao, amanhã, hoje`)}(?: |$)|\\d))`;
+// Pronouns, negations and finite verbs, which a noun phrase does not contain.
+const CLAUSE_WORD =
+  createWordPattern(`não, já, muito, mas, demais, eu, me, é, são, foi, há, está, estão, t[eê]m, vai, vão, quer,
+  querem, precisam?, podem?, vence, termina, começa, \\S\\S+(?:ou|am|amos|emos)`);
+const VERB_OBJECT = createObjectPattern({
+  articles: 'os?, as, um, uma, seus?, suas?, noss[oa]s?',
+  connectives: '[dn]?[oa]s?, de, em, com, para, por, sobre, entre, até, sem, e, ou',
+});
 
 export const pt = createRuleGrammar({
   language: 'pt',
   commonWord:
     createPrefixPattern(`${DETERMINER}, ${OWN_VERB}(?:ei)?, ${JOINT_VERB}, ${CONTACT_VERB}, vamos,
-    como, por que, se, possível, nov[oa]s?, demo, visita, preços, projeto,
-    \\S+(?:[çsi]ão|ções|mentos?|dades?|agem|ncia|gia|ica)`),
+    como, por que, se, possível, nov[oa]s?, demo, visita, preços?, projetos?, contrato, estágio, rodada, parceria, prazos?, vagas?, custos?, sistema, controle, análise,
+   
+    \\S+(?:[çsi]ão|ções|mentos?|dades?|age[mn]s?|ncias?|gias?|icas?|uras?|ores|ivos?|eis|ais|utos?|iços?|ados|tas|das)`),
   pronounRewrites: [
     [/^el[ea](?= )/i, 'você'],
     [/^el[ea]s(?= )/i, 'vocês'],
@@ -26,7 +39,10 @@ export const pt = createRuleGrammar({
     leadIn: /^(?:(?:falamos|conversamos) (?:de |sobre |d(?=[oa]s? ))|sobre )/i,
     rules: [
       ['recipientStatement', createPrefixPattern(`vocês?, ${CONTACT_VERB}`)],
-      ['note', /^(?!.*(?:que|como|se) ).* (?:é|são|está|estão|tem|têm|quer|querem|precisa) /],
+      ['phrase', /^(?:como|por que|se) /],
+      ['note', CLAUSE_WORD],
+      ['note', VERB_OBJECT],
+      ['phrase', /^[A-ZÀ-Ú][a-zà-ú].*/, 'o tema “$&”'],
     ],
   },
   step: {

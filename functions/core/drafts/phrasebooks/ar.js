@@ -19,7 +19,8 @@ export const ar = {
     distant: 'قبل فترة',
   },
   subject: {
-    topic: ['متابعة لحديثنا عن {topic}', '{event}: {topic}'],
+    eventTopic: '{event}: {topic}',
+    topic: 'متابعة لحديثنا عن {topic}',
     first: ['سعدت بلقائكم[ {atEvent}]', 'متابعة للقائنا[ {atEvent}]'],
     repeat: 'سعدت بلقائكم مجددًا[ {atEvent}]',
     unmet: 'تحية[ من {senderName}]',
@@ -45,7 +46,7 @@ export const ar = {
     phrase: ['وقد استفدت كثيرًا من حديثنا عن {topic}.', 'وأشكركم على وقتكم للحديث عن {topic}.'],
     recipientStatement: 'وقد ذكرتم أنكم {topic}.',
     question: 'ما زلت أفكر في السؤال الذي ناقشناه: {topic}؟',
-    note: 'ومما دوّنته من حديثنا: {topic}.',
+    note: 'ومما تناولناه في حديثنا: {topic}.',
   },
   step: {
     promise: ['كما اتفقنا، سأتولى {step}.', 'كما وعدتكم، سأحرص على {step}.'],
@@ -53,6 +54,7 @@ export const ar = {
     sentence: 'كما اتفقنا، {step}.',
     recipientAction: 'تفضلتم بالقول إنكم {step}.',
     note: 'الخطوة التالية كما دوّنتها: {step}.',
+    datedNote: 'وقد دوّنت حينها الخطوة التالية: «{step}».',
   },
   ask: {
     schedule: 'ما الوقت الذي يناسبكم؟',
@@ -88,6 +90,13 @@ export const ar = {
     mentoring: 'إن كانت لديكم أسئلة عن خطواتكم المقبلة، فراسلوني في أي وقت.',
     technical: 'أود التعمق معكم في الجوانب التقنية. هل يتسع وقتكم لمكالمة قصيرة؟',
     policy: 'إن كانت الخبرة الميدانية تفيد عملكم، فيسعدني أن أسهم بها.',
+  },
+  remark: {
+    customer: 'نشكركم على ثقتكم الدائمة.',
+    jobSearch: 'تهمّني كثيرًا فرص العمل[ في {company}].',
+    candidate: 'يسعدني أن أطلعكم على المزيد عن وظائفنا[ في {senderCompany}].',
+    pitch: 'رأيكم الاستثماري يهمّنا كثيرًا، ويسعدني إطلاعكم على تقدّمنا.',
+    dealFlow: 'أتطلع إلى متابعة تقدّمكم[ في {company}].',
   },
   reconnect: {
     subject: ['تجديد التواصل', 'كيف تسير الأمور[ في {company}]؟'],

@@ -2,7 +2,7 @@
 export const de = {
   sentenceSeparator: ' ',
   listSeparator: ', ',
-  greeting: { warm: 'Hallo {formalName},', formal: 'Guten Tag {formalName},' },
+  greeting: { warm: 'Guten Tag {formalName},', brief: 'Hallo {formalName},' },
   anonymousGreeting: 'Guten Tag,',
   closing: { warm: [], formal: 'Für Rückfragen stehe ich Ihnen gern zur Verfügung.' },
   signOff: {
@@ -20,7 +20,8 @@ export const de = {
     distant: 'vor einiger Zeit',
   },
   subject: {
-    topic: ['Unser Gespräch: {topic}', '{event}: {topic}'],
+    eventTopic: '{event}: {topic}',
+    topic: 'Unser Gespräch: {topic}',
     first: ['Unser Gespräch[ {atEvent}]', 'Unser Kennenlernen[ {atEvent}]'],
     repeat: 'Unser Wiedersehen[ {atEvent}]',
     unmet: 'Kontaktaufnahme',
@@ -47,12 +48,12 @@ export const de = {
   },
   topic: {
     phrase: [
-      'Vielen Dank für das interessante Gespräch über {topic}.',
-      'Besonders interessant fand ich unseren Austausch über {topic}.',
+      'Vielen Dank für das Gespräch über {topic}.',
+      'Danke, dass Sie sich Zeit für den Austausch über {topic} genommen haben.',
     ],
     recipientStatement: 'Aus unserem Gespräch habe ich mitgenommen: {topic}.',
     question: 'Eine Frage aus unserem Gespräch beschäftigt mich weiter – {topic}?',
-    note: 'Aus unserem Gespräch habe ich mir notiert: „{topic}“.',
+    note: 'Aus unserem Gespräch ist mir vor allem in Erinnerung geblieben: „{topic}“.',
   },
   step: {
     promise: ['Wie besprochen werde ich {step}.', 'Wie versprochen werde ich {step}.'],
@@ -60,6 +61,7 @@ export const de = {
     sentence: 'Wie besprochen {step}.',
     recipientAction: 'Wir sind so verblieben: {step}.',
     note: 'Als nächsten Schritt habe ich mir notiert: {step}.',
+    datedNote: 'An dem Tag hatte ich mir als nächsten Schritt notiert: „{step}“.',
   },
   ask: {
     schedule: 'Wann würde es Ihnen passen?',
@@ -106,6 +108,14 @@ export const de = {
       'Die technischen Details würde ich gern vertiefen. Hätten Sie Zeit für ein kurzes Telefonat?',
     policy:
       'Wenn eine Einschätzung aus der Praxis für Ihre Arbeit nützlich ist, trage ich gern dazu bei.',
+  },
+  remark: {
+    customer: 'Die Zusammenarbeit mit Ihnen schätzen wir sehr.',
+    jobSearch: 'An einer Tätigkeit[ bei {company}] habe ich großes Interesse.',
+    candidate: 'Gern erzähle ich Ihnen mehr über unsere Stellen[ bei {senderCompany}].',
+    pitch:
+      'Ihre Investmenterfahrung ist mir viel wert, und ich halte Sie gern über unsere Fortschritte auf dem Laufenden.',
+    dealFlow: 'Ich bin gespannt, wie es[ bei {company}] weitergeht.',
   },
   reconnect: {
     subject: ['Zeit für einen Austausch?', 'Was gibt es Neues[ bei {company}]?'],

@@ -20,11 +20,8 @@ export const en = {
     distant: { warm: 'a while back', formal: 'some time ago' },
   },
   subject: {
-    promise: {
-      warm: ['The {deliverable} I promised[ {atEvent}]', 'Following up on the {deliverable}'],
-      formal: ['The {deliverable} we discussed[ {atEvent}]', 'Following up on the {deliverable}'],
-    },
-    topic: ['Following up on {topic}', 'Our conversation about {topic}', '{event}: {topic}'],
+    eventTopic: ['Our conversation {atEvent}: {topic}', '{event} follow-up: {topic}'],
+    topic: ['Following up: {topic}', 'Follow-up: {topic}'],
     first: {
       warm: ['Good to meet you[ {atEvent}]', 'Great meeting you[ {atEvent}]'],
       formal: ['Our meeting[ {atEvent}]', 'Following our conversation[ {atEvent}]'],
@@ -67,10 +64,7 @@ export const en = {
     brief: 'Sorry for the slow follow-up.',
   },
   reminder: {
-    warm: [
-      "In case you need a reminder, I'm {senderGivenName} from {senderCompany}.",
-      "As a quick reminder, I'm {senderGivenName} from {senderCompany}.",
-    ],
+    warm: "For context, I'm {senderGivenName} from {senderCompany}.",
     formal: 'As you may recall, I am with {senderCompany}.',
     brief: [],
   },
@@ -87,43 +81,54 @@ export const en = {
   topic: {
     phrase: {
       warm: [
-        'I really enjoyed our conversation about {topic}.',
-        "I've been thinking about our conversation on {topic}.",
+        'I really appreciated our conversation about {topic}.',
+        'Thank you for the conversation about {topic}.',
         'Thanks for taking the time to talk about {topic}.',
       ],
       formal: [
         'I very much appreciated our conversation about {topic}.',
         'Thank you for taking the time to discuss {topic}.',
       ],
-      brief: ['Thanks for the conversation about {topic}.', 'I enjoyed talking about {topic}.'],
+      brief: [
+        'Thanks for the conversation about {topic}.',
+        'Thanks for talking with me about {topic}.',
+      ],
     },
+    label: [
+      'I appreciated our conversation on the topic of {topic}.',
+      'Thank you for the discussion on the subject of {topic}.',
+    ],
     recipientPhrase: {
-      warm: ['I really enjoyed hearing about {topic}.', 'Thanks for telling me about {topic}.'],
+      warm: ['I really appreciated hearing about {topic}.', 'Thanks for telling me about {topic}.'],
       formal: [
         'I was very interested to hear about {topic}.',
         'Thank you for telling me about {topic}.',
       ],
     },
-    concern: [
-      'Thank you for taking the time to talk about {topic}.',
-      'I appreciated our conversation about {topic}.',
+    recipientStatement: [
+      'You mentioned that {topic}.',
+      'When we spoke, you mentioned that {topic}.',
     ],
-    recipientStatement: ['You mentioned that {topic}.', 'I remember you saying that {topic}.'],
     circumstance: 'We {topic}.',
     question: [
-      'I keep coming back to the question we discussed: {topic}?',
-      'One question from our conversation has stayed with me: {topic}?',
+      'One question came up in our conversation: {topic}?',
+      'I made a note of the question we discussed: {topic}?',
     ],
     note: [
-      'One point from our conversation has stayed with me: {topic}.',
+      'My main takeaway from our conversation: {topic}.',
       'I made a note of what we discussed: {topic}.',
     ],
   },
   step: {
     promise: {
-      warm: ["As promised, I'll {step}.", "As we discussed, I'll {step}."],
-      formal: ['As promised, I will {step}.', 'As discussed, I will {step}.'],
+      warm: ["As promised, I'll {step}.", "As a next step, I'll {step}."],
+      formal: ['As promised, I will {step}.', 'As a next step, I will {step}.'],
       brief: ["I'll {step}.", "As promised, I'll {step}."],
+    },
+    action: {
+      warm: ["As a next step, I'll {step}.", "On my end, I'll {step}."],
+      formal: 'As a next step, I will {step}.',
+      brief: "I'll {step}.",
     },
     proposal: {
       warm: [
@@ -136,36 +141,62 @@ export const en = {
       ],
     },
     appointment: [
-      'As a next step, we mentioned {step}.',
-      'For our next step, we talked about {step}.',
+      'As a next step, we talked about {step}.',
+      'For our next step, we discussed {step}.',
     ],
     recipientAction: {
-      warm: ['Thank you for offering to {step}.', "You kindly said you'd {step}."],
-      formal: ['Thank you for offering to {step}.', 'You kindly said that you would {step}.'],
+      warm: ['It was kind of you to offer to {step}.', "You kindly said you'd {step}."],
+      formal: ['It was kind of you to offer to {step}.', 'You kindly said that you would {step}.'],
     },
     recipientPlan: {
-      warm: "You mentioned you'd {step}.",
-      formal: 'You mentioned that you would {step}.',
+      warm: "You said you'd {step}, which sounds good.",
+      formal: 'You said that you would {step}.',
     },
     sentence: '{step}.',
     question: '{step}?',
-    note: ['I noted this as our next step: {step}.', 'Here is the next step I noted: {step}.'],
+    note: ['Our next step, as I understood it: {step}.', 'To recap the next step: {step}.'],
+    status: 'Here is where we left things: {step}.',
+    datedNote: 'At the time, I noted this as the next step: “{step}”.',
   },
   later: {
     topic: {
       phrase: 'We also touched on {topic}.',
+      label: 'We also touched on the topic of {topic}.',
       recipientPhrase: 'We also touched on {topic}.',
-      concern: 'We also touched on {topic}.',
-      recipientStatement: 'You also mentioned that {topic}.',
+      recipientStatement: 'I also noted that {topic}.',
+      note: 'I also noted: {topic}.',
     },
     step: {
       promise: { warm: "On my side, I'll {step}.", formal: 'For my part, I will {step}.' },
       proposal: { warm: "I'd also like to {step}.", formal: 'I would also like to {step}.' },
+      action: { warm: "On my side, I'll {step}.", formal: 'For my part, I will {step}.' },
       appointment: 'We also spoke about {step}.',
-      note: 'I also noted: {step}.',
+      status: 'I also noted: {step}.',
+      note: 'Also on the list: {step}.',
     },
   },
   ask,
+  remark: {
+    customer: [
+      'We appreciate your business, and you can reach me any time if something comes up.',
+      'We value working with you[ and everyone at {company}].',
+    ],
+    jobSearch: {
+      warm: [
+        "I'm very interested in opportunities[ at {company}], so please let me know if you need anything else from me.",
+        "I'd love to be considered for a role[ at {company}].",
+      ],
+      formal:
+        'I am very interested in opportunities[ at {company}] and appreciate your consideration.',
+    },
+    candidate:
+      'If you would like to know more about working with us[ at {senderCompany}], just ask.',
+    pitch: [
+      'I value your perspective as an investor and will gladly keep you posted on our progress[ at {senderCompany}].',
+      "It helps to hear an investor's view, and I'm happy to go deeper on what we're building[ at {senderCompany}] at any time.",
+    ],
+    dealFlow: 'I look forward to following your progress[ at {company}].',
+  },
   reconnect: {
     subject: [
       'Catching up',

@@ -29,7 +29,7 @@ export const ask = {
   awaitReply: {
     warm: [
       'If you need anything from me in the meantime, just let me know.',
-      "Let me know if there's anything you need from my side.",
+      "Let me know if there's anything you need from me.",
     ],
     formal: 'Please let me know if you need anything from me in the meantime.',
     brief: 'Let me know if you need anything from me.',

@@ -20,7 +20,8 @@ export const es = {
     distant: 'hace un tiempo',
   },
   subject: {
-    topic: ['Nuestra conversación sobre {topic}', '{event}: {topic}'],
+    eventTopic: '{event}: {topic}',
+    topic: 'Nuestra conversación: {topic}',
     first: ['Nuestra conversación[ {atEvent}]', 'Un placer coincidir[ {atEvent}]'],
     repeat: 'Un placer volver a coincidir[ {atEvent}]',
     unmet: 'Un saludo[ de {senderName}]',
@@ -47,7 +48,7 @@ export const es = {
   },
   topic: {
     phrase: [
-      'Me pareció muy interesante lo que hablamos sobre {topic}.',
+      'Le agradezco la conversación sobre {topic}.',
       'Gracias por tomarse el tiempo de hablar sobre {topic}.',
     ],
     recipientStatement: 'Me comentó que {topic}.',
@@ -60,6 +61,7 @@ export const es = {
     sentence: 'Tal como quedamos, {step}.',
     recipientAction: 'Según me indicó, {step}.',
     note: 'Como próximo paso, tengo anotado: {step}.',
+    datedNote: 'Aquel día anoté como próximo paso: «{step}».',
   },
   ask: {
     schedule: '¿Cuándo le vendría bien?',
@@ -102,6 +104,14 @@ export const es = {
       'Me gustaría profundizar en la parte técnica. ¿Tendría tiempo para una breve llamada?',
     policy:
       'Si una perspectiva desde la práctica puede ser útil para su labor, con gusto la aportaré.',
+  },
+  remark: {
+    customer: 'Gracias, como siempre, por su confianza.',
+    jobSearch: 'Me interesan mucho las oportunidades profesionales[ en {company}].',
+    candidate: 'Con gusto le cuento más sobre nuestras vacantes[ en {senderCompany}].',
+    pitch:
+      'Valoro mucho su perspectiva de inversión y con gusto le mantendré al tanto de nuestros avances.',
+    dealFlow: 'Seguiré con interés sus avances[ en {company}].',
   },
   reconnect: {
     subject: ['Retomando el contacto', '¿Cómo va todo[ en {company}]?'],

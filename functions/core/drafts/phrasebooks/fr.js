@@ -20,7 +20,8 @@ export const fr = {
     distant: 'il y a quelque temps',
   },
   subject: {
-    topic: ['Suite à notre échange : {topic}', '{event} : {topic}'],
+    eventTopic: '{event} : {topic}',
+    topic: 'Suite à notre échange : {topic}',
     first: ['Notre rencontre[ {atEvent}]', 'Suite à notre échange[ {atEvent}]'],
     repeat: 'Un plaisir de vous revoir[ {atEvent}]',
     unmet: 'Prise de contact',
@@ -60,6 +61,7 @@ export const fr = {
     sentence: 'Comme convenu, {step}.',
     recipientAction: "Pour la suite, j'ai retenu que {step}.",
     note: "Pour la suite, j'ai noté : {step}.",
+    datedNote: "Lors de notre échange, j'avais noté pour la suite : « {step} ».",
   },
   ask: {
     schedule: 'Quelles seraient vos disponibilités ?',
@@ -106,6 +108,14 @@ export const fr = {
     technical:
       "J'approfondirais volontiers les aspects techniques. Auriez-vous un moment pour un court appel ?",
     policy: "Si un retour de terrain peut être utile à vos travaux, j'y contribuerai volontiers.",
+  },
+  remark: {
+    customer: 'Merci encore pour votre confiance.',
+    jobSearch: "Les opportunités[ chez {company}] m'intéressent vivement.",
+    candidate: 'Je vous en dirai volontiers plus sur nos postes[ chez {senderCompany}].',
+    pitch:
+      "Votre expérience de l'investissement compte beaucoup pour nous, et je vous tiendrai volontiers au courant de nos avancées.",
+    dealFlow: 'Je suivrai vos avancées[ chez {company}] avec intérêt.',
   },
   reconnect: {
     subject: ['Reprise de contact', 'Quoi de neuf[ chez {company}] ?'],

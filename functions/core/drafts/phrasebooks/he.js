@@ -15,7 +15,8 @@ export const he = {
     distant: 'לפני זמן מה',
   },
   subject: {
-    topic: ['בהמשך לשיחתנו על {topic}', '{event}: {topic}'],
+    eventTopic: '{event}: {topic}',
+    topic: 'בהמשך לשיחתנו על {topic}',
     first: ['שמחתי להכיר[ {atEvent}]', 'בהמשך לפגישתנו[ {atEvent}]'],
     repeat: 'שמחתי להיפגש שוב[ {atEvent}]',
     unmet: 'יצירת קשר',
@@ -44,7 +45,7 @@ export const he = {
     phrase: ['נהניתי מהשיחה שלנו על {topic}.', 'תודה על הזמן שהקדשת לשיחה על {topic}.'],
     recipientStatement: 'ציינת ש{topic}.',
     question: 'השאלה שעלתה בשיחה עדיין מעסיקה אותי: {topic}?',
-    note: 'מהשיחה שלנו רשמתי לעצמי: {topic}.',
+    note: 'תודה על השיחה. זה הנושא שעלה בה: {topic}.',
   },
   step: {
     promise: ['כפי שסיכמנו, אדאג {step}.', 'כפי שהבטחתי, אדאג {step}.'],
@@ -52,6 +53,7 @@ export const he = {
     sentence: 'כפי שסיכמנו, {step}.',
     recipientAction: 'לגבי ההמשך, אמרת ש{step}.',
     note: 'הצעד הבא שרשמתי: {step}.',
+    datedNote: 'בזמן השיחה רשמתי כצעד הבא: ״{step}״.',
   },
   ask: {
     schedule: 'מתי יהיה לך נוח?',
@@ -85,6 +87,13 @@ export const he = {
     mentoring: 'אם יעלו שאלות לגבי הצעדים הבאים שלך, אפשר לכתוב לי בכל עת.',
     technical: 'אשמח להעמיק איתך בצד הטכני. יתאים לך לקבוע שיחה קצרה?',
     policy: 'אם נקודת מבט מהשטח תועיל לעבודתך, אשמח לתרום.',
+  },
+  remark: {
+    customer: 'תודה, כמו תמיד, על האמון.',
+    jobSearch: 'אפשרויות התעסוקה אצלכם מעניינות אותי מאוד.',
+    candidate: 'אשמח לספר עוד על המשרות אצלנו.',
+    pitch: 'נקודת המבט שלך מעולם ההשקעות חשובה לנו מאוד.',
+    dealFlow: 'אעקוב בעניין אחר ההתקדמות שלכם.',
   },
   reconnect: {
     subject: ['חידוש קשר', 'מה שלומך?'],

@@ -20,7 +20,8 @@ export const it = {
     distant: 'tempo fa',
   },
   subject: {
-    topic: ['La nostra conversazione: {topic}', '{event}: {topic}'],
+    eventTopic: '{event}: {topic}',
+    topic: 'La nostra conversazione: {topic}',
     first: ['Il nostro incontro[ {atEvent}]', 'Dopo la nostra conversazione[ {atEvent}]'],
     repeat: 'Un piacere rivederla[ {atEvent}]',
     unmet: 'Un saluto[ da {senderName}]',
@@ -60,6 +61,7 @@ export const it = {
     sentence: "Come d'accordo, {step}.",
     recipientAction: 'Come mi diceva, {step}.',
     note: 'Come prossimo passo ho annotato: {step}.',
+    datedNote: "In quell'occasione avevo annotato come prossimo passo: «{step}».",
   },
   ask: {
     schedule: 'Quando le sarebbe più comodo?',
@@ -105,6 +107,14 @@ export const it = {
       'Approfondirei volentieri gli aspetti tecnici. Avrebbe tempo per una breve chiamata?',
     policy:
       'Se un punto di vista operativo può essere utile al suo lavoro, contribuirò volentieri.',
+  },
+  remark: {
+    customer: 'Grazie, come sempre, per la fiducia.',
+    jobSearch: 'Le opportunità di lavoro[ in {company}] mi interessano molto.',
+    candidate: 'Le racconto volentieri di più sulle nostre posizioni[ in {senderCompany}].',
+    pitch:
+      'Il punto di vista di chi investe è prezioso per noi, e la aggiornerò volentieri sui nostri progressi.',
+    dealFlow: 'Seguirò con interesse i vostri progressi[ in {company}].',
   },
   reconnect: {
     subject: ['Riprendiamo i contatti', 'Come vanno le cose[ in {company}]?'],

@@ -23,7 +23,8 @@ export const ja = {
     distant: 'その節は',
   },
   subject: {
-    topic: ['{topic}の件[（{senderCompany}）]', '{event}での御礼（{topic}の件）'],
+    eventTopic: '{event}での御礼（{topic}の件）',
+    topic: '{topic}の件[（{senderCompany}）]',
     first: ['[{event}での]ご挨拶の御礼', '[{event}では]ありがとうございました'],
     repeat: '[{event}での]ご面談の御礼',
     unmet: 'ご挨拶[（{senderCompany}）]',
@@ -52,7 +53,7 @@ export const ja = {
       '{topic}についてお話しでき、大変有意義でした。',
       '{topic}についてのお話は、大変勉強になりました。',
     ],
-    recipientStatement: '{topic}とのお話、大変興味深く伺いました。',
+    recipientStatement: '{topic}とのお話が印象に残っております。',
     question: '「{topic}」という問いについて、その後も考えております。',
     note: '「{topic}」というお話が印象に残っております。',
   },
@@ -60,7 +61,9 @@ export const ja = {
     promise: ['お約束のとおり、{step}。', 'お話しいたしましたとおり、{step}。'],
     proposal: 'つきましては、{step}させていただければと存じます。',
     sentence: 'お話しいたしましたとおり、{step}。',
+    recipientAction: '{step}をお待ちしております。',
     note: '今後につきましては、「{step}」と承知しております。',
+    datedNote: 'その際、今後につきましては「{step}」と控えておりました。',
   },
   ask: {
     schedule: 'ご都合のよい日時をいくつかお知らせいただけますでしょうか。',
@@ -98,6 +101,13 @@ export const ja = {
     mentoring: '今後の進路についてご質問がございましたら、いつでもご連絡ください。',
     technical: '技術的な点について、改めて意見交換のお時間をいただけますと幸いです。',
     policy: '現場の視点がお役に立つようでしたら、喜んでご協力いたします。',
+  },
+  remark: {
+    customer: '日頃のご愛顧に、改めて感謝申し上げます。',
+    jobSearch: '貴社でのお仕事に大変関心を持っております。',
+    candidate: '弊社の募集職種につきましても、喜んでご説明いたします。',
+    pitch: '投資家としてのご意見は大変貴重です。弊社の進捗も折に触れてご報告できれば幸いです。',
+    dealFlow: '貴社の今後のご発展を楽しみにしております。',
   },
   reconnect: {
     subject: ['ご無沙汰しております[（{senderCompany}）]', '近況のお伺い[（{senderCompany}）]'],

@@ -17,7 +17,8 @@ export const ko = {
     distant: '예전에',
   },
   subject: {
-    topic: ['{topic} 관련하여 연락드립니다', '{event}: {topic} 관련'],
+    eventTopic: '{event}: {topic} 관련',
+    topic: '{topic} 관련하여 연락드립니다',
     first: ['[{atEvent} ]만나 뵙게 되어 반가웠습니다', '[{atEvent} ]인사드린 {senderName}입니다'],
     repeat: '[{atEvent} ]다시 뵙게 되어 반가웠습니다',
     unmet: '인사드립니다',
@@ -53,7 +54,8 @@ export const ko = {
     promise: ['약속드린 대로 {step}.', '말씀드린 대로 {step}.'],
     proposal: '말씀 나눈 대로 {step}.',
     sentence: '말씀드린 대로 {step}.',
-    note: '다음 단계는 “{step}” 건으로 메모해 두었습니다.',
+    note: '다음 단계로 메모해 둔 내용은 “{step}”입니다.',
+    datedNote: '당시 다음 단계로 메모해 둔 내용은 “{step}”입니다.',
   },
   ask: {
     schedule: '편하신 일정을 알려 주시겠습니까?',
@@ -89,6 +91,13 @@ export const ko = {
     mentoring: '진로와 관련해 궁금한 점이 생기면 언제든 연락 주십시오.',
     technical: '기술적인 부분을 더 깊이 논의하고 싶습니다. 잠시 통화 가능하실까요?',
     policy: '현장의 의견이 업무에 도움이 된다면 기꺼이 협조하겠습니다.',
+  },
+  remark: {
+    customer: '늘 믿고 함께해 주셔서 고맙습니다.',
+    jobSearch: '[{company}의 ]채용 기회에 관심이 많습니다.',
+    candidate: '저희 채용 직무에 대해서도 기꺼이 안내해 드리겠습니다.',
+    pitch: '투자자로서 주시는 의견을 소중히 여기며, 저희 진행 상황도 꾸준히 공유드리고 싶습니다.',
+    dealFlow: '앞으로의 성장을 기대하겠습니다.',
   },
   reconnect: {
     subject: ['오랜만에 인사드립니다', '안부 여쭙니다'],

@@ -6,7 +6,7 @@ export const pt = {
   anonymousGreeting: 'Olá,',
   closing: { warm: [], formal: 'Fico à disposição.' },
   signOff: {
-    warm: ['Um abraço,', 'Cordialmente,'],
+    warm: ['Saudações,', 'Cordialmente,'],
     formal: 'Atenciosamente,',
     brief: 'Até breve,',
   },
@@ -20,7 +20,8 @@ export const pt = {
     distant: 'há algum tempo',
   },
   subject: {
-    topic: ['Nossa conversa sobre {topic}', '{event}: {topic}'],
+    eventTopic: '{event}: {topic}',
+    topic: 'Nossa conversa: {topic}',
     first: ['Nossa conversa[ {atEvent}]', 'Foi um prazer conhecer você[ {atEvent}]'],
     repeat: 'Foi um prazer rever você[ {atEvent}]',
     unmet: 'Contato[ de {senderName}]',
@@ -47,7 +48,7 @@ export const pt = {
   },
   topic: {
     phrase: [
-      'Achei muito interessante a nossa conversa sobre {topic}.',
+      'Foi muito útil a nossa conversa sobre {topic}.',
       'Agradeço pelo tempo que dedicou à nossa conversa sobre {topic}.',
     ],
     recipientStatement: 'Lembro que comentou que {topic}.',
@@ -60,6 +61,7 @@ export const pt = {
     sentence: 'Conforme combinamos, {step}.',
     recipientAction: 'Pelo que conversamos, {step}.',
     note: 'Como próximo passo, anotei: {step}.',
+    datedNote: 'Na ocasião, anotei como próximo passo: “{step}”.',
   },
   ask: {
     schedule: 'Quando seria melhor para você?',
@@ -101,6 +103,14 @@ export const pt = {
     mentoring: 'Se surgirem dúvidas sobre os seus próximos passos, escreva quando quiser.',
     technical: 'Gostaria de aprofundar a parte técnica. Teria tempo para uma conversa rápida?',
     policy: 'Se uma visão prática for útil ao seu trabalho, terei prazer em contribuir.',
+  },
+  remark: {
+    customer: 'Agradeço, como sempre, pela confiança.',
+    jobSearch: 'Tenho muito interesse nas oportunidades[ na {company}].',
+    candidate: 'Terei prazer em contar mais sobre as nossas vagas[ na {senderCompany}].',
+    pitch:
+      'Valorizo muito a sua visão de investimento e terei prazer em compartilhar os nossos avanços.',
+    dealFlow: 'Vou acompanhar com interesse os seus avanços[ na {company}].',
   },
   reconnect: {
     subject: ['Retomando o contato', 'Como vão as coisas[ na {company}]?'],

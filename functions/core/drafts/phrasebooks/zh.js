@@ -16,7 +16,8 @@ export const zh = {
     distant: '此前',
   },
   subject: {
-    topic: ['关于{topic}的后续沟通', '{event}：{topic}'],
+    eventTopic: '{event}：{topic}',
+    topic: '关于{topic}的后续沟通',
     first: ['很高兴[{atEvent}]认识您', '感谢您[{atEvent}]的交流'],
     repeat: '很高兴[{atEvent}]再次见到您',
     unmet: '[来自{senderName}的]问候',
@@ -38,10 +39,10 @@ export const zh = {
     conference: '希望此次会议让您有所收获。',
   },
   topic: {
-    phrase: ['我们关于{topic}的交流让我很受启发。', '感谢您抽空与我探讨{topic}。'],
+    phrase: ['感谢您就{topic}与我交流。', '感谢您抽空与我探讨{topic}。'],
     recipientStatement: '记得交流中您提到，{topic}。',
     question: '我一直在思考我们聊到的问题：{topic}？',
-    note: '交流中我记下了这一点：{topic}。',
+    note: '我们当时聊到：{topic}。',
   },
   step: {
     promise: ['按照约定，我会{step}。', '如之前所说，我会{step}。'],
@@ -49,6 +50,7 @@ export const zh = {
     sentence: '按照约定，{step}。',
     recipientAction: '根据我们的沟通，{step}。',
     note: '下一步安排我已记下：{step}。',
+    datedNote: '当时我记下的下一步是：“{step}”。',
   },
   ask: {
     schedule: '请问您什么时间方便？',
@@ -80,6 +82,13 @@ export const zh = {
     mentoring: '规划下一步时如有疑问，欢迎随时来信。',
     technical: '希望与您深入交流技术细节，不知是否方便简短通个电话？',
     policy: '如果一线的实践经验对您的工作有帮助，我很乐意分享。',
+  },
+  remark: {
+    customer: '感谢您一直以来的信任与支持。',
+    jobSearch: '我对贵公司的工作机会非常感兴趣，期待有机会加入。',
+    candidate: '如您想进一步了解我们的岗位，我很乐意为您介绍。',
+    pitch: '非常看重您从投资角度给出的意见，也很乐意向您同步我们的进展。',
+    dealFlow: '期待看到贵公司的新进展。',
   },
   reconnect: {
     subject: ['久未联系，近来可好？', '[来自{senderName}的]问候'],

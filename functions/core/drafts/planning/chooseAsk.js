@@ -1,5 +1,6 @@
 const SELLER_ROLES = ['sales', 'founder', 'executive'];
 const FUNDRAISER_ROLES = ['founder', 'executive'];
+const REMARK_KEYS = ['customer', 'jobSearch', 'candidate', 'pitch', 'dealFlow'];
 
 function chooseHiringAsk({ contactRole, senderRole, eventKind, noteIntent }) {
   const isCareerFair = eventKind === 'careerFair';
@@ -36,32 +37,45 @@ function chooseRoleAsk({ contactRole, senderRole, isRepeatMeeting }) {
   return contactRole === 'technical' ? 'technical' : null;
 }
 
-// An agreed next step makes these general requests for a call redundant.
-const GENERAL_ASKS = ['prospect', 'catchUp', 'market', 'technical', 'continue'];
-
-/**
- * Chooses the mail's one request: a key of a phrasebook's `ask`, or null for none. The next step
- * takes precedence, then the private notes, then the two roles and the kind of event.
- */
-export function chooseAsk(situation) {
-  const { steps, noteIntent } = situation;
-  const hasOutcome = (outcome) => steps.some((step) => step.outcome === outcome);
-
-  if (hasOutcome('complete')) return null;
-  const stepAsk = ['confirm', 'schedule', 'anticipate', 'plan', 'jobSearch', 'awaitReply'].find(
-    hasOutcome,
-  );
-  if (stepAsk) return stepAsk;
-
-  if (noteIntent === 'lowInterest') return 'stayInTouch';
-  if (noteIntent === 'pricing' && hasOutcome('review')) return 'review';
-  if (['demo', 'pricing', 'customer', 'partnership'].includes(noteIntent)) return noteIntent;
-
-  const ask =
+function chooseAudienceAsk(situation) {
+  if (situation.steps.some(({ outcome }) => outcome === 'jobSearch')) return 'jobSearch';
+  if (situation.isCustomer) return 'customer';
+  return (
     chooseHiringAsk(situation) ??
     chooseInvestmentAsk(situation) ??
     chooseRoleAsk(situation) ??
-    'continue';
-  if (steps.length === 0 || !GENERAL_ASKS.includes(ask)) return ask;
-  return hasOutcome('review') ? 'review' : 'awaitReply';
+    'continue'
+  );
+}
+
+function chooseNoteAsk({ noteIntent }, audienceAsk) {
+  if (['jobSearch', 'advice', 'mentoring'].includes(audienceAsk)) return null;
+  if (noteIntent === 'lowInterest') return 'stayInTouch';
+  if (noteIntent === 'hiring') return audienceAsk === 'hiring' ? 'hiring' : null;
+  return ['demo', 'pricing', 'partnership'].includes(noteIntent) ? noteIntent : null;
+}
+
+function chooseStepAsk({ steps, stepIntent }, { noteAsk, remark }) {
+  const hasOutcome = (outcome) => steps.some((step) => step.outcome === outcome);
+  if (hasOutcome('complete')) return null;
+  const meetingAsk = ['confirm', 'schedule', 'anticipate', 'plan'].find(hasOutcome);
+  if (meetingAsk) return meetingAsk;
+  if (noteAsk && ![stepIntent, 'stayInTouch'].includes(noteAsk)) return noteAsk;
+  if (hasOutcome('review')) return 'review';
+  return remark ? null : 'awaitReply';
+}
+
+/**
+ * Chooses how a mail ends: keys of a phrasebook's `ask` and `remark`, each of which may be null.
+ * `ask` is the only request. The next step decides it, else the private notes, else the two roles
+ * and the kind of event. When the roles do not decide `ask`, `remark` acknowledges the relationship.
+ */
+export function chooseAsk(situation) {
+  const audienceAsk = chooseAudienceAsk(situation);
+  const noteAsk = chooseNoteAsk(situation, audienceAsk);
+  const remark = REMARK_KEYS.includes(audienceAsk) ? audienceAsk : null;
+  if (situation.steps.length > 0) {
+    return { ask: chooseStepAsk(situation, { noteAsk, remark }), remark };
+  }
+  return noteAsk ? { ask: noteAsk, remark } : { ask: audienceAsk, remark: null };
 }

@@ -1,6 +1,9 @@
 import { createTermPattern, findMatchingKey } from '../patterns.js';
 
 const EVENT_PATTERNS = {
+  appointment:
+    createTermPattern(`^(?:(?:customer|client|site|office|plant|factory|sales|on-?site) )?(?:visit|meeting|call),
+    ^qbr, ^(?:kunden)?(?:besuch|termin), ^visit[ae], ^r[eé]uni(?:[oó]n|ão), 拜访, 訪問, 방문, ^زيارة, ^ביקור`),
   careerFair: createTermPattern(`careers?, jobs? (?:fair|expo|day), recruit\\w*, hiring,
     (?:graduate|grad|internship|talent) (?:fair|day|expo), karriere\\w*, jobmesse, absolventen\\w*,
     firmenkontakt\\w*, empleo, emploi, carrières?, carreiras?, empregos?, 招聘, 双选会, 就職, 転職,

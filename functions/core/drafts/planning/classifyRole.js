@@ -15,8 +15,9 @@ const TITLE_PATTERNS = {
     גיוס, משאבי אנוש`),
   investor:
     createTermPattern(`investor(?! relations), investorin, vc, venture (?:partner|capital\\w*),
-    general partner, angel, investment (?:manager|director|partner|associate|analyst|principal|officer),
-    inversor\\w*, inversionista, investisseu\\w+, investidor\\w*, investit(?:ore|rice), 投资, 投資,
+    general partner, angel, investment (?:manager(?:in)?|director|partner|associate|analyst|principal|officer),
+    inversor\\w*, de inversi[oó]n\\w*,
+    d.investissements?, de investimentos?, inversionista, investisseu\\w+, investidor\\w*, investit(?:ore|rice), 投资, 投資,
     투자, 심사역, निवेशक, مستثمر, משקיע`),
   press: createTermPattern(`journalist\\w*, reporter\\w*, editor, correspondent, columnist,
     podcast\\w*, blogger, (?:staff|senior|contributing|freelance) writer, periodista,
@@ -50,10 +51,13 @@ const TITLE_PATTERNS = {
     总经理, 代表取締役, 대표, الرئيس التنفيذي, מנכ`),
 };
 
-const FUND_NAME = createTermPattern('capital, ventures?, vc, fund, equity, investments?, angels');
-const FUND_TITLE = createTermPattern(
-  'partner, principal$, associate$, analyst$, managing director',
-);
+const FUND_NAME =
+  createTermPattern(`capital, ventures?, vc, fund, equity, invest(?:ments?)?, angels,
+  sequoia, accel, a16z, andreessen, greylock, lightspeed, kleiner, bessemer, atomico, balderton,
+  northzone, partech, earlybird, y combinator, softbank, family office, 资本, 创投, キャピタル, ベンチャーズ, 벤처스`);
+const FUND_TITLE =
+  createTermPattern(`partner(?:in)?, principal$, associate$, analyst$, scout, [gl]p,
+  managing director, s[oó]ci[oa], associée?, 合伙人, パートナー, 파트너, पार्टनर, شريك, שות[ףפ]`);
 
 /** Returns the role that a card's `title` and `company` indicate, or null. */
 export function classifyRole({ title, company }) {

@@ -13,16 +13,24 @@ function getPeriod(elapsedDays, elapsedWeeks) {
   return elapsedDays <= MAX_NAMED_MONTH_DAYS ? 'month' : 'distant';
 }
 
+/** Returns the UTC offset of an ISO `time`, in milliseconds. */
+function getUtcOffset(time) {
+  return Date.parse(time.replace(/[+-]\d\d:\d\d$/, 'Z')) - Date.parse(time);
+}
+
 /**
  * Measures the time since a meeting in calendar days and Monday-based weeks of `timeZone`. Without
- * `timeZone`, each ISO string's own offset applies. `date` is the meeting's day at 00:00 UTC.
+ * `timeZone`, the offset of `meetingTime` applies. `date` is the meeting's day at 00:00 UTC.
  */
 export function getRecency({ meetingTime, currentTime, timeZone }) {
   if (!Date.parse(meetingTime) || !Date.parse(currentTime)) return UNKNOWN_RECENCY;
 
-  const [meetingDay, today] = [meetingTime, currentTime].map((time) =>
-    timeZone && time.includes('T') ? getCalendarDate(new Date(time), timeZone) : time.slice(0, 10),
-  );
+  const [meetingDay, today] = [meetingTime, currentTime].map((time) => {
+    if (!time.includes('T')) return time;
+    return timeZone
+      ? getCalendarDate(new Date(time), timeZone)
+      : new Date(Date.parse(time) + getUtcOffset(meetingTime)).toISOString().slice(0, 10);
+  });
   const elapsedDays = countDaysBetween(meetingDay, today);
   if (elapsedDays < 0) return UNKNOWN_RECENCY;
 

@@ -3,14 +3,28 @@ import { normalizeNoteText } from '../grammars/normalizeNoteText.js';
 import { chooseAsk } from './chooseAsk.js';
 import { classifyEvent } from './classifyEvent.js';
 import { classifyRole } from './classifyRole.js';
-import { detectNoteIntent } from './detectNoteIntent.js';
+import { detectNoteHistory, detectNoteIntent } from './detectNoteIntent.js';
 import { getRecency } from './getRecency.js';
 
-function getRelationship({ contact, meeting, event, isRepeatMeeting }, noteIntent) {
+const MAX_EVENT_DAYS = 4;
+
+function getRelationship({ contact, meeting, event, isRepeatMeeting }, history) {
   if (contact.source === 'import' && !meeting && !event && !contact.metAt) return 'unmet';
   const hasEarlierMeeting =
-    Boolean(contact.metAt && meeting?.at) && getElapsedDays(contact.metAt, meeting.at) > 7;
-  return (isRepeatMeeting ?? hasEarlierMeeting) || noteIntent === 'customer' ? 'repeat' : 'first';
+    Boolean(contact.metAt && meeting?.at) &&
+    getElapsedDays(contact.metAt, meeting.at) > MAX_EVENT_DAYS;
+  return (isRepeatMeeting ?? hasEarlierMeeting) || history ? 'repeat' : 'first';
+}
+
+function detectIntents({ contact, meeting }) {
+  const [noteIntent, topicIntent, stepIntent] = [
+    contact.notes,
+    meeting?.topic,
+    meeting?.nextStep,
+  ].map(detectNoteIntent);
+  // A refusal in any field rules out a sales or investment request.
+  const hasRefusal = [topicIntent, stepIntent].includes('lowInterest');
+  return { noteIntent: hasRefusal ? 'lowInterest' : noteIntent, stepIntent };
 }
 
 /** Returns when the meeting was and its topics, as `grammar` parses them for the recipient `name`. */
@@ -30,17 +44,18 @@ export function planFollowUp(input, { grammar, name }) {
   const { recency, topics } = describeMeeting(input, { grammar, name });
   const stepText = normalizeNoteText(input.meeting?.nextStep);
   const steps = stepText ? grammar.parseNextStep(stepText, { name, recency }) : [];
-  const noteIntent = detectNoteIntent(input.contact.notes);
-  const relationship = getRelationship(input, noteIntent);
+  const history = detectNoteHistory(input.contact.notes);
+  const relationship = getRelationship(input, history);
   const eventKind = classifyEvent(input.event);
-  const ask = chooseAsk({
+  const { ask, remark } = chooseAsk({
+    ...detectIntents(input),
     steps,
-    noteIntent,
+    isCustomer: history === 'customer',
     eventKind,
     contactRole: classifyRole(input.contact),
     senderRole: classifyRole(input.sender ?? {}),
     isRepeatMeeting: relationship === 'repeat',
   });
   const isLate = ['month', 'distant'].includes(recency.period);
-  return { recency, isLate, relationship, eventKind, topics, steps, ask };
+  return { recency, isLate, relationship, eventKind, topics, steps, ask, remark };
 }

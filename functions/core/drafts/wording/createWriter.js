@@ -6,12 +6,14 @@ import upperFirst from 'lodash/upperFirst.js';
 import { resolveLanguage } from '../../languages.js';
 import { GRAMMARS } from '../grammars/index.js';
 import { PHRASEBOOKS } from '../phrasebooks/index.js';
+import { classifyEvent } from '../planning/classifyEvent.js';
 import { getCalendarNames } from './getCalendarNames.js';
 import { parsePersonName } from './parsePersonName.js';
 import { renderTemplate } from './renderTemplate.js';
 import { shortenCompanyName } from './shortenCompanyName.js';
 
 const HASH_MODULUS = 1000003;
+const GIVEN_NAME_HONORIFIC = /^(?:Sir|Dame|[دم]\.)$/;
 
 function toSingleLine(text) {
   return (text ?? '').replace(/\s+/g, ' ').trim();
@@ -24,8 +26,12 @@ function hashText(text) {
 /** Returns the template values that describe one contact and the event where they were met. */
 export function getContactValues({ contact, event }, grammar) {
   const { fullName, givenName, familyName, honorific } = parsePersonName(contact.fullName);
-  const titledName = honorific && familyName && `${honorific} ${familyName}`;
-  const eventName = toSingleLine(event?.name);
+  const titledName =
+    honorific &&
+    familyName &&
+    `${honorific} ${GIVEN_NAME_HONORIFIC.test(honorific) ? givenName : familyName}`;
+  // "Customer visit Bosch" is the sender's own label, not a name that the recipient knows.
+  const eventName = classifyEvent(event) === 'appointment' ? '' : toSingleLine(event?.name);
   return {
     name: titledName || givenName,
     formalName: titledName || fullName,
@@ -112,5 +118,5 @@ export function createWriter({ contact, event, sender, locale, tone = 'warm', va
     return { subject: upperFirst(subject), body: joinParts(blocks, '\n\n') };
   }
 
-  return { grammar, renderPhrase, renderClauses, renderTime, renderMail };
+  return { grammar, baseValues, renderPhrase, renderClauses, renderTime, renderMail };
 }

@@ -1,13 +1,38 @@
-import { createPrefixPattern, joinAlternatives, splitTerms } from '../patterns.js';
+import { createPrefixPattern, findMatchingKey, joinAlternatives, splitTerms } from '../patterns.js';
 
 const HONORIFICS = new RegExp(
   `^(?:${joinAlternatives(`prof, professor, dr, dra, doctor, dott, ssa, mr, mrs, ms, mx, miss, herr,
-    frau, sr, sra, mme, ing, eng, dipl, mag, lic, avv, med, rer, nat, डॉ, د`)}(?:\\.[ -]?|[ -]))+`,
+    frau, sr, sra, mme, ing, eng, dipl, mag, lic, avv, med, rer, nat, sir, dame, lord, rev, hon, capt, col, madame,
+    monsieur, srta, sig, sig\\.ra, arch, arq, डॉ, श्री, श्रीमती, सुश्री, د, م, أ, (?:ال)?دكتورة?,
+    (?:ال)?مهندسة?, (?:ال)?أستاذة?, السيدة, ד["״]ר, עו["״]ד, פרופ['׳]?, מר, גב['׳]`)}(?:\\.[ -]?|[ -]))+`,
   'i',
 );
+// The honorifics that a greeting repeats, in order of precedence.
+const SPOKEN_HONORIFICS = {
+  'Prof.': /prof/i,
+  'Dra.': /\bdra\b/i,
+  'Dr.': /\b(?:dr|doctor)\b/i,
+  'Dott.ssa': /dott\.? ?ssa/i,
+  'Dott.': /dott/i,
+  'Avv.': /\bavv\b/i,
+  'Rev.': /\brev\b/i,
+  'Mr.': /\bmr\b/i,
+  'Mrs.': /\bmrs\b/i,
+  'Ms.': /\bms\b/i,
+  'Mx.': /\bmx\b/i,
+  'Sr.': /\bsr\b/i,
+  'Sra.': /\bsra\b/i,
+  Madame: /mme|madame/i,
+  Monsieur: /monsieur/i,
+  Sir: /\bsir\b/i,
+  Dame: /\bdame\b/i,
+  'د.': /^د[. ]|دكتور/,
+  'م.': /^م[. ]|مهندس/,
+  'ד"ר': /^ד["״]ר/,
+};
 const POST_NOMINALS = new RegExp(
   `[, ]+${joinAlternatives(`Ph\\.? ?D, PHD, M\\.?D, MBA, M\\.?Sc, B\\.?Sc, CPA, CFA, PMP, P\\.?Eng,
-    P\\.E, Esq, Jr, Sr, II, III, IV, RN, JD, LL\\.?M, CISSP`)}\\.?(?=,| |$)`,
+    P\\.E, Esq, Jr, Sr, II, III, IV, RN, JD, LL\\.?M, CISSP, MP, MEP, OBE, MBE, CBE, PE, DDS, MPH, SHRM-S?CP, S?PHR`)}\\.?(?=,| |$)`,
   'g',
 );
 const INITIALS = /^(?:[A-Z]\.-?)+$|^[A-Z]$/;
@@ -72,9 +97,8 @@ function findFamilyName(words) {
 }
 
 function findHonorific(prefix) {
-  if (/prof/i.test(prefix)) return 'Prof.';
-  const honorific = prefix.match(/\b(?:dra?|mrs?|ms|mx)\b/i)?.[0];
-  return honorific ? `${capitalizeName(honorific, 0)}.` : '';
+  const germanAddress = findMatchingKey({ Frau: /frau/i, Herr: /herr/i }, prefix);
+  return [germanAddress, findMatchingKey(SPOKEN_HONORIFICS, prefix)].filter(Boolean).join(' ');
 }
 
 /**

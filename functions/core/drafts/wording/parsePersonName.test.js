@@ -3,6 +3,11 @@ import { parsePersonName } from './parsePersonName.js';
 test.each([
   ['Amara Okafor, PhD', { givenName: 'Amara', familyName: 'Okafor', honorific: '' }],
   ['Prof. Dr. Hans Müller', { familyName: 'Müller', honorific: 'Prof.' }],
+  ['Frau Dr. Julia Becker', { familyName: 'Becker', honorific: 'Frau Dr.' }],
+  ['Sir James Dyer', { givenName: 'James', honorific: 'Sir' }],
+  ['Rev. Tim Lovell', { familyName: 'Lovell', honorific: 'Rev.' }],
+  ['م. أحمد الخطيب', { givenName: 'أحمد', honorific: 'م.' }],
+  ['ד"ר מיכל אברהם', { givenName: 'מיכל', honorific: 'ד"ר' }],
   ["MARK O'BRIEN", { fullName: "Mark O'Brien" }],
   ['Okafor, Amara', { fullName: 'Amara Okafor' }],
   ['TANAKA Kenji', { givenName: 'Kenji', familyName: 'Tanaka' }],

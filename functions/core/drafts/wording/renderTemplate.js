@@ -1,7 +1,7 @@
 const PLACEHOLDER = /\{(\w+)\}/g;
 const OPTIONAL_SEGMENT = /\[([^\]]*)\]/g;
-// A value such as "Smith & Co." brings its own period to the end of a sentence.
-const DOUBLED_PERIOD = /(?<!\.)\.\.(?= |$)/g;
+// A value such as "Smith & Co." or "on-prem?" brings its own mark to the end of a sentence.
+const REDUNDANT_PERIOD = /(?<=[^.]\.|[?!])\.(?= |$)/g;
 
 function hasAllValues(template, values) {
   return [...template.matchAll(PLACEHOLDER)].every(([, key]) => values[key]);
@@ -18,5 +18,5 @@ export function renderTemplate(template, values) {
   if (!hasAllValues(requiredTemplate, values)) return null;
   return requiredTemplate
     .replace(PLACEHOLDER, (match, key) => values[key])
-    .replace(DOUBLED_PERIOD, '.');
+    .replace(REDUNDANT_PERIOD, '');
 }

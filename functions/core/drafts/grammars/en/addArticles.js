@@ -3,6 +3,7 @@ import {
   AUXILIARY,
   DEFINITE_NOUN,
   DETERMINER,
+  MASS_NOUN,
   MEETING_NOUN,
   NEW_DOCUMENT,
   PERSONAL_DOCUMENT,
@@ -25,36 +26,63 @@ const INDEFINITE_HEAD = createHeadPattern(
     partner, deal, decision, discount, unit`),
 );
 const MEAL_HEAD = createHeadPattern('(?:coffee|lunch|dinner|breakfast|drinks|beers?)');
-const BARE_SINGULAR = /^(?:[a-z-]+ ){1,2}[a-z]+(?<!s|ing|ly|tion|data|feedback)$/;
-const TENTATIVE_PHRASE = /^(?:possible|potential|joint|paid|free|quick|short) .*[^s]$/;
+// A last word that is complete without an article: a plural, a mass noun, an adverb or a name.
+const COMPLETE_HEAD = createHeadPattern(
+  joinAlternatives(`\\S*s, \\S+ing, \\S+ly, \\S*[\\d@/.]\\S*, ${MASS_NOUN}, \\S+ed, done, know, ready, touch, front, back, up, out, possible, first,
+    week, month, quarter, year, morning, afternoon, evening, spring, summer, autumn, fall, winter, together`),
+);
+const UNCOUNTABLE_SENSE = /^(?:industry|product|review|budget|code|video)$|training$/;
+const NO_ARTICLE_BOUNDARY = new RegExp(
+  `^ (?:${TIME_WORD}|and|or|by|via|per|of|that|I|we|you|when|once|if|so)$`,
+);
+const NAME_HEAD = /(?:^| )[A-Z]\S*$/;
+const TENTATIVE_PHRASE =
+  /^(?:possible|potential|joint|paid|free|quick|short|second|third|\d+[ -](?:day|week|month|year)) .*[^s]$/;
 const DETERMINED_PHRASE = new RegExp(
   `(?:^| )(?:${DETERMINER}|${AUXILIARY}|you|me|us|it|I|we|how|what|why|whether|if)(?: |$)|'s |^\\d+ .*s$`,
 );
 const PHRASE_BOUNDARY = new RegExp(
-  `((?:^| )(?:${PREPOSITION}|${TIME_WORD}|and|or|that|so|if|I|we|you|online|internally)(?= |$|,)|[,;:](?= )| \\(| [-–—](?= ))`,
+  `((?:^| )(?:${PREPOSITION}|${TIME_WORD}|and|or|that|so|if|I|we|you|online|internally)(?= |$|,)| \\d+[/:]\\d+|[,;:](?= )| \\(| [-–—](?= ))`,
 );
 const VERB_GROUP = new RegExp(
   `^(?:(?:also|just|then|\\w+(?<!app|rep|supp)ly) )?\\S+(?: and ${VERB}(?= ))?(?: (?:you|me|us)(?= |$))?(?: (?:up|out|over|back|together|through|along|across|off)(?= |$))?`,
 );
+// The object of these verbs already exists: "revise the offer".
+const REVISING_VERB =
+  /^(?:revise|review|update|sign|confirm|check|approve|finali[sz]e|adjust|cancel|extend|renew|resend|reschedule|read|test|discuss|negotiate)\b/;
 const INFINITIVE = new RegExp(`^ (?!(?:demo|test|pitch) (?!you|it|the))${VERB} `);
 
-function chooseArticle(phrase, possessive) {
+/** Tells whether the noun `phrase` may need an article that it lacks. */
+export function isBareSingular(phrase) {
+  return (
+    Boolean(phrase) &&
+    ![COMPLETE_HEAD, NAME_HEAD, DETERMINED_PHRASE].some((pattern) => pattern.test(phrase))
+  );
+}
+
+function chooseArticle(phrase, { possessive = '', isIndefinite = false }) {
   const indefiniteArticle = /^(?:[aeio]|u(?!s[ae]|ni)|hour|8|[AEFHILMNORSX][A-Z]|[AEIO])/.test(
     phrase,
   )
     ? 'an'
     : 'a';
   if (PERSONAL_HEAD.test(phrase)) return possessive;
-  if (MEAL_HEAD.test(phrase)) return '';
-  if (DEFINITE_HEAD.test(phrase)) return TENTATIVE_PHRASE.test(phrase) ? indefiniteArticle : 'the';
-  return INDEFINITE_HEAD.test(phrase) ? indefiniteArticle : '';
+  if (MEAL_HEAD.test(phrase) || UNCOUNTABLE_SENSE.test(phrase)) return '';
+  if (/^(?:full|whole|entire|same) (?!time|stack)/.test(phrase)) return 'the';
+  if (DEFINITE_HEAD.test(phrase))
+    return (isIndefinite && !phrase.endsWith('s')) || TENTATIVE_PHRASE.test(phrase)
+      ? indefiniteArticle
+      : 'the';
+  return INDEFINITE_HEAD.test(phrase) || /^(?:possible|potential) .*(?<!s|ing)$/.test(phrase)
+    ? indefiniteArticle
+    : '';
 }
 
-function addArticle(segment, possessive) {
+function addArticle(segment, options) {
   const phrase = segment.trim();
   const isBareNounPhrase =
     !DETERMINED_PHRASE.test(phrase) && phrase.split(' ').length <= MAX_NOUN_PHRASE_WORD_COUNT;
-  const article = isBareNounPhrase ? chooseArticle(phrase, possessive) : '';
+  const article = isBareNounPhrase ? chooseArticle(phrase, options) : '';
   return article ? segment.replace(/^ ?/, (space) => `${space}${article} `) : segment;
 }
 
@@ -65,9 +93,10 @@ export function getLeadingPhrase(text) {
 
 /**
  * Restores the articles that notes omit, for known nouns only: "quote for pilot" gives "a quote for
- * the pilot". `possessive` is the determiner of personal documents such as a CV.
+ * the pilot". `options.possessive` is the determiner of personal documents such as a CV, and
+ * `options.isIndefinite` selects "a" for every singular noun.
  */
-export function addArticles(text, possessive = '') {
+export function addArticles(text, options = {}) {
   const segments = text.split(PHRASE_BOUNDARY);
   return segments
     .map((segment, index) => {
@@ -81,7 +110,7 @@ export function addArticles(text, possessive = '') {
       if (isBoundary || isModified || sharesDeterminer || isInfinitive) return segment;
 
       const verb = boundary === 'to' ? (segment.match(INFINITIVE)?.[0] ?? '') : '';
-      return verb + addArticle(segment.slice(verb.length), possessive);
+      return verb + addArticle(segment.slice(verb.length), options);
     })
     .join('');
 }
@@ -90,9 +119,25 @@ export function addArticles(text, possessive = '') {
 export function addObjectArticles(verbPhrase, possessive) {
   const [verbGroup] = verbPhrase.match(VERB_GROUP);
   const isDelivery = /^(?:send|e-?mail|share|submit|upload)/.test(verbGroup);
-  const object = addArticles(verbPhrase.slice(verbGroup.length), isDelivery ? possessive : 'the');
-  const head = getLeadingPhrase(object);
+  const object = addArticles(verbPhrase.slice(verbGroup.length), {
+    possessive: isDelivery ? possessive : 'the',
+  });
+  if (REVISING_VERB.test(verbGroup) && !/ an? /.test(verbPhrase)) {
+    return verbGroup + object.replace(/^ an? /, ' the ');
+  }
   // Whatever is sent was named in the conversation, so an unknown singular noun is definite.
-  const isBareSingular = BARE_SINGULAR.test(head) && !DETERMINED_PHRASE.test(head);
-  return isDelivery && isBareSingular ? `${verbGroup} the${object}` : verbGroup + object;
+  const needsArticle = isDelivery && isBareSingular(getLeadingPhrase(object));
+  return needsArticle ? `${verbGroup} the${object}` : verbGroup + object;
+}
+
+/** Tells whether `verbPhrase` still lacks an article, so that it cannot be part of a sentence. */
+export function hasBareSingular(verbPhrase) {
+  const segments = verbPhrase.replace(VERB_GROUP, '').split(PHRASE_BOUNDARY);
+  return segments.some(
+    (segment, index) =>
+      index % 2 === 0 &&
+      !NO_ARTICLE_BOUNDARY.test(segments[index - 1]) &&
+      !(segments[index - 1] === ' to' && new RegExp(`^ ${VERB}$`).test(segment)) &&
+      isBareSingular(segment.trim()),
+  );
 }

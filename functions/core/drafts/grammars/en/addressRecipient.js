@@ -36,7 +36,8 @@ export function conjugateForYou(verb) {
 function replaceName(text, { fullName, givenName, familyName }) {
   if (!givenName) return text;
   const [full, given, family] = [fullName, givenName, familyName].map(escapeRegExp);
-  const name = `(?:(?:Dr|Prof|Mr|Mrs|Ms)\\.? ${family}|${full}|${given})`;
+  // Where the order of a name is uncertain, `givenName` holds all of its words.
+  const name = `(?:(?:Dr|Prof|Mr|Mrs|Ms)\\.? ${family}|${full}|${given.replace(/ /g, '|')})`;
   // The lookarounds exclude a month ("in May") and another person with the same given name.
   const mention = `(?<=^| )(?<!\\b(?:in|by|until|early|late|mid|of|colleague) )${name}`;
   return applyRewrites(text, [
@@ -79,7 +80,11 @@ const SINGULAR_REWRITES = [
 ];
 
 const PLURAL_REWRITES = [
-  [/\bthey\b/gi, () => 'you'],
+  // In "send the samples once they arrive", the pronoun refers to things.
+  [
+    /\bthey\b(?!(?:'re| are) (?:ready|in\b(?! \w)|out|back in stock|final|done|published|approved|signed)| (?:arrive|close|ship|land|come (?:in|out|back))(?:$|[,;.]))/gi,
+    () => 'you',
+  ],
   [/(?<!s and \w+ )\bthem\b/gi, () => 'you'],
   [/\btheir(s?)\b/gi, (suffix) => `your${suffix}`],
 ];

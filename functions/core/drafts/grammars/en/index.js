@@ -1,3 +1,5 @@
+import lowerFirst from 'lodash/lowerFirst.js';
+
 import { joinAlternatives } from '../../patterns.js';
 import { parseNextStep } from './parseNextStep.js';
 import { parseTopic } from './parseTopic.js';
@@ -12,9 +14,11 @@ const DESCRIPTIVE_NAME = new RegExp(
   `(?: ${EVENT_NOUN}| .+ (?:summit|expo))(?: (?:on|of|for) .+)?(?: '?\\d+)?$`,
   'i',
 );
+const MEAL_NAME = /^(?:coffee|breakfast|lunch|dinner|drinks)(?:$| (?:at|in|with) )/i;
 const DETERMINED_NAME = /^(?:the|an?|our|my) |^\S+['’]s /i;
 
 function formatEventPhrase(eventName) {
+  if (MEAL_NAME.test(eventName)) return `over ${lowerFirst(eventName)}`;
   const needsArticle = DESCRIPTIVE_NAME.test(eventName) && !DETERMINED_NAME.test(eventName);
   return needsArticle ? `at the ${eventName}` : `at ${eventName}`;
 }

@@ -5,17 +5,28 @@ import { joinAlternatives } from '../../patterns.js';
 export const DELIVERY_VERB = joinAlternatives(`send over, send through, send across, send, resend,
   share, e-?mail, mail, forward, ship, provide, put together, prepare, draft, write up, pass on`);
 
-export const VERB = joinAlternatives(`${DELIVERY_VERB}, add, answer, apply, arrange, ask, attend,
-  book, bring, build, buy, calculate, call, catch, chase, chat, check, circle, co-\\w+, collaborate, come, compare,
-  complete, confirm, connect, consider, contact, continue, coordinate, create, decide, deliver,
-  demo, dig, discuss, do, double-check, drop, estimate, evaluate, explain, explore, figure, fill,
-  finali[sz]e, find, finish, fix, follow, get, give, go, grab, have, help, hop, host, intro,
-  introduce, investigate, invite, join, jump, keep, kick, let, line, look, loop, make, meet,
-  message, nominate, offer, order, organi[sz]e, outline, pass, phone, pick, ping, pitch, plan, point,
-  post, present, propose, pull, put, quote, raise, reach, read, recommend, reconnect, refer,
-  register, remind, reply, reserve, respond, return, review, revisit, revise, ring, run, schedule,
-  scope, see, set, show, sign, sketch, sort, speak, start, stay, stop, submit, suggest, sync, take,
-  talk, tell, test, text, think, touch, try, update, upload, verify, visit, walk, work, write`);
+/** Verbs that are not also nouns, so that any of their forms indicates a clause. */
+export const UNAMBIGUOUS_VERB =
+  joinAlternatives(`accept, acquire, add, adjust, agree, allow, analyze,
+  announce, apologi[sz]e, apply, approve, arrive, ask, assess, attach, attend, become, begin, believe, bring,
+  buy, cancel, choose, clarify, close, collect, come, confirm, consider, continue, create, decide,
+  define, deliver, depend, deploy, develop, enable, enjoy, enter, escalate, evaluate, expand, expect,
+  expedite, expire, explain, explore, extend, fail, feel, find, get, give, grow, happen, hate, identify,
+  implement, improve, install, integrate, invest, join, keep, know, learn, lose, maintain, make,
+  manage, migrate, negotiate, notify, operate, oversee, prefer, produce, publish, receive, reduce,
+  rely, remove, renew, replace, require, reschedule, resolve, retire, rewrite, save, say, seek, sell, send, serve,
+  solve, speak, suggest, tailor, take, teach, tell, think, understand, validate, want, write`);
+
+export const VERB = joinAlternatives(`${DELIVERY_VERB}, ${UNAMBIGUOUS_VERB},
+  answer, arrange, book, build, calculate, call, catch, chase, chat, check, circle, co-\\w+,
+  collaborate, compare, complete, connect, contact, coordinate, demo, dig, discuss, do,
+  double-check, drop, estimate, figure, fill, finali[sz]e, finish, fix, follow, go, grab, have,
+  help, hop, host, intro, introduce, investigate, invite, jump, kick, let, line, look, loop, meet,
+  message, nominate, offer, order, organi[sz]e, outline, pass, phone, pick, ping, pitch, plan,
+  point, post, present, propose, pull, put, quote, raise, reach, read, recommend, reconnect,
+  refer, register, remind, reply, reserve, respond, return, review, revisit, revise, ring, run,
+  schedule, scope, see, set, show, sign, sketch, sort, start, stay, stop, submit, sync, talk,
+  test, text, touch, try, update, upload, verify, visit, walk, work`);
 
 export const MEETING_NOUN = joinAlternatives(`call, meeting, demo, demonstration, coffee, lunch,
   dinner, breakfast, drinks?, beers?, chat, visit, tour, workshop, interview, walk-?through,
@@ -39,7 +50,7 @@ export const EXISTING_DOCUMENT = joinAlternatives(`deck, slides, presentation, r
   metrics, model, roadmap, plan, kit, guide, checklist, template, form, questionnaire, drawings,
   requirements, dataset, repo, code, calculator, analysis, timeline, invoice, brief, PDF, photos?,
   rate card, certificates?, table, forecast, benchmarks?, manual, book, login, key, abstract,
-  chapter, thesis, flyer, menu, schedule, syllabus`);
+  chapter, thesis, flyer, menu, schedule, syllabus, JD, PO, SLA, MSA, DPA, calculation, memo, posting`);
 
 export const DOCUMENT_NOUN = joinAlternatives(`${PERSONAL_DOCUMENT}, ${NEW_DOCUMENT}s?,
   ${EXISTING_DOCUMENT}s?, studies, pricing, prices, information, data, materials?, financials`);
@@ -50,7 +61,17 @@ export const DEFINITE_NOUN = joinAlternatives(`${EXISTING_DOCUMENT}, team, manag
   tender, plant, factory, warehouse, site, facility, lab, office, booth, stand, market, industry,
   sector, platform, product, app, portal, website, system, line, fleet, process, renewal, merger,
   keynote, panel, podcast, webinar, newsletter, campaign, beta, waitlist, upgrade, redesign,
-  audit, blog post, board meeting, budget, conference, holidays, shortage, transition, directive, act, data room, mailing list, dashboard, store, pipeline`);
+  audit, blog post, board meeting, budget, conference, holidays, shortage, transition, directive, act,
+  data room, mailing list, dashboard, store, pipeline, rebrand, story, complaint, order, shipment, outage,
+  deadline, event, course, grant, fellowship, job, vacancy, exhibition, machine, feature, module,
+  library, range, collection, acquisition, review, QBR, C[EFIMOT]O, CISO, recruiter, founder, listing,
+  dissertation, protocol, poster, showroom, clinic, restaurant, launch date, start date`);
+
+export const MASS_NOUN = joinAlternatives(`data, feedback, info, information, documentation, advice,
+  research, content, equipment, software, stock, support, work, time, availability, approval, capacity,
+  material, literature, legal, finance, procurement, management, leadership, production, compliance, security,
+  coffee, lunch, dinner, breakfast, person, detail, scope, delivery, progress, interest, review, signature,
+  reference, evaluation, installation, payment, industry, product, budget, base`);
 
 export const DETERMINER =
   joinAlternatives(`the, an?, my, our, your, his, her, their, its, this, that,
@@ -59,7 +80,7 @@ export const DETERMINER =
 
 export const PREPOSITION = joinAlternatives(`about, across, after, ahead of, around, as, at, before,
   between, by, during, for, from, in, into, of, on, once, over, per, regarding, through, to, under,
-  until, versus, via, when, with, within, without`);
+  until, versus, vs, via, when, with, within, without`);
 
 export const WEEKDAY = '(?:Sun|Mon|Tues|Wednes|Thurs|Fri|Satur)day';
 
@@ -77,4 +98,11 @@ export const AUXILIARY = joinAlternatives(`am, is, are, was, were, has, have, ha
 /** Verbs whose third-person form starts a note about the contact: "needs a new supplier". */
 export const STATE_VERB = joinAlternatives(`want, need, like, love, hate, prefer, think, believe,
   know, use, run, own, manage, lead(?=s? (?:the|an?) ), work(?=s? (?:on|at|in|with|for) ),
-  plan(?=s? to ), hope, expect, struggle, live(?=s? in ), sell, build, make, buy, spend, oversee`);
+  plan(?=s? to ), hope, expect, struggle, live(?=s? in ), sell, build, make, buy, spend, oversee,
+  graduate(?=s (?:in|next|this) ), invest, maintain, teach, write, seek, cover, enjoy, operate, produce`);
+
+/** Gerunds that start a topic as verbs ("replacing the fleet"), not as modifiers ("pricing model"). */
+export const LEADING_GERUND = joinAlternatives(`scaling, growing, moving, replacing, expanding,
+  automating, migrating, reducing, improving, finding, getting, entering, launching, opening, raising,
+  joining, starting, running, setting, switching, upgrading, choosing, electrifying, moderni[sz]ing,
+  selling, extending, renewing, adding, using, making, cutting, integrating, rolling, taking, bringing`);

@@ -6,6 +6,9 @@ import { getCalendarNames } from '../../wording/getCalendarNames.js';
 import { isCommonWord } from './commonWords.js';
 import { AUXILIARY, DETERMINER, PREPOSITION, STATE_VERB, VERB, WEEKDAY } from './lexicon.js';
 
+const MAX_ACRONYM_LENGTH = 4;
+const NAME_PREPOSITION = /^(?:IN|INTO|AT|TO|FROM|WITH)$/;
+
 /** Matches whole tokens only, so that URLs and mail addresses stay unchanged. */
 function createTokenPattern(terms, flags = 'gi') {
   return new RegExp(`(?<=^|[ (])${joinAlternatives(terms)}(?=$|[ ,;:?)']|\\.(?: |$))`, flags);
@@ -19,6 +22,7 @@ function expandCalendarName(abbreviation) {
 
 const SHORTHAND_REWRITES = [
   [createTokenPattern('w/o'), 'without'],
+  [createTokenPattern('w/c'), 'in the week of'],
   [/(?<=^| )(?:w\/ ?|w )/g, 'with '],
   [createTokenPattern('re:?, abt', 'g'), 'about'],
   [createTokenPattern('f/u, fup, followup'), 'follow up'],
@@ -30,10 +34,18 @@ const SHORTHAND_REWRITES = [
   [createTokenPattern('yr'), 'year'],
   [createTokenPattern('mgmt'), 'management'],
   [createTokenPattern('mgr'), 'manager'],
+  [createTokenPattern('acct'), 'account'],
+  [createTokenPattern('appt'), 'appointment'],
+  [createTokenPattern('calc'), 'calculation'],
+  [createTokenPattern('dept'), 'department'],
+  [createTokenPattern('reqs'), 'requirements'],
+  [createTokenPattern('b4'), 'before'],
+  [createTokenPattern('b/c'), 'because'],
+  [createTokenPattern('@'), 'at'],
   [createTokenPattern('ppl', 'g'), 'people'],
   [createTokenPattern('fwd'), 'forward'],
   [createTokenPattern('thru'), 'through'],
-  [createTokenPattern('vs\\.?', 'g'), 'versus'],
+  [createTokenPattern('vs\\.', 'g'), 'vs'],
   [createTokenPattern('asap'), 'as soon as possible'],
   [/ (?:by )?(?:eod|end of day)\b/gi, ' by the end of the day'],
   [/ (?:by )?(?:eow|end of week)\b/gi, ' by the end of the week'],
@@ -42,7 +54,8 @@ const SHORTHAND_REWRITES = [
   [/^setup(?= )/i, 'set up'],
   [
     createTokenPattern(
-      'i, ai, ml, api, crm, erp, nda, rfp, roi, cv, c[etfm]o, vp, hr, b2b, gdpr, esg, eu, uk, pdf, sso, q[1-4]',
+      `i, ai, ml, api, crm, erp, nda, rfp, rfq, roi, cv, c[etfm]o, vp, hr, b2b, gdpr, esg, eu, uk, pdf,
+      sso, q[1-4], poc, moq, sla, qa, jd, kpi, arr, mrr, aws, ev, po, qbr, oem, llm, seo, ux, hvac`,
       'g',
     ),
     (acronym) => acronym.toUpperCase(),
@@ -65,9 +78,10 @@ export function expandShorthand(text) {
   const isTitleCase = /^(?:[A-Z]\S* (?:[a-z]{1,4} )*)+[A-Z]\S*$/.test(text);
   const words = text.split(' ');
   const isCommon = (word) => isCommonWord(word.toLowerCase().replace(/\W+$/, ''));
-  const restoreCase = (word) => {
+  const restoreCase = (word, index) => {
     if (isCommon(word) && word !== 'IT') return word.toLowerCase();
-    return word.length > 4 ? capitalize(word) : word;
+    if (word.replace(/\W+$/, '').length <= MAX_ACRONYM_LENGTH || /\d/.test(word)) return word;
+    return NAME_PREPOSITION.test(words[index - 1]) ? capitalize(word) : word.toLowerCase();
   };
   const needsCaseRestored = hasOnlyCapitals
     ? words.some(isCommon)

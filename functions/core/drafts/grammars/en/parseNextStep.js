@@ -2,11 +2,15 @@ import capitalize from 'lodash/capitalize.js';
 
 import { applyRewrites, createPrefixPattern } from '../../patterns.js';
 import { addressRecipient } from './addressRecipient.js';
-import { MEETING_NOUN, VERB, WEEKDAY } from './lexicon.js';
+import { MEETING_NOUN, MONTH, VERB, WEEKDAY } from './lexicon.js';
 import { expandShorthand, removeInitialCapital } from './normalizeSpelling.js';
 import { parseStepClause } from './parseStepClause.js';
 import { updateRelativeTimes } from './updateRelativeTimes.js';
 
+const QUOTED_FORMS = ['note', 'status'];
+const MIN_DAYS_FOR_STALE_DURATION = 7;
+const DURATION =
+  /\b(?:in|within) (?:\S+ ){1,3}(?:day|week|month)s?\b|\b(?:next|this) (?:month|quarter)\b/;
 const BASE_VERB = new RegExp(`^${VERB}$`);
 const CLAUSE_START = `(?:(?!(?:quote|offer|estimate|update|plan|draft|test|pitch|demo|contact)(?! (?:the|an?|you|her|him|them|next|on)\\b))${VERB} (?!and )|(?:I|we|s?he|they|you)[ '])`;
 const CLAUSE_SEPARATOR = new RegExp(
@@ -18,7 +22,8 @@ const LEADING_WILL = new RegExp(`^Will (?=${VERB} )`);
 const FIRST_PERSON_LEAD_IN = createPrefixPattern(`next(?: steps?)?:, to.?do:?, action:, me:,
   (?:I )?(?:said|told you|promised(?: you)?)(?: that)? I(?:'d| would|'ll| will), (?:I )?(?:promised|agreed|offered) to, I(?:'ll| will|'d| would)(?! like| love),
   ill, (?:I'm |I am )?going to, (?:I )?(?:need|have|want|plan) to, (?:I )?(?:should|must),
-  remember to, don't forget to, me to, will, to(?= ${VERB}\\b), please, pls, maybe, perhaps, possibly, also,
+  remember to, don't forget to, me to, will,
+  (?:I(?! (?:have|think|know|believe|feel|do|expect|prefer|understand)\\b)|to)(?= ${VERB}\\b), please, pls, maybe, perhaps, possibly, also,
   (?:I )?(?:promised|owe)(?: you)?`);
 
 // The mail itself is this step.
@@ -29,7 +34,7 @@ const SELF_REFERENCE =
 const INTERNAL_TASK =
   createPrefixPattern(`(?:add|log|put|enter|update)(?: you)?(?: to| in| into)?(?: the| our)?
   (?:CRM|Salesforce|HubSpot|pipeline|\\w* ?sequence), qualify, nurture, upsell, research your?,
-  (?:pass|hand)(?: you| lead)?(?: on| over| off)? to sales, look you up, no rush$, not urgent$, urgent$`);
+  (?:pass|hand)(?: you| lead)?(?: on| over| off)? to sales, look you up, keep (?:you )?warm, mark as, flag as, ignore$, tb[acd]$, no rush$, not urgent$, urgent$`);
 
 function toBaseVerb(gerund) {
   const stem = gerund.replace(/ing$/, '');
@@ -42,11 +47,12 @@ const IDIOM_REWRITES = [
     (match, gerund) => toBaseVerb(gerund) ?? match,
   ],
   [
-    /^you(?:'re| are|'ll be| will be) (?!going|looking|planning|thinking|working|having)([a-z]+ing)\b/,
+    /^you(?:'re| are|'ll be| will be)? (?!going|looking|planning|thinking|working|having)([a-z]+ing)\b/,
     (match, gerund) => (toBaseVerb(gerund) ? `you will ${toBaseVerb(gerund)}` : match),
   ],
   [/^lets /, "let's "],
   [/^(?:needs|has) to /, 'you need to '],
+  [/^wants to /, 'you want to '],
   [/^(send|share|e-?mail):/, '$1'],
   [/^(?:ping|nudge)(?: you)?(?= (?:in|after|next|on|about|again) )/, 'check in with you'],
   [/^give you a (?:call|ring)/, 'call you'],
@@ -55,9 +61,10 @@ const IDIOM_REWRITES = [
   // Only the contact can "call me" or "get back to me".
   [new RegExp(`^(?=${VERB}(?: back to)? me\\b)`), 'you will '],
   [
-    /(?<=^|(?:'ll|will|to) )(review|share|forward|discuss)(?= (?:with|to) | internally| and get)/,
+    /(?<=^|(?:'ll|will|to) )(review|share|forward|discuss)(?= (?:with|to|at) | internally| and get)/,
     '$1 it',
   ],
+  [new RegExp(`(?<=${MEETING_NOUN}) (?=\\d+/\\d|${MONTH} \\d|\\d+ ${MONTH})`), ' on '],
   [/(?<=day|tomorrow) (?=\d[\d:]* ?[ap]m|\d+:\d\d)/, ' at '],
   [
     new RegExp(`follow up(?= ${MEETING_NOUN}\\b)|(?<=(?:schedule|book|an?) )follow up`),
@@ -65,7 +72,8 @@ const IDIOM_REWRITES = [
   ],
   [new RegExp(`^follow-up(?= (?:with|on|in|about|after|next|by) )`), 'follow up'],
   [/^(?:get )?(?:an )?intro(?:duction)? (?=to your )/, 'ask for an introduction '],
-  [/^(?:an )?intro(?:duction|duce)? (?:to|with) /, 'introduce you to '],
+  [/^(?:an )?intro(?:duction|duce)? (?:to|with) (?=our |my )|^introduce to /, 'introduce you to '],
+  [/^(?:an )?intro (?=to |with )/, 'an introduction '],
   [/\bintro (?=you|me|us)/, 'introduce '],
   [/(?<=^you(?:'ll| will| to) )intro(?:duce)? to /, 'introduce me to '],
   [
@@ -78,7 +86,7 @@ const IDIOM_REWRITES = [
   [/^(call|ring|let|keep)(?= (?:back|know|posted|updated)\b)/, '$1 you'],
   [
     new RegExp(
-      `(?<!\\b(?:on|by|next|this|for|before|after|until|or|and|to|from|of|would|does|is|about)) (?=${WEEKDAY}(?!'))`,
+      `(?<!\\b(?:on|by|next|this|for|before|after|until|or|and|to|from|of|would|does|is|about|at|in|the|our|your|every)) (?=${WEEKDAY}(?!'))`,
     ),
     ' on ',
   ],
@@ -91,17 +99,27 @@ function normalizeClause(clause, recency) {
   return updateRelativeTimes(applyRewrites(isQuestion ? text : action, IDIOM_REWRITES), recency);
 }
 
+function canMergeSteps(...steps) {
+  const forms = steps.map(({ form }) => (form === 'action' ? 'promise' : form));
+  return forms[0] === forms[1] && !['sentence', 'question'].includes(forms[0]);
+}
+
 /** Joins consecutive steps of one form, so that two promises make one sentence. */
 function mergeSteps(steps) {
   return steps.reduce((mergedSteps, step) => {
     const previous = mergedSteps.at(-1);
-    if (previous?.form !== step.form || ['sentence', 'question'].includes(step.form)) {
+    if (!previous || !canMergeSteps(previous, step)) {
       return [...mergedSteps, step];
     }
-    const conjunction = / and /.test(previous.text) ? ', and' : ' and';
+    const listConjunction = / and /.test(previous.text) ? ', and' : ' and';
+    const conjunction = QUOTED_FORMS.includes(step.form) ? ';' : listConjunction;
     return [
       ...mergedSteps.slice(0, -1),
-      { ...previous, text: `${previous.text}${conjunction} ${step.text}` },
+      {
+        ...previous,
+        text: `${previous.text}${conjunction} ${step.text}`,
+        outcome: previous.outcome === 'pending' ? step.outcome : previous.outcome,
+      },
     ];
   }, []);
 }
@@ -113,15 +131,30 @@ function splitClauses(text) {
   return hasSharedSubject || hasSharedObject ? [text] : text.split(CLAUSE_SEPARATOR);
 }
 
-/** Parses a typed next step into one step per sentence of the mail. See `parseStepClause`. */
+function isForRecipient(clause) {
+  return /[^\s?]/.test(clause) && !SELF_REFERENCE.test(clause) && !INTERNAL_TASK.test(clause);
+}
+
+/**
+ * Parses a typed next step into one step per sentence of the mail; see `parseStepClause`. If any
+ * clause has no known form, the whole text is quoted.
+ */
 export function parseNextStep(typedText, { name, recency }) {
   const text = addressRecipient(expandShorthand(typedText).replace(LEADING_WILL, ''), name);
-  const steps = splitClauses(text)
-    .map((clause) => normalizeClause(clause.trim(), recency))
-    .filter(
-      (clause) =>
-        /[^\s?]/.test(clause) && !SELF_REFERENCE.test(clause) && !INTERNAL_TASK.test(clause),
-    )
-    .map(parseStepClause);
-  return mergeSteps(steps);
+  const clauses = splitClauses(text).map((clause) => normalizeClause(clause.trim(), recency));
+  const steps = clauses.filter(isForRecipient).map(parseStepClause);
+  if (steps.length < clauses.length) return mergeSteps(steps);
+
+  const wholeText = removeInitialCapital(text);
+  if (recency.elapsedDays >= MIN_DAYS_FOR_STALE_DURATION && DURATION.test(text)) {
+    return [{ form: 'datedNote', text: wholeText, outcome: 'pending' }];
+  }
+  const quotedStep = steps.find(({ form }) => QUOTED_FORMS.includes(form));
+  if (!quotedStep || (steps.length === 1 && quotedStep.form === 'note')) return mergeSteps(steps);
+  const isCurrent = updateRelativeTimes(wholeText, recency) === wholeText;
+  return [
+    isCurrent
+      ? { ...quotedStep, text: wholeText }
+      : { form: 'datedNote', text: wholeText, outcome: 'pending' },
+  ];
 }

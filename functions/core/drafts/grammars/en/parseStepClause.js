@@ -1,7 +1,7 @@
 import upperFirst from 'lodash/upperFirst.js';
 
 import { addArticles, addObjectArticles } from './addArticles.js';
-import { AUXILIARY, DELIVERY_VERB, MEETING_NOUN, VERB } from './lexicon.js';
+import { AUXILIARY, DELIVERY_VERB, MEETING_NOUN, STATE_VERB, VERB } from './lexicon.js';
 import {
   createSentence,
   getMeetingOutcome,
@@ -23,7 +23,7 @@ const CLAUSE_RULES = [
   [
     new RegExp(`^(we(?:'ll| will)) (${DELIVERY_VERB} .+)`),
     (subject, action) =>
-      createSentence(`as promised, ${subject} ${addObjectArticles(action)}`, 'review'),
+      createSentence(`as discussed, ${subject} ${addObjectArticles(action)}`, 'review'),
   ],
   [
     /^(?:you(?:'re| are) )?interested in (.+)/,
@@ -31,17 +31,22 @@ const CLAUSE_RULES = [
   ],
   [
     /^(?:I )?(?:already )?(?:sent|e-?mailed|shared) (?:you )?(.+?)(?: already)?$/,
-    (object) => createSentence(`I hope ${addArticles(object, 'my')} reached you`, 'review'),
+    (object) =>
+      createSentence(`I hope ${addArticles(object, { possessive: 'my' })} reached you`, 'review'),
   ],
   [
-    /^(?:keep|stay) in touch(.*)/,
+    /^(?:I )?(?:already )?applied(.*?)(?: already)?$/,
+    (rest) => createSentence(`I have already applied${addArticles(rest)}`, 'jobSearch'),
+  ],
+  [
+    /^(?:keep|stay) in touch([^,]*)$/,
     (rest) => createSentence(`I would be glad to stay in touch${rest}`, 'complete'),
   ],
   [
     /^(?:ask|chase|remind)(?: you)? (?:for|to send(?: me)?) (.+)/,
     (object) =>
       createSentence(
-        `I would be grateful for ${addArticles(object, 'your')} when you have a moment`,
+        `I would be grateful for ${addArticles(object, { possessive: 'your' })} when you have a moment`,
         'complete',
       ),
   ],
@@ -54,6 +59,18 @@ const CLAUSE_RULES = [
       ),
   ],
   [
+    /^(?:check|find out|see|confirm) ((?:if|whether|when|how|what|who|which) (?:\w+ )?your? .+)/,
+    (question) => ({
+      form: 'question',
+      text: `Could you let me know ${question}`,
+      outcome: 'complete',
+    }),
+  ],
+  [
+    /^(?:don't|dont|do not) ((?:call|contact|e-?mail|follow up|chase|reach out)\b.*)/,
+    (action) => createSentence(`as discussed, I won't ${action}`, 'awaitReply'),
+  ],
+  [
     /^(?:ask|remind|get) you to (.+)/,
     (action) => ({
       form: 'question',
@@ -62,23 +79,29 @@ const CLAUSE_RULES = [
     }),
   ],
   [
-    /^(?:wait(?:ing)? (?:for|on)|await(?:ing)?) (?!you to )(.+)/,
-    (object) => createSentence(`I look forward to ${addArticles(object, 'your')}`, 'awaitReply'),
+    /^(?:wait(?:ing)? (?:for|on)|await(?:ing)?|you owe (?:me|us)) (?!.* to )(.+)/,
+    (object) =>
+      createSentence(
+        `I look forward to ${addArticles(object, { possessive: 'your' })}`,
+        'awaitReply',
+      ),
   ],
   [
     /^(?:wait(?:ing)? for you to|you(?:'ll| will| to|(?:'re| are) going to| (?:promised|offered|agreed) to| said you(?:'d|'ll| would| will))) (?!be )(.+)/,
     parseRecipientAction,
   ],
-  [/^(?:you )?(?:wants?|asked|needs?) (?:me|us) to (.+)/, parseVerbPhrase],
+  [/^(?:you )?(?:(?:wants?|asked|needs?|told) (?:me|us)|said) to (.+)/, parseVerbPhrase],
   [
     new RegExp(`^(?:you want|wants|you would like|you'd like) to (${JOINT_VERB}(?: .*|$))`),
     parseVerbPhrase,
   ],
+  [/^(?:you ?)?(wants?|needs?|would like|'d like|asked for|requested) (?!to )(.+)/, parseRequest],
   [
-    /^(?:you (?:want|need(?! to)|would like)|you'd like|wants|needs(?! to)|(?:you )?(?:asked for|requested)) (.+)/,
-    parseRequest,
+    new RegExp(
+      `^you ((?!have|do|work|want|prefer|expect|think|know|believe|feel)${VERB}(?: .*|$))`,
+    ),
+    parseRecipientAction,
   ],
-  [new RegExp(`^you ((?!have|do|work)${VERB}(?: .*|$))`), parseRecipientAction],
   [
     new RegExp(`^(your .+?) to (${VERB}(?: .*|$))`),
     (subject, action) =>
@@ -88,8 +111,8 @@ const CLAUSE_RULES = [
       ),
   ],
   [
-    new RegExp(`^(you[ '].+|your .+ ${AUXILIARY} .+)`),
-    (clause) => createSentence(`you mentioned that ${clause}`, 'awaitReply'),
+    new RegExp(`^(you(?:'| (?:${AUXILIARY}|${STATE_VERB}) ).+|your .+ ${AUXILIARY} .+)`),
+    (clause) => createSentence(`as I understand it, ${clause}`, 'awaitReply'),
   ],
   [
     /^((?:let's|we|I)[ '].+)/,
@@ -107,7 +130,7 @@ const CLAUSE_RULES = [
 ];
 
 /**
- * Parses one clause of a next step into `{ form, text, outcome, deliverable? }`. `form` is the key
+ * Parses one clause of a next step into `{ form, text, outcome, headline? }`. `form` is the key
  * of the phrasebook's `step` sentence, and `outcome` tells `chooseAsk` what should follow it.
  */
 export function parseStepClause(clause) {

@@ -1,9 +1,12 @@
-import { applyRewrites, createPrefixPattern, createTermPattern } from '../../patterns.js';
-import { addArticles, addObjectArticles } from './addArticles.js';
+import { applyRewrites, createPrefixPattern } from '../../patterns.js';
+import { addArticles, addObjectArticles, getLeadingPhrase, isBareSingular } from './addArticles.js';
 import { addressRecipient, conjugateForYou } from './addressRecipient.js';
-import { AUXILIARY, DETERMINER, STATE_VERB } from './lexicon.js';
+import { isNounPhrase } from './isNounPhrase.js';
+import { AUXILIARY, LEADING_GERUND, STATE_VERB } from './lexicon.js';
 import { expandShorthand, removeInitialCapital } from './normalizeSpelling.js';
 import { completeTopicFragment, PREDICATE } from './topicFragments.js';
+
+const MAX_SENTENCE_COUNT = 2;
 
 const LATER_VERB_REWRITES = [
   [
@@ -11,92 +14,103 @@ const LATER_VERB_REWRITES = [
     (match, conjunction, verb) => `${conjunction.replace(',', ' and')} ${conjugateForYou(verb)} `,
   ],
   [new RegExp(`, (?=${PREDICATE} )`, 'g'), ' and are '],
+  [new RegExp(`(?<!^you(?:'re| are) .*) (and|but) (?=${PREDICATE} )`, 'g'), ' $1 are '],
   [
-    /(?<=\b(?:for|need|want) )(?!to ).+/,
-    (object) => addArticles(object).replace(/^the new/, 'a new'),
+    /(?<=\b(?:looking for|need|want) )(?!to |the ).+/,
+    (object) => addArticles(object, { isIndefinite: true }),
   ],
 ];
 
 const EMBEDDED_QUESTION = createPrefixPattern('how, why, what, whether, where, when, which, who');
 const DIRECT_QUESTION = new RegExp(
-  `^(?:(?:how|why|what|where|when|who)(?: much| many)?(?: |(?='s)))?(?:${AUXILIARY}|'s) `,
+  `^(?:(?:how|why|what|where|when|who)(?: much| many| long)?(?: |(?='s)))?(?:${AUXILIARY}|'s) `,
 );
-const FINITE_CLAUSE = new RegExp(
-  `^(?:I|we|it|there)[ ']| (?:${AUXILIARY}|(?<=s )(?:want|prefer|expect|lack|struggle|need(?! for))|(?:slipped|moved|dropped|rose|switched) (?:to|by|from)|wants|expires|ends|lacks|requires|seems|begins|grew|fell|doubled|(?:starts|opens|closes|launches|renews) (?:in|on|next)|costs(?= too)|takes|went|(?:needs|uses|keeps|runs) (?:an?|the|to|more|out|\\w+ing))(?: |$)`,
-);
-const SUBORDINATE_CLAUSE = / (?:that|which|who|how|why|what|whether|where|when|if|I|we|you)[ '].*/;
-const PAST_ACTION = new RegExp(`^(?:saw|gave|told|said|[a-z]+ed) (?:${DETERMINER}|you|me|at|by) `);
 const CIRCUMSTANCE =
-  /^(?:we )?(?:met (?:at|in|on|over|through|via|during|while)|sat (?:at|together)) /;
-const LEADING_GERUND =
-  createPrefixPattern(`scaling, growing, moving, replacing, expanding, automating,
-  migrating, reducing, improving, finding, getting, entering, launching, opening, raising, joining,
-  starting, running, setting, switching, upgrading, choosing, electrifying, moderni[sz]ing, selling`);
+  /^(?:we )?(?:met (?:at|in|on|over|through|via|during|while)|sat (?:at|together)) [^,;]+$/;
+const UNCERTAIN_CAPITAL = /^[A-Z][a-z-]+(?:$|,? [a-z])/;
+const ABSTRACT_NOUN = /(?:[st]ion|ment|age|[ae]nce|ship|ware|th|[^aeo]y)$/;
 const RECIPIENT_PHRASE =
   /^your (?!.*\b(?:talk|keynote|panel|session|presentation|questions?|our|my)\b)/;
-const SENTENCE_SEPARATOR = /(?<=\w{3}|\d)(?<!Prof)[.!?] |; (?=(?:you|we|I)[ '])/;
+// An action during the meeting, or a further fragment, cannot follow "you mentioned that".
+const UNREPORTABLE_STATEMENT =
+  /^you (?:asked|gave|showed|told|spoke|came|stopped|visited|recommended|suggested|\w+ing) |[,;:] (?!.*\b(?:and|but|so|which) )| [-–—] /;
+const LABEL_END = new RegExp(`[,;:] | (?:[-–—]|${AUXILIARY}|too|not|due|down|up|keeps?|still) `);
+const OBJECT_OF_INTEREST =
+  /\b(?:interested in|looking (?:for|at|into)|curious about|working on|considering|evaluating|need|want) (?!to |more |it\b)([^,;]+?)(?= and (?:are|have) |[,;]|$)/;
+const SENTENCE_SEPARATOR =
+  /(?<=\w{3}|\d)(?<!Prof|approx|incl)[.!] |(?<=\?) |; (?=(?:you|we|I)[ '])/;
 const CLAUSE_SEPARATOR = new RegExp(
   `${SENTENCE_SEPARATOR.source}|(?:[,;:]| [-–—]) (?=(?:you|we|I)[ ']|(?:${PREDICATE}|wants|needs|uses) )`,
 );
-const CONCERN = createTermPattern(`problems?, issues?, delays?, outages?, layoffs?, complaints?,
-  concerns?, shortages?, failures?, breach, trouble, struggles?, frustrations?, difficult\\w+, cuts,
-  pain, downtime, burnout, churn, redundancies, illness, bottlenecks?`);
 
 function joinListItems(text) {
   const items = text.split(/[,;] | \/ /).map(removeInitialCapital);
   const isPlainList =
     items.length > 1 &&
-    !/\b(?:and|or|especially|mainly|mostly|including|etc|which|but|not)\b|\(/.test(text) &&
+    !/\b(?:and|or|especially|esp|mainly|mostly|including|etc|which)\b|\(|, [\d~]/.test(text) &&
     !/\b(?:in|at|near) [A-Z]\w+, [A-Z]\w+$/.test(text);
   return isPlainList ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : text;
 }
 
 function addTopicArticles(phrase) {
-  if (EMBEDDED_QUESTION.test(phrase)) return phrase;
-  if (LEADING_GERUND.test(phrase)) return addObjectArticles(phrase);
+  if (new RegExp(`^${LEADING_GERUND} `).test(phrase)) return addObjectArticles(phrase);
   return addArticles(phrase).replace(
     /^(?=(?:future|state|impact|cost|use|lack|rise) of |need (?:for|to) |(?:best(?! practice)|biggest|latest|upcoming) )/,
     'the ',
   );
 }
 
-function createPhrase(text) {
-  const neutralForm = RECIPIENT_PHRASE.test(text) ? 'recipientPhrase' : 'phrase';
-  return { form: CONCERN.test(text) ? 'concern' : neutralForm, text, headline: text };
+function parseRecipientStatement(clause) {
+  const reportedClause = clause.match(/^you (?:said|say|mentioned|told me)(?: that)? (.+)/)?.[1];
+  const text = reportedClause ?? applyRewrites(clause, LATER_VERB_REWRITES);
+  const object = text.match(OBJECT_OF_INTEREST)?.[1];
+  const form = UNREPORTABLE_STATEMENT.test(text) ? 'note' : 'recipientStatement';
+  return { form, text, headline: object && isNounPhrase(object) ? object : undefined };
 }
 
-function parseStatement(text) {
-  if (text.startsWith('your ')) return { form: 'recipientStatement', text };
-  const verbIndex = text.search(FINITE_CLAUSE);
-  const clause = addArticles(text.slice(0, verbIndex)) + text.slice(verbIndex);
-  return { ...createPhrase(`how ${clause}`), headline: undefined };
+/** A `label` follows "on the topic of", which needs no article and, in quotes, allows a capital. */
+function parseNounPhrase(text) {
+  const headline = text.replace(/ \(.*?\)/g, '');
+  if (UNCERTAIN_CAPITAL.test(text)) return { form: 'label', text: `“${text}”`, headline };
+  const head = getLeadingPhrase(text);
+  if (isBareSingular(head) && !ABSTRACT_NOUN.test(head)) return { form: 'label', text, headline };
+  return { form: RECIPIENT_PHRASE.test(text) ? 'recipientPhrase' : 'phrase', text, headline };
 }
 
-function parseClause(text) {
-  if (DIRECT_QUESTION.test(text)) return { form: 'question', text };
-  if (/^you[ ']/.test(text)) {
-    const reportedClause = text.match(/^you (?:said|say|mentioned|told me)(?: that)? (.+)/)?.[1];
-    return {
-      form: 'recipientStatement',
-      text: reportedClause ?? applyRewrites(text, LATER_VERB_REWRITES),
-    };
-  }
-  if (CIRCUMSTANCE.test(text)) return { form: 'circumstance', text: text.replace(/^we /, '') };
-  if (EMBEDDED_QUESTION.test(text)) return createPhrase(text);
-  if (FINITE_CLAUSE.test(text.replace(SUBORDINATE_CLAUSE, ''))) return parseStatement(text);
-  if (PAST_ACTION.test(text)) return { form: 'note', text };
-  return createPhrase(addTopicArticles(joinListItems(text)).replace(/ [-–—] ([^()]+)$/, ' ($1)'));
+/** Returns what a note is about, else the note itself if it is a plain fact. */
+function findNoteHeadline(text) {
+  const [label] = text.split(LABEL_END);
+  if (isNounPhrase(label)) return label;
+  return label === text && !/\b(?:your?|I|we|me|it|too|not?)\b/.test(text) ? text : undefined;
+}
+
+function parseClause(clause) {
+  const text = clause.replace(/[ ?]+$/, '');
+  const isQuestion = clause.endsWith('?') || EMBEDDED_QUESTION.test(text);
+  if (isQuestion && DIRECT_QUESTION.test(text)) return { form: 'question', text };
+  if (/^you[ ']/.test(text)) return parseRecipientStatement(text);
+  if (CIRCUMSTANCE.test(text))
+    return { form: 'circumstance', text: addArticles(text.replace(/^we /, '')) };
+  if (EMBEDDED_QUESTION.test(text)) return { form: 'phrase', text, headline: text };
+  if (!isNounPhrase(text)) return { form: 'note', text, headline: findNoteHeadline(text) };
+  return parseNounPhrase(addTopicArticles(joinListItems(text)));
 }
 
 /**
  * Parses a typed topic into one `{ form, text, headline? }` per sentence of the mail. `form` is the
- * key of the phrasebook's `topic` sentence. Only a noun phrase has a `headline`, for the subject.
+ * key of the phrasebook's `topic` sentence, and `headline` is a noun phrase for the subject. Text that
+ * does not fit two different frames is quoted whole as one note.
  */
 export function parseTopic(typedText, { name }) {
   const text = addressRecipient(expandShorthand(typedText), name);
-  return text
-    .split(/^you[ ']/.test(text) ? SENTENCE_SEPARATOR : CLAUSE_SEPARATOR)
-    .map((clause) => completeTopicFragment(removeInitialCapital(clause.replace(/[ ?]+$/, ''))))
-    .filter(Boolean)
-    .map((clause) => parseClause(removeInitialCapital(clause)));
+  const firstCompleted = completeTopicFragment(removeInitialCapital(text));
+  const clauses = firstCompleted
+    .split(/^you[ ']/.test(firstCompleted) ? SENTENCE_SEPARATOR : CLAUSE_SEPARATOR)
+    .map((clause) => removeInitialCapital(completeTopicFragment(removeInitialCapital(clause))))
+    .filter((clause) => /[^\s?]/.test(clause));
+  const topics = clauses.map(parseClause);
+  const quotedCount = topics.filter(({ form }) => ['note', 'question'].includes(form)).length;
+  if (topics.length <= MAX_SENTENCE_COUNT && quotedCount <= 1) return topics;
+  const headline = topics.find((topic) => topic.headline)?.headline;
+  return [{ form: 'note', text: clauses.join('; ').replace(/\?;/g, '?'), headline }];
 }

@@ -5,30 +5,68 @@ const context = { name: parsePersonName('Amara Okafor') };
 
 test.each([
   ['Battery storage for the Essen site', 'phrase', 'battery storage for the Essen site'],
-  ['Kubernetes migration', 'phrase', 'Kubernetes migration'],
+  ['Fryer warranty claim', 'label', '“Fryer warranty claim”'],
+  ['price increase', 'label', 'price increase'],
+  ['spare parts contract', 'phrase', 'the spare parts contract'],
   ['Green Hydrogen Alliance in Chile', 'phrase', 'Green Hydrogen Alliance in Chile'],
   ['SOLAR PANEL RECYCLING', 'phrase', 'solar panel recycling'],
   ['We talked about pricing, onboarding, SSO', 'phrase', 'pricing, onboarding and SSO'],
   ['1:1 device rollout', 'phrase', 'the 1:1 device rollout'],
+  ['LAPTOP REFRESH IN POLAND', 'label', 'laptop refresh in Poland'],
+  ['moving from academia to industry', 'phrase', 'moving from academia to industry'],
   ['Q3 roadmap', 'phrase', 'the Q3 roadmap'],
   ['fraud detection w/ ai', 'phrase', 'fraud detection with AI'],
   ['reduce packaging waste', 'phrase', 'how to reduce packaging waste'],
-  ['battery prices are falling', 'phrase', 'how battery prices are falling'],
   ['heat pumps and their maintenance', 'phrase', 'heat pumps and their maintenance'],
   ['how banks manage their risk', 'phrase', 'how banks manage their risk'],
   ['I showed him the new dashboard', 'phrase', 'the new dashboard'],
   ['their expansion into Poland', 'recipientPhrase', 'your expansion into Poland'],
   ["Amara's move to Berlin", 'recipientPhrase', 'your move to Berlin'],
-  ['delays at their plant', 'concern', 'delays at your plant'],
+  ['delays at their plant', 'phrase', 'delays at your plant'],
   ["She's looking for a supplier", 'recipientStatement', "you're looking for a supplier"],
   ['needs new supplier', 'recipientStatement', 'you need a new supplier'],
   ['might need 200 units', 'recipientStatement', 'you might need 200 units'],
   ['He runs a lab, wants to hire', 'recipientStatement', 'you run a lab and want to hire'],
-  ['Their customers want refunds', 'recipientStatement', 'your customers want refunds'],
+  [
+    'looking for summer internship',
+    'recipientStatement',
+    'you are looking for a summer internship',
+  ],
+  [
+    'graduates in May, wants ML roles',
+    'recipientStatement',
+    'you graduate in May and want ML roles',
+  ],
+  [
+    'wants SSO but worried about cost',
+    'recipientStatement',
+    'you want SSO but are worried about cost',
+  ],
   ['he said prices are frozen', 'recipientStatement', 'prices are frozen'],
   ['Can AI replace manual QA?', 'question', 'can AI replace manual QA'],
 ])('%s', (typedText, form, text) => {
   expect(parseTopic(typedText, context)).toMatchObject([{ form, text }]);
+});
+
+test.each([
+  'battery prices are falling',
+  'tender opens April',
+  'methane sensors cut leaks 30%',
+  'irrigation pumps broke last summer',
+  'budget approved',
+  'price too high vs competitor',
+  'NLP dissertation, available from September',
+  'POS upgrade, 14 locations',
+])('the clause "%s" is quoted as a note', (text) => {
+  expect(parseTopic(text, context)).toMatchObject([{ form: 'note', text }]);
+});
+
+test.each([
+  ['interested in classroom licences', 'classroom licences'],
+  ['cocoa prices have doubled', 'cocoa prices'],
+  ['too early for them', undefined],
+])('the headline of "%s" is %s', (typedText, expectedHeadline) => {
+  expect(parseTopic(typedText, context)[0].headline).toBe(expectedHeadline);
 });
 
 test('each sentence is parsed by itself', () => {

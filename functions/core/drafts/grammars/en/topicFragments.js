@@ -4,7 +4,7 @@ import { AUXILIARY, STATE_VERB, VERB } from './lexicon.js';
 
 const LEAD_IN = createPrefixPattern(`about, regarding, re:, topics?:, q:, question:,
   (?:we )?(?:mostly |mainly |briefly |also )?(?:discussed|covered|went over):?,
-  (?:we )?(?:mostly |mainly |briefly |also )?(?:talked|spoke|chatted)(?: about| through| of)?(?! (?:on|at|to|with) ),
+  (?:we )?(?:mostly |mainly |briefly |also )?(?:talked|spoke|chatted)(?: about| through| of)?(?! (?:on|at|to|with) ), talking about,
   (?:had )?(?:a )?(?:(?:long|quick|short|good|great|nice|brief) )?(?:chat|conversation|discussion)
   (?:about|on), (?:you |I )?(?:asked|told)(?: me| you)? about,
   (?:you |I )?(?:showed|pitched|demoed|explained)(?: me| you)?(?! interest)`);
@@ -15,7 +15,8 @@ export const PREDICATE =
   (?:planning|trying|hoping|going|keen|ready|open) to, keen on, struggling (?:with|to),
   thinking (?:about|of), working on, searching for, (?:un|not )?happy with, frustrated (?:with|by),
   (?:worried|concerned|curious|excited) about, responsible for, based in, (?:currently|now) \\w+ing,
-  considering, evaluating, hiring (?:\\d+|an?|two|three|for), fed up with, tired of, new to`);
+  considering, evaluating, hiring (?:\\d+|an?|two|three|for), fed up with, tired of, new to,
+  graduating (?:in|next|this), not (?:hiring|looking|ready|sure)`);
 
 const FRAGMENT_REWRITES = [
   [LEAD_IN, ''],
@@ -33,7 +34,7 @@ const FRAGMENT_REWRITES = [
     (verb) => `you ${conjugateForYou(verb)}`,
   ],
   [
-    /^(?=(?:just|recently) \w+(?:ed|ght|t) |used to |(?:worked|studied|spoke) (?:at|in|on) |(?:loved|liked|saw|tried) (?:our|my|the) )/,
+    /^(?=(?:just|recently) \w+(?:ed|ght|t) |used to |(?:worked|studied|spoke) (?:at|in|on) |(?:loved|liked) |(?:saw|tried) (?:our|my|the) )/,
     'you ',
   ],
   [/^(?=both (?:love|like|went|worked|studied|know|use|have|are|play|run|grew) )/, 'we '],
