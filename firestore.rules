@@ -33,14 +33,20 @@ service cloud.firestore {
       return value == null || isText(value, maxLength);
     }
 
-    // Rules cannot loop, so the length of the items is checked in total.
+    // Rules cannot loop, so the length of the items is checked in total. `join` converts numbers
+    // and null to text, so only strings equal their copies after `split`.
     function isTextList(value, maxCount, maxItemLength) {
       return value is list && value.size() <= maxCount
-        && value.join('').size() <= value.size() * maxItemLength;
+        && value.join('').size() <= value.size() * maxItemLength
+        && value.toSet().hasOnly(value.join('\u001F').split('\u001F').concat(['']).toSet());
+    }
+
+    function getDatePattern() {
+      return '\\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])';
     }
 
     function isTime(value) {
-      return value.matches('\\d{4}-\\d\\d-\\d\\dT[\\d:.]{8,12}Z');
+      return value.matches(getDatePattern() + 'T([01]\\d|2[0-3]):[0-5]\\d:[0-5]\\d(\\.\\d{1,3})?Z');
     }
 
     function isOptionalTime(value) {
@@ -48,11 +54,16 @@ service cloud.firestore {
     }
 
     function isOptionalDate(value) {
-      return value == null || value.matches('\\d{4}-\\d\\d-\\d\\d');
+      return value == null || value.matches(getDatePattern());
+    }
+
+    // The pattern of `documentIdSchema`: functions use these values as path segments.
+    function isId(value) {
+      return value.matches('[A-Za-z0-9][\\w-]{0,199}');
     }
 
     function isOptionalId(value) {
-      return value == null || isText(value, 200);
+      return value == null || isId(value);
     }
 
     function changesOnly(fields) {
@@ -154,7 +165,7 @@ service cloud.firestore {
       match /interactions/{interactionId} {
         function isValidInteraction(data) {
           return isRecord(data, ['contactId', 'kind', 'at', 'eventId', 'topic', 'nextStep', 'note'])
-            && isRequiredText(data.contactId, 200) && data.kind in ['meeting', 'email', 'message', 'note']
+            && isId(data.contactId) && data.kind in ['meeting', 'email', 'message', 'note']
             && isTime(data.at) && isOptionalId(data.eventId)
             && isText(data.topic, 500) && isText(data.nextStep, 500) && isText(data.note, 5000);
         }
@@ -167,7 +178,7 @@ service cloud.firestore {
         function isValidFollowUp(data) {
           return isRecord(data, ['contactId', 'kind', 'interactionId', 'otherContactId', 'subject', 'body',
                                  'status', 'sentAt', 'tone', 'locale', 'variant', 'isEdited', 'createdAt'])
-            && isRequiredText(data.contactId, 200) && data.kind in ['followUp', 'reconnect', 'introduction']
+            && isId(data.contactId) && data.kind in ['followUp', 'reconnect', 'introduction']
             && isOptionalId(data.interactionId) && isOptionalId(data.otherContactId)
             && isText(data.subject, 1000) && isText(data.body, 20000)
             && data.status in ['draft', 'skipped', 'sent'] && isOptionalTime(data.sentAt)
@@ -195,7 +206,7 @@ service cloud.firestore {
                                  'country', 'timeZone', 'sector', 'sourceUrl', 'createdAt'])
             && isRequiredText(data.name, 200) && isOptionalDate(data.startDate) && isOptionalDate(data.endDate)
             && isText(data.venueName, 200) && isText(data.city, 200) && isOptionalText(data.country, 2)
-            && (data.lat == null || data.lat is number) && (data.lng == null || data.lng is number)
+            && (data.lat == null || math.abs(data.lat) <= 90) && (data.lng == null || math.abs(data.lng) <= 180)
             && isOptionalText(data.timeZone, 60) && isOptionalText(data.sector, 40)
             && isText(data.sourceUrl, 500) && isTime(data.createdAt);
         }
@@ -270,8 +281,7 @@ service cloud.firestore {
         return message.keys().hasOnly(['senderId', 'senderDeviceId', 'ciphertext', 'nonce', 'wrappedKeys', 'sentAt'])
           && message.ciphertext is string && message.ciphertext.size() <= 100000
           && message.nonce is string && message.nonce.size() == 32
-          && message.wrappedKeys is list && message.wrappedKeys.size() <= 20
-          && message.wrappedKeys.join('').size() <= 2000
+          && isTextList(message.wrappedKeys, 20, 100)
           && message.sentAt == request.time;
       }
 

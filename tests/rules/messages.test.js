@@ -119,6 +119,7 @@ describe('sending', () => {
     ['a readable field', { text: 'Hello' }],
     ['a client time', { sentAt: new Date(0) }],
     ['oversized ciphertext', { ciphertext: 'A'.repeat(100_001) }],
+    ['a key that is not text', { wrappedKeys: [1] }],
     ['oversized keys', { wrappedKeys: ['A'.repeat(2_001)] }],
   ])('a message with %s is refused', (_name, fields) => assertFails(writeMessage(lena, fields)));
 

@@ -120,6 +120,34 @@ describe('memberUserId', () => {
   });
 });
 
+describe('a value that functions could not process is denied', () => {
+  test.each([
+    ['contacts', { emails: [1] }],
+    ['contacts', { phones: ['+492015550142', null] }],
+    ['contacts', { eventId: 'a/b' }],
+    ['contacts', { eventId: '__reserved__' }],
+    ['contacts', { metAt: '2027-13-45T09:00:00.000Z' }],
+    ['interactions', { at: '2027-02-16T25:61:00.000Z' }],
+    ['interactions', { contactId: '..' }],
+    ['customEvents', { startDate: '2027-00-10' }],
+    ['customEvents', { lat: 91 }],
+    ['customEvents', { lng: -181 }],
+  ])('%s with %j', (collection, fields) => assertFails(writeRecord(owner, collection, fields)));
+});
+
+test.each([
+  ['contacts', { emails: ['a@b.example', 'a@b.example'], phones: ['', '+49 201\n555', ''] }],
+  ['contacts', { eventId: '5g-world_2027', metAt: '2028-02-29T23:59:59Z' }],
+  ['customEvents', { startDate: '2027-12-31', lat: -90, lng: 179.5 }],
+])('%s with %j is accepted', (collection, fields) =>
+  assertSucceeds(writeRecord(owner, collection, fields)),
+);
+
+test('attendance accepts 10,000 contact ids', () => {
+  const contactIds = Array.from({ length: 10_000 }, () => crypto.randomUUID());
+  return assertSucceeds(writeRecord(owner, 'attendance', { contactIds }));
+});
+
 test('a deleted contact cannot be written again', async () => {
   await getReference(owner, 'contacts').set(TOMBSTONE);
   await assertFails(writeRecord(owner, 'contacts'));
