@@ -5,9 +5,9 @@ import * as billing from './handlers/billing/index.js';
 import * as communities from './handlers/communities/index.js';
 import * as company from './handlers/company/index.js';
 import * as contacts from './handlers/contacts/index.js';
-import * as crm from './handlers/crm/index.js';
 import * as events from './handlers/events/index.js';
 import * as followUps from './handlers/followUps/index.js';
+import * as integrations from './handlers/integrations/index.js';
 import * as messages from './handlers/messages/index.js';
 import * as reports from './handlers/reports/index.js';
 import * as scans from './handlers/scans/index.js';
@@ -20,9 +20,9 @@ const FUNCTION_FACTORIES = {
   ...communities,
   ...company,
   ...contacts,
-  ...crm,
   ...events,
   ...followUps,
+  ...integrations,
   ...messages,
   ...reports,
   ...scans,

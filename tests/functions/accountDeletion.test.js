@@ -2,9 +2,13 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import { getConversationId } from '@metwell/core/messages/identifiers';
 
+import catalogue from '../../data/events.json';
+import { createFakeAddressBook } from '../../dev/services/contactImports/createFakeAddressBook.js';
 import { createFakeCrm } from '../../dev/services/crm/createFakeCrm.js';
+import { grantConsent } from '../../dev/services/providerKit/grantConsent.js';
 import { createFakePlayStore } from '../../dev/services/stores/createFakePlayStore.js';
 import { saveCardReply } from '../../functions/src/services/card/saveCardReply.js';
+import { saveEvents } from '../../functions/src/services/events/catalogue.js';
 import { linkIdentity } from '../../functions/src/services/providerSignIn/identities.js';
 import { findOrCreateUser } from '../../functions/src/services/signIn/findOrCreateUser.js';
 import { matchRefusal } from '../support/functions.js';
@@ -12,6 +16,7 @@ import { seedBlock, updateUser } from '../support/members.js';
 import { buildContact } from '../support/records.js';
 import { AMARA, createCrmUser } from './integrations/createCrmUser.js';
 import { createProviderFixture, RETURN_URL } from './integrations/createProviderFixture.js';
+import { importAddressBook } from './integrations/importAddressBook.js';
 
 jest.mock('firebase-functions/logger');
 
@@ -23,9 +28,10 @@ const fakes = {};
 beforeAll(() => {
   const { site, integrations, ...otherSections } = JSON.parse(process.env.METWELL_CONFIG);
   fakes.crm = server.mountFake('hubspot', createFakeCrm);
+  fakes.addressBook = server.mountFake('microsoft', createFakeAddressBook);
   fakes.store = server.mountFake('google', createFakePlayStore);
   Object.assign(server.config, otherSections, {
-    integrations: { hubspot: fakes.crm.config },
+    integrations: { hubspot: fakes.crm.config, microsoft: fakes.addressBook.config },
     playStore: fakes.store.config,
   });
 });
@@ -90,8 +96,30 @@ async function exerciseContacts(user) {
     subject: 'Hello',
     body: 'Hi',
   });
-  await callAs(user, 'searchEvents', { searchId: 'search-1', region: 'Germany' });
+  await callAs(user, 'lookUpCompanies', { contactIds: [AMARA.id] });
   await callAs(user, 'generateReport', { scope: { kind: 'all' }, format: 'docx' });
+}
+
+/** The second import is abandoned after consent, which leaves its ticket behind. */
+async function exerciseImports(user) {
+  const provider = 'microsoft';
+  fakes.addressBook.people = [{ name: user.name, email: user.email }];
+  const [contact] = await importAddressBook(server, provider, user);
+  await server.seedRecords(user, { contacts: [buildContact({ ...contact, source: 'import' })] });
+  const input = { provider, returnUrl: RETURN_URL };
+  await grantConsent((await callAs(user, 'authorizeContactImport', input)).authorizationUrl);
+}
+
+async function exerciseEvents(user) {
+  const event = catalogue.find(({ startDate }) => startDate > '2027-03-01');
+  await saveEvents(server.firestore, [event]);
+  await callAs(user, 'searchEvents', { searchId: 'search-1', region: event.country });
+  await server.seedRecords(user, {
+    attendance: [{ id: event.id, status: 'planned', contactIds: [] }],
+  });
+  await server.functions.processAttendanceChange.run({
+    params: { userId: user.id, eventId: event.id },
+  });
 }
 
 async function exerciseSharing(user, peer) {
@@ -160,6 +188,8 @@ async function createActiveUser() {
   await crmUser.callFunction('authorizeCrm', { returnUrl: RETURN_URL });
   await exerciseBilling(user);
   await exerciseContacts(user);
+  await exerciseImports(user);
+  await exerciseEvents(user);
   await exerciseSharing(user, peer);
   await server.seedRecords(peer, {
     contacts: [buildContact({ id: 'held-email', emails: [user.email] })],
@@ -191,8 +221,14 @@ describe('an account that used every feature', () => {
     expect(exportedData).toMatchObject({
       account: { email: user.email },
       devices: [{ platform: 'ios' }],
-      memberUpdates: expect.arrayContaining([expect.objectContaining({ text: 'New role' })]),
-      communities: { posts: expect.arrayContaining([expect.objectContaining({ text: 'Hello' })]) },
+      memberUpdates: [{ kind: 'attendance' }, { text: 'New role' }, { title: 'CEO' }],
+      communities: {
+        posts: expect.arrayContaining([expect.objectContaining({ text: 'Hello' })]),
+        bans: [{ bannedAt: expect.any(String) }],
+        reportedPosts: Array(3).fill({ postId: expect.any(String) }),
+      },
+      crmConnections: [{ provider: 'hubspot' }],
+      mailDeliveries: [{ id: 'followUp-1' }],
       purchases: [{ tier: 'syndicate' }],
     });
   });
@@ -200,6 +236,13 @@ describe('an account that used every feature', () => {
   test('exports no token', () => {
     expect(JSON.stringify(exportedData)).not.toMatch(/token/i);
   });
+
+  test.each(['/companyInfo/', '/attendance/', '/usage/searches', '_attendance_', 'oauthStates/'])(
+    'had a document at %s before the deletion',
+    (pathPart) => {
+      expect(pathsBeforeDeletion).toContainEqual(expect.stringContaining(pathPart));
+    },
+  );
 
   test('leaves its id in no document once deleted', async () => {
     expect(new Set(pathsBeforeDeletion.map((path) => path.split('/')[0])).size).toBeGreaterThan(12);
@@ -241,6 +284,14 @@ describe('before the purge has run', () => {
 
   test('the same address starts a new account', async () => {
     expect(await findOrCreateUser(server.dependencies, user.email)).not.toBe(user.id);
+  });
+
+  test('a failing step does not keep the contacts', async () => {
+    jest.spyOn(server.dependencies.auth, 'deleteUser').mockRejectedValueOnce(new Error('Outage'));
+
+    await expect(runPurge(user)).rejects.toThrow('Outage');
+
+    expect(await server.readRecords(user, 'contacts')).toEqual([]);
   });
 
   test('an interrupted purge is finished by the daily run', async () => {

@@ -1,3 +1,4 @@
+import { CALL_LIMIT } from '../../functions/src/handlers/defineCallable.js';
 import { createTestServer, matchRefusal } from '../support/functions.js';
 
 const PUBLIC_CALLABLES = [
@@ -9,7 +10,7 @@ const PUBLIC_CALLABLES = [
   'verifySignInCode',
 ];
 
-const server = createTestServer();
+const server = createTestServer({ getCurrentTime: () => new Date('2027-02-16T09:00:00Z') });
 const callableNames = Object.keys(server.functions).filter(
   (name) => server.functions[name].__endpoint.callableTrigger,
 );
@@ -19,6 +20,8 @@ let user;
 beforeAll(async () => {
   user = await server.createUser({ tier: 'syndicate' });
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 test.each(memberCallableNames)('%s refuses a caller who is not signed in', (name) =>
   expect(server.callFunction(name, {})).rejects.toEqual(matchRefusal('sessionExpired')),
@@ -39,3 +42,13 @@ test.each(callableNames)('%s refuses input over 2 MB', (name) =>
     /the limit is 2000000/,
   ),
 );
+
+test('a function without a limit of its own refuses a caller past the general one', async () => {
+  const caller = await server.createUser();
+  jest.replaceProperty(CALL_LIMIT, 'maxCount', 1);
+  await server.callFunction('listDevices', {}, caller);
+
+  await expect(server.callFunction('listDevices', {}, caller)).rejects.toEqual(
+    matchRefusal('rateLimited'),
+  );
+});

@@ -1,11 +1,17 @@
 import { LANGUAGES } from '@metwell/core/languages';
+import * as logger from 'firebase-functions/logger';
 
+import { RENDER_LIMIT } from '../../functions/src/handlers/account/cardRouter.js';
+import { REQUEST_LIMIT } from '../../functions/src/handlers/createSiteApp.js';
 import { CARD_PAGE_STRINGS } from '../../functions/src/renderers/cardPage/strings.js';
 import { CLIENT_LIMIT } from '../../functions/src/services/card/saveCardReply.js';
 import { consumeRateLimit } from '../../functions/src/services/rateLimits.js';
 import { parseVcardText } from '../../src/domain/contactFiles/parseVcardText.js';
-import { createTestServerWithSite } from '../support/accountSite.js';
+import { SITE_URL } from '../support/backend.js';
 import { matchRefusal } from '../support/functions.js';
+import { createTestServerWithSite } from '../support/site.js';
+
+jest.mock('firebase-functions/logger');
 
 const CARD = {
   email: 'lena@voltaro.example',
@@ -15,7 +21,9 @@ const CARD = {
 };
 const REPLY = { fullName: 'Amara Okafor', email: 'amara@nordwind.example', note: 'Hall 3' };
 
-const server = createTestServerWithSite();
+const server = createTestServerWithSite({ getCurrentTime: () => new Date('2027-02-16T09:00:00Z') });
+
+afterEach(() => jest.restoreAllMocks());
 
 async function shareCard({ card, ...profile } = {}) {
   const user = await server.createUser({ ...profile, card: { ...CARD, ...card } });
@@ -215,9 +223,43 @@ describe('links to the app', () => {
     ]);
   });
 
+  test('still show the page while the iOS settings are incomplete', async () => {
+    delete server.config.app.ios.appStoreId;
+
+    expect(await fetchText((await shareCard()).url)).toContain('Google Play');
+  });
+
   test('offer the App Clip from the page', async () => {
     expect(await fetchText((await shareCard()).url)).toMatch(
       /name="apple-itunes-app" content="[^"]*example\.metwell\.clip/,
     );
+  });
+});
+
+describe('request guards', () => {
+  const fetchStatus = async (url, clientAddress) =>
+    (await fetch(url, { headers: { 'X-Forwarded-For': clientAddress } })).status;
+
+  test.each([
+    ['', REQUEST_LIMIT],
+    ['/card.pkpass', RENDER_LIMIT],
+  ])('"%s" refuses only the client that is past its limit', async (path, limit) => {
+    const url = (await shareCard()).url + path;
+    jest.replaceProperty(limit, 'maxCount', 1);
+    await fetchStatus(url, '192.0.2.1');
+
+    expect(await fetchStatus(url, '192.0.2.1')).toBe(429);
+    expect(await fetchStatus(url, '192.0.2.2')).toBe(200);
+  });
+
+  test('a malformed URL is refused, and its token is not logged', async () => {
+    expect((await fetch(`${(await shareCard()).url}%`)).status).toBe(400);
+    expect(logger.error).not.toHaveBeenCalled();
+  });
+
+  test('an oversized body is refused, although the functions runtime has parsed it', async () => {
+    const response = await postReply(`${SITE_URL}/c/token`, { note: 'x'.repeat(100_000) });
+
+    expect(response.status).toBe(413);
   });
 });

@@ -5,7 +5,10 @@ import times from 'lodash/times.js';
 import catalogue from '../../data/events.json';
 import { ServiceError } from '../../functions/src/services/ServiceError.js';
 import { saveEvents } from '../../functions/src/services/events/catalogue.js';
+import { countDocumentReads } from '../support/countDocumentReads.js';
 import { createTestServer, matchRefusal } from '../support/functions.js';
+import { seedMutualContacts } from '../support/members.js';
+import { buildContact } from '../support/records.js';
 
 let currentTime;
 let user;
@@ -140,4 +143,18 @@ test('a search that fails in the database costs nothing', async () => {
     matchRefusal('unreachable'),
   );
   expect(await readSearchCount()).toBe(0);
+});
+
+test('a search’s reads grow with the member contacts only', async () => {
+  const initialReadCount = await countDocumentReads(searchEvents);
+  await seedMutualContacts(server, user, await server.createUser());
+  const memberReadCount = await countDocumentReads(searchEvents);
+
+  const unlinkedContact = { ...buildContact(), memberUserId: null };
+  await server.seedRecords(user, {
+    contacts: [unlinkedContact, ...times(200, () => buildContact())],
+  });
+
+  expect(memberReadCount).toBeGreaterThan(initialReadCount);
+  expect(await countDocumentReads(searchEvents)).toBe(memberReadCount);
 });

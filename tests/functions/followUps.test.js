@@ -1,10 +1,13 @@
 import { once } from 'node:events';
 
+import * as logger from 'firebase-functions/logger';
 import { SMTPServer } from 'smtp-server';
 
 import { createMailer } from '../../functions/src/integrations/createMailer.js';
 import { createEmailAddress, readMail } from '../support/backend.js';
 import { createTestServer, matchRefusal } from '../support/functions.js';
+
+jest.mock('firebase-functions/logger');
 
 const START_TIME = new Date('2027-02-16T09:00:00Z');
 
@@ -147,7 +150,10 @@ describe('sendFollowUp', () => {
 
 describe('SMTP failures', () => {
   /** Sends through an SMTP server that has `handlers`, and returns the refusal. */
-  async function sendThroughFailingServer(handlers, { isListening = true, ...fields } = {}) {
+  async function sendThroughFailingServer(
+    handlers,
+    { isListening = true, sendMail = sendFollowUp, ...fields } = {},
+  ) {
     const smtpServer = new SMTPServer({
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
@@ -161,7 +167,7 @@ describe('SMTP failures', () => {
 
     const smtp = { host, port, requireTLS: false, fromAddress: 'hello@metwell.example' };
     server.dependencies.mailer = createMailer({ getConfig: () => ({ smtp }) });
-    const refusal = await sendFollowUp(fields).catch((error) => error);
+    const refusal = await sendMail(fields).catch((error) => error);
     server.dependencies.mailer = catcherMailer;
     smtpServer.close();
     return refusal;
@@ -174,6 +180,20 @@ describe('SMTP failures', () => {
 
     expect(refusal).toEqual(matchRefusal('mailRejected'));
     expect(await readMailCount()).toBe(0);
+  });
+
+  test('a rejected sign-in mail is reported without its address', async () => {
+    const refusal = await sendThroughFailingServer(
+      {
+        onRcptTo: ({ address }, session, callback) => callback(new Error(`${address} is unknown`)),
+      },
+      { sendMail: () => server.callFunction('requestSignInCode', { email: recipient }) },
+    );
+
+    expect(refusal).toEqual(matchRefusal('mailRejected'));
+    expect(JSON.stringify([logger.warn.mock.calls, logger.error.mock.calls])).not.toContain(
+      recipient,
+    );
   });
 
   test("acceptance of only the sender's copy is a rejection", async () => {

@@ -1,12 +1,9 @@
-import { once } from 'node:events';
-
-import express from 'express';
-
 import catalogue from '../../data/events.json';
-import { createEventsRouter } from '../../functions/src/handlers/events/router.js';
+import { VIEW_LIMIT } from '../../functions/src/handlers/events/router.js';
 import { saveEvents } from '../../functions/src/services/events/catalogue.js';
 import { getOrCreateShareLink } from '../../functions/src/services/shareLinks/shareLinks.js';
-import { createTestServer, matchRefusal } from '../support/functions.js';
+import { matchRefusal } from '../support/functions.js';
+import { createTestServerWithSite } from '../support/site.js';
 
 const UNAVAILABLE_TEXT = 'Link no longer available';
 const DINNER = {
@@ -23,15 +20,10 @@ const DINNER = {
 
 let currentTime;
 let user;
-let httpServer;
-const server = createTestServer({ getCurrentTime: () => currentTime });
+const server = createTestServerWithSite({ getCurrentTime: () => currentTime });
 
-beforeAll(async () => {
-  httpServer = express().use(createEventsRouter(server.dependencies)).listen(0, '127.0.0.1');
-  await once(httpServer, 'listening');
-  await saveEvents(server.firestore, catalogue);
-});
-afterAll(() => httpServer.close());
+beforeAll(() => saveEvents(server.firestore, catalogue));
+afterEach(() => jest.restoreAllMocks());
 
 beforeEach(async () => {
   currentTime = new Date('2027-01-08T09:00:00Z');
@@ -49,9 +41,7 @@ beforeEach(async () => {
 const createLink = (input) =>
   server.callFunction('createGlobeLink', { period: 'year', ...input }, user);
 
-function requestPage({ url }) {
-  return fetch(`http://127.0.0.1:${httpServer.address().port}/globe/${url.split('/').at(-1)}`);
-}
+const requestPage = ({ url }) => fetch(url);
 
 const readPage = async (link) => (await requestPage(link)).text();
 
@@ -140,5 +130,15 @@ test('the token of a card link does not open the globe', async () => {
     kind: 'card',
   });
 
-  expect(await readPage({ url: token })).toContain(UNAVAILABLE_TEXT);
+  expect(await readPage({ url: `${server.config.site.url}/globe/${token}` })).toContain(
+    UNAVAILABLE_TEXT,
+  );
+});
+
+test('the page refuses a client past the view limit', async () => {
+  const link = await createLink();
+  await requestPage(link);
+  jest.replaceProperty(VIEW_LIMIT, 'maxCount', 1);
+
+  expect((await requestPage(link)).status).toBe(429);
 });

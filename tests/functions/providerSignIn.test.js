@@ -1,10 +1,10 @@
 import * as logger from 'firebase-functions/logger';
 import { decodeJwt } from 'jose';
 
-import { createTestServerWithSite } from '../support/accountSite.js';
 import { createEmailAddress, readMail, SERVICES_URL } from '../support/backend.js';
 import { matchRefusal } from '../support/functions.js';
 import { authorizeAtFakeProvider } from '../support/identityProviders.js';
+import { createTestServerWithSite } from '../support/site.js';
 
 jest.mock('firebase-functions/logger');
 
@@ -208,6 +208,12 @@ test('a provider without configuration is refused as not configured', async () =
   delete server.config.appleSignIn;
 
   await expect(startSignIn('apple')).rejects.toEqual(matchRefusal('notConfigured'));
+});
+
+test('a missing encryption key is reported before the user is sent to the provider', async () => {
+  delete server.config.oauth.tokenEncryptionKey;
+
+  await expect(startSignIn('google')).rejects.toEqual(matchRefusal('notConfigured'));
 });
 
 test('deleting the account revokes the token from Apple', async () => {

@@ -112,3 +112,13 @@ test('an address with a line break is refused', async () => {
 
   await expect(result).rejects.toEqual(matchRefusal('invalidInput'));
 });
+
+test('an account that holds the address unverified is not joined', async () => {
+  const { auth } = server.dependencies;
+  const otherUser = await server.createUser();
+  await auth.updateUser(otherUser.id, { email, emailVerified: false });
+
+  await verifyCode(await requestCode());
+
+  expect((await auth.getUserByEmail(email)).uid).not.toBe(otherUser.id);
+});

@@ -5,8 +5,8 @@ import JSZip from 'jszip';
 import mapValues from 'lodash/mapValues.js';
 import forge from 'node-forge';
 
-import { createTestServerWithSite } from '../support/accountSite.js';
 import { matchRefusal } from '../support/functions.js';
+import { createTestServerWithSite } from '../support/site.js';
 
 const { asn1, pkcs7, pki } = forge;
 const MARKUP_NAME = '<script>"Lena"</script>\nFischer';

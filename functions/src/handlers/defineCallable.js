@@ -2,11 +2,13 @@ import { HttpsError, onCall } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 
+import { createRequestCounter } from '../services/rateLimits.js';
 import { ServiceError } from '../services/ServiceError.js';
 import { assertPaidTier, readSignedInUser } from '../services/users.js';
 import { getClientAddress } from './getClientAddress.js';
 
 const MAX_REQUEST_BYTES = 2_000_000;
+export const CALL_LIMIT = { name: 'callsPerFunction', maxCount: 600, windowSeconds: 60 };
 
 function assertRequestSize({ rawBody }) {
   if (rawBody?.length > MAX_REQUEST_BYTES) {
@@ -25,6 +27,7 @@ function parseInput(schema, data) {
 
 function convertError(error) {
   if (error instanceof ServiceError) {
+    if (error.reason === 'notConfigured') logger.warn(error.message);
     return new HttpsError(error.code, error.message, { ...error.details, reason: error.reason });
   }
   logger.error('Callable failed', { stack: error.stack });
@@ -45,9 +48,12 @@ export function defineCallable({
   options = {},
   handler,
 }) {
-  return (dependencies) =>
-    onCall(options, async ({ auth, data, rawRequest }) => {
+  return (dependencies) => {
+    const countRequest = createRequestCounter(dependencies, CALL_LIMIT);
+    return onCall(options, async ({ auth, data, rawRequest }) => {
       try {
+        const clientAddress = getClientAddress(rawRequest);
+        countRequest(auth?.uid ?? clientAddress);
         assertRequestSize(rawRequest);
         const user = access === 'public' ? null : await readSignedInUser(dependencies, auth);
         if (access === 'paid') assertPaidTier(dependencies, user);
@@ -55,10 +61,11 @@ export function defineCallable({
           user,
           input: parseInput(schema, data),
           token: auth?.token,
-          clientAddress: getClientAddress(rawRequest),
+          clientAddress,
         });
       } catch (error) {
         throw convertError(error);
       }
     });
+  };
 }

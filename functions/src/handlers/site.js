@@ -1,7 +1,7 @@
 import { onRequest } from 'firebase-functions/https';
 import once from 'lodash/once.js';
 
-/** Public pages, OAuth callbacks and store notifications. Express loads only in this function. */
+/** Public pages, OAuth callbacks and store notifications. Its routes load on the first request. */
 export function site(dependencies) {
   const loadApp = once(async () => {
     const { createSiteApp } = await import('./createSiteApp.js');

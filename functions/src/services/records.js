@@ -1,10 +1,15 @@
 /** Server access to a user's synced records. Every write is stamped so that devices download it. */
 import chunk from 'lodash/chunk.js';
 
+import {
+  convertSnapshot,
+  queryDocuments,
+  queryInChunks,
+  readDocuments,
+  WRITES_PER_COMMIT,
+} from './documents.js';
 import { ServiceError } from './ServiceError.js';
 import { getUserReference } from './users.js';
-
-const WRITES_PER_TRANSACTION = 400;
 
 export function getRecordCollection(dependencies, userId, collection) {
   return getUserReference(dependencies, userId).collection(collection);
@@ -14,25 +19,26 @@ export function getSyncStateReference(dependencies, userId) {
   return getRecordCollection(dependencies, userId, 'sync').doc('state');
 }
 
-/** Returns the snapshot's record with its `id`, or null for a missing document or a tombstone. */
-export function convertSnapshot(snapshot) {
-  const isLive = snapshot.exists && !snapshot.get('deletedAt');
-  return isLive ? { ...snapshot.data(), id: snapshot.id } : null;
-}
-
 export async function readRecord(dependencies, userId, collection, id) {
   return convertSnapshot(await getRecordCollection(dependencies, userId, collection).doc(id).get());
 }
 
 /** Returns a collection's live records. `refineQuery` can add filters. */
-export async function readRecords(
-  dependencies,
-  userId,
-  collection,
-  refineQuery = (query) => query,
-) {
-  const { docs } = await refineQuery(getRecordCollection(dependencies, userId, collection)).get();
-  return docs.map(convertSnapshot).filter(Boolean);
+export function readRecords(dependencies, userId, collection, refineQuery = (query) => query) {
+  return queryDocuments(refineQuery(getRecordCollection(dependencies, userId, collection)));
+}
+
+/** Returns the live records among `ids`. */
+export async function readRecordsById(dependencies, userId, collection, ids) {
+  const references = ids.map((id) => getRecordCollection(dependencies, userId, collection).doc(id));
+  return (await readDocuments(dependencies.firestore, references)).filter(Boolean);
+}
+
+/** Returns the live records whose `field` has one of any number of `values`. */
+export function readRecordsByField(dependencies, userId, collection, field, values) {
+  return queryInChunks(values, (valueChunk) =>
+    getRecordCollection(dependencies, userId, collection).where(field, 'in', valueChunk),
+  );
 }
 
 /**
@@ -77,11 +83,16 @@ export function runRecordTransaction(dependencies, userId, update) {
 
 /** @param {{ type?: 'set' | 'update' | 'delete', collection: string, id: string, fields?: object }[]} writes */
 export async function writeRecords(dependencies, userId, writes) {
-  for (const batch of chunk(writes, WRITES_PER_TRANSACTION)) {
+  for (const batch of chunk(writes, WRITES_PER_COMMIT)) {
     await runRecordTransaction(dependencies, userId, (records) => {
       for (const { type = 'set', collection, id, fields } of batch) {
         records[type](collection, id, fields);
       }
     });
   }
+}
+
+/** A `catch` handler for record writes that can outlive their account. */
+export function ignoreDeletedAccount(error) {
+  if (error.reason !== 'accountDeleted') throw error;
 }

@@ -1,5 +1,7 @@
 import { hasPaidTier } from '@metwell/core/tiers';
+import { IANAZone } from 'luxon';
 
+import { convertSnapshot, readDocuments } from './documents.js';
 import { ServiceError } from './ServiceError.js';
 
 export function getUserReference({ firestore }, userId) {
@@ -8,8 +10,18 @@ export function getUserReference({ firestore }, userId) {
 
 /** Returns the user document with its `id`, or null. */
 export async function readUser(dependencies, userId) {
-  const snapshot = await getUserReference(dependencies, userId).get();
-  return snapshot.exists ? { ...snapshot.data(), id: userId } : null;
+  return convertSnapshot(await getUserReference(dependencies, userId).get());
+}
+
+/** Returns the users among `userIds` that still exist. */
+export async function readUsers(dependencies, userIds) {
+  const references = userIds.map((userId) => getUserReference(dependencies, userId));
+  return (await readDocuments(dependencies.firestore, references)).filter(Boolean);
+}
+
+/** The owner writes `timeZone`, so it can be invalid. */
+export function getUserTimeZone(user) {
+  return IANAZone.isValidZone(user.timeZone) ? user.timeZone : 'UTC';
 }
 
 function isValidSession({ sessionsValidAfter, revokedAuthTimes = [] }, authTime) {

@@ -284,3 +284,37 @@ describe('Play Store only', () => {
     expect(await deliverNotification({ url: url.split('?')[0], body })).toBe(403);
   });
 });
+
+describe('the Play verifier with its production endpoints', () => {
+  const TOKEN_URL = 'https://oauth2.googleapis.com/token';
+  let purchase;
+  let fetchMock;
+
+  beforeEach(async () => {
+    purchase = await createPurchase('google');
+    fetchMock = jest.spyOn(global, 'fetch').mockRejectedValue(new TypeError('fetch failed'));
+    const { apiUrl, tokenUrl, ...productionConfig } = stores.google.config;
+    jest.replaceProperty(fixture.config, 'playStore', productionConfig);
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  test('asks Google about the fake store’s receipt, and refuses it as Google does', async () => {
+    fetchMock.mockImplementation(async (url) =>
+      url === TOKEN_URL
+        ? Response.json({ access_token: 'token' })
+        : Response.json({ error: { code: 400, message: 'Invalid Value' } }, { status: 400 }),
+    );
+
+    await expect(verifyPurchase(purchase)).rejects.toEqual(matchRefusal('invalidReceipt'));
+
+    expect(fetchMock.mock.calls.map(([url]) => new URL(url).host)).toEqual([
+      'oauth2.googleapis.com',
+      'androidpublisher.googleapis.com',
+    ]);
+    expect(await readTier()).toBe('free');
+  });
+
+  test('reports an unreachable token endpoint as an outage', async () => {
+    await expect(verifyPurchase(purchase)).rejects.toEqual(matchRefusal('storeUnavailable'));
+  });
+});

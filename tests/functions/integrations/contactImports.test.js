@@ -2,11 +2,13 @@ import { IMPORT_PROVIDERS } from '@metwell/core/crm/providers';
 
 import { createFakeAddressBook } from '../../../dev/services/contactImports/createFakeAddressBook.js';
 import { createSamplePeople } from '../../../dev/services/contactImports/samplePeople.js';
-import { grantConsent } from '../../../dev/services/providerKit/grantConsent.js';
 import { matchRefusal } from '../../support/functions.js';
-import { createProviderFixture, RETURN_URL } from './createProviderFixture.js';
+import { createProviderFixture } from './createProviderFixture.js';
+import { importAddressBook } from './importAddressBook.js';
 
 const fixture = createProviderFixture();
+
+afterEach(() => jest.restoreAllMocks());
 
 describe.each(IMPORT_PROVIDERS)('%s', (provider) => {
   let addressBook;
@@ -18,16 +20,9 @@ describe.each(IMPORT_PROVIDERS)('%s', (provider) => {
     freeUser = await fixture.createUser();
   });
 
-  async function downloadContacts(people, faults = []) {
+  function downloadContacts(people, faults = []) {
     Object.assign(addressBook, { people, faults });
-    const { authorizationUrl } = await fixture.callFunction(
-      'authorizeContactImport',
-      { provider, returnUrl: RETURN_URL },
-      freeUser,
-    );
-    const ticket = await grantConsent(authorizationUrl);
-    return (await fixture.callFunction('downloadAccountContacts', { provider, ticket }, freeUser))
-      .contacts;
+    return importAddressBook(fixture, provider, freeUser);
   }
 
   test('maps the fields of a person', async () => {
@@ -58,6 +53,12 @@ describe.each(IMPORT_PROVIDERS)('%s', (provider) => {
 
   test('an empty address book has no contacts', async () => {
     expect(await downloadContacts([])).toEqual([]);
+  });
+
+  test('needs no oauth section in the configuration', async () => {
+    jest.replaceProperty(fixture.config, 'oauth', undefined);
+
+    expect(await downloadContacts([{}])).toHaveLength(1);
   });
 
   test('reads every page once, also when one is rate limited', async () => {

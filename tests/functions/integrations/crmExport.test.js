@@ -24,6 +24,8 @@ beforeEach(async () => {
   crmUser = await createCrmUser(fixture, provider, crm);
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 function createContacts(count) {
   return Array.from({ length: count }, (unused, index) => ({
     ...AMARA,
@@ -126,6 +128,12 @@ describe('authorization', () => {
     );
   });
 
+  test('a missing encryption key is reported before the user is asked for consent', async () => {
+    jest.replaceProperty(fixture.config, 'oauth', {});
+
+    await expect(requestAuthorizationUrl()).rejects.toEqual(matchRefusal('notConfigured'));
+  });
+
   test('account deletion revokes and deletes the tokens', async () => {
     await deleteIntegrationData(fixture.dependencies, crmUser.user.id);
 
@@ -195,6 +203,28 @@ describe('queue', () => {
     await crmUser.runJobs();
 
     expect(await crmUser.readExports()).toMatchObject([{ state: 'done' }]);
+  });
+
+  test('a job that is still retried after an hour fails its exports', async () => {
+    await crmUser.enqueueContacts([AMARA]);
+    jest.replaceProperty(fixture.config, 'oauth', {});
+    await expect(crmUser.runJobs()).rejects.toThrow('oauth.tokenEncryptionKey');
+
+    fixture.advanceTime(3_600_001);
+    await crmUser.runJobs();
+
+    expect(await crmUser.readExports()).toMatchObject([{ state: 'failed', error: 'unavailable' }]);
+  });
+
+  test('a changed encryption key expires the link', async () => {
+    jest.replaceProperty(
+      fixture.config.oauth,
+      'tokenEncryptionKey',
+      Buffer.alloc(32).toString('base64'),
+    );
+
+    expect(await crmUser.exportContact()).toMatchObject({ state: 'failed', error: 'revoked' });
+    expect((await crmUser.readLink()).status).toBe('expired');
   });
 
   test('a contact that is deleted while it is queued is not sent', async () => {

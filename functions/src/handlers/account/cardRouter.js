@@ -14,8 +14,7 @@ import { APPLE_PASS_FILE_NAME, createApplePass } from '../../services/card/walle
 import { consumeRateLimit } from '../../services/rateLimits.js';
 import { getClientAddress } from '../getClientAddress.js';
 
-const RENDER_LIMIT = { name: 'cardFileRenders', maxCount: 600, windowSeconds: 3_600 };
-const HTTP_STATUS_BY_REASON = { rateLimited: 429, notConfigured: 404 };
+export const RENDER_LIMIT = { name: 'cardFileRenders', maxCount: 600, windowSeconds: 3_600 };
 
 function readReplyValues(body) {
   const entries = REPLY_INPUTS.map(({ name }) => [
@@ -39,7 +38,8 @@ export function createCardRouter(dependencies) {
   }
 
   async function limitRenders(request, response, next) {
-    await consumeRateLimit(dependencies, RENDER_LIMIT, response.locals.sharedCard.token);
+    const subject = `${response.locals.sharedCard.token}:${getClientAddress(request)}`;
+    await consumeRateLimit(dependencies, RENDER_LIMIT, subject);
     next();
   }
 
@@ -79,12 +79,6 @@ export function createCardRouter(dependencies) {
     }
   }
 
-  function handleRefusal(error, request, response, next) {
-    const status = HTTP_STATUS_BY_REASON[error.reason];
-    if (status) response.sendStatus(status);
-    else next(error);
-  }
-
   const routes = Router()
     .get('/', (request, response) =>
       showPage(request, response, { isReplySent: 'sent' in request.query }),
@@ -104,5 +98,5 @@ export function createCardRouter(dependencies) {
       response.type('png').send(await renderPreviewImage(response.locals.sharedCard.card));
     });
 
-  return Router().use('/c/:token', loadSharedCard, routes, handleRefusal);
+  return Router().use('/c/:token', loadSharedCard, routes);
 }

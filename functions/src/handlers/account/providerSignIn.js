@@ -6,10 +6,11 @@ import { PROVIDER_NAMES } from '../../services/providerSignIn/providers.js';
 import { EMAIL_CODE_PURPOSE, redeemTicket } from '../../services/providerSignIn/redeemTicket.js';
 import { sendEmailCode } from '../../services/signIn/emailCodes.js';
 import { defineCallable } from '../defineCallable.js';
+import { returnUrlField, ticketField } from '../oauthFields.js';
 
 export const startProviderSignIn = defineCallable({
   access: 'public',
-  schema: z.object({ providerName: z.enum(PROVIDER_NAMES), returnUrl: z.string().max(500) }),
+  schema: z.object({ providerName: z.enum(PROVIDER_NAMES), ...returnUrlField }),
   handler: (dependencies, { input, clientAddress }) =>
     startAuthorization(dependencies, { ...input, clientAddress }),
 });
@@ -24,7 +25,7 @@ export const requestProviderEmailCode = defineCallable({
 export const completeProviderSignIn = defineCallable({
   access: 'public',
   schema: z.object({
-    ticket: z.string().max(200),
+    ...ticketField,
     attemptSecret: z.string().max(200),
     confirmation: codeVerificationSchema.nullish(),
   }),

@@ -7,13 +7,19 @@ import { PAGE_MODULE_PATH, sendGlobePage } from '../../renderers/globe/sendGlobe
 import { negotiateLanguage } from '../../renderers/pages/negotiateLanguage.js';
 import { sendLinkUnavailablePage } from '../../renderers/pages/sendLinkUnavailablePage.js';
 import { readPublicGlobe } from '../../services/events/globeLinks.js';
+import { createRequestCounter } from '../../services/rateLimits.js';
+import { getClientAddress } from '../getClientAddress.js';
 
 const FUNCTIONS_DIRECTORY = path.resolve(fileURLToPath(import.meta.url), '../../../..');
 
 // Deployed files all have one modification time, so validators derived from it would never change.
 const MODULE_OPTIONS = { maxAge: '10m', etag: false, lastModified: false };
 
+// A view reads the owner's whole schedule.
+export const VIEW_LIMIT = { name: 'globeViews', maxCount: 120, windowSeconds: 60 };
+
 export function createEventsRouter(dependencies) {
+  const countView = createRequestCounter(dependencies, VIEW_LIMIT);
   return Router({ strict: true })
     .use(
       '/globe/modules/core/globe',
@@ -23,6 +29,7 @@ export function createEventsRouter(dependencies) {
       response.sendFile(PAGE_MODULE_PATH, { ...MODULE_OPTIONS, root: FUNCTIONS_DIRECTORY });
     })
     .get('/globe/:token', async (request, response) => {
+      countView(getClientAddress(request));
       const publicGlobe = await readPublicGlobe(dependencies, request.params.token);
       if (publicGlobe) sendGlobePage(response, publicGlobe, negotiateLanguage(request));
       else sendLinkUnavailablePage(request, response);

@@ -1,8 +1,8 @@
 import { draftInputSchema, outgoingMailSchema } from '@metwell/core/drafts/draftSchemas';
 
-import { getUserTimeZone } from '../../services/events/getUserTimeZone.js';
 import { deliverFollowUp } from '../../services/followUps/deliverFollowUp.js';
 import { consumeRateLimit } from '../../services/rateLimits.js';
+import { getUserTimeZone } from '../../services/users.js';
 import { defineCallable } from '../defineCallable.js';
 
 const DRAFT_LIMIT = { name: 'draftFollowUp', maxCount: 600, windowSeconds: 3600 };

@@ -47,7 +47,9 @@ export const deleteUpdatePost = defineCallable({
 });
 
 export function processUserChange(dependencies) {
-  return onDocumentWritten({ document: 'users/{userId}', retry: true }, ({ params, data }) =>
+  // A new member is linked to every held card, in one transaction per holder.
+  const options = { document: 'users/{userId}', retry: true, timeoutSeconds: 540 };
+  return onDocumentWritten(options, ({ params, data }) =>
     applyUserChange(dependencies, {
       userId: params.userId,
       before: data.before.data(),

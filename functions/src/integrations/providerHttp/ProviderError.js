@@ -33,3 +33,8 @@ export function ignoreNotFound(error) {
   if (error.kind === 'notFound') return null;
   throw error;
 }
+
+/** A `catch` handler for a request that got no complete response. */
+export function throwUnavailable() {
+  throw new ProviderError({ kind: 'unavailable' });
+}

@@ -1,6 +1,5 @@
-import { getErrorKind, ProviderError } from './ProviderError.js';
-
-const REQUEST_TIMEOUT_MS = 15_000;
+import { fetchFromProvider } from './fetchFromProvider.js';
+import { getErrorKind, ProviderError, throwUnavailable } from './ProviderError.js';
 
 /** Converts a Retry-After value, in seconds or as an HTTP date, to milliseconds after `currentMs`. */
 export function parseRetryAfter(headerValue, currentMs) {
@@ -10,25 +9,22 @@ export function parseRetryAfter(headerValue, currentMs) {
   return delayMs > 0 ? delayMs : 0;
 }
 
-async function sendRequest(url, { method = 'GET', query, body, authorization }) {
-  try {
-    const response = await fetch(query ? `${url}?${new URLSearchParams(query)}` : url, {
-      method,
-      headers: {
-        Accept: 'application/json',
-        Authorization: authorization,
-        ...(body && { 'Content-Type': 'application/json' }),
-      },
-      body: body && JSON.stringify(body),
-      redirect: 'error',
-      signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
-    });
-    const text = await response.text();
-    const isJson = text && response.headers.get('Content-Type')?.includes('json');
-    return { response, responseBody: isJson ? JSON.parse(text) : {} };
-  } catch {
-    throw new ProviderError({ kind: 'unavailable' });
-  }
+function sendRequest(url, { method = 'GET', query, body, authorization }) {
+  return fetchFromProvider(query ? `${url}?${new URLSearchParams(query)}` : url, {
+    method,
+    headers: {
+      Accept: 'application/json',
+      Authorization: authorization,
+      ...(body && { 'Content-Type': 'application/json' }),
+    },
+    body: body && JSON.stringify(body),
+  });
+}
+
+async function readJsonBody(response) {
+  const text = await response.text();
+  const isJson = text && response.headers.get('Content-Type')?.includes('json');
+  return isJson ? JSON.parse(text) : {};
 }
 
 /**
@@ -38,7 +34,8 @@ async function sendRequest(url, { method = 'GET', query, body, authorization }) 
  * @param {(body: object) => object} [options.parseError] Reads ProviderError fields from an error body.
  */
 export async function requestJson(url, options) {
-  const { response, responseBody } = await sendRequest(url, options);
+  const response = await sendRequest(url, options);
+  const responseBody = await readJsonBody(response).catch(throwUnavailable);
   if (response.ok) return responseBody;
 
   // Pipedrive sends X-RateLimit-Reset, in seconds, instead of Retry-After.

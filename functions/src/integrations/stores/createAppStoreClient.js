@@ -10,9 +10,9 @@ import {
 } from '@apple/app-store-server-library';
 import { decodeJwt, errors as joseErrors } from 'jose';
 
+import { fetchFromProvider } from '../providerHttp/fetchFromProvider.js';
 import { getErrorKind, ProviderError } from '../providerHttp/ProviderError.js';
 
-const REQUEST_TIMEOUT_MS = 15_000;
 const STATES_BY_STATUS = {
   [Status.ACTIVE]: 'active',
   [Status.BILLING_GRACE_PERIOD]: 'grace',
@@ -27,10 +27,7 @@ class ApiClient extends AppStoreServerAPIClient {
   }
 
   makeFetchRequest(path, query, method, body, headers) {
-    const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
-    return fetch(`${this.apiUrl}${path}?${query}`, { method, body, headers, signal }).catch(() => {
-      throw new ProviderError({ kind: 'unavailable' });
-    });
+    return fetchFromProvider(`${this.apiUrl}${path}?${query}`, { method, body, headers });
   }
 }
 

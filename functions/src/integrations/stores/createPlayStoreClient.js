@@ -1,11 +1,11 @@
 import { importPKCS8, SignJWT } from 'jose';
 import maxBy from 'lodash/maxBy.js';
 
+import { fetchFromProvider } from '../providerHttp/fetchFromProvider.js';
 import { ProviderError } from '../providerHttp/ProviderError.js';
 import { requestJson } from '../providerHttp/requestJson.js';
 
 const SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
-const TOKEN_TIMEOUT_MS = 10_000;
 const STATES = {
   SUBSCRIPTION_STATE_ACTIVE: 'active',
   // Renewal is off; the period that was paid for continues.
@@ -25,13 +25,12 @@ async function requestAuthorization({ serviceAccountEmail, privateKey, tokenUrl 
     .setIssuedAt()
     .setExpirationTime('5m')
     .sign(await importPKCS8(privateKey, 'RS256'));
-  const response = await fetch(tokenUrl, {
+  const response = await fetchFromProvider(tokenUrl, {
     method: 'POST',
     body: new URLSearchParams({
       grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer',
       assertion,
     }),
-    signal: AbortSignal.timeout(TOKEN_TIMEOUT_MS),
   });
   if (!response.ok)
     throw new ProviderError({ kind: response.status >= 500 ? 'unavailable' : 'unauthorized' });

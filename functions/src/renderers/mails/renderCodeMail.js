@@ -1,3 +1,4 @@
+import { resolveLanguage } from '@metwell/core/languages';
 import { CODE_LIFETIME_MINUTES as MINUTES } from '@metwell/core/signInSchema';
 
 const STRINGS = {
@@ -52,6 +53,6 @@ const STRINGS = {
 };
 
 export function renderCodeMail({ code, locale }) {
-  const { title, help } = STRINGS[locale];
+  const { title, help } = STRINGS[resolveLanguage(locale)];
   return { subject: `${code} · ${title}`, text: `${title}\n\n${code}\n\n${help}\n` };
 }

@@ -1,3 +1,5 @@
+import { resolveLanguage } from '@metwell/core/languages';
+
 const STRINGS = {
   en: {
     subject: 'You have an unread message on Metwell',
@@ -63,6 +65,6 @@ const STRINGS = {
 
 /** The e-mail names neither the sender nor the content. */
 export function renderUnreadMail({ locale }) {
-  const { subject, body, optOut } = STRINGS[locale] ?? STRINGS.en;
+  const { subject, body, optOut } = STRINGS[resolveLanguage(locale)];
   return { subject, text: `${subject}\n\n${body}\n\n${optOut}\n` };
 }

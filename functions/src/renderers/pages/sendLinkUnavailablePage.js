@@ -1,7 +1,6 @@
-import { negotiateLanguage } from './negotiateLanguage.js';
 import { sendNoticePage } from './sendNoticePage.js';
 
-const TRANSLATIONS = {
+const STRINGS = {
   en: { title: 'Link no longer available', message: 'Ask the person who shared it for a new one.' },
   es: { title: 'El enlace ya no está disponible', message: 'Pide uno nuevo a quien lo compartió.' },
   fr: {
@@ -30,6 +29,5 @@ const TRANSLATIONS = {
 
 /** Sends the same 404 page for a revoked, an expired and an unknown share link. */
 export function sendLinkUnavailablePage(request, response) {
-  const language = negotiateLanguage(request);
-  sendNoticePage(response, { status: 404, language, ...TRANSLATIONS[language] });
+  sendNoticePage(request, response, { status: 404, stringsByLanguage: STRINGS });
 }

@@ -1,4 +1,5 @@
 import { compileTemplate } from './compileTemplate.js';
+import { negotiateLanguage } from './negotiateLanguage.js';
 import { sendPage } from './sendPage.js';
 
 const renderNotice = compileTemplate(`
@@ -11,7 +12,9 @@ const renderNotice = compileTemplate(`
   <p class="secondary">{{message}}</p>
 </section>`);
 
-/** Sends a page that consists of a heading and one sentence. */
-export function sendNoticePage(response, { status, language, title, message }) {
-  sendPage(response, { status, language, title, body: renderNotice({ title, message }) });
+/** Sends a page that consists of a `title` and a `message`, in the visitor's language. */
+export function sendNoticePage(request, response, { status, stringsByLanguage }) {
+  const language = negotiateLanguage(request);
+  const strings = stringsByLanguage[language];
+  sendPage(response, { status, language, title: strings.title, body: renderNotice(strings) });
 }

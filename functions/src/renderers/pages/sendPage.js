@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import { getTextDirection } from '@metwell/core/languages';
 
@@ -41,7 +41,7 @@ export const PRIVATE_RESPONSE_HEADERS = {
 function buildContentSecurityPolicy({ styleSheet, moduleUrl }) {
   return [
     "default-src 'none'",
-    `style-src 'sha256-${createHash('sha256').update(styleSheet).digest('base64')}'`,
+    `style-src 'sha256-${hash('sha256', styleSheet, 'base64')}'`,
     `script-src ${moduleUrl ? "'self'" : "'none'"}`,
     "img-src 'self' data:",
     "form-action 'self'",

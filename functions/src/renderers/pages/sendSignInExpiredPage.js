@@ -1,7 +1,6 @@
-import { negotiateLanguage } from './negotiateLanguage.js';
 import { sendNoticePage } from './sendNoticePage.js';
 
-const TRANSLATIONS = {
+const STRINGS = {
   en: { title: 'This sign-in has expired', message: 'Go back to Metwell and try again.' },
   es: {
     title: 'Este inicio de sesión ha caducado',
@@ -21,6 +20,5 @@ const TRANSLATIONS = {
 
 /** Answers an OAuth callback whose state is unknown, used or expired. */
 export function sendSignInExpiredPage(request, response) {
-  const language = negotiateLanguage(request);
-  sendNoticePage(response, { status: 400, language, ...TRANSLATIONS[language] });
+  sendNoticePage(request, response, { status: 400, stringsByLanguage: STRINGS });
 }

@@ -1,4 +1,4 @@
-import { createHash, createPrivateKey } from 'node:crypto';
+import { createPrivateKey, hash } from 'node:crypto';
 
 import { CARD_GRADIENTS } from '@metwell/core/card/cardStyles';
 import { SignJWT } from 'jose';
@@ -14,10 +14,7 @@ function createLocalizedString(text, language) {
 
 /** A save link never updates an existing object, so an edited card needs a new id. */
 function computeObjectSuffix(card, url) {
-  return createHash('sha256')
-    .update(JSON.stringify([card, url]))
-    .digest('hex')
-    .slice(0, 24);
+  return hash('sha256', JSON.stringify([card, url])).slice(0, 24);
 }
 
 /** Returns the JWT of a Google Wallet save link, which holds the whole generic pass. */

@@ -6,6 +6,7 @@
 import * as logger from 'firebase-functions/logger';
 
 import { deleteCommunityData } from '../communities/deleteCommunityData.js';
+import { deleteOwnedDocuments } from '../documents.js';
 import { deleteIntegrationData } from '../integrations/deleteIntegrationData.js';
 import { deleteMemberData } from '../members/deleteMemberData.js';
 import { deleteIdentities } from '../providerSignIn/identities.js';
@@ -28,11 +29,11 @@ async function deleteAuthUser({ auth }, userId) {
   }
 }
 
-async function deleteOwnedDocuments({ firestore }, userId) {
-  for (const collection of OWNED_COLLECTIONS) {
-    const { docs } = await firestore.collection(collection).where('userId', '==', userId).get();
-    await Promise.all(docs.map(({ ref }) => ref.delete()));
-  }
+/** Runs every step, also after one has failed, and then rejects with the first error. */
+async function runAllSteps(steps) {
+  const errors = [];
+  for (const runStep of steps) await runStep().catch((error) => errors.push(error));
+  if (errors.length > 0) throw errors[0];
 }
 
 /** Rules and callables need the user document, and server-side record writes need the sync state. */
@@ -54,19 +55,18 @@ export async function purgeAccount(dependencies, userId) {
   const marker = await getMarkerCollection(dependencies).doc(userId).get();
   if (!marker.exists) return;
 
-  await deleteAuthUser(dependencies, userId);
-  await deleteOwnedDocuments(dependencies, userId);
-  await deleteMemberData(dependencies, userId);
-  await deleteCommunityData(dependencies, userId);
-  await deleteIntegrationData(dependencies, userId);
-  await firestore.recursiveDelete(firestore.doc(`profiles/${userId}`));
-  await firestore.recursiveDelete(getUserReference(dependencies, userId));
-
-  // Last, so that an unreachable provider delays nothing but its own revocation.
   const elapsedMs = getCurrentTime() - new Date(marker.get('requestedAt'));
-  await deleteIdentities(dependencies, userId, {
-    isFinalAttempt: elapsedMs > REVOCATION_RETRY_PERIOD_MS,
-  });
+  const isFinalAttempt = elapsedMs > REVOCATION_RETRY_PERIOD_MS;
+  await runAllSteps([
+    () => deleteAuthUser(dependencies, userId),
+    () => firestore.recursiveDelete(firestore.doc(`profiles/${userId}`)),
+    () => deleteOwnedDocuments(dependencies, OWNED_COLLECTIONS, userId),
+    () => deleteMemberData(dependencies, userId),
+    () => deleteCommunityData(dependencies, userId),
+    () => deleteIntegrationData(dependencies, userId),
+    () => firestore.recursiveDelete(getUserReference(dependencies, userId)),
+    () => deleteIdentities(dependencies, userId, { isFinalAttempt }),
+  ]);
   await marker.ref.delete();
 }
 

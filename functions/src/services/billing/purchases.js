@@ -1,6 +1,7 @@
 import { getProductTier, getTierRank } from '@metwell/core/billing/products';
 import orderBy from 'lodash/orderBy.js';
 
+import { getOwnerQuery } from '../documents.js';
 import { hashToken } from '../oauth/randomTokens.js';
 import { getUserReference } from '../users.js';
 import { findAccountTokenOwner } from './accountTokens.js';
@@ -11,8 +12,8 @@ function getPurchaseReference({ firestore }, store, subscriptionId) {
   return firestore.collection('purchases').doc(`${store}_${hashToken(subscriptionId)}`);
 }
 
-export function queryPurchases({ firestore }, userId) {
-  return firestore.collection('purchases').where('userId', '==', userId);
+export function getPurchaseQuery(dependencies, userId) {
+  return getOwnerQuery(dependencies, 'purchases', userId);
 }
 
 /** Returns the purchase that determines the tier: the highest unexpired one, or undefined. */
@@ -28,7 +29,7 @@ function updateTier(dependencies, userId) {
   const userReference = getUserReference(dependencies, userId);
   return dependencies.firestore.runTransaction(async (transaction) => {
     if (!(await transaction.get(userReference)).exists) return;
-    const { docs } = await transaction.get(queryPurchases(dependencies, userId));
+    const { docs } = await transaction.get(getPurchaseQuery(dependencies, userId));
     const purchase = findEntitlingPurchase(
       docs.map((doc) => doc.data()),
       dependencies.getCurrentTime(),

@@ -1,8 +1,9 @@
 import { getProductTier } from '@metwell/core/billing/products';
 
 import { ProviderError } from '../../integrations/providerHttp/ProviderError.js';
+import { queryDocuments } from '../documents.js';
 import { ServiceError } from '../ServiceError.js';
-import { findEntitlingPurchase, queryPurchases, savePurchase } from './purchases.js';
+import { findEntitlingPurchase, getPurchaseQuery, savePurchase } from './purchases.js';
 import { createStoreClient, getStoreConfig } from './storeClients.js';
 
 export function isInvalidReceiptError(error) {
@@ -54,9 +55,7 @@ export async function claimPurchase(dependencies, userId, purchase) {
 
 /** Returns the subscription in force, else one that waits for a payment, else null. */
 export async function readSubscriptionSummary(dependencies, userId) {
-  const purchases = (await queryPurchases(dependencies, userId).get()).docs.map((doc) =>
-    doc.data(),
-  );
+  const purchases = await queryDocuments(getPurchaseQuery(dependencies, userId));
   const purchase =
     findEntitlingPurchase(purchases, dependencies.getCurrentTime()) ??
     purchases.find(({ state, isReplaced }) => state === 'onHold' && !isReplaced);

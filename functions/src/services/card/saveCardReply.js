@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import { consumeRateLimit } from '../rateLimits.js';
 import { writeRecords } from '../records.js';
@@ -11,7 +11,7 @@ const OWNER_LIMIT = { name: 'cardRepliesPerOwner', maxCount: 500, windowSeconds:
 export async function saveCardReply(dependencies, { ownerId, reply, clientAddress }) {
   await consumeRateLimit(dependencies, CLIENT_LIMIT, `${ownerId}:${clientAddress}`);
   await consumeRateLimit(dependencies, OWNER_LIMIT, ownerId);
-  const id = createHash('sha256').update(JSON.stringify(reply)).digest('hex');
+  const id = hash('sha256', JSON.stringify(reply));
   const fields = { ...reply, createdAt: dependencies.getCurrentTime().toISOString() };
   await writeRecords(dependencies, ownerId, [{ collection: 'cardReplies', id, fields }]);
 }

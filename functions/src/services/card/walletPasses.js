@@ -1,4 +1,5 @@
 import { getPublishedCard } from '@metwell/core/card/publishedCard';
+import { resolveLanguage } from '@metwell/core/languages';
 import { z } from 'zod';
 
 import { getConfigSection } from '../config.js';
@@ -47,7 +48,7 @@ export async function createGooglePassUrl(dependencies, user) {
   const jwt = await signGooglePass(config, {
     card: getPublishedCard(user),
     url,
-    language: user.locale,
+    language: resolveLanguage(user.locale),
   });
   return `${config.saveUrl}/${jwt}`;
 }

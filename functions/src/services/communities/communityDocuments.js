@@ -40,3 +40,12 @@ export async function assertModerator(transaction, references, userId) {
     );
   }
 }
+
+/** Returns the snapshots of a user's `bans` and of the `reports` that they filed, in all communities. */
+export async function findModerationEntries({ firestore }, userId) {
+  const [bans, reports] = await Promise.all([
+    firestore.collectionGroup('bannedMembers').where('userId', '==', userId).get(),
+    firestore.collectionGroup('abuseReports').where('reporterIds', 'array-contains', userId).get(),
+  ]);
+  return { bans: bans.docs, reports: reports.docs };
+}

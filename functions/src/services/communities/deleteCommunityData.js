@@ -1,6 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { getMembershipsReference } from './communityDocuments.js';
+import { findModerationEntries, getMembershipsReference } from './communityDocuments.js';
 import { leaveCommunity } from './memberships.js';
 import { deleteOwnPost, findAuthoredPosts } from './posts.js';
 
@@ -18,19 +18,13 @@ async function deletePosts(dependencies, user) {
   }
 }
 
-async function deleteModerationEntries({ firestore }, user) {
-  const [bans, reports] = await Promise.all([
-    firestore.collectionGroup('bannedMembers').where('userId', '==', user.id).get(),
-    firestore.collectionGroup('abuseReports').where('reporterIds', 'array-contains', user.id).get(),
-  ]);
+async function deleteModerationEntries(dependencies, user) {
+  const { bans, reports } = await findModerationEntries(dependencies, user.id);
   const withdrawReport = (report) =>
     report.get('reporterIds').length === 1
       ? report.ref.delete()
       : report.ref.update({ reporterIds: FieldValue.arrayRemove(user.id) });
-  await Promise.all([
-    ...bans.docs.map(({ ref }) => ref.delete()),
-    ...reports.docs.map(withdrawReport),
-  ]);
+  await Promise.all([...bans.map(({ ref }) => ref.delete()), ...reports.map(withdrawReport)]);
 }
 
 /** Removes every trace of a user from all communities. Idempotent. */

@@ -12,6 +12,7 @@ import {
 
 const CREATION_LIMIT = { name: 'createCommunity', maxCount: 20, windowSeconds: 86_400 };
 const JOIN_LIMIT = { name: 'joinCommunity', maxCount: 200, windowSeconds: 3_600 };
+const BAN_LIMIT = { name: 'banCommunityMember', maxCount: 1_000, windowSeconds: 86_400 };
 
 /** Performs its transaction's last read, so the caller writes after it. */
 async function addMember(dependencies, transaction, references, user) {
@@ -114,6 +115,7 @@ export async function banMember(dependencies, user, { communityId, userId }) {
   if (userId === user.id) {
     throw new ServiceError('invalid-argument', 'invalidInput', 'userId must not be the caller');
   }
+  await consumeRateLimit(dependencies, BAN_LIMIT, user.id);
   const references = getCommunityReferences(dependencies, communityId);
 
   await dependencies.firestore.runTransaction(async (transaction) => {

@@ -2,12 +2,13 @@ import { getCompanyLookupKey } from '@metwell/core/companies/getCompanyLookupKey
 import memoize from 'lodash/memoize.js';
 import uniq from 'lodash/uniq.js';
 
+import { getEventCollection } from '../events/catalogue.js';
 import { consumeRateLimit } from '../rateLimits.js';
-import { readRecord, runRecordTransaction } from '../records.js';
+import { readRecordsById, runRecordTransaction } from '../records.js';
 import { findCompanyDomain } from './findCompanyDomain.js';
 import { getCompanyDetails } from './getCompanyDetails.js';
 
-const LOOKUP_LIMIT = { name: 'companyLookups', maxCount: 2000, windowSeconds: 24 * 60 * 60 };
+const LOOKUP_LIMIT = { name: 'companyLookups', maxCount: 2000, windowSeconds: 86_400 };
 
 /** The company's sector replaces an empty one or the event's, but never the user's own choice. */
 async function hasDefaultSector({ firestore }, records, contact) {
@@ -16,7 +17,7 @@ async function hasDefaultSector({ firestore }, records, contact) {
   if (!contact.eventId) return false;
   const event =
     (await records.get('customEvents', contact.eventId)) ??
-    (await firestore.collection('events').doc(contact.eventId).get()).data();
+    (await getEventCollection(firestore).doc(contact.eventId).get()).data();
   return event?.sector === contact.sector;
 }
 
@@ -42,12 +43,10 @@ function saveCompanyInfo(dependencies, userId, lookups) {
 /** Looks up the companies of the user's contacts. Writes and returns their `companyInfo` records. */
 export async function updateCompanyInfo(dependencies, userId, contactIds) {
   await consumeRateLimit(dependencies, LOOKUP_LIMIT, userId, contactIds.length);
-  const contacts = await Promise.all(
-    uniq(contactIds).map((id) => readRecord(dependencies, userId, 'contacts', id)),
-  );
+  const contacts = await readRecordsById(dependencies, userId, 'contacts', uniq(contactIds));
   const getDomainDetails = memoize((domain) => getCompanyDetails(dependencies, domain));
   const lookups = await Promise.all(
-    contacts.filter(Boolean).map(async (contact) => ({
+    contacts.map(async (contact) => ({
       ...(await getDomainDetails(findCompanyDomain(contact))),
       id: contact.id,
       lookupKey: getCompanyLookupKey(contact),

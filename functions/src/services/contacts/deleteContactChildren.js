@@ -1,27 +1,26 @@
 import { CONTACT_CHILD_COLLECTIONS } from '@metwell/core/contactChildren';
-import { FieldPath } from 'firebase-admin/firestore';
-import chunk from 'lodash/chunk.js';
+import { documentIdSchema } from '@metwell/core/fieldSchemas';
 
-import { readRecords, writeRecords } from '../records.js';
-
-const MAX_IN_FILTER_VALUES = 30;
+import { readRecordsByField, readRecordsById, writeRecords } from '../records.js';
 
 const CONTACT_REFERENCES = [
   ...CONTACT_CHILD_COLLECTIONS.map((collection) => ({ collection, field: 'contactId' })),
   { collection: 'followUps', field: 'otherContactId' },
-  { collection: 'companyInfo', field: FieldPath.documentId() },
 ];
+
+function createDeletions(collection, records) {
+  return records.map(({ id }) => ({ type: 'delete', collection, id }));
+}
 
 /** Replaces every record that belongs to one of `contactIds` with a tombstone. */
 export async function deleteContactChildren(dependencies, userId, contactIds) {
-  const writes = [];
-  for (const ids of chunk(contactIds, MAX_IN_FILTER_VALUES)) {
-    for (const { collection, field } of CONTACT_REFERENCES) {
-      const children = await readRecords(dependencies, userId, collection, (query) =>
-        query.where(field, 'in', ids),
-      );
-      writes.push(...children.map(({ id }) => ({ type: 'delete', collection, id })));
-    }
+  // The rules cannot check that each item of a list is a path segment.
+  const ids = contactIds.filter((id) => documentIdSchema.safeParse(id).success);
+  const companyInfo = await readRecordsById(dependencies, userId, 'companyInfo', ids);
+  const writes = createDeletions('companyInfo', companyInfo);
+  for (const { collection, field } of CONTACT_REFERENCES) {
+    const children = await readRecordsByField(dependencies, userId, collection, field, ids);
+    writes.push(...createDeletions(collection, children));
   }
   await writeRecords(dependencies, userId, writes);
 }

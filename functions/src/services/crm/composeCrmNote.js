@@ -1,9 +1,11 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
+import { getCalendarDate } from '@metwell/core/events/calendarDates';
+import { resolveLanguage } from '@metwell/core/languages';
 import orderBy from 'lodash/orderBy.js';
 import truncate from 'lodash/truncate.js';
-import { DateTime, IANAZone } from 'luxon';
 
+import { getUserTimeZone } from '../users.js';
 import { NOTE_LABELS } from './noteLabels.js';
 
 // Salesforce has the shortest limits: 80 and 32,000 characters.
@@ -12,12 +14,6 @@ const MAX_BODY_LENGTH = 30_000;
 
 function formatLine(label, value) {
   return value && `${label}: ${value}`;
-}
-
-function formatDate(time, timeZone) {
-  return DateTime.fromISO(time, {
-    zone: IANAZone.isValidZone(timeZone) ? timeZone : 'utc',
-  }).toISODate();
 }
 
 /** Newest first. A contact without a meeting record can still have an event and a date. */
@@ -36,7 +32,7 @@ function listMeetings(contact, interactions) {
  * @returns {{ title: string, body: string, occurredAt: string, reference: string }}
  */
 export function composeCrmNote({ user, contact, interactions, eventNames, includesPrivateNotes }) {
-  const labels = NOTE_LABELS[user.locale] ?? NOTE_LABELS.en;
+  const labels = NOTE_LABELS[resolveLanguage(user.locale)];
   const meetings = listMeetings(contact, interactions);
   const privateNotes = [
     contact.notes,
@@ -47,7 +43,7 @@ export function composeCrmNote({ user, contact, interactions, eventNames, includ
     [contact.priority && labels.priority],
     ...meetings.map(({ at, eventId, topic, nextStep }) => [
       formatLine(labels.event, eventNames.get(eventId)),
-      formatLine(labels.date, at && formatDate(at, user.timeZone)),
+      formatLine(labels.date, at && getCalendarDate(new Date(at), getUserTimeZone(user))),
       formatLine(labels.topic, topic),
       formatLine(labels.nextStep, nextStep),
     ]),
@@ -65,10 +61,7 @@ export function composeCrmNote({ user, contact, interactions, eventNames, includ
     .map((lines) => lines.filter(Boolean).join('\n'))
     .filter(Boolean)
     .join('\n\n');
-  const reference = createHash('sha256')
-    .update(`${user.id}/${contact.id}`)
-    .digest('hex')
-    .slice(0, 12);
+  const reference = hash('sha256', `${user.id}/${contact.id}`).slice(0, 12);
 
   return {
     title: truncate(formatLine('Metwell', eventNames.get(meetings[0].eventId)) || 'Metwell', {

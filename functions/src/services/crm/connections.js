@@ -64,14 +64,20 @@ export async function createConnection(dependencies, { userId, provider, ticket 
   });
 }
 
-/** Returns the link's connection with its decrypted `tokens`, or null. */
+/**
+ * Returns the link's connection with its decrypted `tokens`, or null. `tokens` is null if
+ * `oauth.tokenEncryptionKey` has changed since they were stored.
+ */
 export async function readConnection(dependencies, link) {
   const connection = (await getConnectionReference(dependencies, link).get()).data();
   if (!connection) return null;
-  return {
-    ...connection,
-    tokens: decryptTokens(dependencies, link.userId, connection.encryptedTokens),
-  };
+  try {
+    const tokens = decryptTokens(dependencies, link.userId, connection.encryptedTokens);
+    return { ...connection, tokens };
+  } catch (error) {
+    if (error.reason === 'notConfigured') throw error;
+    return { ...connection, tokens: null };
+  }
 }
 
 function throwRefreshError(error) {
@@ -118,6 +124,7 @@ export async function revokeConnection(dependencies, link) {
   try {
     const connection = await readConnection(dependencies, link);
     if (!connection) return;
+    if (!connection.tokens) throw new Error('encryptedTokens cannot be decrypted');
     const settings = getCrmSettings(dependencies, link.provider);
     const parameters = { token: connection.tokens.refreshToken, token_type_hint: 'refresh_token' };
     await revokeToken(`${connection.accountsUrl}${settings.revokePath}`, settings, parameters);

@@ -6,7 +6,7 @@ import {
   isQuotaExhausted,
   retryTransientErrors,
 } from '../../integrations/providerHttp/retryTransientErrors.js';
-import { readConnection } from './connections.js';
+import { expireConnection, readConnection } from './connections.js';
 import { createCrmSession } from './createCrmSession.js';
 import { exportContact } from './exportContact.js';
 import {
@@ -76,7 +76,10 @@ function createCircuitBreaker() {
  */
 export async function drainExportQueue(dependencies, { link, user, deadline }) {
   const connection = await readConnection(dependencies, link);
-  if (!connection) return failPendingExports(dependencies, link, 'revoked');
+  if (!connection?.tokens) {
+    if (connection) await expireConnection(dependencies, connection);
+    return failPendingExports(dependencies, link, 'revoked');
+  }
   const session = createCrmSession(dependencies, connection);
   const shouldAbort = createCircuitBreaker();
   const isBeforeDeadline = () => dependencies.getCurrentTime() < deadline;

@@ -1,12 +1,8 @@
 /** A link's queue is its `crmExports` records in the state `pending`. */
 import { getCrmExportId } from '@metwell/core/crm/providers';
 
-import {
-  convertSnapshot,
-  getRecordCollection,
-  readRecords,
-  runRecordTransaction,
-} from '../records.js';
+import { readDocuments } from '../documents.js';
+import { getRecordCollection, readRecords, runRecordTransaction } from '../records.js';
 import { ServiceError } from '../ServiceError.js';
 
 const FAILURE_BATCH_SIZE = 400;
@@ -15,9 +11,9 @@ export function createJobReference({ firestore }) {
   return firestore.collection('crmExportJobs').doc();
 }
 
-async function getRecordsById(transaction, collectionReference, ids) {
-  const snapshots = await transaction.getAll(...ids.map((id) => collectionReference.doc(id)));
-  return snapshots.map(convertSnapshot);
+function getRecordsById(transaction, collectionReference, ids) {
+  const references = ids.map((id) => collectionReference.doc(id));
+  return readDocuments(transaction, references);
 }
 
 /** Marks the contacts as pending and creates the job whose trigger exports them. */
@@ -61,7 +57,7 @@ export function enqueueExports(
           exportedAt: null,
         });
     });
-    transaction.create(jobReference, { userId, provider });
+    transaction.create(jobReference, { userId, provider, createdAt: request.requestedAt });
     return {
       missingContactIds: contactIds.filter((id, index) => !contacts[index]),
     };

@@ -1,10 +1,12 @@
 import { readUser } from '../users.js';
 import { drainExportQueue } from './drainExportQueue.js';
-import { createJobReference, readPendingExports } from './exportQueue.js';
+import { createJobReference, failPendingExports, readPendingExports } from './exportQueue.js';
 
 export const JOB_TIMEOUT_SECONDS = 540;
 // Leaves the last contact time for all its retries before the function times out.
 const WORK_DURATION_MS = 150_000;
+// The trigger's retries end without notice, which would leave the exports pending.
+const RETRY_PERIOD_MS = 3_600_000;
 
 /** Takes the lock unless it is held. Returns the holder's job id, or null after taking it. */
 function acquireLock({ firestore, getCurrentTime }, lockReference, job) {
@@ -15,6 +17,15 @@ function acquireLock({ firestore, getCurrentTime }, lockReference, job) {
     transaction.set(lockReference, { userId: job.userId, jobId: job.id, expiresAt });
     return null;
   });
+}
+
+function processQueue(dependencies, { job, link, user }) {
+  const currentMs = dependencies.getCurrentTime().getTime();
+  if (currentMs - Date.parse(job.createdAt) > RETRY_PERIOD_MS) {
+    return failPendingExports(dependencies, link, 'unavailable');
+  }
+  const deadline = new Date(currentMs + WORK_DURATION_MS);
+  return drainExportQueue(dependencies, { link, user, deadline });
 }
 
 async function drainQueueExclusively(dependencies, job, user) {
@@ -30,18 +41,20 @@ async function drainQueueExclusively(dependencies, job, user) {
   if (holderJobId) return;
 
   try {
-    const deadline = new Date(dependencies.getCurrentTime().getTime() + WORK_DURATION_MS);
-    await drainExportQueue(dependencies, { link, user, deadline });
+    await processQueue(dependencies, { job, link, user });
   } finally {
     await lockReference.delete();
   }
   const [pendingExport] = await readPendingExports(dependencies, link, 1);
-  if (pendingExport) await createJobReference(dependencies).create(link);
+  if (!pendingExport) return;
+  const createdAt = dependencies.getCurrentTime().toISOString();
+  await createJobReference(dependencies).create({ ...link, createdAt });
 }
 
 /**
- * Runs a job `{ id, userId, provider }`. One job per link runs at a time, so that no two create the
- * same person or spend the same single-use refresh token. A long export continues in a new job.
+ * Runs a job `{ id, userId, provider, createdAt }`. One job per link runs at a time, so that no two
+ * create the same person or spend the same single-use refresh token. A long export continues in a
+ * new job.
  */
 export async function runExportJob(dependencies, job) {
   const user = await readUser(dependencies, job.userId);

@@ -2,7 +2,7 @@ import { listRegionKeys } from '@metwell/core/regions/resolveRegion';
 import chunk from 'lodash/chunk.js';
 import { DateTime } from 'luxon';
 
-const WRITES_PER_BATCH = 400;
+import { WRITES_PER_COMMIT } from '../documents.js';
 
 export const getEventCollection = (firestore) => firestore.collection('events');
 
@@ -24,7 +24,7 @@ export function toEvent(snapshot) {
 
 /** Creates or replaces validated `events` by their `id`. */
 export async function saveEvents(firestore, events) {
-  for (const batchEvents of chunk(events, WRITES_PER_BATCH)) {
+  for (const batchEvents of chunk(events, WRITES_PER_COMMIT)) {
     const batch = firestore.batch();
     for (const event of batchEvents) {
       batch.set(getEventCollection(firestore).doc(event.id), toEventDocument(event));

@@ -5,17 +5,17 @@ import {
   listGlobeEvents,
   normalizeCustomEvent,
 } from '@metwell/core/events/globeEvents';
+import uniq from 'lodash/uniq.js';
 
 import { getSiteUrl } from '../config.js';
-import { readRecords } from '../records.js';
+import { readRecords, readRecordsById } from '../records.js';
 import {
   createShareLink,
   findActiveShareLink,
   listActiveShareLinks,
 } from '../shareLinks/shareLinks.js';
-import { readUser } from '../users.js';
+import { getUserTimeZone, readUser } from '../users.js';
 import { readEvents } from './catalogue.js';
-import { getUserTimeZone } from './getUserTimeZone.js';
 
 const LINK_KIND = 'globe';
 
@@ -45,12 +45,12 @@ export async function readGlobeLinks(dependencies, user) {
   return links.map((link) => describeLink(getSiteUrl(dependencies), link));
 }
 
-async function readScheduleEntries(dependencies, userId) {
+async function readScheduleEntries(dependencies, { userId, pickedEventIds }) {
   const [attendance, customEvents] = await Promise.all([
     readRecords(dependencies, userId, 'attendance', (query) =>
       query.where('status', 'in', ['planned', 'attended']).select('status'),
     ),
-    readRecords(dependencies, userId, 'customEvents'),
+    readRecordsById(dependencies, userId, 'customEvents', uniq(pickedEventIds)),
   ]);
   const statusById = new Map(attendance.map(({ id, status }) => [id, status]));
   const catalogueEvents = await readEvents(dependencies.firestore, [...statusById.keys()]);
@@ -67,7 +67,7 @@ export async function readPublicGlobe(dependencies, token) {
   if (!user) return null;
 
   const range = { ...getCurrentRange(dependencies, user, link.period), fromDate: link.fromDate };
-  const entries = await readScheduleEntries(dependencies, user.id);
+  const entries = await readScheduleEntries(dependencies, link);
   const events = listGlobeEvents(entries, range, dependencies.getCurrentTime());
   return {
     ownerName: user.name,

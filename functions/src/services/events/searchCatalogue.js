@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import { resolveRegion } from '@metwell/core/regions/resolveRegion';
 import { FieldPath } from 'firebase-admin/firestore';
@@ -50,9 +50,7 @@ async function readPage(dependencies, { regionKey, sector, cursor }) {
  */
 export async function searchCatalogue(dependencies, user, { searchId, region, sector, cursor }) {
   const regionKey = await findRegionKey(dependencies, region);
-  const searchKey = createHash('sha256')
-    .update(`${searchId}|${regionKey}|${sector}`)
-    .digest('base64url');
+  const searchKey = hash('sha256', `${searchId}|${regionKey}|${sector}`, 'base64url');
   const search = { searchKey, isFirstPage: !cursor };
   const { usage, isCounted } = await checkSearchAllowed(dependencies, user, search);
 

@@ -3,7 +3,7 @@ import { TIER_LIMITS } from '@metwell/core/tiers';
 
 import { ServiceError } from '../ServiceError.js';
 import { readRecord, runRecordTransaction } from '../records.js';
-import { getUserTimeZone } from './getUserTimeZone.js';
+import { getUserTimeZone } from '../users.js';
 
 const MAX_STORED_KEYS = TIER_LIMITS.syndicate.searchesPerWeek;
 

@@ -10,22 +10,6 @@ import {
 // Refused mails do not count against the daily limit, so attempts have a limit of their own.
 const ATTEMPT_LIMIT = { name: 'sendFollowUp', maxCount: 600, windowSeconds: 3600 };
 
-/** Tells whether the connection broke at a point where the server may have accepted the message. */
-function hasUnknownOutcome({ code, responseCode, syscall, timeoutType }) {
-  if (responseCode || syscall === 'connect') return false;
-  return ['ECONNECTION', 'ESOCKET'].includes(code) || timeoutType === 'SOCKET_TIMEOUT';
-}
-
-// SMTP responses quote addresses, so only their codes are passed on.
-function convertMailerError(error) {
-  if (error instanceof ServiceError) return error;
-  const message = `SMTP failed with code ${error.code} and responseCode ${error.responseCode}`;
-  const isRejected = ['EENVELOPE', 'EMESSAGE'].includes(error.code) && !(error.responseCode < 500);
-  return isRejected
-    ? new ServiceError('invalid-argument', 'mailRejected', message)
-    : new ServiceError('unavailable', 'mailServiceUnavailable', message);
-}
-
 async function transmitMail({ mailer }, user, mail) {
   const { rejected } = await mailer.sendMail({
     senderName: `${user.name} via Metwell`,
@@ -50,9 +34,9 @@ export async function deliverFollowUp(dependencies, user, mail) {
   try {
     await transmitMail(dependencies, user, mail);
   } catch (error) {
-    if (hasUnknownOutcome(error)) throw createUnknownOutcomeError();
+    if (error.isOutcomeUnknown) throw createUnknownOutcomeError();
     await releaseDelivery(dependencies, user, mail.followUpId);
-    throw convertMailerError(error);
+    throw error;
   }
   return { sentAt: await confirmDelivery(dependencies, user, mail.followUpId) };
 }

@@ -4,9 +4,9 @@
  */
 import { getMailAllowance, MAIL_USAGE_ID } from '@metwell/core/drafts/mailAllowance';
 
-import { getUserTimeZone } from '../events/getUserTimeZone.js';
 import { getRecordCollection, runRecordTransaction } from '../records.js';
 import { ServiceError } from '../ServiceError.js';
+import { getUserTimeZone } from '../users.js';
 
 // Longer than the function's timeout, so no invocation still holds an older reservation.
 const RESERVATION_TIMEOUT_MS = 90_000;

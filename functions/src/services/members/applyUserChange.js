@@ -1,10 +1,10 @@
 import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
 
+import { ignoreDeletedAccount } from '../records.js';
 import { readUser } from '../users.js';
 import { createEmailLinks } from './emailLinks.js';
 import { findHeldContacts } from './findMutualContacts.js';
-import { ignoreDeletedAccount } from './ignoreDeletedAccount.js';
 import { updateMemberIdentifiers } from './memberIdentifiers.js';
 import { isDiscoverableMember } from './memberProfiles.js';
 import { publishRoleUpdate } from './publishUpdates.js';

@@ -1,24 +1,16 @@
+import { deleteMatchingDocuments, deleteOwnedDocuments } from '../documents.js';
 import { getDeviceCollection } from '../messages/devices.js';
 import { getReminderReference } from '../messages/unreadReminders.js';
-import { getRecordCollection, runRecordTransaction } from '../records.js';
+import { getRecordCollection, ignoreDeletedAccount, runRecordTransaction } from '../records.js';
 import { unlinkContacts } from './emailLinks.js';
 import { findHeldContacts } from './findMutualContacts.js';
-import { ignoreDeletedAccount } from './ignoreDeletedAccount.js';
 
-const USER_REFERENCES = [
-  { collection: 'memberIdentifiers', field: 'userId' },
-  { collection: 'memberUpdates', field: 'userId' },
-  { collection: 'memberReports', field: 'userId' },
-  { collection: 'memberReports', field: 'peerId' },
-  { collection: 'unreadReminders', field: 'userId' },
+const OWNED_COLLECTIONS = [
+  'memberIdentifiers',
+  'memberUpdates',
+  'memberReports',
+  'unreadReminders',
 ];
-
-async function deleteReferencingDocuments({ firestore }, userId) {
-  for (const { collection, field } of USER_REFERENCES) {
-    const { docs } = await firestore.collection(collection).where(field, '==', userId).get();
-    await Promise.all(docs.map(({ ref }) => ref.delete()));
-  }
-}
 
 async function deleteConversations(dependencies, userId) {
   const { firestore } = dependencies;
@@ -44,8 +36,10 @@ async function unlinkHeldContacts(dependencies, userId) {
 
 /** Deletes what messages and member matching store outside `users/{userId}`. Idempotent. */
 export async function deleteMemberData(dependencies, userId) {
+  const reports = dependencies.firestore.collection('memberReports');
+  await deleteMatchingDocuments(reports.where('peerId', '==', userId));
+  await deleteOwnedDocuments(dependencies, OWNED_COLLECTIONS, userId);
   await deleteConversations(dependencies, userId);
-  await deleteReferencingDocuments(dependencies, userId);
   await unlinkHeldContacts(dependencies, userId);
   await dependencies.firestore.recursiveDelete(getDeviceCollection(dependencies, userId));
 }

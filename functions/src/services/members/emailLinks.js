@@ -4,8 +4,8 @@
  */
 import { hashEmail } from '@metwell/core/members/hashIdentifier';
 
+import { readDocuments } from '../documents.js';
 import { getRecordCollection, runRecordTransaction } from '../records.js';
-import { readDocuments } from './batchReads.js';
 
 export function getEmailLinkReference(dependencies, userId, contactId) {
   return getRecordCollection(dependencies, userId, 'emailLinks').doc(contactId);
@@ -44,7 +44,7 @@ export async function unlinkContacts(dependencies, userId, contactIds) {
 export async function findStaleEmailLinks(dependencies, userId, contacts) {
   const candidates = contacts.filter(({ memberUserId, deletedAt }) => memberUserId || deletedAt);
   const links = await readDocuments(
-    dependencies,
+    dependencies.firestore,
     candidates.map(({ id }) => getEmailLinkReference(dependencies, userId, id)),
   );
   const isStale = ({ emails = [] }, index) =>

@@ -1,7 +1,8 @@
 import groupBy from 'lodash/groupBy.js';
 
+import { readDocuments } from '../documents.js';
 import { getRecordCollection, readRecords } from '../records.js';
-import { readDocuments, readUsers } from './batchReads.js';
+import { readUsers } from '../users.js';
 
 /** Returns `{ holderId, contactId }` for every user's contact that matches the filter. */
 export async function findHeldContacts({ firestore }, field, operator, value) {
@@ -15,11 +16,11 @@ async function excludeBlockedMembers(dependencies, userId, memberIds) {
     getRecordCollection(dependencies, blockerId, 'blockedUsers').doc(blockedId);
   const [outgoingBlocks, incomingBlocks] = await Promise.all([
     readDocuments(
-      dependencies,
+      dependencies.firestore,
       memberIds.map((memberId) => getBlockReference(userId, memberId)),
     ),
     readDocuments(
-      dependencies,
+      dependencies.firestore,
       memberIds.map((memberId) => getBlockReference(memberId, userId)),
     ),
   ]);

@@ -1,8 +1,8 @@
 import { FieldPath } from 'firebase-admin/firestore';
 import uniq from 'lodash/uniq.js';
 
+import { queryInChunks } from '../documents.js';
 import { getRecordCollection } from '../records.js';
-import { queryInChunks } from './batchReads.js';
 import { createEmailLinks, findStaleEmailLinks, unlinkContacts } from './emailLinks.js';
 import { consumeLookupLimit } from './lookupLimit.js';
 import { isDiscoverableMember } from './memberProfiles.js';

@@ -3,8 +3,8 @@ import { hashEmail, hashPhoneNumber } from '@metwell/core/members/hashIdentifier
 import { normalizePhoneNumber } from '@metwell/core/phoneNumbers';
 import uniq from 'lodash/uniq.js';
 
-import { getUserReference } from '../users.js';
-import { queryInChunks, readUsers } from './batchReads.js';
+import { queryInChunks } from '../documents.js';
+import { getUserReference, readUsers } from '../users.js';
 import { consumeLookupLimit } from './lookupLimit.js';
 import { getMemberProfile, isDiscoverableMember } from './memberProfiles.js';
 

@@ -2,8 +2,9 @@
 import pick from 'lodash/pick.js';
 import { DateTime } from 'luxon';
 
+import { readEvents } from '../events/catalogue.js';
 import { consumeRateLimit } from '../rateLimits.js';
-import { convertSnapshot, readRecord } from '../records.js';
+import { readRecord } from '../records.js';
 
 const UPDATE_LIFETIME = { days: 180 };
 const POST_LIMIT = { name: 'updatePosts', maxCount: 20, windowSeconds: 86_400 };
@@ -37,9 +38,8 @@ export function publishRoleUpdate(dependencies, { id, title, company }) {
 export async function publishAttendanceUpdate(dependencies, { userId, eventId }) {
   const key = `attendance_${eventId}`;
   const attendance = await readRecord(dependencies, userId, 'attendance', eventId);
-  const event =
-    attendance?.status === 'planned' &&
-    convertSnapshot(await dependencies.firestore.collection('events').doc(eventId).get());
+  const isPlanned = attendance?.status === 'planned';
+  const [event] = isPlanned ? await readEvents(dependencies.firestore, [eventId]) : [];
   if (!event) return deleteUpdate(dependencies, userId, key);
   return writeUpdate(dependencies, userId, key, {
     kind: 'attendance',

@@ -2,7 +2,7 @@ import { FieldPath } from 'firebase-admin/firestore';
 import orderBy from 'lodash/orderBy.js';
 import pick from 'lodash/pick.js';
 
-import { queryInChunks } from './batchReads.js';
+import { queryInChunks } from '../documents.js';
 import { findMutualContacts } from './findMutualContacts.js';
 
 export const UPDATE_PAGE_SIZE = 30;

@@ -1,23 +1,18 @@
+import { getCalendarDate } from '@metwell/core/events/calendarDates';
 import max from 'lodash/max.js';
-import { DateTime } from 'luxon';
 
-import { readUsers } from '../members/batchReads.js';
-import { ignoreDeletedAccount } from '../members/ignoreDeletedAccount.js';
-import { readRecord, runRecordTransaction } from '../records.js';
+import { ignoreDeletedAccount, readRecord, runRecordTransaction } from '../records.js';
+import { getUserTimeZone, readUsers } from '../users.js';
 import {
   getConversationReference,
   readLinkedContacts,
   refreshSummary,
 } from './conversationSummaries.js';
 
-function getLocalDate(time, timeZone) {
-  const localTime = DateTime.fromJSDate(time, { zone: timeZone });
-  return (localTime.isValid ? localTime : DateTime.fromJSDate(time).toUTC()).toISODate();
-}
-
 /** The interaction's id holds the user's local date, which limits it to one a day. */
 async function recordInteraction(dependencies, user, contactId, sentAt) {
-  const interactionId = `message_${contactId}_${getLocalDate(sentAt, user.timeZone)}`;
+  const localDate = getCalendarDate(sentAt, getUserTimeZone(user));
+  const interactionId = `message_${contactId}_${localDate}`;
   const at = sentAt.toISOString();
   if (await readRecord(dependencies, user.id, 'interactions', interactionId)) return;
   await runRecordTransaction(dependencies, user.id, async (records) => {

@@ -6,6 +6,7 @@
 import { getDeviceId } from '@metwell/core/messages/identifiers';
 import { FieldValue } from 'firebase-admin/firestore';
 
+import { queryDocuments } from '../documents.js';
 import { consumeRateLimit } from '../rateLimits.js';
 import { getRecordCollection } from '../records.js';
 import { getUserReference } from '../users.js';
@@ -60,12 +61,12 @@ export async function publishDevice(dependencies, userId, { publicKey, ...sessio
 }
 
 /** @returns {Promise<{ id, platform, model, lastSeenAt }[]>} most recently seen first. */
-export async function readActiveDevices(dependencies, userId) {
-  const { docs } = await getSessionCollection(dependencies, userId)
-    .orderBy('lastSeenAt', 'desc')
-    .select('platform', 'model', 'lastSeenAt')
-    .get();
-  return docs.map((snapshot) => ({ ...snapshot.data(), id: snapshot.id }));
+export function readActiveDevices(dependencies, userId) {
+  return queryDocuments(
+    getSessionCollection(dependencies, userId)
+      .orderBy('lastSeenAt', 'desc')
+      .select('platform', 'model', 'lastSeenAt'),
+  );
 }
 
 /** Deactivates a device's key and ends its session. Other sessions continue. Idempotent. */

@@ -33,7 +33,7 @@ export function consumeOAuthState(dependencies, purpose, state) {
   const reference = getStateReference(dependencies.firestore, purpose, state);
   return dependencies.firestore.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(reference);
-    transaction.delete(reference);
+    if (snapshot.exists) transaction.delete(reference);
     return getUnexpiredData(dependencies, snapshot);
   });
 }

@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 
 /** Returns 256 random bits as 43 base64url characters, which is also a valid PKCE code verifier. */
 export function generateRandomToken() {
@@ -7,5 +7,5 @@ export function generateRandomToken() {
 
 /** Returns the base64url SHA-256 of `token`, which for a code verifier is its S256 challenge. */
 export function hashToken(token) {
-  return createHash('sha256').update(token).digest('base64url');
+  return hash('sha256', token, 'base64url');
 }

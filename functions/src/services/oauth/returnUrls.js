@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { getConfigSection } from '../config.js';
 import { ServiceError } from '../ServiceError.js';
 
-const configSchema = z.object({ returnOrigins: z.array(z.string()).default([]) });
+const configSchema = z.object({ returnOrigins: z.array(z.string()).default([]) }).prefault({});
 
 function isAllowedUrl({ protocol, hostname, host }, returnOrigins) {
   return (

@@ -19,6 +19,11 @@ function getEncryptionKey(dependencies) {
   return getConfigSection(dependencies, 'oauth', configSchema).tokenEncryptionKey;
 }
 
+/** Refuses with `notConfigured`, for a flow that would otherwise fail after the user's consent. */
+export function assertEncryptionConfigured(dependencies) {
+  getEncryptionKey(dependencies);
+}
+
 /** Encrypts a JSON value to a string that only `decryptTokens` with the same `ownerId` can read. */
 export function encryptTokens(dependencies, ownerId, tokens) {
   const iv = randomBytes(IV_BYTE_LENGTH);

@@ -1,7 +1,7 @@
-const REQUEST_TIMEOUT_MS = 10_000;
+import { fetchFromProvider } from '../../integrations/providerHttp/fetchFromProvider.js';
 
 /** An authorization server's refusal: the HTTP `status`, the OAuth `code` and the parsed `body`. */
-export class OAuthError extends Error {
+class OAuthError extends Error {
   constructor(status, body) {
     super(`Authorization server answered HTTP ${status} with error "${body.error ?? 'unknown'}"`);
     this.name = 'OAuthError';
@@ -19,12 +19,10 @@ function getClientCredentials({ clientId, clientSecret, usesBasicAuth }) {
 
 async function postForm(url, client, parameters) {
   const { headers, fields } = getClientCredentials(client);
-  const response = await fetch(url, {
+  const response = await fetchFromProvider(url, {
     method: 'POST',
     headers: { Accept: 'application/json', ...headers },
     body: new URLSearchParams({ ...parameters, ...fields }),
-    redirect: 'error',
-    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
   });
   // Revocation endpoints answer with an empty body, and gateways with HTML.
   const body = await response.json().catch(() => ({}));

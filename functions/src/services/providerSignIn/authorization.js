@@ -8,6 +8,7 @@ import { createAuthorizationUrl } from '../oauth/createAuthorizationUrl.js';
 import { consumeOAuthState } from '../oauth/oauthStates.js';
 import { generateRandomToken, hashToken } from '../oauth/randomTokens.js';
 import { assertAllowedReturnUrl, buildReturnUrl } from '../oauth/returnUrls.js';
+import { assertEncryptionConfigured } from '../oauth/tokenEncryption.js';
 import { requestToken } from '../oauth/tokenRequests.js';
 import { consumeRateLimit } from '../rateLimits.js';
 import { getOAuthClient, getProvider } from './providers.js';
@@ -28,6 +29,7 @@ function getRedirectUri(dependencies, providerName) {
 /** Returns the URL to open, and the `attemptSecret` that the app needs to redeem its ticket. */
 export async function startAuthorization(dependencies, { providerName, returnUrl, clientAddress }) {
   const { config, authorizeParameters } = getProvider(dependencies, providerName);
+  assertEncryptionConfigured(dependencies);
   assertAllowedReturnUrl(dependencies, returnUrl);
   await consumeRateLimit(dependencies, CLIENT_LIMIT, clientAddress);
 

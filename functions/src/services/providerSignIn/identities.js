@@ -1,6 +1,7 @@
 /** `providerIdentities` maps a provider's subject to a user. */
 import * as logger from 'firebase-functions/logger';
 
+import { getOwnerQuery } from '../documents.js';
 import { hashToken } from '../oauth/randomTokens.js';
 import { decryptTokens, encryptTokens } from '../oauth/tokenEncryption.js';
 import { revokeToken } from '../oauth/tokenRequests.js';
@@ -11,12 +12,8 @@ function getIdentityReference({ firestore }, { providerName, subject }) {
   return firestore.collection('providerIdentities').doc(`${providerName}-${hashToken(subject)}`);
 }
 
-async function listIdentitySnapshots({ firestore }, userId) {
-  const { docs } = await firestore
-    .collection('providerIdentities')
-    .where('userId', '==', userId)
-    .get();
-  return docs;
+async function listIdentitySnapshots(dependencies, userId) {
+  return (await getOwnerQuery(dependencies, 'providerIdentities', userId).get()).docs;
 }
 
 /** Returns the id of the existing user that `identity` is linked to, or undefined. */

@@ -4,10 +4,10 @@ import { REPORT_FORMATS } from '@metwell/core/reports/reportOptions';
 import { DateTime } from 'luxon';
 
 import { renderReport } from '../../renderers/reports/renderReport.js';
-import { getUserTimeZone } from '../events/getUserTimeZone.js';
 import { consumeRateLimit } from '../rateLimits.js';
 import { writeRecords } from '../records.js';
 import { ServiceError } from '../ServiceError.js';
+import { getUserTimeZone } from '../users.js';
 import { buildReportModel } from './model/buildReportModel.js';
 import { readReportData } from './readReportData.js';
 

@@ -3,6 +3,8 @@ import { DateTime } from 'luxon';
 
 import { runRecordTransaction } from '../records.js';
 
+// With ids of the maximum length, a `usage` document stays below Firestore's limit of 1 MiB.
+export const MAX_SCANS_PER_DAY = 5_000;
 const MAX_OFFLINE_DAYS = 60;
 const EARLIEST_ZONE = 'UTC-12';
 const LATEST_ZONE = 'UTC+14';
@@ -27,7 +29,7 @@ function clampScanDay(scanDay, user, currentTime) {
  */
 export function countScans(dependencies, user, scans) {
   const currentTime = dependencies.getCurrentTime();
-  const { scansPerDay } = getTierLimits(user, currentTime);
+  const scansPerDay = Math.min(getTierLimits(user, currentTime).scansPerDay, MAX_SCANS_PER_DAY);
   const clampedScans = scans.map(({ contactId, scanDay }) => ({
     contactId,
     scanDay: clampScanDay(scanDay, user, currentTime),

@@ -27,13 +27,20 @@ const NEW_USER_FIELDS = {
   },
 };
 
+/**
+ * The Auth client API lets anyone put another person's address on their own Auth user, unverified.
+ * That user loses the address, so that its owner never signs in to someone else's account.
+ */
 async function findOrCreateAuthUser({ auth }, email) {
-  try {
-    return await auth.createUser({ email, emailVerified: true });
-  } catch (error) {
+  const createAuthUser = () => auth.createUser({ email, emailVerified: true });
+  const authUser = await createAuthUser().catch((error) => {
     if (error.code !== 'auth/email-already-exists') throw error;
     return auth.getUserByEmail(email);
-  }
+  });
+  if (authUser.emailVerified) return authUser;
+
+  await auth.updateUser(authUser.uid, { email: `${authUser.uid}@unverified.invalid` });
+  return createAuthUser();
 }
 
 /** Returns the id of the account with this verified `email`, creating the account if needed. */

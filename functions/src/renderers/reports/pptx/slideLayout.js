@@ -3,7 +3,7 @@ import { OFFICE_COLORS as COLORS } from '../reportTheme.js';
 import { getParagraphDirection } from '../text/bidirectionalText.js';
 
 export const POINTS_PER_INCH = 72;
-export const SLIDE = { width: 960, height: 540 };
+const SLIDE = { width: 960, height: 540 };
 export const CONTENT_BOX = { x: 44, y: 88, width: 872, height: 410 };
 
 /** PptxGenJS position options for `box`, mirrored in a right-to-left report. */

@@ -13,7 +13,7 @@ const callbackSchema = z
   })
   .transform(({ state, code, 'accounts-server': accountsUrl }) => ({ state, code, accountsUrl }));
 
-export function createCrmRouter(dependencies) {
+export function createIntegrationsRouter(dependencies) {
   return Router().get(CALLBACK_PATH, async (request, response) => {
     const { data: callback } = callbackSchema.safeParse(request.query);
     const appUrl = callback && (await receiveCallback(dependencies, callback));

@@ -1,43 +1,31 @@
-import {
-  CRM_PROVIDERS,
-  IMPORT_PROVIDERS,
-  MAX_CONTACTS_PER_EXPORT_REQUEST,
-} from '@metwell/core/crm/providers';
+import { CRM_PROVIDERS, MAX_CONTACTS_PER_EXPORT_REQUEST } from '@metwell/core/crm/providers';
 import { documentIdSchema } from '@metwell/core/fieldSchemas';
 import { onDocumentCreated } from 'firebase-functions/firestore';
 import uniq from 'lodash/uniq.js';
 import { z } from 'zod';
 
-import { importProviders } from '../../integrations/contactImports/index.js';
 import { crmProviders } from '../../integrations/crm/index.js';
 import { createConnection, disconnectLink } from '../../services/crm/connections.js';
 import { enqueueExports, failPendingExports } from '../../services/crm/exportQueue.js';
 import { JOB_TIMEOUT_SECONDS, runExportJob } from '../../services/crm/runExportJob.js';
 import { startAuthorization } from '../../services/integrations/authorization.js';
-import { downloadContacts } from '../../services/integrations/downloadContacts.js';
+import { assertEncryptionConfigured } from '../../services/oauth/tokenEncryption.js';
 import { consumeRateLimit } from '../../services/rateLimits.js';
 import { defineCallable } from '../defineCallable.js';
+import { returnUrlField, ticketField } from '../oauthFields.js';
 
 const EXPORT_LIMIT = { name: 'crmExportedContacts', maxCount: 25_000, windowSeconds: 86_400 };
 
 const crmSchema = z.object({ provider: z.enum(CRM_PROVIDERS) });
-const importSchema = z.object({ provider: z.enum(IMPORT_PROVIDERS) });
-const returnUrlField = { returnUrl: z.string().max(500) };
-const ticketField = { ticket: z.string().max(200) };
-
-function createAuthorizationHandler(providers) {
-  return (dependencies, { user, input }) =>
-    startAuthorization(dependencies, {
-      ...input,
-      userId: user.id,
-      parameters: providers[input.provider].authorizeParameters,
-    });
-}
 
 export const authorizeCrm = defineCallable({
   access: 'paid',
   schema: crmSchema.extend(returnUrlField),
-  handler: createAuthorizationHandler(crmProviders),
+  handler(dependencies, { user, input }) {
+    assertEncryptionConfigured(dependencies);
+    const parameters = crmProviders[input.provider].authorizeParameters;
+    return startAuthorization(dependencies, { ...input, userId: user.id, parameters });
+  },
 });
 
 export const connectCrm = defineCallable({
@@ -79,15 +67,3 @@ export function processCrmExportJob(dependencies) {
     ({ data }) => runExportJob(dependencies, { ...data.data(), id: data.id }),
   );
 }
-
-export const authorizeContactImport = defineCallable({
-  schema: importSchema.extend(returnUrlField),
-  handler: createAuthorizationHandler(importProviders),
-});
-
-export const downloadAccountContacts = defineCallable({
-  schema: importSchema.extend(ticketField),
-  options: { timeoutSeconds: 300 },
-  handler: (dependencies, { user, input }) =>
-    downloadContacts(dependencies, { ...input, userId: user.id }),
-});

@@ -1,0 +1,2 @@
+export * from './contactImports.js';
+export * from './crm.js';
