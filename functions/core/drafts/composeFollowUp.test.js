@@ -111,7 +111,7 @@ test("the sender's label for a visit is not quoted", () => {
 
 test("without a time zone, the meeting's offset decides the day", () => {
   const { body } = composeMail({
-    meeting: { at: '2027-03-02T16:00:00-08:00' },
+    meeting: { at: '2027-03-02T16:00:00-0800' },
     currentTime: '2027-03-03T03:00:00Z',
   });
 
@@ -141,6 +141,20 @@ test.each(['n/a', 'no action', 'find out who signs'])(
     expect(composeMail({ meeting: { nextStep } })).toEqual(composeMail());
   },
 );
+
+test('the subject keeps the case of the event name', () => {
+  const subjects = [0, 1].map(
+    (variant) => composeMail({ event: { name: 'eMerge' }, variant }).subject,
+  );
+
+  expect(subjects).toEqual([expect.stringContaining('eMerge'), expect.stringContaining('eMerge')]);
+});
+
+test('the request does not repeat the next step', () => {
+  const { body } = composeMail({ meeting: { nextStep: "she'll ask IT and let me know" } });
+
+  expect(body.match(/let me know/gi)).toHaveLength(1);
+});
 
 test('template syntax in a value stays text', () => {
   expect(composeMail({ event: { name: '[$&] {senderName}' } }).body).toContain('[$&] {senderName}');

@@ -6,6 +6,9 @@ import { getCalendarNames } from '../wording/getCalendarNames.js';
 const DAYS_PER_WEEK = 7;
 const QUESTION_MARKS = /^¿|\s*[?？؟]+$/g;
 const SEVERAL_SENTENCES = /[;；。।]|\S{3}[.?!] /;
+const WAITING =
+  createTermPattern(`(?:ab)?warten?, esperar, attendre, aguardar, aspettare, attendere, ^等,
+  待ち, 待つ, 대기, इंतज़?ार, انتظار, לחכות, להמתין`);
 const CLOCK_TIME = /\d ?(?::\d\d|h\b|Uhr|時|点|시|बजे)/;
 
 /**
@@ -79,7 +82,7 @@ export function createRuleGrammar(definition) {
   }
 
   function getOutcome(form, text) {
-    if (form === 'recipientAction') return 'awaitReply';
+    if (form === 'recipientAction' || WAITING.test(text)) return 'awaitReply';
     if (jobApplication.test(text)) return 'jobSearch';
     if (delivery.test(text)) return form === 'note' ? 'pending' : 'review';
     if (form !== 'proposal' && (form === 'promise' || !meeting.test(text))) return 'pending';

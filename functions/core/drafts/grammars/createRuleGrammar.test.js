@@ -1,5 +1,6 @@
 import { composeFollowUp } from '../composeFollowUp.js';
 import { PHRASEBOOKS } from '../phrasebooks/index.js';
+import { GRAMMARS } from './index.js';
 
 function composeBody(locale, meeting) {
   return composeFollowUp({
@@ -20,6 +21,10 @@ test.each([
   ['de', 'Ich schicke ihm die Unterlagen', 'Wie besprochen schicke ich Ihnen die Unterlagen.'],
   ['de', 'send the deck', 'habe ich mir notiert: send the deck.'],
   ['de', 'Demo morgen 10 Uhr', 'hatte ich mir als nächsten Schritt notiert: „Demo morgen 10 Uhr“.'],
+  ['de', 'im Herbst wieder melden', 'notiert: im Herbst wieder melden.'],
+  ['es', 'ella manda los volúmenes', 'usted manda los volúmenes.'],
+  ['it', 'lui manda i volumi', 'Lei manda i volumi.'],
+  ['zh', '等面试通知', '等面试通知。其间如需我配合'],
   ['fr', 'il transmet mon CV', 'que vous transmettez mon CV.'],
   ['ja', '先方から連絡', 'ご連絡をお待ちしております。'],
   ['he', 'הוא יחזור אליי', 'שתחזרו אליי.'],
@@ -64,4 +69,12 @@ test.each([
   expect(composeBody(locale, { topic })).toContain(
     PHRASEBOOKS[locale].topic.note.replace('{topic}', topic),
   );
+});
+
+test.each([
+  ['fr', 'Le Bourget', "lors de l'événement Le Bourget"],
+  ['it', 'La Biennale', "all'evento La Biennale"],
+  ['de', 'Die Lange Nacht', 'bei der Veranstaltung „Die Lange Nacht“'],
+])('%s event name with its own article: %s', (language, eventName, expectedPhrase) => {
+  expect(GRAMMARS[language].formatEventPhrase(eventName)).toBe(expectedPhrase);
 });

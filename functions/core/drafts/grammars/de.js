@@ -4,7 +4,7 @@ import { createArticleRewrites, createRuleGrammar } from './createRuleGrammar.js
 const DETERMINER = 'die, das, den, ein, eine, einen, mein(?:en?)?, unser(?:en?)?, Ihr(?:en?)?';
 const OWN_VERB =
   joinAlternatives(`(?:zu)?schicken, (?:zu)?senden, mailen, teilen, erstellen, vorbereiten,
-  vorstellen, anrufen, prüfen, klären, weiterleiten, nachreichen, herstellen, einladen, melden`);
+  vorstellen, anrufen, prüfen, klären, weiterleiten, nachreichen, herstellen, einladen`);
 const JOINT_VERB =
   joinAlternatives(`vereinbaren, ausmachen, planen, organisieren, ansetzen, abstimmen,
   einrichten, zeigen, telefonieren, besuchen`);
@@ -111,6 +111,7 @@ export const de = createRuleGrammar({
     week: '(?:bis |für )?(?:nächste|diese|kommende) Woche',
   },
   eventPhrases: [
+    [/^(?:Der|Die|Das|The) /, 'bei der Veranstaltung „$&“'],
     [
       /summit|forum|[ck]ongress|festival|meetup|dinner|treffen|gipfel|empfang|abend|(?:tag|day)\b/i,
       'beim $&',

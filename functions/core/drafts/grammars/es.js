@@ -31,7 +31,12 @@ export const es = createRuleGrammar({
     createPrefixPattern(`${DETERMINER}, ${OWN_VERB}é?, ${JOINT_VERB}, ${CONTACT_VERB}, les?, me,
     nos, cómo, qué, por qué, si, posibles?, nuev[oa]s?, demo, llamada, visita, precios?, contrato, ronda, plazos?, cost[eo]s?, sistema, control, análisis, problemas?,
     \\S+(?:ión|iones|mientos?|dad|dades|ajes?|ncias?|gías?|icas?|uras?|ores|ivos?|ales|ctos?|icios?|ases|tas)`),
-  pronounRewrites: [[/^(?:él|ella|ellos|ellas) /i, '']],
+  pronounRewrites: [
+    [new RegExp(`^(?:él|ella|ellos|ellas) (?=(?:${CONTACT_VERB}|me|nos) )`, 'i'), ''],
+    // Without its subject, any other verb would read as an informal imperative.
+    [/^(?:él|ella) /i, 'usted '],
+    [/^ell[oa]s /i, 'ustedes '],
+  ],
   topic: {
     leadIn: /^(?:(?:hablamos|charlamos|conversamos) (?:de |sobre |d(?=el ))|sobre |acerca de )/i,
     rules: [
@@ -66,7 +71,7 @@ export const es = createRuleGrammar({
         /^(?:yo )?((?:les? |nos )?(?:\S+(?:ré|remos)|envío(?! de)|mando|vemos|vamos) )/i,
         '$1',
       ],
-      ['recipientAction', createPrefixPattern(`me, nos, \\S+rán?, ${CONTACT_VERB}`)],
+      ['recipientAction', createPrefixPattern(`me, nos, usted(?:es)?, \\S+rán?, ${CONTACT_VERB}`)],
     ],
   },
   terms: {

@@ -108,6 +108,7 @@ export const fr = createRuleGrammar({
   eventPhrases: [
     [/^(?:Salon|Forum|Sommet|Congrès|Festival|Colloque|Dîner|Web Summit|CES|MWC|MIPIM)/i, 'au $&'],
     [/^(?:Foire|Conférence|Journée|Semaine|Soirée) /i, 'à la $&'],
+    [/^Les? /i, "lors de l'événement $&"],
     [/^[aeiouéè]/i, "lors d'$&"],
     [/./, 'lors de $&'],
   ],

@@ -37,7 +37,8 @@ export const it = createRuleGrammar({
     perché, se, possibile, nuov[oaie], demo, chiamata, visita, prezzi, progetto,
     \\S+(?:ion[ei]|ment[oi]|ità|aggio|nza|gia|ica|rò)`),
   pronounRewrites: [
-    [/^(?:lui|lei|loro) /i, ''],
+    [new RegExp(`^(?:lui|lei|loro) (?=(?:${CONTACT_VERB}|mi|ci) )`, 'i'), ''],
+    [/^(?:lui|lei) /i, 'Lei '],
     [/^(?:cercano|vogliono|hanno|stanno|usano)/, (verb) => PLURAL_ADDRESS[verb]],
     [/(?<=[aei]r)gli\b/g, 'le'],
     [/(?<=chiamar|contattar|invitar|presentar)lo\b/g, 'la'],
@@ -77,7 +78,7 @@ export const it = createRuleGrammar({
       ['proposal', new RegExp(`^${JOINT_VERB}${COMPLEMENT}`)],
       ['promise', new RegExp(`^${OWN_VERB}${COMPLEMENT}`)],
       ['sentence', /^(?:l[ea] |ci )?(?:\S+(?:rò|remo|iamo)|mando) /],
-      ['recipientAction', createPrefixPattern(`mi, ci, \\S+rà, ${CONTACT_VERB}`)],
+      ['recipientAction', createPrefixPattern(`mi, ci, Lei, \\S+rà, ${CONTACT_VERB}`)],
     ],
   },
   terms: {
@@ -91,6 +92,7 @@ export const it = createRuleGrammar({
   eventPhrases: [
     [/^(?:Fiera|Conferenza|Settimana|Cena) /i, 'alla $&'],
     [/^(?:Salone|Congresso|Convegno|Forum|Festival|Web Summit)/i, 'al $&'],
+    [/^(?:Il|L[aoe]|I|Gli) /, "all'evento $&"],
     [/./, 'in occasione di $&'],
   ],
 });

@@ -191,10 +191,15 @@ export const en = {
     },
     candidate:
       'If you would like to know more about working with us[ at {senderCompany}], just ask.',
-    pitch: [
-      'I value your perspective as an investor and will gladly keep you posted on our progress[ at {senderCompany}].',
-      "It helps to hear an investor's view, and I'm happy to go deeper on what we're building[ at {senderCompany}] at any time.",
-    ],
+    pitch: {
+      warm: [
+        'I value your perspective as an investor and will gladly keep you posted on our progress[ at {senderCompany}].',
+        "It helps to hear an investor's view, and I'm happy to go deeper on what we're building[ at {senderCompany}] at any time.",
+      ],
+      formal:
+        'I value your perspective as an investor and would be pleased to keep you informed of our progress.',
+      brief: 'Happy to keep you posted on our progress.',
+    },
     dealFlow: 'I look forward to following your progress[ at {company}].',
   },
   reconnect: {

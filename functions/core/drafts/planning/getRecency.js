@@ -15,7 +15,7 @@ function getPeriod(elapsedDays, elapsedWeeks) {
 
 /** Returns the UTC offset of an ISO `time`, in milliseconds. */
 function getUtcOffset(time) {
-  return Date.parse(time.replace(/[+-]\d\d:\d\d$/, 'Z')) - Date.parse(time);
+  return Date.parse(time.replace(/(?:Z|[+-]\d\d:?\d\d)?$/, 'Z')) - Date.parse(time);
 }
 
 /**

@@ -1,7 +1,6 @@
 import castArray from 'lodash/castArray.js';
 import get from 'lodash/get.js';
 import isPlainObject from 'lodash/isPlainObject.js';
-import upperFirst from 'lodash/upperFirst.js';
 
 import { resolveLanguage } from '../../languages.js';
 import { GRAMMARS } from '../grammars/index.js';
@@ -115,7 +114,7 @@ export function createWriter({ contact, event, sender, locale, tone = 'warm', va
       renderPhrase('closing'),
       renderSignature(),
     ];
-    return { subject: upperFirst(subject), body: joinParts(blocks, '\n\n') };
+    return { subject, body: joinParts(blocks, '\n\n') };
   }
 
   return { grammar, baseValues, renderPhrase, renderClauses, renderTime, renderMail };

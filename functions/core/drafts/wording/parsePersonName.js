@@ -3,7 +3,7 @@ import { createPrefixPattern, findMatchingKey, joinAlternatives, splitTerms } fr
 const HONORIFICS = new RegExp(
   `^(?:${joinAlternatives(`prof, professor, dr, dra, doctor, dott, ssa, mr, mrs, ms, mx, miss, herr,
     frau, sr, sra, mme, ing, eng, dipl, mag, lic, avv, med, rer, nat, sir, dame, lord, rev, hon, capt, col, madame,
-    monsieur, srta, sig, sig\\.ra, arch, arq, डॉ, श्री, श्रीमती, सुश्री, د, م, أ, (?:ال)?دكتورة?,
+    monsieur, seu, doña, srta, sig, sig\\.ra, arch, arq, डॉ, श्री, श्रीमती, सुश्री, د, م, أ, (?:ال)?دكتورة?,
     (?:ال)?مهندسة?, (?:ال)?أستاذة?, السيدة, ד["״]ר, עו["״]ד, פרופ['׳]?, מר, גב['׳]`)}(?:\\.[ -]?|[ -]))+`,
   'i',
 );
@@ -47,7 +47,8 @@ const COMPOUND_GIVEN_NAME =
 const LEADING_FAMILY_NAMES = new Set(
   splitTerms(`Wang, Li, Zhang, Liu, Chen, Yang, Huang, Zhao, Wu, Zhou, Xu, Zhu, Hu, Guo, Lin, Gao,
     Zheng, Liang, Tan, Lim, Ng, Wong, Chan, Park, Choi, Jung, Kang, Cho, Yoon, Nguyen, Nguyễn, Tran,
-    Trần, Pham, Phạm, Lê`),
+    Trần, Pham, Phạm, Lê, Sato, Suzuki, Takahashi, Tanaka, Watanabe, Ito, Yamamoto, Nakamura,
+    Kobayashi, Kato, Yoshida, Yamada`),
 );
 
 function isUpperCase(text) {

@@ -14,6 +14,7 @@ test.each([
   ['J. Robert Smith', { givenName: 'Robert' }],
   ['J. van der Berg', { givenName: 'J. van der Berg', familyName: 'van der Berg' }],
   ['Juan Carlos Ruiz', { givenName: 'Juan Carlos' }],
+  ['Tanaka Hiroshi', { givenName: 'Tanaka Hiroshi' }],
   ['Wang Wei', { givenName: 'Wang Wei' }],
   ['田中 健二', { givenName: '田中 健二', familyName: '田中' }],
   ['amara@nordwind.example', { fullName: '' }],

@@ -73,16 +73,19 @@ function chooseArticle(phrase, { possessive = '', isIndefinite = false }) {
     return (isIndefinite && !phrase.endsWith('s')) || TENTATIVE_PHRASE.test(phrase)
       ? indefiniteArticle
       : 'the';
-  return INDEFINITE_HEAD.test(phrase) || /^(?:possible|potential) .*(?<!s|ing)$/.test(phrase)
-    ? indefiniteArticle
-    : '';
+  if (INDEFINITE_HEAD.test(phrase) || /^(?:possible|potential) .*(?<!s|ing)$/.test(phrase)) {
+    return indefiniteArticle;
+  }
+  return phrase.startsWith('new ') && isBareSingular(phrase) ? 'the' : '';
 }
 
 function addArticle(segment, options) {
   const phrase = segment.trim();
   const isBareNounPhrase =
     !DETERMINED_PHRASE.test(phrase) && phrase.split(' ').length <= MAX_NOUN_PHRASE_WORD_COUNT;
-  const article = isBareNounPhrase ? chooseArticle(phrase, options) : '';
+  const isSkipped =
+    options.shouldSkipPlurals && /[^s]s$/.test(phrase) && !phrase.endsWith('thesis');
+  const article = isBareNounPhrase && !isSkipped ? chooseArticle(phrase, options) : '';
   return article ? segment.replace(/^ ?/, (space) => `${space}${article} `) : segment;
 }
 
@@ -94,7 +97,8 @@ export function getLeadingPhrase(text) {
 /**
  * Restores the articles that notes omit, for known nouns only: "quote for pilot" gives "a quote for
  * the pilot". `options.possessive` is the determiner of personal documents such as a CV, and
- * `options.isIndefinite` selects "a" for every singular noun.
+ * `options.isIndefinite` selects "a" for every singular noun. `options.shouldSkipPlurals` leaves
+ * plurals as typed.
  */
 export function addArticles(text, options = {}) {
   const segments = text.split(PHRASE_BOUNDARY);
@@ -120,7 +124,8 @@ export function addObjectArticles(verbPhrase, possessive) {
   const [verbGroup] = verbPhrase.match(VERB_GROUP);
   const isDelivery = /^(?:send|e-?mail|share|submit|upload)/.test(verbGroup);
   const object = addArticles(verbPhrase.slice(verbGroup.length), {
-    possessive: isDelivery ? possessive : 'the',
+    possessive:
+      isDelivery || /^(?:follow up|tailor|update|attach)/.test(verbGroup) ? possessive : 'the',
   });
   if (REVISING_VERB.test(verbGroup) && !/ an? /.test(verbPhrase)) {
     return verbGroup + object.replace(/^ an? /, ' the ');

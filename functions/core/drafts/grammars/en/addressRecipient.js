@@ -76,6 +76,7 @@ const SINGULAR_REWRITES = [
     ),
     () => 'you',
   ],
+  [new RegExp(`(?<=\\b(?:let|help|have|make) )her(?= (?:${VERB}|use)\\b)`, 'gi'), () => 'you'],
   [/\b(?:[Hh]is|[Hh]er)\b/g, () => 'your'],
 ];
 

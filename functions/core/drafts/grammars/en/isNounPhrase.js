@@ -23,7 +23,7 @@ const CLAUSE_SIGNALS = [
   new RegExp(`(?:^|(?<! to) )${UNAMBIGUOUS_VERB}s?(?= |$|,)`),
   / (?:starts|ends|opens|goes|runs|uses|needs(?! (?:for|of|and|in) )|lacks|moves|works|launches|likes|loves|plans(?= to)) /,
   // A judgement or a state: "price too high", "line down again".
-  /(?:^| )(?:not?|never|too|very|really|still|already|just|only|maybe|also|but|so|because|again|yet|me|him|us)(?= |$|,)/,
+  /(?:^| )(?:not?|never|too|very|really|still|already|just|only|maybe|also|but|so|because|again|yet|me|him|us|out of (?:control|stock|date|order)|on hold|(?:over|under) budget|behind schedule)(?= |$|,)/,
   / (?:up|down|due|late|ready|broken|slow|high|low|ok|fine|good|great|bad|(?:un)?happy|frozen|done|open|overdue|pending|unclear|expensive|tight|poor|(?:un)?available|possible|keen|free)(?=$|[,;]| (?:\d|[A-Z]|(?:in|on|by|to|for|with|until|next|this|since) ))/,
   // A past tense, as opposed to a participle before its noun ("automated testing").
   new RegExp(

@@ -64,7 +64,7 @@ export const DEFINITE_NOUN = joinAlternatives(`${EXISTING_DOCUMENT}, team, manag
   audit, blog post, board meeting, budget, conference, holidays, shortage, transition, directive, act,
   data room, mailing list, dashboard, store, pipeline, rebrand, story, complaint, order, shipment, outage,
   deadline, event, course, grant, fellowship, job, vacancy, exhibition, machine, feature, module,
-  library, range, collection, acquisition, review, QBR, C[EFIMOT]O, CISO, recruiter, founder, listing,
+  library, range, acquisition, review, QBR, C[EFIMOT]O, CISO, recruiter, founder, listing,
   dissertation, protocol, poster, showroom, clinic, restaurant, launch date, start date`);
 
 export const MASS_NOUN = joinAlternatives(`data, feedback, info, information, documentation, advice,

@@ -6,7 +6,9 @@ import { getCalendarNames } from '../../wording/getCalendarNames.js';
 import { isCommonWord } from './commonWords.js';
 import { AUXILIARY, DETERMINER, PREPOSITION, STATE_VERB, VERB, WEEKDAY } from './lexicon.js';
 
-const MAX_ACRONYM_LENGTH = 4;
+// Up to four letters, unless they end as English words do ("HULL"), or any word with a digit.
+const ACRONYM =
+  /^(?![A-Z]{1,2}[AEIOU](?:LL|L[KTD]|N[DGK]|CK|S[HS]|MP|R[KN]|[AEIOU][LMPRT]|[^AEIOU\W]E)\b)[A-Z&]{1,4}\W*$|\d/;
 const NAME_PREPOSITION = /^(?:IN|INTO|AT|TO|FROM|WITH)$/;
 
 /** Matches whole tokens only, so that URLs and mail addresses stay unchanged. */
@@ -80,7 +82,7 @@ export function expandShorthand(text) {
   const isCommon = (word) => isCommonWord(word.toLowerCase().replace(/\W+$/, ''));
   const restoreCase = (word, index) => {
     if (isCommon(word) && word !== 'IT') return word.toLowerCase();
-    if (word.replace(/\W+$/, '').length <= MAX_ACRONYM_LENGTH || /\d/.test(word)) return word;
+    if (ACRONYM.test(word)) return word;
     return NAME_PREPOSITION.test(words[index - 1]) ? capitalize(word) : word.toLowerCase();
   };
   const needsCaseRestored = hasOnlyCapitals

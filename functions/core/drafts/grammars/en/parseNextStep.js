@@ -65,7 +65,7 @@ const IDIOM_REWRITES = [
     '$1 it',
   ],
   [new RegExp(`(?<=${MEETING_NOUN}) (?=\\d+/\\d|${MONTH} \\d|\\d+ ${MONTH})`), ' on '],
-  [/(?<=day|tomorrow) (?=\d[\d:]* ?[ap]m|\d+:\d\d)/, ' at '],
+  [/(?<= \w+day| tomorrow) (?=\d[\d:]* ?[ap]m|\d+:\d\d)/, ' at '],
   [
     new RegExp(`follow up(?= ${MEETING_NOUN}\\b)|(?<=(?:schedule|book|an?) )follow up`),
     'follow-up',

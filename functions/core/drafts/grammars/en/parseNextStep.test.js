@@ -26,6 +26,7 @@ test.each([
   ['sending the deck', 'promise', 'send the deck'],
   ['send contract for signature', 'promise', 'send the contract for signature'],
   ['will send cv', 'promise', 'send my CV'],
+  ['let her try a bag', 'action', 'let you try a bag'],
   ['revise offer', 'action', 'revise the offer'],
   ['keep her posted', 'action', 'keep you posted'],
   ['invite her to our April webinar', 'action', 'invite you to our April webinar'],
@@ -40,6 +41,12 @@ test.each([
   ['Amara sending specs', 'recipientAction', 'send the specs'],
   ['check if they sponsor', 'question', 'Could you let me know if you sponsor'],
   ["don't call before April", 'sentence', "As discussed, I won't call before April"],
+  [
+    'wants to visit our factory',
+    'sentence',
+    'I understand that you would like to visit our factory',
+  ],
+  ['follow up with resume', 'action', 'follow up with my resume'],
   ['applied already', 'sentence', 'I have already applied'],
   ['Wants to see cohort data', 'sentence', 'As I understand it, you want to see cohort data'],
   ['She needs board approval', 'sentence', 'I understand that you need board approval'],
@@ -64,6 +71,7 @@ test.each([
   ['samples', 'samples'],
   ['intro to Martin', 'an introduction to Martin'],
   ['get deck', 'get deck'],
+  ['order 5 units', 'order 5 units'],
 ])('"%s" does not say who acts, so it is not a promise', (typedText, text) => {
   expect(parseStep(typedText)).toMatchObject([{ form: 'note', text }]);
 });
@@ -71,11 +79,16 @@ test.each([
 test.each([
   ['an unknown verb', 'exchange contracts'],
   ['a noun that is also a verb', 'line sheet and prices'],
+  ['a leading time', 'Monday 11am call'],
   ['a missing article', 'bring rep to track'],
   ['an unknown second clause', 'submit form, mention referral code'],
   ['a sequence of fragments', 'NDA first then specs'],
 ])('a step with %s is quoted whole', (description, text) => {
   expect(parseStep(text)).toMatchObject([{ form: expect.stringMatching(/note|status/), text }]);
+});
+
+test('only a document is offered for review', () => {
+  expect(parseStep('send technician')).toMatchObject([{ outcome: 'pending' }]);
 });
 
 test('a duration is quoted as of the meeting once a week has passed', () => {

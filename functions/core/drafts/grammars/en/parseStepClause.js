@@ -93,7 +93,11 @@ const CLAUSE_RULES = [
   [/^(?:you )?(?:(?:wants?|asked|needs?|told) (?:me|us)|said) to (.+)/, parseVerbPhrase],
   [
     new RegExp(`^(?:you want|wants|you would like|you'd like) to (${JOINT_VERB}(?: .*|$))`),
-    parseVerbPhrase,
+    (action) =>
+      createSentence(
+        `I understand that you would like to ${addObjectArticles(action)}`,
+        getMeetingOutcome(action),
+      ),
   ],
   [/^(?:you ?)?(wants?|needs?|would like|'d like|asked for|requested) (?!to )(.+)/, parseRequest],
   [

@@ -53,8 +53,9 @@ function joinListItems(text) {
 }
 
 function addTopicArticles(phrase) {
+  if (/ (?:vs|versus) /.test(phrase)) return phrase;
   if (new RegExp(`^${LEADING_GERUND} `).test(phrase)) return addObjectArticles(phrase);
-  return addArticles(phrase).replace(
+  return addArticles(phrase, { shouldSkipPlurals: true }).replace(
     /^(?=(?:future|state|impact|cost|use|lack|rise) of |need (?:for|to) |(?:best(?! practice)|biggest|latest|upcoming) )/,
     'the ',
   );

@@ -34,14 +34,15 @@ const FIXED_TIME = new RegExp(
   `(?<!by |before )(?:${WEEKDAY}|today|tonight|tomorrow)|\\d ?[ap]m\\b|\\d:\\d\\d|\\d/\\d|\\d(?:st|nd|rd|th)\\b(?! round)|${MONTH} \\d\\d?\\b|\\d ${MONTH}`,
 );
 const OCCASION =
-  / (?:next time|when|once|if) |^(?:meet|catch|see|an? |coffee|lunch|dinner|drinks).* at (?:the next |[A-Z]\w+(?: \d+)?$)/;
+  / (?:next time|when|once|if|after) |^(?:meet|catch|see|an? |coffee|lunch|dinner|drinks).* at (?:the next |[A-Z]\w+(?: \d+)?$)/;
 const JOINT_ACTION = new RegExp(
   `^${JOINT_VERB}(?: |$)|^${ARRANGING_VERB} (?:\\S+ ){0,4}?(?:${MEETING_NOUN}|follow-up|time)(?:$|,| (?:${PREPOSITION}|${TIME_WORD})\\b)`,
 );
 const DELIVERY = new RegExp(`^${DELIVERY_VERB} (?:you )?(?:over )?`);
 const FRAGMENT = /, (?!.*\b(?:and|or) )|: | [-–—] /;
-// "get the deck" does not say from whom.
-const UNKNOWN_SOURCE = /^get (?!you|back|in touch)(?!.* (?:from|to) )/;
+// "get the deck" does not say from whom, and "order 5" may be the customer's action.
+const UNKNOWN_ACTOR =
+  /^get (?!you|back|in touch)(?!.* (?:from|to) )|^(?:order|buy|decide|approve|accept|renew|invest) /;
 const JOB_APPLICATION =
   /^apply\b(?!.*(?:grant|accelerator|funding|speak))|\bmy (?:\w+ )?(?:CV|r[eé]sum[eé]|application)/;
 const GENERIC_DOCUMENT = /(?:info|information|details|copy|link|note|e-?mail|message)$/;
@@ -84,10 +85,15 @@ function parsePromise(text) {
     !/(?<!link|access|invite) (?:to|with) (?:the|my|our|[A-Z])/.test(text);
   if (JOB_APPLICATION.test(text)) return { form, text, outcome: 'jobSearch' };
   if (/\blet you know\b/.test(text)) return { form, text, outcome: 'complete' };
-  if (!isForRecipient || UNREADABLE_OBJECT.test(object)) return { form, text, outcome: 'pending' };
-
-  const isNamedDocument = DOCUMENT_HEAD.test(object) && !GENERIC_DOCUMENT.test(object);
-  return { form, text, outcome: 'review', headline: isNamedDocument ? object : undefined };
+  if (!isForRecipient || !DOCUMENT_HEAD.test(object) || UNREADABLE_OBJECT.test(object)) {
+    return { form, text, outcome: 'pending' };
+  }
+  return {
+    form,
+    text,
+    outcome: 'review',
+    headline: GENERIC_DOCUMENT.test(object) ? undefined : object,
+  };
 }
 
 /** Parses the sender's or a joint action. Text that would not make a full sentence stays a note. */
@@ -97,7 +103,7 @@ export function parseVerbPhrase(verbPhrase) {
     ? { form: 'proposal', text, outcome: getMeetingOutcome(text) }
     : parsePromise(text);
   const isFragment = hasBareSingular(text) || FRAGMENT.test(text);
-  const isAmbiguous = step.form === 'action' && UNKNOWN_SOURCE.test(text);
+  const isAmbiguous = step.form === 'action' && UNKNOWN_ACTOR.test(text);
   if (!isFragment && !isAmbiguous) return step;
   return {
     form: 'note',
@@ -126,7 +132,8 @@ function parseNounPhrase(text) {
 export function parseRecipientAction(action) {
   const isFavour = DELIVERY.test(action) || /\b(?:me|my|us|our)\b/.test(action);
   const text = addObjectArticles(action, 'your');
-  return { form: isFavour ? 'recipientAction' : 'recipientPlan', text, outcome: 'awaitReply' };
+  const outcome = /\blet (?:me|us) know\b/.test(text) ? 'complete' : 'awaitReply';
+  return { form: isFavour ? 'recipientAction' : 'recipientPlan', text, outcome };
 }
 
 /** Parses what the recipient asked for. */
