@@ -92,6 +92,11 @@ describe('headers', () => {
     expect(parseRow(header, ROW)).toMatchObject(ZOE);
   });
 
+  test('orders numbered columns by their number', () => {
+    const { emails } = parseRow('Email 2,Email,Name', 'b@b.example,a@a.example,Ann');
+    expect(emails).toEqual(['a@a.example', 'b@b.example']);
+  });
+
   test('prefers the name parts to a less specific name column', () => {
     expect(parseRow('Customer,First Name,Last Name', 'Acme,Ann,Lee').fullName).toBe('Ann Lee');
   });

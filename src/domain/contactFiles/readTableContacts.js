@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 
 import { createFileContact } from './createFileContact.js';
@@ -22,13 +23,23 @@ function findLabelIndex(headers, header) {
   );
 }
 
+/** "E-mail 1" is the primary address, also where "E-mail 2" stands before it. */
 function groupColumnsByField(headers, columnFields) {
-  const columnsByField = Object.fromEntries(COLUMN_FIELDS.map((field) => [field, []]));
-  headers.forEach((header, index) => {
-    const labelIndex = findLabelIndex(headers, header);
-    columnsByField[columnFields[index]].push({ header, index, labelIndex });
-  });
-  return columnsByField;
+  const columns = sortBy(
+    headers.map((header, index) => ({
+      header,
+      index,
+      labelIndex: findLabelIndex(headers, header),
+    })),
+    ({ header, index }) =>
+      columnFields[index] === 'unmapped' ? 1 : Number(/\d+/.exec(header)?.[0] ?? 1),
+  );
+  return Object.fromEntries(
+    COLUMN_FIELDS.map((field) => [
+      field,
+      columns.filter(({ index }) => columnFields[index] === field),
+    ]),
+  );
 }
 
 function listCells(cells, columns) {

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback } from 'react';
 import { Platform, RefreshControl } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -10,14 +9,12 @@ import { synchronize } from '../../../store/sync/syncThunks';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { SPACING } from '../../../theme/tokens';
 import { ContactRow } from './ContactRow';
-import { ListCell } from './ListCell';
 import { ListSectionHeader } from './ListSectionHeader';
 import { SelectionBar } from './SelectionBar';
+import { VirtualList } from './VirtualList';
 
 const getItemKey = ({ key }) => key;
 const getItemType = ({ section }) => (section ? 'section' : 'row');
-// Otherwise a contact that is added at the top stays out of view.
-const CONTENT_POSITION = { disabled: true };
 
 /** The virtualised list of `buildListItems` or `createRowItems`, with `selection` from `useSelection`. */
 export function ContactList({ items, selection, activeId, onOpen, ...listProps }) {
@@ -46,13 +43,11 @@ export function ContactList({ items, selection, activeId, onOpen, ...listProps }
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={items}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
-        CellRendererComponent={ListCell}
-        maintainVisibleContentPosition={CONTENT_POSITION}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         refreshControl={

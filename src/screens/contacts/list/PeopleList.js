@@ -54,6 +54,7 @@ function useListItems({ query, isSearchFocused, filters }) {
 export function PeopleList({ activeId, onOpen }) {
   const { t } = useTranslation('contacts');
   const listRef = useRef(null);
+  const headerHeightRef = useRef(0);
   const selection = useSelection();
   const [query, setQuery] = useState('');
   const [isSearchFocused, setIsSearchFocused] = useState(false);
@@ -61,12 +62,12 @@ export function PeopleList({ activeId, onOpen }) {
   const { items, matchCount } = useListItems({ query, isSearchFocused, filters });
   useScrollToTop(listRef);
   useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query, filters]);
 
   function startSelection() {
     selection.addIds([]);
-    listRef.current?.scrollToIndex({ index: 0 });
+    listRef.current?.scrollToOffset({ offset: headerHeightRef.current, animated: false });
   }
 
   function showEveryone() {
@@ -75,7 +76,10 @@ export function PeopleList({ activeId, onOpen }) {
   }
 
   const header = (
-    <View style={styles.header}>
+    <View
+      onLayout={({ nativeEvent }) => (headerHeightRef.current = nativeEvent.layout.height)}
+      style={styles.header}
+    >
       <ListChips isScrollable filters={filters} onChange={setFilters} />
       <OfflineBanner />
       <DownloadProgress />
