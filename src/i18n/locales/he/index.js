@@ -1,0 +1,15 @@
+export { default as common } from './common.json';
+export { default as account } from './account.json';
+export { default as auth } from './auth.json';
+export { default as billing } from './billing.json';
+export { default as communities } from './communities.json';
+export { default as company } from './company.json';
+export { default as contacts } from './contacts.json';
+export { default as crm } from './crm.json';
+export { default as events } from './events.json';
+export { default as followUps } from './followUps.json';
+export { default as messages } from './messages.json';
+export { default as network } from './network.json';
+export { default as reports } from './reports.json';
+export { default as scan } from './scan.json';
+export { default as sync } from './sync.json';
