@@ -84,6 +84,13 @@ test.each([
   },
 );
 
+test.each([
+  ['a discount', { meeting: { nextStep: 'apply nonprofit discount' } }],
+  ["a recruiter's note", { sender: { title: 'Recruiter' }, meeting: { nextStep: 'apply online' } }],
+])('%s does not make the sender a job seeker', (description, overrides) => {
+  expect(composeMail(overrides).body).not.toMatch(/opportunities at|considered for/);
+});
+
 test('a customer who wants a demo is still a returning customer', () => {
   const { body } = composeMail({ contact: { notes: 'existing customer, wants a demo' } });
 

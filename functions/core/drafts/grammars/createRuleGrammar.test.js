@@ -25,6 +25,7 @@ test.each([
   ['es', 'ella manda los volúmenes', 'usted manda los volúmenes.'],
   ['it', 'lui manda i volumi', 'Lei manda i volumi.'],
   ['zh', '等面试通知', '等面试通知。其间如需我配合'],
+  ['pt', 'fazer a inscrição', 'anotei: fazer a inscrição. Se precisar'],
   ['fr', 'il transmet mon CV', 'que vous transmettez mon CV.'],
   ['ja', '先方から連絡', 'ご連絡をお待ちしております。'],
   ['he', 'הוא יחזור אליי', 'שתחזרו אליי.'],

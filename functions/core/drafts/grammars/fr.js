@@ -10,7 +10,7 @@ const DETERMINER = `le, la, les, l'\\S+, un, une, des, du, mon, ma, mes, notre, 
 const OWN_VERB = `(?:(?:vous|lui|leur) )?${joinAlternatives(`envoyer, transmettre, partager, préparer,
   présenter, appeler, rappeler, recontacter, écrire, vérifier, confirmer, inviter, mettre, revenir,
   faire (?:parvenir|suivre)`)}`;
-const JOINT_VERB = joinAlternatives(`organiser, planifier, programmer, fixer, prévoir, caler, faire,
+const JOINT_VERB = joinAlternatives(`organiser, planifier, programmer, fixer, prévoir, caler,
   prendre, visiter`);
 const COMPLEMENT = `(?:$| (?:${joinAlternatives(`${DETERMINER}, à, au, avec, en, vers, demain`)}(?: |$)|\\d))`;
 const POLITE_VERBS = {

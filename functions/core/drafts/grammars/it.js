@@ -8,7 +8,7 @@ import {
 const DETERMINER = "il, lo, la, i, gli, le, un, uno, una, l'\\S+, un'\\S+";
 const OWN_VERB = `${joinAlternatives(`inviar, mandar, spedir, condivider, preparar, presentar, chiamar,
   richiamar, scriver, verificar, confermar, invitar, metter, girar, ricontattar, inoltrar`)}(?:e|gli|l[eoa])`;
-const JOINT_VERB = joinAlternatives(`fissare, organizzare, programmare, pianificare, fare, prendere,
+const JOINT_VERB = joinAlternatives(`fissare, organizzare, programmare, pianificare, prendere,
   visitare, vederci, sentirci, incontrarci`);
 const CONTACT_VERB =
   joinAlternatives(`cerca(?:no)?, vuole, vogliono, ha, hanno, sta, stanno, usa(?:no)?,

@@ -8,7 +8,7 @@ import {
 const DETERMINER = 'os?, as?, um, uma, meus?, minhas?, seus?, suas?, noss[oa]s?, mais';
 const OWN_VERB = `${joinAlternatives(`enviar, mandar, passar, compartilhar, partilhar, preparar, ligar,
   apresentar, escrever, revisar, confirmar, verificar, convidar, encaminhar, retornar, dar`)}(?:-lhes?)?`;
-const JOINT_VERB = joinAlternatives('agendar, marcar, organizar, combinar, fazer, tomar, visitar');
+const JOINT_VERB = joinAlternatives('agendar, marcar, organizar, combinar, tomar, visitar');
 const CONTACT_VERB =
   joinAlternatives(`procuram?, buscam, precisam?, quer, querem, está, estão, t[eê]m,
   usam?, vai, vão, planejam?, trabalham?, gostou, gostaram`);

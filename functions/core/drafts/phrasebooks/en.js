@@ -200,7 +200,7 @@ export const en = {
         'I value your perspective as an investor and would be pleased to keep you informed of our progress.',
       brief: 'Happy to keep you posted on our progress.',
     },
-    dealFlow: 'I look forward to following your progress[ at {company}].',
+    dealFlow: 'I wish you and the team[ at {company}] every success with what you are building.',
   },
   reconnect: {
     subject: [

@@ -38,8 +38,9 @@ function chooseRoleAsk({ contactRole, senderRole, isRepeatMeeting }) {
 }
 
 function chooseAudienceAsk(situation) {
-  if (situation.steps.some(({ outcome }) => outcome === 'jobSearch')) return 'jobSearch';
   if (situation.isCustomer) return 'customer';
+  const isApplying = situation.steps.some(({ outcome }) => outcome === 'jobSearch');
+  if (isApplying && situation.senderRole !== 'recruiter') return 'jobSearch';
   return (
     chooseHiringAsk(situation) ??
     chooseInvestmentAsk(situation) ??

@@ -52,7 +52,7 @@ const INTENT_PATTERNS = {
     साझेदारी, شراكة, שיתוף פעולה`),
 };
 
-// This module is the only reader of private notes. It returns keys, so their text cannot reach a draft.
+// Only this module reads private notes. It returns keys, so their text cannot reach a draft.
 
 function removeNegatedClauses(notes) {
   return notes

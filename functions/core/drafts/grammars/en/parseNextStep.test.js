@@ -48,7 +48,11 @@ test.each([
   ],
   ['follow up with resume', 'action', 'follow up with my resume'],
   ['applied already', 'sentence', 'I have already applied'],
-  ['Wants to see cohort data', 'sentence', 'As I understand it, you want to see cohort data'],
+  [
+    'Wants to see cohort data',
+    'sentence',
+    'I understand that you would like to see cohort data, and I am happy to discuss how best to arrange that',
+  ],
   ['She needs board approval', 'sentence', 'I understand that you need board approval'],
   ['send Amara https://x.example/ai?q=1', 'promise', 'send you https://x.example/ai?q=1'],
   ['schedule demo w/ their team', 'proposal', 'schedule a demo with your team'],

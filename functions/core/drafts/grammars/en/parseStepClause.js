@@ -39,6 +39,14 @@ const CLAUSE_RULES = [
     (rest) => createSentence(`I have already applied${addArticles(rest)}`, 'jobSearch'),
   ],
   [
+    /^you (?:want|would like) to (see .+)/,
+    (action) =>
+      createSentence(
+        `I understand that you would like to ${addObjectArticles(action)}, and I am happy to discuss how best to arrange that`,
+        'complete',
+      ),
+  ],
+  [
     /^(?:keep|stay) in touch([^,]*)$/,
     (rest) => createSentence(`I would be glad to stay in touch${rest}`, 'complete'),
   ],

@@ -81,8 +81,9 @@ function parseNounPhrase(text) {
 /** Returns what a note is about, else the note itself if it is a plain fact. */
 function findNoteHeadline(text) {
   const [label] = text.split(LABEL_END);
-  if (isNounPhrase(label)) return label;
-  return label === text && !/\b(?:your?|I|we|me|it|too|not?)\b/.test(text) ? text : undefined;
+  const isPlainFact = !/\b(?:your?|I|we|me|it|too|not?)\b|[,;]/.test(text);
+  if (isNounPhrase(label) && (label.includes(' ') || !isPlainFact)) return label;
+  return isPlainFact ? text : undefined;
 }
 
 function parseClause(clause) {

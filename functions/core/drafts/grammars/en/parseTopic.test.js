@@ -69,6 +69,7 @@ test.each([
 test.each([
   ['interested in classroom licences', 'classroom licences'],
   ['cocoa prices have doubled', 'cocoa prices'],
+  ['members keep cancelling', 'members keep cancelling'],
   ['too early for them', undefined],
 ])('the headline of "%s" is %s', (typedText, expectedHeadline) => {
   expect(parseTopic(typedText, context)[0].headline).toBe(expectedHeadline);

@@ -43,8 +43,9 @@ const FRAGMENT = /, (?!.*\b(?:and|or) )|: | [-–—] /;
 // "get the deck" does not say from whom, and "order 5" may be the customer's action.
 const UNKNOWN_ACTOR =
   /^get (?!you|back|in touch)(?!.* (?:from|to) )|^(?:order|buy|decide|approve|accept|renew|invest) /;
-const JOB_APPLICATION =
-  /^apply\b(?!.*(?:grant|accelerator|funding|speak))|\bmy (?:\w+ )?(?:CV|r[eé]sum[eé]|application)/;
+const JOB_APPLICATION = new RegExp(
+  `^apply(?:$| (?:${PREPOSITION}|${TIME_WORD}|online)\\b)(?!.*(?:grant|accelerator|funding|speak|permit|visa|account|credit))|\\bmy (?:\\w+ )?(?:CV|r[eé]sum[eé]|application)`,
+);
 const GENERIC_DOCUMENT = /(?:info|information|details|copy|link|note|e-?mail|message)$/;
 const UNREADABLE_OBJECT =
   /(?:invite|invitation|code|key|reminder|dates|times|slots|availability|number)$/;
