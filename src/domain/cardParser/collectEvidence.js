@@ -3,22 +3,27 @@ import uniq from 'lodash/uniq.js';
 import { MAIL_PROVIDERS, ROLE_MAILBOXES, SITE_BUILDERS } from './vocabularies/domains.js';
 import { getOwnerLabels } from './web/readDomain.js';
 
+// Every candidate is compared with every address, so their count is limited.
+const MAX_ADDRESS_COUNT = 3;
+
 /**
  * Returns what the card's addresses say about its other fields: `mailboxes` (the letters of
- * personal local parts) echo the name, and `domainLabels` echo the company.
+ * personal local parts) match the name, and `domainLabels` match the company.
  */
-export function collectEvidence({ emailAddresses, websiteDomains }) {
-  const emailLabels = emailAddresses
-    .map((address) => getOwnerLabels(address.split('@')[1]))
-    .filter(([mainLabel]) => !MAIL_PROVIDERS.has(mainLabel));
-  const websiteLabels = websiteDomains
-    .flatMap(getOwnerLabels)
+export function collectEvidence(allEmails, websites) {
+  const emails = allEmails.slice(0, MAX_ADDRESS_COUNT);
+  const emailLabels = emails
+    .map(({ domain }) => getOwnerLabels(domain))
+    .filter((labels) => !MAIL_PROVIDERS.has(labels[0]));
+  const websiteLabels = websites
+    .slice(0, MAX_ADDRESS_COUNT)
+    .flatMap(({ domain }) => getOwnerLabels(domain))
     .filter((label) => !SITE_BUILDERS.has(label));
-  const labels = [...websiteLabels, ...emailLabels.flat()];
+  const labels = [...emailLabels.flat(), ...websiteLabels];
   const domainLabels = uniq(labels.map((label) => label.replace(/-/g, '')));
-  const mailboxes = emailAddresses
-    .map((address) => address.split('@')[0].replace(/[^a-z]/g, ''))
+  const mailboxes = emails
+    .map(({ localPart }) => localPart.replace(/[^a-z]/g, ''))
     .filter((mailbox) => mailbox.length > 1)
     .filter((mailbox) => !ROLE_MAILBOXES.has(mailbox) && !domainLabels.includes(mailbox));
-  return { emailAddresses, mailboxes, domainLabels, mainDomainLabel: labels[0] };
+  return { emails, mailboxes, domainLabels, mainDomainLabel: labels[0] };
 }

@@ -1,38 +1,71 @@
+import { findWordMatch } from './name/measureMailboxMatch.js';
 import { isDirectlyAbove } from './text/layout.js';
+import { countDigits, splitWords } from './text/words.js';
 import { TOP_LEVEL_DOMAINS } from './vocabularies/domains.js';
-import { isNearMiss } from './web/nearMisses.js';
+import { CREDENTIALS } from './vocabularies/personNames.js';
+import { isSimilarDomain } from './web/misreadDomains.js';
 
-function isLowConfidenceDomain({ domain, isRepaired }, otherDomains) {
+const MIN_LOST_NUMBER_LENGTH = 8;
+
+function isDoubtfulDomain({ domain, isRepaired }, otherAddress) {
   return (
     isRepaired ||
     !TOP_LEVEL_DOMAINS.has(domain.split('.').pop()) ||
-    otherDomains.some((otherDomain) => isNearMiss(domain, otherDomain))
+    (otherAddress !== undefined && isSimilarDomain(domain, otherAddress.domain))
   );
 }
+
+/** "a-lee@" is as often a misread "a.lee@" as a real address, except in Japan. */
+function hasDoubtfulHyphen({ localPart, domain }, fullName) {
+  if (!localPart.includes('-') || fullName.includes('-') || domain.endsWith('.jp')) return false;
+  const nameWords = splitWords(fullName);
+  return localPart.split('-').every((piece) => nameWords.some((word) => word[0] === piece[0]));
+}
+
+/** Decides whether the local part spells a word of the name with one wrong letter: "wiison@". */
+function hasMisreadLetter({ localPart }, fullName) {
+  const mailbox = localPart.replace(/[._-]/g, '');
+  return splitWords(fullName).some((word) => {
+    const spelling = findWordMatch(word, mailbox);
+    return spelling?.length === word.length && spelling !== word;
+  });
+}
+
+const isPlainText = ({ key, isAddress, isSentence, isDepartment }) =>
+  key.length > 3 && !isAddress && !isSentence && !isDepartment;
 
 /** Text directly under the name is often a title that no vocabulary has. */
 function hasUnusedLineBelow(name, unusedSegments) {
   const nameLine = name?.sources.at(-1)?.segment.line;
   return unusedSegments.some(
-    ({ line, key, isAddress }) =>
-      nameLine && !isAddress && key.length > 3 && isDirectlyAbove(nameLine, line),
+    (segment) =>
+      nameLine &&
+      isDirectlyAbove(nameLine, segment.line) &&
+      isPlainText(segment) &&
+      !CREDENTIALS.has(segment.parts[0]?.key),
   );
 }
 
 /** Returns the names of the fields that the user should check. A missing name is one of them. */
-export function listLowConfidenceFields(fields) {
-  const { name, title, company, phones, websites, unparsedNumbers, unusedSegments } = fields;
-  const emails = fields.emails.map((email) => ({ ...email, domain: email.address.split('@')[1] }));
-  const domains = [...emails, ...websites].map(({ domain }) => domain);
+export function listLowConfidenceFields(details, { name, title, company, unusedSegments }) {
+  const { emails, phones, websites, unparsedNumbers } = details;
+  const fullName = name?.value ?? '';
+  const isDoubtfulEmail = (email) =>
+    isDoubtfulDomain(email, websites[0]) ||
+    hasDoubtfulHyphen(email, fullName) ||
+    hasMisreadLetter(email, fullName);
+  const isLostNumber = (text) => phones.length === 0 || countDigits(text) >= MIN_LOST_NUMBER_LENGTH;
   const isLowConfidence = {
     fullName: !name?.isConfident,
-    title: title ? !title.isConfident : hasUnusedLineBelow(name, unusedSegments),
-    company: company?.isConfident === false,
+    title: title
+      ? !title.isConfident
+      : hasUnusedLineBelow(name, unusedSegments) || unusedSegments.some(({ hasRole }) => hasRole),
+    company: company ? !company.isConfident : unusedSegments.some(isPlainText),
     emails:
-      emails.some((email) => isLowConfidenceDomain(email, domains)) ||
-      unusedSegments.some(({ text }) => /\w@/.test(text)),
-    phones: unparsedNumbers.length > 0 || phones.some((phone) => !phone.isConfident),
-    website: websites.length > 0 && isLowConfidenceDomain(websites[0], domains),
+      emails.some(isDoubtfulEmail) ||
+      unusedSegments.some(({ text }) => /\w@|[a-z]\.(?:com|net|org)\b/.test(text)),
+    phones: unparsedNumbers.some(isLostNumber) || phones.some((phone) => !phone.isConfident),
+    website: websites.length > 0 && isDoubtfulDomain(websites[0], emails[0]),
   };
   return Object.keys(isLowConfidence).filter((fieldName) => isLowConfidence[fieldName]);
 }

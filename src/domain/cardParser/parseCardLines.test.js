@@ -58,6 +58,26 @@ describe('name', () => {
     expect(parseCard([[text, 44], 'Sales Manager']).fullName).toBe(expected);
   });
 
+  test('a change of casing separates the name from the company in the next column', () => {
+    expect(parseCard(['JANET WILSON Orbis Marine Pvt. Ltd.'])).toMatchObject({
+      fullName: 'Janet Wilson',
+      company: 'Orbis Marine Pvt. Ltd.',
+    });
+  });
+
+  test('keeps an ordinary word that the e-mail address spells', () => {
+    const card = parseCard(['Long Minh Tran', 'long.minh.tran@orbis.example']);
+    expect(card.fullName).toBe('Long Minh Tran');
+  });
+
+  test('joins a CJK name that the recognizer split at its wide space', () => {
+    const { fullName } = parseCardLines([
+      { text: '山田', frame: { left: 0, top: 0, width: 100, height: 50 } },
+      { text: '花子', frame: { left: 170, top: 2, width: 100, height: 48 } },
+    ]);
+    expect(fullName).toBe('山田花子');
+  });
+
   test('joins a name on two lines', () => {
     expect(parseCard([['XOLANI', 50], ['QWABE', 50], 'Director']).fullName).toBe('Xolani Qwabe');
   });
@@ -86,6 +106,13 @@ describe('title', () => {
     [['Founder 8 CTO'], 'Founder & CTO'],
     [['Vertriebsleiterin'], 'Vertriebsleiterin'],
     [['Broker Associate Lic. #123456'], 'Broker Associate'],
+    [['Marketing Head'], 'Marketing Head'],
+    [['Head - Operations'], 'Head - Operations'],
+    [['MN Sales Manager 7N'], 'Sales Manager'],
+    [['IT Engineer II'], 'IT Engineer II'],
+    [['Chairman of Orbis Corporation'], 'Chairman'],
+    [['海外 事業 部 主任'], '主任'],
+    [['Head Office'], ''],
     [['Quality you can trust'], ''],
   ])('%j is read as "%s"', (texts, expected) => {
     expect(parseCard([['Janet Wilson', 44], ...texts]).title).toBe(expected);
@@ -106,6 +133,22 @@ describe('company', () => {
   test('joins a logo on two lines', () => {
     const card = parseCard([['HARBOR', 80], ['Plumbing & Heating', 36], 'Tel 415 555 0134']);
     expect(card.company).toBe('HARBOR Plumbing & Heating');
+  });
+
+  test.each([
+    [['Orbis Enterprises', 'Private Limited'], 'Orbis Enterprises Private Limited'],
+    [['Industries Ltd.', 'www.orbisindustries.example'], 'Orbis Industries Ltd.'],
+    [['Janet Wilson', 'Partner, 5th Harbor Ventures'], '5th Harbor Ventures'],
+    [['Cong ty TNHH Thuong mai Sao Mai'], 'Cong ty TNHH Thuong mai Sao Mai'],
+    [['Jonas Keller', 'Talspital', 'jonas@tsp.example'], 'Talspital'],
+    [['Janet Wilson', 'Company Address', 'Near Harbor Bank'], ''],
+  ])('%j has "%s"', (texts, expected) => {
+    expect(parseCard([...texts, '415 555 0134']).company).toBe(expected);
+  });
+
+  test('a logo that the domain spells differently is marked', () => {
+    const card = parseCard([['NORDWLND Systems', 60], 'www.nordwindsystems.example']);
+    expect(card.lowConfidenceFields).toContain('company');
   });
 
   test('ends at the legal form', () => {
@@ -136,10 +179,35 @@ describe('e-mail addresses', () => {
     'janet.wilson @ example.com',
     'janet. wilson@example. com',
     'janet wilson@example,com',
+    'janet,wilson@example_com',
+    'janet-.wilson@example.com',
     'janet.wilson©example.corn',
     'janet.wilson(at)examplecom',
   ])('repairs "%s"', (text) => {
     expect(parseCard([text]).emails).toEqual(['janet.wilson@example.com']);
+  });
+
+  test.each([
+    ['janet@orbis.cokr', 'janet@orbis.co.kr'],
+    ['janet.wilson 1 5@example.com', 'janet.wilson15@example.com'],
+    ['Email: jan et@example.com', 'janet@example.com'],
+    ['j@gmall.com', 'j@gmail.com'],
+    ['j@ymail.com', 'j@ymail.com'],
+  ])('reads "%s" as %s', (text, expected) => {
+    expect(parseCard([text]).emails).toEqual([expected]);
+  });
+
+  test.each([
+    ['Jürgen Müller', 'j-mueller@orbis.example', true],
+    ['Janet Wilson', 'janet.wiison@orbis.example', true],
+    ['Jürgen Müller', 'j.mueller@orbis.example', false],
+    ['Jean-Luc Morel', 'jean-luc@orbis.example', false],
+    ['Kenji Mori', 'k-mori@example.jp', false],
+    ['Janet Wilson', 'sales-emea@orbis.example', false],
+  ])('beside the name %s, %s is marked: %s', (fullName, address, expected) => {
+    const card = parseCard([fullName, address]);
+    expect(card.emails).toEqual([address]);
+    expect(card.lowConfidenceFields.includes('emails')).toBe(expected);
   });
 
   test('a social handle is not an address', () => {
@@ -157,6 +225,7 @@ describe('phones', () => {
     ['T 415 555 0134 x21 F 415 555 0135', ['+14155550134']],
     ['415.555.0134 cell 415.555.0135 fax', ['+14155550134']],
     ['Tel/Fax: (415) 555-0134', ['+14155550134']],
+    ['0. 4155550134', ['+14155550134']],
     ['P: 4l5-555-O134', ['+14155550134']],
     ['+44 (0)20 7946 0321', ['+442079460321']],
     ['Tel: +91 44 28475500, 28475501', ['+914428475500', '+914428475501']],
@@ -200,11 +269,19 @@ test.each([
   ['vvww. example .com', 'www.example.com'],
   ['http://example.org/team/', 'example.org/team'],
   ['Web: orbis.example', 'orbis.example'],
+  ['www._example. com', 'www.example.com'],
+  ['website-example.com', 'example.com'],
+  ['github.com/janet', ''],
+  ['E: janetcexample.org', ''],
   ['linkedin.com/in/janet', ''],
   ['Printed by www.example.com', ''],
   ['B.Com, M.Sc', ''],
 ])('the website of "%s" is "%s"', (text, expected) => {
   expect(parseCard([text]).website).toBe(expected);
+});
+
+test("a line that spells the e-mail's domain in capitals is the website", () => {
+  expect(parseCard(['janet@orbis.example', 'ORBIS.EXAMPLE']).website).toBe('orbis.example');
 });
 
 test("a badge's category and event are ignored", () => {

@@ -8,46 +8,57 @@ import {
 } from '../vocabularies/organizations.js';
 
 const TOKEN = /[^\s.,]+\.?/g;
-const MAX_SUFFIX_TOKEN_COUNT = 7;
+const MAX_SUFFIX_LENGTH = 12;
 const legalNamesBySegment = new WeakMap();
 
 /** "Acme AG" and "Acme Co." have a legal form; "Denver, CO 80202" and "known as" do not. */
-function isAmbiguousSuffixPlausible(suffixText, followingText, segment) {
+function isPlausibleSuffix(segment, start, end) {
+  const suffixText = segment.text.slice(start, end);
+  const followingText = segment.text.slice(end);
   if (/^Co\b|^Company|^COMPANY|^Oy/.test(suffixText)) return !/^[ -]?\w/.test(followingText);
-  if (/^ ?[\w(]/.test(followingText) || (segment.isAddress && !followingText)) return false;
+  if (segment.isCjk || /^ ?[\w(]/.test(followingText)) return false;
+  if (segment.isAddress && !followingText) return false;
   const hasDots = !/^c\.o/.test(suffixText) && /\..*\.|\w\.\w|\//.test(suffixText);
   const followsComma = segment.text.includes(`, ${suffixText}`);
   return hasDots || (!followsComma && /[A-Z].*[A-ZŞÜ]/.test(suffixText));
 }
 
-function findSuffixEnd(segment) {
-  const { text } = segment;
-  const tokens = [...text.matchAll(TOKEN)].map(({ 0: token, index }) => ({
-    key: getTextKey(token.replace('$', 's')),
-    start: index,
-    end: index + token.length,
-  }));
-  let suffixEnd = 0;
-  for (let first = 1; first < tokens.length; first += 1) {
-    // Only "& Co. KG" and the like may follow a legal form.
-    if (suffixEnd > 0 && tokens[first].start > suffixEnd + 3) break;
+/** Lists the runs of tokens that spell a legal form, as `{ key, start, end }`. "S. p. A." is one. */
+function listSuffixes(text) {
+  const tokens = [...text.matchAll(TOKEN)].slice(1);
+  const keys = tokens.map((token) => getTextKey(token[0].replace('$', 's')));
+  const suffixes = [];
+  for (let first = 0; first < tokens.length; first += 1) {
     let key = '';
-    for (const { key: tokenKey, end } of tokens.slice(first, first + MAX_SUFFIX_TOKEN_COUNT)) {
-      key += tokenKey;
-      if (!tokenKey) break;
-      const isSuffix =
-        COMPANY_SUFFIXES.has(key) ||
-        (AMBIGUOUS_COMPANY_SUFFIXES.has(key) &&
-          (suffixEnd > 0 ||
-            isAmbiguousSuffixPlausible(
-              text.slice(tokens[first].start, end),
-              text.slice(end),
-              segment,
-            )));
-      if (isSuffix) suffixEnd = Math.max(suffixEnd, end);
+    for (let last = first; keys[last] && key.length < MAX_SUFFIX_LENGTH; last += 1) {
+      key += keys[last];
+      if (!COMPANY_SUFFIXES.has(key) && !AMBIGUOUS_COMPANY_SUFFIXES.has(key)) continue;
+      const end = tokens[last].index + tokens[last][0].length;
+      suffixes.push({ key, start: tokens[first].index, end });
     }
   }
+  return suffixes;
+}
+
+function findSuffixEnd(segment) {
+  let suffixEnd = 0;
+  for (const { key, start, end } of listSuffixes(segment.text)) {
+    // Only "& Co. KG" and the like may follow a legal form.
+    if (suffixEnd > 0 && start > suffixEnd + 3) break;
+    const isSuffix =
+      COMPANY_SUFFIXES.has(key) ||
+      (suffixEnd > 0
+        ? !/^(?!Co)[A-Z]?[a-z]+$/.test(segment.text.slice(start, end))
+        : isPlausibleSuffix(segment, start, end));
+    if (isSuffix) suffixEnd = Math.max(suffixEnd, end);
+  }
   return suffixEnd;
+}
+
+function hasLegalPrefix({ text, words }) {
+  if (words.slice(0, 3).join(' ').includes('cong ty')) return true;
+  const isStreet = /^[^,]* \d+,/.test(text);
+  return COMPANY_PREFIXES.has(words[0]) && getCasing(text[0]) !== 'lower' && !isStreet;
 }
 
 function readLegalName(segment) {
@@ -56,9 +67,7 @@ function readLegalName(segment) {
     return /^.{2,}?有限公司/.exec(text)?.[0] ?? text;
   }
   if (words.length < 2) return null;
-  const [firstToken] = text.split(/[ .]/);
-  if (COMPANY_PREFIXES.has(words[0]) && getCasing(firstToken) !== 'lower')
-    return text.split(',')[0];
+  if (hasLegalPrefix(segment)) return text.split(',')[0];
   const suffixEnd = findSuffixEnd(segment);
   if (suffixEnd === 0) return null;
   // "Acme Corporation of America"

@@ -1,7 +1,7 @@
 /** A phrase is text that could name the company: `{ content, sources, ...flags }`. */
-import { getRowGap, isDirectlyAbove } from '../text/layout.js';
-import { createSegment } from '../text/segments.js';
-import { trimNoise } from '../text/trimNoise.js';
+import { getRowGap, indexByLine } from '../text/layout.js';
+import { createSegment } from '../text/createSegment.js';
+import { trimLeadingNoise, trimNoise } from '../text/trimNoise.js';
 import { isBusinessWord, isDictionaryWord } from '../text/vocabularyMatches.js';
 import { getTextKey } from '../text/words.js';
 import {
@@ -10,25 +10,28 @@ import {
   CONNECTORS,
 } from '../vocabularies/organizations.js';
 import { findLegalName } from './findLegalName.js';
-import { measureDomainEcho } from './measureDomainEcho.js';
+import { measureDomainMatch } from './measureDomainMatch.js';
 
 // A partly read logo before the legal name: "ACM ACME Ltd".
 const LEADING_LOGO_FRAGMENT = /^(\w{3,}) (?:\S{1,2} )?(?=\1)/i;
-const LEGAL_NAME_BOUNDARY = / ?[|•·] ?| - |\b(?:division|member|subsidiary|unit|part) of /i;
+const LEGAL_NAME_BOUNDARY =
+  / ?[|•·] ?|\d - |\d{4} (?=[\u3041-\ud7af])|[=~\\{}<>*] |\b(?:division|member|subsidiary|unit|part) of /i;
 const MIN_HEADING_PROMINENCE = 0.45;
 
+/** Returns the segment of `text`, reusing `segment` when the text is the same. */
+function replaceText(segment, text) {
+  return text === segment.text ? segment : createSegment(text, segment.line);
+}
+
 function removeLogoNoise(segment) {
-  const keepsEnd = findLegalName(segment) !== null;
-  const cleanText = trimNoise(segment.text.replace(/[®©]|^(?:at|AT|bei|chez|@) /g, ''), {
-    keepsEnd,
-  });
-  return cleanText === segment.text ? segment : createSegment(cleanText, segment.line);
+  const trim = findLegalName(segment) ? trimLeadingNoise : trimNoise;
+  return replaceText(segment, trim(segment.text.replace(/[®©]|^(?:at|AT|of|bei|chez|@) /g, '')));
 }
 
 /** Cuts what precedes the company in a line such as "12 High St | Acme Ltd". */
 function createLegalContent(legalName, segment) {
   const text = legalName.split(LEGAL_NAME_BOUNDARY).pop().replace(LEADING_LOGO_FRAGMENT, '');
-  return removeLogoNoise(text === segment.text ? segment : createSegment(text, segment.line));
+  return removeLogoNoise(replaceText(segment, text));
 }
 
 /** Finds the words of a longer line that spell a domain label exactly. */
@@ -57,7 +60,7 @@ function listSegmentPhrases(segment, domainLabels) {
   if (legalName) return [createPhrase(createLegalContent(legalName, segment))];
 
   const spelling = findDomainSpelling(segment, domainLabels);
-  const parts = segment.parts.length > 1 ? segment.parts : [];
+  const parts = segment.parts.length > 1 ? segment.parts.filter((part) => !part.isAddress) : [];
   return [
     createPhrase(domainLabels.includes(segment.key) ? segment : removeLogoNoise(segment)),
     ...parts.map((part) => createPhrase(removeLogoNoise(part), { isPart: true })),
@@ -72,52 +75,61 @@ export function isGeneric({ words }) {
   );
 }
 
+/** "Bank of" / "Elmira", or "Acme" / "Tools Ltd" */
+function isWrappedName(upper, lower) {
+  const lastWord = upper.words.at(-1);
+  const longWords = lower.words.filter((word, index) => index === 0 || word.length > 3);
+  const isLegalEnding =
+    lower.words.some((word) => COMPANY_SUFFIXES.has(word)) && isGeneric({ words: longWords });
+  return (
+    isLegalEnding ||
+    (CONNECTORS.has(lastWord) && lastWord.length > 1) ||
+    upper.line.text.endsWith('&') ||
+    /^(?:&|of |and |for )/i.test(lower.line.text)
+  );
+}
+
+/** "HARBOR" / "Family Health Care" */
+function isCaption(upper, lower) {
+  if (upper.hasOrganizationType || lower.parts.length > 1) return false;
+  const isTrade = lower.words.every(isDictionaryWord) && isBusinessWord(lower.words.at(-1));
+  return isGeneric(lower) || (isTrade && upper.line.prominence > 0.15);
+}
+
 /** Returns from 0 to 1 how likely it is that `lower` continues the company name in `upper`. */
 function measureContinuation(upper, lower, domainLabels) {
-  const lastWord = upper.words.at(-1);
-  if (COMPANY_SUFFIXES.has(lastWord) && !COMPANY_SUFFIXES.has(lower.words[0])) return 0;
-  const isUnfinished =
-    (CONNECTORS.has(lastWord) && lastWord.length > 1) ||
-    /&$/.test(upper.line.text) ||
-    /^(?:&|of |and |for )/i.test(lower.line.text);
-  const lacksBrand = isGeneric({
-    words: lower.words.filter((word, index) => index === 0 || word.length > 3),
-  });
-  if (isUnfinished || (lacksBrand && lower.words.some((word) => COMPANY_SUFFIXES.has(word))))
-    return 1;
+  if (COMPANY_SUFFIXES.has(upper.words.at(-1)) && !COMPANY_SUFFIXES.has(lower.words[0])) return 0;
+  if (upper.hasRole || (upper.words.length > 2 && upper.words.every((word) => word.length < 4)))
+    return 0;
+  if (isWrappedName(upper, lower)) return 1;
   if (lower.isSentence || lower.isDepartment || upper.isDepartment) return 0;
 
-  const [upperEcho, lowerEcho, joinedEcho] = [
-    upper.words,
-    lower.words,
-    [...upper.words, ...lower.words],
-  ].map((words) => measureDomainEcho(words, domainLabels));
-  if (joinedEcho >= 0.75 && joinedEcho > Math.max(upperEcho, lowerEcho)) return 1;
+  const upperMatch = measureDomainMatch(upper.words, domainLabels);
+  const lowerMatch = measureDomainMatch(lower.words, domainLabels);
+  const joinedMatch = measureDomainMatch([...upper.words, ...lower.words], domainLabels);
+  if (joinedMatch >= 0.75 && joinedMatch > Math.max(upperMatch, lowerMatch)) return 1;
   if (upper.words.length > 3 || lower.words.length > 3 || lower.key.includes(upper.key)) return 0;
-  if (lowerEcho >= 0.75 || upper.isCjk !== lower.isCjk) return 0;
+  if (lowerMatch >= 0.75 || upper.isCjk !== lower.isCjk) return 0;
   if (findLegalName(upper) || findLegalName(lower)) return 0;
-  if (isGeneric(lower) && lower.parts.length === 1 && !upper.hasOrganizationType) return 0.6;
-  const isCaption =
-    lower.parts.length === 1 &&
-    lower.words.every(isDictionaryWord) &&
-    isBusinessWord(lower.words.at(-1));
-  const isBrand = upper.line.prominence >= MIN_HEADING_PROMINENCE && !upper.hasOrganizationType;
-  if (isBrand && isCaption && upperEcho < 1) return 0.6;
+  if (isCaption(upper, lower) && (upperMatch < 0.8 || isGeneric(lower))) return 0.6;
   const isLogo = Math.min(upper.line.prominence, lower.line.prominence) >= MIN_HEADING_PROMINENCE;
   return isLogo ? 0.5 : 0;
 }
 
-function extendPhrase(phrase, segments, domainLabels) {
+function extendPhrase(phrase, segmentsByLine, domainLabels) {
   const upperLine = phrase.sources.at(-1).segment.line;
-  const lower = segments.find(({ line }) => isDirectlyAbove(upperLine, line));
-  if (!lower || lower.isAddress || getRowGap(upperLine, lower.line) > 1) return null;
+  const lower = segmentsByLine.get(upperLine.belowIndex);
+  if (!lower || lower.isAddress) return null;
   if (phrase.content.key.length < 3 || lower.key.length < 3) return null;
   const upper = { ...phrase.content, line: upperLine };
   const continuation = measureContinuation(upper, lower, domainLabels);
-  if (continuation === 0) return null;
+  const maxRowGap = continuation === 1 ? 1.5 : 1;
+  if (continuation === 0 || getRowGap(upperLine, lower.line) > maxRowGap) return null;
 
   const hasAmpersand = upperLine.text.endsWith('&') || lower.line.text.startsWith('& ');
-  const text = [upper.text, findLegalName(lower) ?? lower.text].join(hasAmpersand ? ' & ' : ' ');
+  const text = [upper.text, trimLeadingNoise(findLegalName(lower) ?? lower.text)].join(
+    hasAmpersand ? ' & ' : ' ',
+  );
   const largerLine =
     lower.line.prominence > upperLine.prominence ? lower.line : phrase.content.line;
   return {
@@ -129,10 +141,13 @@ function extendPhrase(phrase, segments, domainLabels) {
 
 /** Lists each segment, its parts, and names that continue over two or three lines. */
 export function listCompanyPhrases(segments, domainLabels) {
+  const segmentsByLine = indexByLine(segments);
   return segments.flatMap((segment) => {
     const phrases = listSegmentPhrases(segment, domainLabels);
-    const twoLines = segment.isAddress ? null : extendPhrase(phrases[0], segments, domainLabels);
-    const threeLines = twoLines && extendPhrase(twoLines, segments, domainLabels);
+    const twoLines = segment.isAddress
+      ? null
+      : extendPhrase(phrases[0], segmentsByLine, domainLabels);
+    const threeLines = twoLines && extendPhrase(twoLines, segmentsByLine, domainLabels);
     return [...phrases, twoLines, threeLines].filter((phrase) => phrase?.content.key);
   });
 }

@@ -1,27 +1,38 @@
 import { sumWeights } from '../text/candidates.js';
 import { isDirectlyAbove, MIN_LOGO_PROMINENCE } from '../text/layout.js';
+import { NOISE_SYMBOL } from '../text/trimNoise.js';
 import { isDictionaryWord, isKnownName, isLabelWord } from '../text/vocabularyMatches.js';
 import { getSimilarity } from '../text/words.js';
 import { ENGLISH_WORDS } from '../vocabularies/englishWords.js';
 import { IDENTIFIER_LABELS } from '../vocabularies/labels.js';
-import { TRADES } from '../vocabularies/organizations.js';
+import {
+  AMBIGUOUS_COMPANY_SUFFIXES,
+  COMPANY_SUFFIXES,
+  TRADES,
+} from '../vocabularies/organizations.js';
 import { CREDENTIALS, HONORIFICS } from '../vocabularies/personNames.js';
 import { findLegalName } from './findLegalName.js';
 import { isGeneric } from './listCompanyPhrases.js';
-import { measureDomainEcho } from './measureDomainEcho.js';
+import { measureDomainMatch } from './measureDomainMatch.js';
 
 // Small print that names a parent or a partner, not the employer.
 const AFFILIATION =
   /\b(?:(?:division|member|subsidiary|unit|part|affiliate|franchisee?) of|(?:operated|owned|supported|powered) by|offered through|authori[sz]ed|^an? .+ company$)/i;
 
+const CAPITALIZED_NAME = /^[A-Z][A-Za-z'’-]{3,}(?: (?:& )?[A-Z][A-Za-z'’-]{2,})*\.?$/;
+
 const WEIGHTS = {
   hasLegalForm: 7,
+  hasAmbiguousLegalForm: -2.5,
+  isIncomplete: -5,
   hasOrganizationType: 3,
   hasTrade: 1.6,
-  domainEcho: 5,
+  domainMatch: 5,
+  mailboxMatch: 3,
   prominence: 1.6,
   continuation: 1.5,
   isRepeated: 0.8,
+  isCapitalized: 0.6,
   isFirstLine: 0.6,
   followsPerson: 0.7,
   followsBadgeName: 2.5,
@@ -55,13 +66,13 @@ function isNoise({ text, key, words, isCjk }) {
   if (words.length > 1 && /\b[a-z]{3}/.test(text) && words.some((word) => word.length === 1))
     return true;
   const isAcronym = /^[A-Z&]{3,}$/.test(text);
-  return (!isAcronym && words.every((word) => word.length < 4)) || /[=~^\\{}<>[\]¥£¢§%]/.test(text);
+  return (!isAcronym && words.every((word) => word.length < 4)) || NOISE_SYMBOL.test(text);
 }
 
 /** Matches the remains of other fields: labels, handles, degrees and damaged addresses. */
 function isDetail({ text, key, words }) {
   return (
-    /@\S|www|http|\S ?: /i.test(text) ||
+    /@\S|www|http|\S ?: |\baddress$/i.test(text) ||
     CREDENTIALS.has(key) ||
     words.every((word) => CREDENTIALS.has(word) || HONORIFICS.has(word)) ||
     (/\d{3}/.test(text) && words.some((word) => isLabelWord(word) || IDENTIFIER_LABELS.has(word)))
@@ -77,24 +88,36 @@ function isSlogan({ text, words, line, isSentence }) {
 }
 
 /** Describes the phrase's own words. A legal form or the domain outweighs most signs against it. */
-function describeContent({ content, sources }, { hasLegalForm, domainEcho, isAttested }) {
+function describeContent({ content, sources }, { hasLegalForm, domainMatch, isConfirmed }) {
   const { text, words, hasOrganizationType } = content;
+  const lastWord = words.at(-1);
+  const hasAmbiguousLegalForm =
+    hasLegalForm &&
+    domainMatch === 0 &&
+    AMBIGUOUS_COMPANY_SUFFIXES.has(lastWord) &&
+    !lastWord.startsWith('co');
   const isGenericName = isGeneric(content);
+  const isPlace = content.places.join('').replace(/_/g, '').includes(content.key);
   const isOrganizationInPlace =
     hasOrganizationType && content.places.length > 0 && !/\d/.test(text);
   return {
+    hasAmbiguousLegalForm,
+    isIncomplete:
+      /^(?:of|and|for|the)$/.test(lastWord) ||
+      COMPANY_SUFFIXES.has(content.key) ||
+      words.every((word) => COMPANY_SUFFIXES.has(word)),
     hasOrganizationType: !hasLegalForm && hasOrganizationType,
     hasTrade: !hasOrganizationType && words.some((word) => TRADES.has(word)),
-    isGeneric: domainEcho < 0.8 && isGenericName,
-    isSingleGenericWord: domainEcho < 1 && words.length === 1 && isGenericName,
+    isGeneric: domainMatch < 0.8 && isGenericName,
+    isSingleGenericWord: domainMatch < 1 && words.length === 1 && isGenericName,
+    isCapitalized: !isGenericName && CAPITALIZED_NAME.test(text),
     isAbbreviation: /^[A-Z]{2,4}$/.test(text),
     isAddress:
-      (content.isPlace && domainEcho < 1) ||
-      (content.isAddress && !isAttested && !isOrganizationInPlace),
-    isDepartment: !isAttested && content.isDepartment,
-    isSentence: domainEcho < 0.8 && (hasLegalForm ? 0.5 : 1) * isSlogan(content),
-    hasRole: !isAttested && content.hasRole && !hasOrganizationType,
-    isNoise: !hasLegalForm && domainEcho < 0.6 && isNoise(content),
+      (isPlace && domainMatch < 1) || (content.isAddress && !isConfirmed && !isOrganizationInPlace),
+    isDepartment: !isConfirmed && content.isDepartment,
+    isSentence: domainMatch < 0.8 && (hasLegalForm ? 0.5 : 1) * isSlogan(content),
+    hasRole: !isConfirmed && content.hasRole && !hasOrganizationType,
+    isNoise: (!hasLegalForm || hasAmbiguousLegalForm) && domainMatch < 0.6 && isNoise(content),
     isDetail: !hasLegalForm && isDetail(content),
     extraWordCount: Math.max(
       0,
@@ -104,7 +127,10 @@ function describeContent({ content, sources }, { hasLegalForm, domainEcho, isAtt
 }
 
 /** Describes the line that the phrase was taken from. */
-function describeOrigin({ content, sources, continuation = 0, isPart, isExcerpt }, { isAttested }) {
+function describeOrigin(
+  { content, sources, continuation = 0, isPart, isExcerpt },
+  { isConfirmed },
+) {
   const [{ segment }] = sources;
   return {
     prominence: content.line.prominence,
@@ -112,55 +138,52 @@ function describeOrigin({ content, sources, continuation = 0, isPart, isExcerpt 
     isFirstLine: segment.line.index === 0,
     isPart: Boolean(isPart),
     isExcerpt: Boolean(isExcerpt),
-    isInAddress: !isAttested && segment.isAddress && /\d/.test(segment.text),
-    isInList: !isAttested && segment.parts.length > 2,
+    isInAddress:
+      (!isConfirmed || /^\d+ /.test(segment.text)) && segment.isAddress && /\d/.test(segment.text),
+    isInList: !isConfirmed && segment.parts.length > 2,
     isAffiliation: AFFILIATION.test(segment.text),
   };
 }
 
 /** Describes how the phrase relates to the rest of the card. */
-function describeContext({ content, sources }, { isAttested, domainEcho }, card) {
-  const { segments, domainLabels, personLines } = card;
+function describeContext({ content, sources }, { isConfirmed, domainMatch }, card) {
+  const { key, words } = content;
   const { line } = sources[0].segment;
-  const others = segments.filter((other) => !sources.some(({ segment }) => segment === other));
-  const followsPerson = personLines.some(
+  const followsPerson = card.personLines.some(
     (other) => other.index === line.index || isDirectlyAbove(other, line),
   );
-  const isRepeatedIn = (other) =>
-    other.key === content.key || content.words.every((word) => other.words.includes(word));
-  const isLogoAbove = (other) =>
-    other.key.length > 3 &&
-    other.line.prominence > line.prominence + 0.7 &&
-    isDirectlyAbove(other.line, line);
   const isMisspellingOf = (label) =>
-    !content.key.includes(label) &&
-    segments.some((other) => other.key.includes(label)) &&
-    (label.startsWith(content.key) || getSimilarity(content.key, label) >= 0.75);
+    !key.includes(label) && (label.startsWith(key) || getSimilarity(key, label) >= 0.75);
   return {
-    isRepeated: content.key.length > 3 && others.some(isRepeatedIn),
+    isRepeated: key.length > 3 && words.every((word) => card.repeatedWords.has(word)),
     followsPerson,
     followsBadgeName: followsPerson && card.isBadge,
-    isOnlyTextLeft:
-      personLines.length > 0 &&
-      others.every((other) => other.isAddress || other.isSentence || other.key.length < 4),
-    isUnderLogo: !isAttested && others.some(isLogoAbove),
+    isOnlyTextLeft: card.plainSegments.every((other) =>
+      sources.some(({ segment }) => segment === other),
+    ),
+    isUnderLogo: !isConfirmed && card.captionIndexes.has(line.index),
     contradictsDomain:
-      domainLabels.length > 0 && domainEcho === 0 && !isAttested && !content.hasOrganizationType,
-    isMisspelled: domainLabels.some(isMisspellingOf),
+      card.domainLabels.length > 0 &&
+      domainMatch === 0 &&
+      !isConfirmed &&
+      !content.hasOrganizationType,
+    isMisspelled: card.printedLabels.some(isMisspellingOf),
+    // A small business often has its name before the "@" of a mail provider.
+    mailboxMatch: card.domainLabels.length > 0 ? 0 : measureDomainMatch(words, card.mailboxes),
   };
 }
 
-/** Scores a phrase as the company's name. `card` is `{ segments, domainLabels, personLines, isBadge }`. */
+/** Scores a phrase as the company's name. `card` is the result of `summarizeCard`. */
 export function scoreCompanyPhrase(phrase, card) {
   const { content, sources } = phrase;
   const hasLegalForm = findLegalName(content) !== null;
-  const domainEcho = Math.max(
-    measureDomainEcho(content.words, card.domainLabels),
-    sources.length > 1 ? 0.9 * measureDomainEcho(sources[0].segment.words, card.domainLabels) : 0,
+  const domainMatch = Math.max(
+    measureDomainMatch(content.words, card.domainLabels),
+    sources.length > 1 ? 0.9 * measureDomainMatch(sources[0].segment.words, card.domainLabels) : 0,
   );
-  const support = { hasLegalForm, domainEcho, isAttested: hasLegalForm || domainEcho >= 0.8 };
+  const support = { hasLegalForm, domainMatch, isConfirmed: hasLegalForm || domainMatch >= 0.8 };
   return (
-    sumWeights(WEIGHTS, { hasLegalForm, domainEcho }) +
+    sumWeights(WEIGHTS, { hasLegalForm, domainMatch }) +
     sumWeights(WEIGHTS, describeContent(phrase, support)) +
     sumWeights(WEIGHTS, describeOrigin(phrase, support)) +
     sumWeights(WEIGHTS, describeContext(phrase, support, card))

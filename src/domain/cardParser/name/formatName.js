@@ -1,5 +1,5 @@
 import { isKnownName } from '../text/vocabularyMatches.js';
-import { findWordEcho } from './measureMailboxEcho.js';
+import { findWordMatch } from './measureMailboxMatch.js';
 
 export function capitalizeWords(text) {
   return text
@@ -12,9 +12,10 @@ export function capitalizeWords(text) {
 function correctSpelling(token, mailboxes) {
   const text = token.text.replace(/0/g, 'o').replace(/1/g, token.casing === 'upper' ? 'i' : 'l');
   if (token.isName || token.words.length > 1) return text;
-  const echo = mailboxes.map((mailbox) => findWordEcho(token.key, mailbox)).find(Boolean);
-  const isCorrection = echo?.length === token.key.length && echo !== token.key && isKnownName(echo);
-  return isCorrection ? capitalizeWords(echo) : text;
+  const match = mailboxes.map((mailbox) => findWordMatch(token.key, mailbox)).find(Boolean);
+  const isCorrection =
+    match?.length === token.key.length && match !== token.key && isKnownName(match);
+  return isCorrection ? capitalizeWords(match) : text;
 }
 
 function formatToken(token, index, mailboxes) {

@@ -9,7 +9,7 @@ import { CJK_ROLE } from '../vocabularies/jobTitles.js';
 import { CJK_DEPARTMENT, CJK_ORGANIZATION } from '../vocabularies/organizations.js';
 import { measureTitleProximity } from './measureTitleProximity.js';
 
-const NAME_DELIMITER = new RegExp(`${CJK_ROLE.source}|博士|先生|女士|박사`);
+const HONORIFIC = /博士|先生|女士|박사/;
 const CJK_WORDS =
   /[\u3005\u3041-\u30fa\u30fc-\u9fff]+(?: [\u3005\u3041-\u9fff]+)*|[\uac00-\ud7af]+(?: [\uac00-\ud7af]+)*/g;
 const NAME_SHAPE = /^(?:[\u3400-\u9fff][\u3005\u3041-\u9fff]{1,5}|[\uac00-\ud7af]{2,4})$/;
@@ -18,7 +18,9 @@ const NON_NAME_WORD =
 
 const WEIGHTS = {
   familyName: 4.5,
+  lacksFamilyName: -1,
   isWholeSegment: 1.5,
+  isWordFragment: -2,
   hasNonNameWord: -5,
   isInCompanyName: -5,
   isInAddress: -6,
@@ -36,31 +38,47 @@ function measureFamilyName(name) {
   return name.length >= 3 && JAPANESE_FAMILY_NAME_PATTERN.test(name) ? 0.6 : 0;
 }
 
-/** Lists each word, and each pair of words, that is not part of a role. */
-function listPossibleNames(text) {
-  const runs = text.split(NAME_DELIMITER).flatMap((piece) => piece.match(CJK_WORDS) ?? []);
+/** Lists the first and last three characters of a word, which noise or other text may adjoin. */
+function listFragments(word) {
+  if (word.length <= 3) return [];
+  return [word.slice(0, 3), word.slice(-3)].filter((text) => SHORT_FAMILY_NAMES.has(text[0]));
+}
+
+/** Lists each word, pair of words and fragment that is not part of a role. */
+function listPossibleNames(segmentText) {
+  const runs = segmentText
+    .replace(HONORIFIC, '')
+    .split(CJK_ROLE)
+    .flatMap((piece) => piece.match(CJK_WORDS) ?? []);
   return runs.flatMap((run) => {
     const words = run.split(' ');
-    return [...words.slice(1).map((word, index) => `${words[index]} ${word}`), ...words];
+    const pairs = words.slice(1).map((word, index) => `${words[index]} ${word}`);
+    return [
+      ...[...pairs, ...words].map((text) => ({ text, isWordFragment: false })),
+      ...words.flatMap(listFragments).map((text) => ({ text, isWordFragment: true })),
+    ];
   });
 }
 
 /** Lists the candidates for a Chinese, Japanese or Korean name. */
 export function listCjkNameCandidates(segment, { roleSegments }) {
-  return listPossibleNames(segment.text).flatMap((text) => {
+  return listPossibleNames(segment.text).flatMap(({ text, isWordFragment }) => {
     const name = text.replace(' ', '');
     if (!NAME_SHAPE.test(name)) return [];
     const sources = [{ segment, text }];
     const isDepartment = CJK_DEPARTMENT.test(name) && !LONG_FAMILY_NAMES.has(name);
+    const familyName = measureFamilyName(name);
     const score = sumWeights(WEIGHTS, {
-      familyName: measureFamilyName(name),
+      familyName,
+      lacksFamilyName: familyName === 0,
+      isWordFragment,
       isWholeSegment: segment.key.replace(/[a-z]/g, '') === name || segment.hasRole,
       hasNonNameWord: NON_NAME_WORD.test(name) || isDepartment || CJK_ORGANIZATION.test(name),
       isInCompanyName:
         !segment.hasRole && (segment.hasOrganizationType || findLegalName(segment) !== null),
       isInAddress: segment.isAddress,
       titleProximity: measureTitleProximity(sources, roleSegments),
-      prominence: segment.line.prominence,
+      prominence: Math.min(segment.line.prominence, 1),
     });
     return { value: text, score, sources };
   });

@@ -3,7 +3,9 @@
  * `{ tokens, before, after, part, nextPart, sources }`, where `before` and `after` are the other
  * tokens of its part.
  */
-import { findLineBefore, getRowGap, isDirectlyAbove } from '../text/layout.js';
+import groupBy from 'lodash/groupBy.js';
+
+import { getRowGap } from '../text/layout.js';
 import { createNameTokens, isFullWord } from './nameTokens.js';
 
 const MAX_NAME_TOKEN_COUNT = 6;
@@ -24,6 +26,7 @@ function isPlausibleSpan(tokens, partTokenCount) {
 }
 
 function listPartSpans(segment, part, nextPart) {
+  if (part.key.length < 2) return [];
   const tokens = createNameTokens(part.text);
   if (tokens.length > MAX_PART_TOKEN_COUNT) return [];
   const spans = [];
@@ -59,59 +62,61 @@ function joinSpans(first, second, sources = [...first.sources, ...second.sources
   return { ...second, tokens: [...first.tokens, ...second.tokens], before: first.before, sources };
 }
 
-function isContinuedBy(firstLine, secondLine, lines) {
-  if (Math.abs(firstLine.prominence - secondLine.prominence) > MAX_PROMINENCE_DIFFERENCE) {
-    return false;
+function isNameHalf({ tokens, before, after, sources }) {
+  const { parts, isAddress } = sources[0].segment;
+  const isWholePart = after.length === 0 && before.every((token) => token.isHonorific);
+  return isWholePart && tokens.length <= 2 && parts.length <= 2 && !isAddress;
+}
+
+/** "Lee, Ann" */
+function isInvertedName(first, second) {
+  return (
+    first.nextPart === second.part &&
+    second.part.separator.startsWith(',') &&
+    second.tokens[0].isGivenName &&
+    first.tokens.filter((token) => !token.isParticle).length === 1
+  );
+}
+
+function isSplitName(first, second) {
+  const firstLine = first.part.line;
+  const secondLine = second.part.line;
+  return (
+    !first.nextPart &&
+    second.part.separator === '' &&
+    first.tokens[0].key !== second.tokens[0].key &&
+    (first.tokens.filter(isFullWord).length === 1 ||
+      first.tokens.every((token) => token.isGivenName)) &&
+    Math.abs(firstLine.prominence - secondLine.prominence) <= MAX_PROMINENCE_DIFFERENCE &&
+    getRowGap(firstLine, secondLine) < 1
+  );
+}
+
+/** Joins a name that is split over two lines, or printed as "Family, Given". */
+function listJoinedSpans(spans) {
+  const halves = spans.filter(isNameHalf);
+  const halvesByLine = groupBy(halves, ({ part }) => part.line.index);
+  const joinedSpans = [];
+  for (const half of halves) {
+    const { segment } = half.sources[0];
+    const { index, belowIndex, beforeIndex } = segment.line;
+    for (const next of halvesByLine[index] ?? []) {
+      if (!isInvertedName(half, next)) continue;
+      joinedSpans.push(joinSpans(next, half, [{ segment, text: segment.text }]));
+    }
+    for (const below of halvesByLine[belowIndex] ?? []) {
+      if (isSplitName(half, below)) joinedSpans.push(joinSpans(half, below));
+    }
+    for (const before of halvesByLine[beforeIndex] ?? []) {
+      if (isSplitName(before, half)) joinedSpans.push(joinSpans(before, half));
+    }
   }
-  if (isDirectlyAbove(firstLine, secondLine)) return getRowGap(firstLine, secondLine) < 1;
-  return findLineBefore(secondLine, lines)?.index === firstLine.index;
+  return joinedSpans;
 }
 
-/** Joins a name that is printed on two lines, or as "Family, Given". */
-function listJoinedSpans(spans, lines) {
-  const halves = spans.filter(
-    ({ tokens, before, after }) =>
-      tokens.length <= 2 && after.length === 0 && before.every((token) => token.isHonorific),
-  );
-  return halves.flatMap((first) =>
-    halves.flatMap((second) => {
-      const [{ segment }] = first.sources;
-      if (first.nextPart === second.part) {
-        const isInverted =
-          segment.parts.length === 2 &&
-          second.part.separator.startsWith(',') &&
-          second.tokens[0].isGivenName &&
-          first.tokens.filter((token) => !token.isParticle).length === 1;
-        return isInverted ? joinSpans(second, first, [{ segment, text: segment.text }]) : [];
-      }
-      const countWords = ({ tokens }) => tokens.filter(isFullWord).length;
-      const isSplit =
-        !first.nextPart &&
-        second.part.separator === '' &&
-        first.tokens[0].key !== second.tokens[0].key &&
-        (countWords(first) === 1 || first.tokens.every((token) => token.isGivenName)) &&
-        isContinuedBy(first.part.line, second.part.line, lines);
-      return isSplit ? joinSpans(first, second) : [];
-    }),
-  );
-}
-
-/** An address holds a name only where columns were joined, which the e-mail address reveals. */
-function mayHoldName(segment, mailboxes) {
-  if (!segment.isAddress || !/^\d|[.,] ?\d/.test(segment.text)) return true;
-  return segment.words.some(
-    (word) => word.length > 3 && mailboxes.some((box) => box.includes(word)),
-  );
-}
-
-export function listNameSpans(allSegments, { lines, mailboxes }) {
-  const segments = allSegments.filter((segment) => mayHoldName(segment, mailboxes));
+export function listNameSpans(segments) {
   const spans = segments.flatMap((segment) =>
     segment.parts.flatMap((part, index) => listPartSpans(segment, part, segment.parts[index + 1])),
   );
-  return [...spans, ...listJoinedSpans(spans.filter(isShortSegmentSpan), lines)];
-}
-
-function isShortSegmentSpan({ sources: [{ segment }] }) {
-  return segment.parts.length <= 2 && !segment.isAddress;
+  return [...spans, ...listJoinedSpans(spans)];
 }

@@ -32,9 +32,24 @@ function isCutWord(neighbors, edgeToken, tokens) {
   );
 }
 
+/** A change of casing between two runs of words is a column boundary: "ANN LEE Acme Tools Ltd". */
+function isOwnColumn({ tokens, before, after }) {
+  if (before.length > 0 || tokens.length < 2 || !tokens[0].isGivenName) return false;
+  const { casing } = tokens[0];
+  return (
+    tokens.at(-1).casing === casing &&
+    after.length > 1 &&
+    after[0].casing !== casing &&
+    !after[0].isBusinessWord &&
+    after[0].isNameShaped
+  );
+}
+
 function isInCompanyName({ part, nextPart, sources }, otherTokens) {
-  const isCompanyToken = ({ text, key, isBusinessWord }) =>
-    text === '&' || (isBusinessWord && key.length > 2);
+  const isCompanyToken = ({ text, key, isBusinessWord }, index) =>
+    text === '&'
+      ? otherTokens[index + 1]?.casing !== 'lower'
+      : isBusinessWord && key.length > 2 && !/^(?:call|contact)$/.test(key);
   if (otherTokens.some(isCompanyToken) || findLegalName(part)) return true;
   // "Hale, Whitman LLP" is one name, but "Ann Lee | Acme Ltd" is two.
   const isCommaList = nextPart?.separator.startsWith(',') && !nextPart.hasRole;
@@ -57,7 +72,7 @@ export function scoreNameLine(span) {
     cutWordCount:
       isCutWord([...before].reverse(), tokens[0], tokens) + isCutWord(after, tokens.at(-1), tokens),
     otherWordCount: otherTokens.length,
-    isInCompanyName: !hasRoleBeside && isInCompanyName(span, otherTokens),
+    isInCompanyName: !hasRoleBeside && !isOwnColumn(span) && isInCompanyName(span, otherTokens),
     isInAddress: part.isAddress ? 1 : 0.7 * isAddress,
     isInSentence: part.isSentence,
     isInTitle: hasRoleBeside && !tokens.some((token) => token.isName),

@@ -1,10 +1,10 @@
-import { measureDomainEcho } from '../company/measureDomainEcho.js';
+import { measureDomainMatch } from '../company/measureDomainMatch.js';
 import { sumWeights } from '../text/candidates.js';
-import { isDirectlyAbove, MIN_LOGO_PROMINENCE } from '../text/layout.js';
+import { MIN_LOGO_PROMINENCE } from '../text/layout.js';
 import { FIELD_GAP } from '../text/segments.js';
 import { isBusinessWord } from '../text/vocabularyMatches.js';
 import { TRADES } from '../vocabularies/organizations.js';
-import { measureMailboxEcho } from './measureMailboxEcho.js';
+import { measureMailboxMatch } from './measureMailboxMatch.js';
 import { measureTitleProximity } from './measureTitleProximity.js';
 import { isBareInitial, isFullWord } from './nameTokens.js';
 import { scoreNameLine } from './scoreNameLine.js';
@@ -12,14 +12,18 @@ import { scoreNameWords } from './scoreNameWords.js';
 
 const BARE_INITIAL_COUNTRIES = ['IN', 'LK', 'PK'];
 const MAX_NAME_PROMINENCE = 1.4;
+// Most spans score below this, and are rejected without a look at the rest of the card.
+const MIN_TEXT_SCORE = -4;
 
 const WEIGHTS = {
-  mailboxEcho: 5.5,
-  domainEcho: -3.5,
+  mailboxMatch: 5.5,
+  domainMatch: -3.5,
   titleProximity: 2,
   prominence: 1.5,
   captionStrength: -4.5,
   isLogoSized: -1,
+  isLogoWithoutPerson: -2,
+  cutsMailboxWord: -2.5,
   precedesDetails: 0.6,
   unsupportedEdge: -0.9,
   hasConfirmedInitial: 2.5,
@@ -28,16 +32,12 @@ const WEIGHTS = {
 };
 
 /** Returns from 0 to 1 how much the next line reads like the caption of a logo: "Salon & Spa". */
-function measureCaption(line, segments) {
-  const caption = segments.find((segment) => isDirectlyAbove(line, segment.line));
-  if (
-    line.prominence < MIN_LOGO_PROMINENCE ||
-    !caption ||
-    caption.hasRole ||
-    caption.isAddress ||
-    caption.isDepartment
-  )
-    return 0;
+function measureCaption(line, segmentsByLine) {
+  const caption = segmentsByLine.get(line.belowIndex);
+  if (!caption || line.prominence < MIN_LOGO_PROMINENCE) return 0;
+  const isOwnField =
+    caption.hasRole || caption.isAddress || caption.isDepartment || caption.words.includes('of');
+  if (isOwnField) return 0;
   if (caption.hasOrganizationType) return isBusinessWord(caption.words[0]) ? 1 : 0;
   return caption.words.some((word) => TRADES.has(word)) ? 0.5 : 0;
 }
@@ -72,24 +72,41 @@ function hasConfirmedInitial(tokens, { mailboxes, countries }) {
   );
 }
 
-/** Scores a span of tokens as the card holder's name: by its words, its line and the whole card. */
-export function scoreNameSpan(span, card) {
-  const { lines, mailboxes, domainLabels, segments, roleSegments } = card;
+/** Decides whether the span leaves out an adjacent word that the e-mail address spells. */
+function cutsMailboxWord({ before, after }, mailboxes) {
+  return [before.at(-1), after[0]].some(
+    (token) =>
+      token?.key.length > 2 &&
+      !token.isBusinessWord &&
+      !token.isHonorific &&
+      !token.isCredential &&
+      mailboxes.some((mailbox) => mailbox.includes(token.key)),
+  );
+}
+
+function scoreCardEvidence(span, card) {
+  const { lines, mailboxes, domainLabels, segmentsByLine, roleSegments } = card;
   const { tokens, sources } = span;
   const words = tokens.flatMap((token) => token.words);
-  const [firstLine, lastLine] = [sources[0].segment.line, sources.at(-1).segment.line];
-  const mailboxEcho = Math.max(0, ...mailboxes.map((box) => measureMailboxEcho(words, box)));
-  const captionStrength = measureCaption(lastLine, segments);
+  const firstLine = sources[0].segment.line;
+  const lastLine = sources.at(-1).segment.line;
+  const mailboxMatch = Math.max(0, ...mailboxes.map((box) => measureMailboxMatch(words, box)));
+  const captionStrength = measureCaption(lastLine, segmentsByLine);
   // Freelancers and founders have their own name as the logo and the domain.
   const isPersonal =
-    tokens.length > 1 && captionStrength < 1 && (mailboxEcho > 0.7 || tokens[0].isGivenName);
-  const cardScore = sumWeights(WEIGHTS, {
-    mailboxEcho,
-    domainEcho: (isPersonal ? 0.3 : 1) * measureDomainEcho(words, domainLabels),
+    tokens.length > 1 && captionStrength < 1 && (mailboxMatch > 0.7 || tokens[0].isGivenName);
+  return sumWeights(WEIGHTS, {
+    mailboxMatch,
+    domainMatch: (isPersonal ? 0.3 : 1) * measureDomainMatch(words, domainLabels),
     titleProximity: measureTitleProximity(sources, roleSegments),
     prominence: Math.min(firstLine.prominence, lastLine.prominence, 1),
     captionStrength: (isPersonal ? 0.5 : 1) * captionStrength,
     isLogoSized: !isPersonal && firstLine.prominence > MAX_NAME_PROMINENCE,
+    isLogoWithoutPerson:
+      firstLine.prominence > MAX_NAME_PROMINENCE &&
+      roleSegments.length + mailboxes.length === 0 &&
+      !isPersonal,
+    cutsMailboxWord: cutsMailboxWord(span, mailboxes),
     precedesDetails: [lastLine, lines[lastLine.belowIndex]].some((line) =>
       line?.text.includes(FIELD_GAP),
     ),
@@ -98,5 +115,10 @@ export function scoreNameSpan(span, card) {
     joinedWordCount: sources.length > 1 ? Math.max(1, tokens.filter(isFullWord).length - 1) : 0,
     joinedSizeDifference: Math.abs(firstLine.prominence - lastLine.prominence),
   });
-  return scoreNameWords(tokens) + scoreNameLine(span) + cardScore;
+}
+
+/** Scores a span of tokens as the card holder's name: by its words, its line and the whole card. */
+export function scoreNameSpan(span, card) {
+  const textScore = scoreNameWords(span.tokens) + scoreNameLine(span);
+  return textScore < MIN_TEXT_SCORE ? textScore : textScore + scoreCardEvidence(span, card);
 }

@@ -19,6 +19,7 @@ const WEIGHTS = {
   noiseWordCount: -2.2,
   hasMixedCasing: -3,
   lacksFamilyName: -4.5,
+  isShort: -3,
   isLowerCase: -0.8,
   hasDanglingEnd: -2.5,
   isPlace: -4,
@@ -66,6 +67,7 @@ function describeShape(tokens, words) {
     noiseWordCount: countTokens(words, isNoise) + (isBareInitial(firstToken) ? 0.4 : 0),
     hasMixedCasing:
       isPartly((token) => token.casing === 'lower') || isPartly((token) => /[a-z]/.test(token.key)),
+    isShort: tokens.length === 1 && firstToken.key.length <= 2,
     isLowerCase: firstToken.casing === 'lower',
     hasDanglingEnd:
       isBareInitial(lastToken) || (lastToken.isParticle && !words.includes(lastToken)),

@@ -3,7 +3,7 @@ import uniq from 'lodash/uniq.js';
 
 import { splitWords } from '../text/words.js';
 import { POSTAL_CODES_BY_COUNTRY } from '../vocabularies/addresses.js';
-import { findEntries } from '../vocabularies/createVocabulary.js';
+import { listPhrases } from '../vocabularies/createVocabulary.js';
 import { GENERIC_COUNTRY_DOMAINS } from '../vocabularies/domains.js';
 import { COUNTRIES_BY_PLACE } from '../vocabularies/places.js';
 
@@ -25,8 +25,9 @@ function findPlaceCountries({ text }) {
   const isPlaceLine = words.length <= 2 && COUNTRIES_BY_PLACE.has(words.at(-1));
   if (!isPlaceLine && !/[\d,]/.test(text)) return [];
   // The last place of an address is the most general one.
-  return findEntries(words, COUNTRIES_BY_PLACE)
-    .map((place) => COUNTRIES_BY_PLACE.get(place))
+  return listPhrases(words)
+    .map((phrase) => COUNTRIES_BY_PLACE.get(phrase))
+    .filter(Boolean)
     .reverse();
 }
 

@@ -1,4 +1,3 @@
-import { findLineBefore } from '../text/layout.js';
 import { FIELD_GAP, isLabelOnly } from '../text/segments.js';
 import { splitWords } from '../text/words.js';
 import { classifyNumberLabel } from './classifyNumberLabel.js';
@@ -9,7 +8,7 @@ const NEXT_FIELD = /^[^\d\t]{0,12}:|^\W*\w+\W*\d/;
 
 /** Returns the label that the recognizer put in a line of its own, before `line`. */
 function getDetachedLabel(line, lines) {
-  const text = findLineBefore(line, lines)?.text ?? '';
+  const text = lines[line.beforeIndex]?.text ?? '';
   return !text.includes(FIELD_GAP) && isLabelOnly({ words: splitWords(text) }) ? text : '';
 }
 

@@ -6,6 +6,7 @@ import { listReadings } from './listReadings.js';
 const DIGIT_GROUP = /[(+[ ]*\d+[)\]]?/g;
 const MIN_DIGIT_COUNT = 7;
 const MAX_DIGIT_COUNT = 17;
+const MAX_NUMBER_LENGTH = 32;
 const MIN_UNVERIFIED_LENGTH = 9;
 
 function parseNumber(text, countries, isAcceptable) {
@@ -44,7 +45,9 @@ export function parsePossibleNumber(text, countries) {
 
 /** Returns the positions at which a run could split in two, those at strong separators first. */
 function listSplitPositions(text) {
-  const positions = [...text.matchAll(DIGIT_GROUP)].slice(1).map((match) => match.index);
+  const positions = [...text.slice(0, MAX_NUMBER_LENGTH).matchAll(DIGIT_GROUP)]
+    .slice(1)
+    .map((match) => match.index);
   const isStrong = (position) => /[/·•]| [-.] | \(/.test(text.slice(position - 2, position + 2));
   const isWeak = (position) => !isStrong(position) && text[position] === ' ';
   return [...positions.filter(isStrong), ...positions.filter(isWeak)];
@@ -78,7 +81,7 @@ export function parseNumberRun(run, countries) {
       return [{ ...head, phoneNumber: headNumber }, ...parseNumberRun(tail, countries)];
   }
   // A postal code, or an icon that was read as a digit, can precede the number.
-  const [prefix] = /^(?:\d|\d{4,6}|\d{5}-\d{4})\)? [ ./·•-]*/.exec(run.text) ?? [];
+  const [prefix] = /^(?:\d|\d{4,6}|\d{5}-\d{4})[).]? [ ./·•-]*/.exec(run.text) ?? [];
   const tail = prefix && sliceRun(run, prefix.length);
   const tailNumber = tail && countDigits(tail.text) >= 9 && parseValidNumber(tail.text, countries);
   return [tailNumber ? { ...tail, phoneNumber: tailNumber } : run];

@@ -6,8 +6,6 @@ import maxBy from 'lodash/maxBy.js';
 
 import { getTextKey } from './words.js';
 
-const MIN_CONFIDENT_MARGIN = 1;
-
 /** Returns the sum of each weight times the feature of the same name, a boolean or a number. */
 export function sumWeights(weights, features) {
   let score = 0;
@@ -15,19 +13,25 @@ export function sumWeights(weights, features) {
   return score;
 }
 
-/** A close second counts only if it is other text: a logo and the legal name often agree. */
-function isCloseAlternative(candidate, best) {
-  if (candidate.score < best.score - MIN_CONFIDENT_MARGIN) return false;
-  const [key, bestKey] = [candidate, best].map(({ sources }) =>
-    sources.map(({ text }) => getTextKey(text)).join(''),
-  );
-  return !key.includes(bestKey) && !bestKey.includes(key);
+const getSourceKey = ({ sources }) => getTextKey(sources.map(({ text }) => text).join(''));
+
+/** A logo and the legal name often agree, and are then no alternatives to each other. */
+function isDifferentText(first, second) {
+  const firstKey = getSourceKey(first);
+  const secondKey = getSourceKey(second);
+  return !firstKey.includes(secondKey) && !secondKey.includes(firstKey);
 }
 
-/** Returns the first candidate with the highest score, or null when that is below `minScore`. */
-export function selectBestCandidate(candidates, { minScore, confidentScore }) {
+/**
+ * Returns the first candidate with the highest score, or null when that is below `minScore`.
+ * It `isConfident` when it reaches `confidentScore` and leads all other text by `confidentMargin`.
+ */
+export function selectBestCandidate(candidates, { minScore, confidentScore, confidentMargin }) {
   const best = maxBy(candidates, (candidate) => candidate.score);
   if (!best || best.score < minScore) return null;
-  const isAmbiguous = candidates.some((candidate) => isCloseAlternative(candidate, best));
+  const isAmbiguous = candidates.some(
+    (other) =>
+      other !== best && best.score - other.score < confidentMargin && isDifferentText(other, best),
+  );
   return { ...best, isConfident: best.score >= confidentScore && !isAmbiguous };
 }

@@ -1,38 +1,18 @@
 import meanBy from 'lodash/meanBy.js';
 import partition from 'lodash/partition.js';
 
-import { findLineBelow } from './layout.js';
-import { CJK_CHARACTER, getTextKey } from './words.js';
+import { cleanText } from './cleanText.js';
+import { findNeighbors, isSameRow } from './layout.js';
+import { CJK_CHARACTER, hasWord } from './words.js';
 
 // No card comes near these limits. They bound the time that any input can take.
 const MAX_LINE_COUNT = 80;
-const MAX_LINE_LENGTH = 200;
 const MAX_CARD_LENGTH = 2500;
 
-const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff™℠]/g;
-const NON_LATIN_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f]+/g;
-const CJK = CJK_CHARACTER.source;
-const SPACED_CJK_TEXT = new RegExp(
-  `(?:^| )${CJK}(?: |$)|(?:^| )[\u3041-\u30fc]{2} [\u3041-\u30fc]`,
-);
-const CJK_SPACE = new RegExp(`(${CJK}) (?=${CJK})`, 'g');
-const CJK_CHARACTERS = new RegExp(CJK, 'g');
-
-function cleanText(rawText) {
-  const text = rawText
-    .slice(0, MAX_LINE_LENGTH)
-    .replace(INVISIBLE_CHARACTERS, '')
-    .normalize('NFKC')
-    .replace(NON_LATIN_DIGITS, getTextKey)
-    .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replace(/(\d)[ー一](?=\d)/g, '$1-')
-    .replace(/\s+/g, ' ')
-    .slice(0, MAX_LINE_LENGTH)
-    .trim();
-  // Letter-spaced text: "A C M E", and most CJK text from the desktop recognizer.
-  if (/^(?:[A-Za-z.@] ){3,}[A-Za-z]$/.test(text)) return text.replace(/ /g, '');
-  return SPACED_CJK_TEXT.test(text) ? text.replace(CJK_SPACE, '$1') : text;
-}
+const CJK_CHARACTERS = new RegExp(CJK_CHARACTER.source, 'g');
+const CJK_NAME_PART = new RegExp(`^${CJK_CHARACTER.source}{1,3}$`);
+// What a recognizer makes of an icon, a rule or the paper's texture, but not "VP" or "3M".
+const NOISE_LINE = /^(?![A-Z\d][A-Z]$)[!-~]{1,2}(?: [!-~]{1,2})?$/;
 
 function limitCardLength(lines) {
   let length = 0;
@@ -71,28 +51,59 @@ function measureTextSize({ text, frame }) {
   return Math.min(meanSize, 1.3 * sizeFromWidth, 1.3 * frame.height);
 }
 
+/** Decides whether two lines are parts of one widely spaced CJK name, such as "中村" and "裕". */
+function isSplitCjkName(first, second) {
+  if (![first, second].every((line) => line?.frame && CJK_NAME_PART.test(line.text))) return false;
+  const { left, width, height } = first.frame;
+  const gap = (second.frame.left - left - width) / height;
+  const hasSameHeight = Math.abs(second.frame.height / height - 1) < 0.25;
+  return hasSameHeight && gap > -0.5 && gap < 3 && isSameRow(first.frame, second.frame);
+}
+
+function joinSplitCjkNames(lines) {
+  const joinedLines = [];
+  for (const line of lines) {
+    if (isSplitCjkName(joinedLines.at(-1), line)) {
+      const { text, frame } = joinedLines.pop();
+      const width = line.frame.left + line.frame.width - frame.left;
+      joinedLines.push({ text: text + line.text, frame: { ...frame, width } });
+    } else {
+      joinedLines.push(line);
+    }
+  }
+  return joinedLines;
+}
+
+function measureMedianSize(lines) {
+  const sizes = lines
+    .filter((line) => line.frame && !line.isNoise)
+    .map(measureTextSize)
+    .sort((first, second) => first - second);
+  return sizes[Math.floor((sizes.length - 1) / 2)];
+}
+
+function measureProminence(line, medianSize) {
+  if (!line.frame || line.isNoise) return 0;
+  return Math.max(-1, Math.min(1.5, Math.log2(measureTextSize(line) / medianSize))) || 0;
+}
+
 /**
  * Cleans recognizer output. Each result has `index`, `text`, `frame` (upright, or null),
- * `belowIndex` and `prominence`, the base-2 logarithm of its text size over the median, from -1 to 1.5.
+ * `belowIndex`, `beforeIndex` and `prominence`: the base-2 logarithm of its text size over the
+ * median size, from -1 to 1.5.
  */
 export function prepareLines(recognizedLines) {
   const cleanLines = recognizedLines
     .slice(0, MAX_LINE_COUNT)
     .map((line) => ({ text: cleanText(line.text ?? ''), frame: readFrame(line.frame) }))
-    .filter(({ text }) => getTextKey(text));
-  const lines = rotateUpright(limitCardLength(cleanLines)).map((line, index) => ({
-    ...line,
-    index,
-  }));
-  const framedLines = lines.filter((line) => line.frame);
-  const sizes = framedLines.map(measureTextSize).sort((first, second) => first - second);
-  const medianSize = sizes[Math.floor((sizes.length - 1) / 2)];
-  const getProminence = (line) =>
-    Math.max(-1, Math.min(1.5, Math.log2(measureTextSize(line) / medianSize))) || 0;
-
-  return lines.map((line) => ({
-    ...line,
-    prominence: line.frame ? getProminence(line) : 0,
-    belowIndex: findLineBelow(line, lines)?.index,
-  }));
+    .filter(({ text }) => hasWord(text));
+  const lines = joinSplitCjkNames(rotateUpright(limitCardLength(cleanLines))).map(
+    ({ text, frame }, index) => ({ index, text, frame, isNoise: NOISE_LINE.test(text) }),
+  );
+  const medianSize = measureMedianSize(lines);
+  return findNeighbors(lines).map(({ belowIndex, beforeIndex }, index) => {
+    const { text, frame } = lines[index];
+    const prominence = measureProminence(lines[index], medianSize);
+    return { index, text, frame, belowIndex, beforeIndex, prominence };
+  });
 }

@@ -1,11 +1,15 @@
+import { TITLE_ABBREVIATIONS } from '../vocabularies/jobTitles.js';
 import {
   AMBIGUOUS_COMPANY_SUFFIXES,
   COMPANY_PREFIXES,
   SENTENCE_WORDS,
 } from '../vocabularies/organizations.js';
 import { HONORIFICS, NAME_PARTICLES } from '../vocabularies/personNames.js';
-import { isDictionaryWord, isKnownName, isRoleWord } from './vocabularyMatches.js';
+import { isDictionaryWord, isKnownName, isRoleWord, isTitleWord } from './vocabularyMatches.js';
 import { CJK_CHARACTER, getCasing, getTextKey } from './words.js';
+
+/** Symbols that a recognizer makes of graphics, and that no name or title has. */
+export const NOISE_SYMBOL = /[?=~^\\{}<>[\]¥£¢§%]/;
 
 const MAX_NOISE_LENGTH = 3;
 const SHORT_WORD_VOCABULARIES = [
@@ -26,11 +30,12 @@ function isShortWord(key) {
 }
 
 function isNoiseToken(token, neighbor) {
+  if (/[A-Za-z]{4}/.test(token)) return false;
   const key = getTextKey(token);
   if (key.length > MAX_NOISE_LENGTH || CJK_CHARACTER.test(token) || /^[&+]$/.test(neighbor))
     return false;
-  if (/^\d?$/.test(key) || /[?=~^\\{}<>[\]¥£¢§%]/.test(token)) return true;
-  if (/[.&/()]|^[ei][A-Z]{2}$/.test(token)) return false;
+  if (/^\d?$/.test(key) || NOISE_SYMBOL.test(token)) return true;
+  if (/[.&/()]|^[ei][A-Z]{2}$|^\d(?:st|nd|rd|th)$/.test(token)) return false;
   if (/^(?:of|and|for|the)$/.test(key)) return false;
   const casing = getCasing(token.replace(/^\d+/, ''));
   if (casing === 'none') return false;
@@ -43,10 +48,21 @@ function isNoiseToken(token, neighbor) {
   return casing === 'title' && key.length < MAX_NOISE_LENGTH && !isShortWord(key);
 }
 
-/** Removes the short tokens that a recognizer makes of icons and logos from the ends of `text`. */
-export function trimNoise(text, { keepsEnd = false } = {}) {
+/** Titles have a small vocabulary, so any other token of one or two characters is noise. */
+function isTitleNoise(token, neighbor) {
+  if (!/^[A-Za-z\d]{1,2}$/.test(token)) return isNoiseToken(token, neighbor);
+  const word = token.toLowerCase();
+  return !isRoleWord(word) && !isTitleWord(word) && !TITLE_ABBREVIATIONS.has(word);
+}
+
+function trimTokens(text, isLeadingNoise, isTrailingNoise) {
   const tokens = text.split(' ');
-  while (tokens.length > 1 && isNoiseToken(tokens[0], tokens[1])) tokens.shift();
-  while (!keepsEnd && tokens.length > 1 && isNoiseToken(tokens.at(-1), tokens.at(-2))) tokens.pop();
+  while (tokens.length > 1 && isLeadingNoise(tokens[0], tokens[1])) tokens.shift();
+  while (tokens.length > 1 && isTrailingNoise(tokens.at(-1), tokens.at(-2))) tokens.pop();
   return tokens.join(' ');
 }
+
+/** These remove the short tokens that a recognizer makes of icons and logos from the ends of `text`. */
+export const trimNoise = (text) => trimTokens(text, isNoiseToken, isNoiseToken);
+export const trimLeadingNoise = (text) => trimTokens(text, isNoiseToken, () => false);
+export const trimTitleNoise = (text) => trimTokens(text, isTitleNoise, isTitleNoise);

@@ -1,12 +1,13 @@
 import { distance } from 'fastest-levenshtein';
 import groupBy from 'lodash/groupBy.js';
 
-import { ENGLISH_WORDS } from '../vocabularies/englishWords.js';
+import { COMMON_WORD_ENDING, ENGLISH_WORDS } from '../vocabularies/englishWords.js';
 import { JOB_FUNCTIONS, ROLE_ENDING, ROLE_MODIFIERS, ROLES } from '../vocabularies/jobTitles.js';
 import { FAX_LABELS, OTHER_LABELS, PHONE_LABELS } from '../vocabularies/labels.js';
 import {
   COMPANY_SUFFIXES,
   DEPARTMENTS,
+  ORGANIZATION_ENDING,
   ORGANIZATION_TYPES,
   TRADES,
 } from '../vocabularies/organizations.js';
@@ -42,14 +43,27 @@ export function isDictionaryWord(word) {
   return ENGLISH_WORDS.has(word) || isBusinessWord(word);
 }
 
+/** Decides whether `word` is long enough to be a brand, and is no ordinary word. */
+export function isBrandWord(word) {
+  return word.length > 3 && !isDictionaryWord(word) && !COMMON_WORD_ENDING.test(word);
+}
+
 export function isLabelWord(word) {
   return PHONE_LABELS.has(word) || FAX_LABELS.has(word) || OTHER_LABELS.has(word);
+}
+
+export function isTitleWord(word) {
+  return JOB_FUNCTIONS.has(word) || ROLE_MODIFIERS.has(word);
+}
+
+export function isOrganizationCompound(word) {
+  return word.length > 8 && !ENGLISH_WORDS.has(word) && ORGANIZATION_ENDING.test(word);
 }
 
 /** Also accepts compounds ("Vertriebsleiter") and one misread letter ("Manaqer"). */
 export function isRoleWord(word) {
   // A model without "ü" reads it as "ii".
-  if (ROLES.has(word) || ROLES.has(word.replace(/ii/g, 'u'))) return true;
+  if (ROLES.has(word.includes('ii') ? word.replace(/ii/g, 'u') : word)) return true;
   if (word.length < MIN_MISREAD_ROLE_LENGTH || isKnownName(word)) return false;
   if (ROLE_ENDING.test(word)) return true;
   if (isDictionaryWord(word) || word.endsWith('s')) return false;

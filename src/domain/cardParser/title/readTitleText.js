@@ -1,30 +1,38 @@
 import { findLegalName } from '../company/findLegalName.js';
-import { measureDomainEcho } from '../company/measureDomainEcho.js';
-import { trimNoise } from '../text/trimNoise.js';
-import { isDictionaryWord, isRoleWord } from '../text/vocabularyMatches.js';
+import { measureDomainMatch } from '../company/measureDomainMatch.js';
+import { NOISE_SYMBOL, trimTitleNoise } from '../text/trimNoise.js';
+import { isBrandWord, isDictionaryWord, isRoleWord } from '../text/vocabularyMatches.js';
 import { getCasing, getTextKey, splitWords } from '../text/words.js';
-import { JOB_FUNCTIONS } from '../vocabularies/jobTitles.js';
-import { CONNECTORS, SENTENCE_WORDS } from '../vocabularies/organizations.js';
+import { AMBIGUOUS_ROLES, CJK_ROLE, JOB_FUNCTIONS } from '../vocabularies/jobTitles.js';
+import { CONNECTORS, SENTENCE_WORDS, TRADES } from '../vocabularies/organizations.js';
 import { CREDENTIALS } from '../vocabularies/personNames.js';
 
 const EMPLOYER_SEPARATOR = /^ (?:at|@|bei|chez) $/i;
+// A department, or a logo in Latin letters.
+const CJK_TITLE_PREFIX = /^.{2,}[部課课处處室팀] ?|^[A-Z][a-z]+ /;
+const MISREAD_AMPERSAND = /([a-z]) 8 (?=[a-z]{2})/i;
 const LICENCE_NUMBER =
   /[ ,(]+(?:nr |no\.? )?(?:lic|code|id|nmls|dre|bre|calbre|reg|crm|creci|oab)[a-z]{0,5}\b\D{0,8}\d{3}.*$/i;
 
+const isTrade = (word) => TRADES.has(word) && !JOB_FUNCTIONS.has(word);
+const hasRoleWord = (token) => splitWords(token).some(isRoleWord);
+
 function isEmployer(part, domainLabels) {
   if (part.hasRole) return false;
-  const hasBrand = part.words.some((word) => word.length > 3 && !isDictionaryWord(word));
+  const isOrganization =
+    !part.isDepartment && (part.hasOrganizationType || part.words.some(isTrade));
   return (
     EMPLOYER_SEPARATOR.test(part.separator) ||
     findLegalName(part) !== null ||
-    measureDomainEcho(part.words, domainLabels) >= 0.75 ||
-    (part.hasOrganizationType && hasBrand && !part.isDepartment)
+    measureDomainMatch(part.words, domainLabels) >= 0.75 ||
+    (isOrganization && part.words.some(isBrandWord))
   );
 }
 
 /** Joins the part at `roleIndex` with the parts around it that describe the same job. */
 function joinTitleParts({ parts }, roleIndex, domainLabels) {
-  const isFunction = (part) => part.words.every((word) => JOB_FUNCTIONS.has(word));
+  const isFunction = (part) =>
+    part.words.every((word) => JOB_FUNCTIONS.has(word) || AMBIGUOUS_ROLES.has(word));
   const isOtherField = (part, nextPart) =>
     isEmployer(part, domainLabels) ||
     /\d{2}/.test(part.text) ||
@@ -45,42 +53,57 @@ function joinTitleParts({ parts }, roleIndex, domainLabels) {
 /** Decides whether the tokens after the last role are a logo, a company or recognizer noise. */
 function isForeignTail(head, tail, segment, domainLabels) {
   const tailWords = splitWords(tail.join(' '));
+  if (NOISE_SYMBOL.test(tail[0])) return true;
+  if (segment.parts.length === 1 && tail.length > 1 && findLegalName(segment)) return true;
   if (CONNECTORS.has(getTextKey(tail[0])) || /^[-&/|+]$/.test(tail[0])) return tail.length === 1;
   if (head.at(-1).endsWith(',')) return false;
   const isEnglish = splitWords(head.join(' ')).every(isDictionaryWord);
   return (
     (isEnglish && tail.length > 1 && tail[0].length === 1 && !tailWords.some(isDictionaryWord)) ||
     (isEnglish && SENTENCE_WORDS.has(tailWords[0]) && !/^(?:to|on)$/.test(tailWords[0])) ||
-    measureDomainEcho(tailWords, domainLabels) >= 0.8 ||
-    (segment.parts.length === 1 && tail.length > 1 && findLegalName(segment) !== null)
+    measureDomainMatch(tailWords, domainLabels) >= 0.8
   );
 }
 
 /** Counts the leading tokens that belong to a logo or an address in the column beside the title. */
 function countForeignHead(tokens, domainLabels) {
+  let start = tokens.findIndex(hasRoleWord);
+  const isLogoToken = (token) =>
+    token.length > 5 && getCasing(token) === 'upper' && getCasing(tokens[start]) === 'title';
   const isTitleToken = (token) =>
+    !isLogoToken(token) &&
     splitWords(token).every((word) => isDictionaryWord(word) || CONNECTORS.has(word));
-  let start = tokens.findIndex((token) => splitWords(token).some(isRoleWord));
   while (start > 0 && isTitleToken(tokens[start - 1])) start -= 1;
   if (start <= 0) return 0;
   const head = tokens.slice(0, start).join(' ');
   const isForeign =
-    (start > 1 && /\d/.test(head)) ||
-    (head.length > 5 && getCasing(head) === 'upper' && getCasing(tokens[start]) === 'title') ||
-    measureDomainEcho(splitWords(head), domainLabels) >= 0.8;
+    (start > 1 ? /\d/ : /^\d+$/).test(head) ||
+    isLogoToken(head) ||
+    measureDomainMatch(splitWords(head), domainLabels) >= 0.8;
   return isForeign ? start : 0;
+}
+
+/** A CJK title ends with its last role, and starts after the department. */
+function trimCjkTitle(text) {
+  const pieces = text.split(CJK_ROLE);
+  const start = CJK_TITLE_PREFIX.exec(pieces[0])?.[0].length ?? 0;
+  const end = text.length - pieces.at(-1).length;
+  const splitsKatakanaWord = /^[\u30a1-\u30fc]{2}/.test(text.slice(end - 1));
+  return text.slice(start, splitsKatakanaWord ? text.length : end);
 }
 
 /** Returns the job title in `segment`, without the employer, licence numbers and noise. */
 export function readTitleText(segment, roleIndex, domainLabels) {
-  const text = joinTitleParts(segment, roleIndex, domainLabels).replace(LICENCE_NUMBER, '');
-  // An ampersand is often read as an 8.
-  const tokens = trimNoise(
-    text.replace(/([a-z]) 8 (?=[a-z]{2})/i, '$1 & ').replace(/ \d+$/, ''),
-  ).split(' ');
+  const text = joinTitleParts(segment, roleIndex, domainLabels)
+    .replace(LICENCE_NUMBER, '')
+    .replace(/ \d+$/, '')
+    .replace(MISREAD_AMPERSAND, '$1 & ');
+  if (segment.isCjk && CJK_ROLE.test(text)) return trimCjkTitle(text);
+
+  const tokens = trimTitleNoise(text).split(' ');
   tokens.splice(0, countForeignHead(tokens, domainLabels));
 
-  const roleEnd = tokens.map((token) => splitWords(token).some(isRoleWord)).lastIndexOf(true) + 1;
+  const roleEnd = tokens.map(hasRoleWord).lastIndexOf(true) + 1;
   const [head, tail] = [tokens.slice(0, roleEnd), tokens.slice(roleEnd)];
   if (roleEnd > 0 && tail.length > 0 && isForeignTail(head, tail, segment, domainLabels)) {
     return head.join(' ');

@@ -1,14 +1,23 @@
+import partition from 'lodash/partition.js';
+
 import { findLegalName } from '../company/findLegalName.js';
-import { measureDomainEcho } from '../company/measureDomainEcho.js';
+import { measureDomainMatch } from '../company/measureDomainMatch.js';
 import { measureSegmentProximity } from '../name/measureTitleProximity.js';
 import { selectBestCandidate, sumWeights } from '../text/candidates.js';
 import { isDirectlyAbove } from '../text/layout.js';
-import { isRoleWord } from '../text/vocabularyMatches.js';
-import { AMBIGUOUS_ROLES, JOB_FUNCTIONS, ROLE_MODIFIERS } from '../vocabularies/jobTitles.js';
+import {
+  isBrandWord,
+  isDictionaryWord,
+  isRoleWord,
+  isTitleWord,
+} from '../text/vocabularyMatches.js';
+import { splitWords } from '../text/words.js';
+import { AMBIGUOUS_ROLES, ROLE_MODIFIERS } from '../vocabularies/jobTitles.js';
 import { CONNECTORS } from '../vocabularies/organizations.js';
 import { readTitleText } from './readTitleText.js';
 
-const THRESHOLDS = { minScore: 3.2, confidentScore: 6 };
+// A second title is usually a translation or another job, so it does not lower the confidence.
+const THRESHOLDS = { minScore: 3.2, confidentScore: 6, confidentMargin: 0 };
 
 const WEIGHTS = {
   hasRole: 5,
@@ -28,8 +37,10 @@ const WEIGHTS = {
 const OCCUPATION_ENDING =
   /.{3}(?:ist|ista|ician|eer|[a-z]er|[ts]or|eur|ant|[リニ]スト|[タナサダャ]ー)$/;
 
-const hasAmbiguousRole = ({ words }) => words.some((word) => AMBIGUOUS_ROLES.has(word));
-const isTitleWord = (word) => JOB_FUNCTIONS.has(word) || ROLE_MODIFIERS.has(word);
+const ADJECTIVE_ENDING = /(?:al|ic|ive|ate)$/;
+
+const hasAmbiguousRole = ({ words }) =>
+  words.at(-1) !== 'office' && words.some((word) => AMBIGUOUS_ROLES.has(word));
 
 function createCandidate(segment, { domainLabels }, name) {
   const roleIndex = Math.max(
@@ -55,7 +66,7 @@ function createCandidate(segment, { domainLabels }, name) {
     isCompany:
       isWholePart &&
       (findLegalName(part) !== null ||
-        (!words.every(isRoleWord) && measureDomainEcho(part.words, domainLabels) >= 0.75)),
+        (!words.every(isRoleWord) && measureDomainMatch(part.words, domainLabels) >= 0.75)),
     hasOrganizationType:
       part.hasOrganizationType && !isRoleWord(lastWord) && !words.every(isTitleWord)
         ? 2 - part.hasRole
@@ -71,8 +82,9 @@ function createCandidate(segment, { domainLabels }, name) {
 
 /** Decides whether a title wraps from `upper` to `lower`: "Head of" / "Grid Storage". */
 function isWrapped(upper, lower) {
-  if (!isDirectlyAbove(upper.line, lower.line) || /\d{2}/.test(lower.text)) return false;
-  if (findLegalName(lower) || findLegalName(upper)) return false;
+  if (!isDirectlyAbove(upper.line, lower.line) || /\d{2}/.test(upper.text + lower.text))
+    return false;
+  if (upper.isCjk || findLegalName(lower) || findLegalName(upper)) return false;
   const lastWord = upper.words.at(-1);
   const isRolePrefix =
     upper.words.every(isTitleWord) &&
@@ -82,6 +94,7 @@ function isWrapped(upper, lower) {
     (/[&,/-]$/.test(upper.line.text) && (lower.hasRole || lower.words.some(isTitleWord))) ||
     /^(?:of|and|for|de|für|ds\.?) /i.test(lower.text) ||
     (lower.line.text.startsWith('& ') && (lower.hasRole || lower.words.some(isTitleWord))) ||
+    (upper.words.includes('of') && ADJECTIVE_ENDING.test(lastWord) && lower.isDepartment) ||
     (isRolePrefix && !upper.hasRole && lower.hasRole)
   );
 }
@@ -101,9 +114,17 @@ function joinWrappedLines(title, segments) {
   return { ...title, value: texts.join(' '), sources };
 }
 
+/** In an English title, an unknown word is a misreading, a logo or the employer. */
+function hasUnexpectedWord(text) {
+  const [roles, otherWords] = partition(splitWords(text), isRoleWord);
+  return roles.some(isDictionaryWord) && otherWords.some(isBrandWord);
+}
+
 /** Returns the best candidate for the job title, or null. */
 export function selectTitle(segments, evidence, name) {
   const candidates = segments.flatMap((segment) => createCandidate(segment, evidence, name));
   const title = selectBestCandidate(candidates, THRESHOLDS);
-  return title && joinWrappedLines(title, segments);
+  if (!title) return null;
+  const isConfident = title.isConfident && !hasUnexpectedWord(title.value);
+  return { ...joinWrappedLines(title, segments), isConfident };
 }

@@ -7,7 +7,7 @@ export const ADDRESS_WORDS = createVocabulary(`
   loop pike route broadway quay wharf suite ste floor fl flr level room rm apt unit building bldg
   tower towers block blk house hall campus park estate complex mall box pobox zone district dist
   sector phase plot nagar marg colony bazar bazaar chowk opp opposite near behind village town city
-  county province ward industrial_area strasse str platz weg allee gasse ring postfach rue chemin quai
+  county province ward area strasse str platz weg allee gasse ring postfach rue chemin quai
   impasse cedex bp calle avenida avda carrera carretera paseo piso planta col colonia edificio
   polígono rua alameda rodovia praça andar sala bairro cep via viale corso piazza strada straat laan
   postbus ul ulica al aleja os lok cesta utca sok sokak cad cadde caddesi mah mahallesi bulvarı kat

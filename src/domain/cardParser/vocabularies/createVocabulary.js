@@ -11,15 +11,13 @@ export function createAlternation(list) {
   return `(?:${entries.join('|')})`;
 }
 
-/** Returns the words, and the phrases of two or three words, that `vocabulary` has. */
-export function findEntries(words, vocabulary) {
-  const entries = [];
-  for (let start = 0; start < words.length; start += 1) {
-    let phrase = '';
-    for (let end = start; end < Math.min(start + 3, words.length); end += 1) {
-      phrase = phrase ? `${phrase}_${words[end]}` : words[end];
-      if (vocabulary.has(phrase)) entries.push(phrase);
-    }
+/** Returns `words` and their runs of two and three, in the form of vocabulary entries. */
+export function listPhrases(words) {
+  const phrases = [];
+  for (let index = 0; index < words.length; index += 1) {
+    phrases.push(words[index]);
+    if (index + 1 < words.length) phrases.push(`${words[index]}_${words[index + 1]}`);
+    if (index + 2 < words.length) phrases.push(`${phrases.at(-1)}_${words[index + 2]}`);
   }
-  return entries;
+  return phrases;
 }

@@ -29,7 +29,7 @@ const ROLES_BY_LANGUAGE = {
     solicitor sommelier songwriter specialist spokesperson statistician strategist student stylist
     superintendent supervisor surgeon surveyor teacher technician tester therapist trader trainee
     trainer translator treasurer trustee tutor underwriter veterinarian webmaster welder worker
-    writer phd_candidate doctoral_candidate d_candidate mba_candidate head_of technical_staff research_staff team_lead tech_lead technical_lead
+    writer candidate head_of technical_staff research_staff team_lead tech_lead technical_lead
     country_head business_head branch_head key_account faculty_member sales_rep`,
   german: `geschäftsführer geschäftsführerin geschäftsführung geschäftsleitung inhaber inhaberin
     vorstand vorsitzende vorsitzender prokurist prokuristin gründer gründerin mitgründer
@@ -60,7 +60,7 @@ const ROLES_BY_LANGUAGE = {
     coordinatore impiegato funzionario notaio perito giornalista specialista dottorando`,
   dutchAndNordic: `eigenaar oprichter zaakvoerder bestuurder voorzitter hoofd adviseur advocaat
     onderzoeker vd ägare grundare säljare direktør indehaver gründer daglig_leder yrittäjä perustaja`,
-  centralEuropean: `dyrektor prezes wiceprezes kierownik właściciel właścicielka specjalista
+  centralEuropean: `dyrektor dyrektora prezesa kierownika prezes wiceprezes kierownik właściciel właścicielka specjalista
     specjalistka inżynier doradca konsultant konsultantka przedstawiciel menedżer menadżer
     koordynator asystent asystentka adwokat radca notariusz lekarz księgowa księgowy projektant
     pośrednik zarządca handlowiec programista członek zastępca naczelnik rzeczoznawca tłumacz
@@ -69,9 +69,9 @@ const ROLES_BY_LANGUAGE = {
     ügyvezető ügyvéd tanácsadó inginer consilier reprezentant direktorius vadovas vadītājs juhataja`,
   turkish: `müdür müdürü direktörü başkan başkanı yardımcısı yönetici yöneticisi kurucu mühendis
     mühendisi uzman uzmanı sorumlusu danışman danışmanı temsilcisi koordinatör koordinatörü avukat
-    mimar şefi üyesi görevlisi asistanı müşavir geliştirici müdiri rəisi mütəxəssis menecer`,
+    mimar tasarımcı şefi üyesi görevlisi asistanı müşavir geliştirici müdiri rəisi mütəxəssis menecer`,
   southeastAsian: `direktur manajer kepala komisaris pemilik pendiri ketua sekretaris konsultan dosen
-    staf analis pimpinan pengurus pengarah pegawai eksekutif jurutera giám_đốc trưởng_phòng
+    staf analis pimpinan pengurus pengarah pegawai eksekutif jurutera giám trưởng_phòng
     phó_phòng chủ_tịch nhân_viên chuyên_viên kỹ_sư quản_lý kế_toán luật_sư giảng_viên bác_sĩ`,
   cyrillicAndGreek: `директор менеджер руководитель начальник президент инженер специалист
     заместитель основатель консультант бухгалтер юрист адвокат партнер разработчик аналитик
@@ -90,7 +90,7 @@ export const ROLES = createVocabulary(Object.values(ROLES_BY_LANGUAGE).join(' ')
 /** Roles that are also names, or words of company names and slogans. */
 export const AMBIGUOUS_ROLES = createVocabulary(`
   member distributor head lead dean judge doctor pilot driver guide host master staff professional volunteer speaker
-  builder dealer barber baker cook tailor model dj rep md pm dir resident candidate freelance reader
+  builder dealer barber baker cook tailor model dj rep md pm dir resident freelance reader
   independent graduate visiting ninja wizard geek boss jeweler jeweller server
 `);
 
@@ -119,6 +119,11 @@ export const ROLE_MODIFIERS = createVocabulary(`
   postdoctoral enterprise channel inside field corporate commercial creative
 `);
 
+/** Other words of one or two letters that can start or end a title. "Al" is a misread "AI". */
+export const TITLE_ABBREVIATIONS = createVocabulary(`
+  2d 3d 5g ai al ar bd bi cx dj ea eu hw ic ii ip ir iv ma md ml ot pa pm rf sw tv uk us vr
+`);
+
 /** Fields of work. Beside the name they are a title even without a role ("Sales & Marketing"). */
 export const JOB_FUNCTIONS = createVocabulary(`
   sales marketing business development operations engineering finance accounts account accounting
@@ -126,7 +131,8 @@ export const JOB_FUNCTIONS = createVocabulary(`
   research product products project projects program programme customer client support service
   success relations communications affairs human resources hr it pr qa talent acquisition recruiting
   recruitment strategy partnerships alliances innovation compliance legal software hardware design
-  ux ui data security planning management leasing catering events training maintenance growth
+  ux ui data security planning management leasing catering events training maintenance growth plant sbu
+  section cluster desk reservations billing payroll membership outreach
   vertrieb verkauf einkauf entwicklung technik kundendienst aussendienst ventes achats commerciale
   ventas compras comercial vendas vendite acquisti verkoop sprzedaży satış pazarlama
 `);
@@ -134,16 +140,16 @@ export const JOB_FUNCTIONS = createVocabulary(`
 export const CJK_ROLE = new RegExp(
   `(?:副|부|総|總|总)?${createAlternation(`
     代表取締役 取締役 執行役員 代表社員 代表 社長 会長 専務 常務 監査役 本部長 事業部長 部長 次長 課長 係長
-    室長 所長 支店長 店長 工場長 局長 院長 主任 主査 主幹 主事 参事 顧問 理事長 理事 担当 補佐 教授 准教授
+    室長 所長 支店長 店長 工場長 局長 院長 主任 主査 主幹 主事 参事 顧問 理事長 理事 担当 補佐 代行 班長 教授 准教授
     助教 講師 研究員 技師 弁護士 税理士 弁理士 会計士 建築士 行政書士 医師 記者 マネージャー マネージャ
     マネジャー ディレクター エンジニア コンサルタント デザイナー プロデューサー リーダー スペシャリスト
     プランナー アナリスト アドバイザー アーキテクト コーディネーター チーフ センター長 グループ長
     董事长 董事長 董事 总裁 總裁 经理 經理 副理 協理 襄理 总监 總監 主管 主席 执行官 執行長 營運長 技術長
     財務長 创始人 創辦人 合伙人 合夥人 负责人 負責人 工程师 工程師 设计师 設計師 分析师 分析師 架构师 建築師
     管理師 規劃師 会计师 會計師 律师 律師 医师 醫師 顾问 专员 專員 助理 特助 秘书 秘書 秘书长 秘書長 处长 處長
-    科长 科長 组长 組長 厂长 廠長 部长 院长 所长 局长 店长 会长 會長 研究员 讲师 业务员 業務員 专家
+    科长 科長 组长 組長 厂长 廠長 部长 院长 所长 局长 店长 会长 會長 研究员 讲师 业务员 業務員 专家 主筆 主編 主编 總編輯 总编辑 營業員 技術員 技术员 校長 校长
     대표이사 대표 회장 사장 전무 상무 이사장 이사 본부장 센터장 지점장 지사장 부장 차장 과장 대리 주임 사원
     팀장 실장 소장 원장 국장 점장 교수 연구원 연구위원 책임 선임 수석 매니저 엔지니어 디자이너 컨설턴트
-    개발자 변호사 변리사 세무사 회계사 공인중개사 주무관 사무관 기자
+    개발자 변호사 변리사 세무사 회계사 공인중개사 주무관 사무관 기자 경사 경위 경감 경장 계장 단장 총장 교사 강사 고문 위원 프로
   `)}+`,
 );

@@ -6,7 +6,7 @@ export const PHONE_LABELS = createVocabulary(`
   t p m c o d h w tel tei te1 tele telephone phone phones ph pho fon fone mobile mob mobi mo mb cell
   cel cellular cellphone direct dial did ddi dl line office off work home res resi main toll tollfree
   bus call text contact hotline voice landline board switchboard whatsapp wa hp gsm telefon telefone
-  telefono telefoon telf tlf tfno telp tél mobil mobiel handy durchwahl zentrale portable port fixe
+  telefono telefoon telf tlf tfno telp tél mobil mobiel handy direkt natel durchwahl zentrale portable port fixe
   móvil celular telemóvel tlm cellulare kom cep_tel puh kontakt đt dđ тел телефон моб هاتف جوال موبايل
   تلفون טל טלפון נייד फोन मोबाइल मो दूरभाष
 `);
@@ -30,8 +30,11 @@ export const OTHER_LABELS = createVocabulary(`
 `);
 
 export const CJK_PHONE_LABEL =
-  /電話|电话|手机|手機|携帯|行動|直通|專線|专线|总机|座机|전화|휴대|핸드폰|모바일|직통/;
+  /電話|电话|手机|手機|携帯|行動|直通|專線|专线|直線|手提|總機|总机|座机|전화|휴대|핸드폰|모바일|직통/;
 export const CJK_FAX_LABEL = /传真|傳真|ファッ?クス|팩스|전송/;
+export const CJK_LABEL = new RegExp(
+  `${CJK_PHONE_LABEL.source}|${CJK_FAX_LABEL.source}|信箱|邮箱|電郵|郵件|邮件|網址|网址|網站|微信|メール|이메일|홈페이지`,
+);
 export const CJK_IDENTIFIER_LABEL =
   /統一?編|编号|邮编|〒|登録|許可|账号|帳號|등록|사업자|계좌|특허/;
 

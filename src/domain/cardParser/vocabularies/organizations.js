@@ -7,7 +7,8 @@ import {
 import { createAlternation, createVocabulary } from './createVocabulary.js';
 
 // Recognizers confuse l, I and 1, and o and 0.
-const MISREAD_SUFFIXES = 'itd 1td lid coitd lnc 1nc spz00 spzo0 spz0o sp200 d00 sr0 gmbll';
+const MISREAD_SUFFIXES =
+  'itd 1td lid pvtld pvtlt pvtltt pvtlid pvtitd coitd lnc 1nc spz00 spzo0 spz0o sp200 d00 sr0 gmbll';
 
 export const COMPANY_SUFFIXES = createVocabulary(`${LEGAL_SUFFIXES.join(' ')} ${MISREAD_SUFFIXES}`);
 export const AMBIGUOUS_COMPANY_SUFFIXES = createVocabulary(AMBIGUOUS_LEGAL_SUFFIXES.join(' '));
@@ -29,7 +30,13 @@ export const ORGANIZATION_TYPES = createVocabulary(`
   press productions properties realtors realty resort resorts restaurant salon school securities
   semiconductor services shop society solicitors solution solutions sons store stores studio studios
   systems tavern technologies technology theatre theater tours traders trading travels trust union
-  university ventures vineyards winery works workshop worldwide law_office law_offices city_of
+  university ventures vineyards winery works workshop worldwide law_office law_offices city_of county_of police agro polymers
+  fabricators forwarders movers caterers opticals stationers tailors steels handicrafts holidays
+  infra cellars creamery eatery steakhouse pub brewpub
+  dealership motel hostel suites conservatory seminary observatory orchestra ministries
+  cooperativa coopérative pharmacie farmacia apteka spółdzielnia przychodnia urząd
+  drukarnia wydawnictwo editora prefeitura secretaria cámara ayuntamiento comune kanton gemeinde
+  belediyesi müdürlüğü odası derneği vakfı enstitüsü universiteti nazirliyi
   universität hochschule fachhochschule institut gruppe verlag stiftung verband verein kanzlei praxis
   klinik klinikum agentur sparkasse volksbank stadtwerke werke autohaus ingenieurbüro zentrum
   gesellschaft apotheke rechtsanwälte université école groupe société agence cabinet banque atelier
@@ -48,6 +55,14 @@ export const ORGANIZATION_TYPES = createVocabulary(`
   विश्वविद्यालय संस्थान उद्योग समूह इंटरप्राइजेज ट्रेडर्स
 `);
 
+/** Endings of compound names of organizations, such as "Kantonsspital". */
+export const ORGANIZATION_ENDING = new RegExp(
+  `${createAlternation(`
+    agentur akademie bank büro gruppe institut kammer kanzlei kasse klinik polizei praxis schule spital
+    verband verein verlag versicherung werke zentrum bedrijf bureau kantoor universitet
+  `)}$`,
+);
+
 /** Trades, which follow a brand in a company name ("Harbor Plumbing"). */
 export const TRADES = createVocabulary(`
   advertising aerospace analytics apparel architecture art arts audio auto automobiles automotive
@@ -65,7 +80,10 @@ export const TRADES = createVocabulary(`
   publishing real records rentals repair research retail robotics roofing sciences scientific
   security service shipping software solar spa sports staffing steel supplies supply sushi system
   tattoo taxi tech telecom telecommunications textile textiles therapy tools transport
-  transportation travel wealth wellness wines wireless yoga energie technik immobilien versicherung
+  transportation travel wealth wellness wines wireless yoga chinese french
+  greek indian italian japanese korean mediterranean mexican thai vietnamese seafood burgers bbq private classes mowing recycling fishing clean cleaners laundry
+  tires tyres glass paints pumps cables sweets saree sarees tiles marble granite plywood signs
+  nails hair barbershop orthodontics pediatrics veterinary acupuncture athletics magazine radio energie technik immobilien versicherung
   bau logistik immobilier assurances conseil tecnologia ingeniería engenharia seguros imóveis
   informática transportes energia nieruchomości ubezpieczenia usługi inşaat makina tekstil otomotiv
   tic cuisine teknoloji yazılım bilişim turizm teknik teknologi
@@ -82,11 +100,11 @@ export const DEPARTMENTS = createVocabulary(`
 
 export const CJK_ORGANIZATION = new RegExp(
   createAlternation(`
-    公司 集团 集團 银行 銀行 大学 大學 学院 學院 研究所 研究院 事务所 事務所 医院 醫院 病院 診所 协会 協會 協会
+    会社 公司 集团 集團 银行 銀行 大学 大學 学院 學院 研究所 研究院 事务所 事務所 医院 醫院 病院 診所 协会 協會 協会
     基金会 基金會 法人 科技 电子 電子 電機 電信 工业 工業 産業 实业 實業 企業社 商事 商会 商店 商行 製作所
-    工作室 酒店 飯店 保险 保險 人壽 証券 證券 证券 機構 不動産 房屋 建設 新聞 ホテル ホールディングス クリニック
+    工作室 酒店 飯店 保险 保險 人壽 証券 證券 证券 機構 不動産 房屋 雜誌 杂志 傳媒 传媒 出版社 旅行社 建設 新聞 ホテル ホールディングス クリニック
     회사 그룹 은행 대학교 연구소 병원 의원 협회 재단 법인 공사 공단 산업 전자 건설 상사 물산 기업 테크 증권 보험
-    사무소 시스템 솔루션 코리아 진흥원
+    사무소 시스템 솔루션 코리아 진흥원 경찰청 경찰서 시청 구청 학원 조합
   `),
 );
 

@@ -60,7 +60,7 @@ const ADDITIONAL_FAMILY_NAMES = `
   patel patil pillai rao reddy roy saxena sen shah sharma shetty shukla singh sinha srivastava tiwari
   verma yadav abbas ahmad ahmed akhtar ali ansari baig bhatti butt haddad hossain hussain islam khalil
   khan khoury mahmood malik mirza qureshi rahman raza rehman saleh shaikh sheikh siddiqui cohen
-  best church fox love power street friedman katz levi levy mizrahi peretz shapiro
+  best church more fox love power street friedman katz levi levy mizrahi peretz shapiro
 `;
 
 export const GIVEN_NAMES = createVocabulary(`${GIVEN_NAME_LIST} ${ADDITIONAL_GIVEN_NAMES}`);
@@ -86,7 +86,7 @@ export const NAME_PARTICLES = createVocabulary(`
 `);
 
 export const HONORIFICS = createVocabulary(`
-  mr mrs ms miss mx dr dra drs prof sir dame rev hon capt col lt maj sgt adv engr eng er ar ir ing
+  mr mrs ms miss mx dr dra drs prof sir dame rev hon capt col lt maj sgt adv ca engr eng er ar ir ing
   dipl inform kfm mag univ habil hab med dent rer nat phil jur inż mgr lek herr frau mme mlle maître
   sr sra srta lic arq dott ssa avv arch geom rag sig doç uzm op av yrd shri smt hj hafiz haji bc mudr
   judr rndr prop rr م أ د الدكتور المهندس الأستاذ דר עוד डॉ श्री श्रीमती

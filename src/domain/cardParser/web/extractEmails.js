@@ -1,5 +1,6 @@
 import { isValidEmail } from '@metwell/core/fieldSchemas';
 import deburr from 'lodash/deburr.js';
+import once from 'lodash/once.js';
 
 import { FIELD_GAP } from '../text/segments.js';
 import { splitWords } from '../text/words.js';
@@ -7,6 +8,7 @@ import { GIVEN_NAMES } from '../vocabularies/personNames.js';
 import { ROLE_MAILBOXES } from '../vocabularies/domains.js';
 import { readDomain } from './readDomain.js';
 
+const POSSIBLE_ADDRESS = /@|at?[)\]}]|\.[a-z]{2}/i;
 const AT_SIGN = / ?(?:[(©®]?@[)©®]?|[([{]at[)\]}]|\(a\)) ?/gi;
 // "ann©acme.com"
 const MISREAD_AT_SIGN = /([a-z0-9]) ?(?:[©®€&#]|\(a|\(d) ?(?=[a-z0-9-]{2,}\.[a-z]{2})/;
@@ -17,6 +19,8 @@ const EMAIL_LABEL = /\be?-?mai[l1i]\b|^e ?[:.]/i;
 // "Email.ann@", "E-ann@"
 const ATTACHED_LABEL =
   /^(?:e[-.]?mai[l1](?:id)?[.-]*(?=\w{2})|Mail[.-]+|E[.-]?[Mm][Aa][Ii][Ll][.-]*(?=\w{2})|E[.-]+(?=[a-z]))/;
+// "ann.lee 1 5@"
+const SPLIT_DIGITS = /\b(?!e?mail)[a-z]{3,}(?: \d{1,2}){1,2}@/;
 const HANDLE_PREFIX = /^(?:twitter|instagram|insta|ig|facebook|tiktok|follow|me|us|on)$/i;
 const LOCAL_PART = /[\w.+'-]+$/;
 const PRECEDING_FRAGMENT = /(?:^|[ :])([A-Za-z][\w.-]*?)([._-] | |[,:])$/;
@@ -24,6 +28,7 @@ const PRECEDING_FRAGMENT = /(?:^|[ :])([A-Za-z][\w.-]*?)([._-] | |[,:])$/;
 function repairSpacing(text) {
   return text
     .replace(/([a-z]) \. (?=[a-z]+ ?@)/, '$1.')
+    .replace(SPLIT_DIGITS, (match) => match.replace(/ /g, ''))
     .replace(/\.(?:c om|co m)$/, '.com')
     .replace(/(\.[a-z]{2,3})(?=www\.)/, '$1 ');
 }
@@ -47,11 +52,30 @@ function restoreAtSigns(text) {
 }
 
 /** Decides whether a word before the local part was split from it, as in "ann. lee@". */
-function isSplitFragment({ fragment, separator, localPart }, isNameWord) {
+function isSplitFragment({ fragment, separator, localPart, followsLabel }, isNameWord) {
   if (/^(?:e|e?-?mai[l1i]|id)$/i.test(fragment)) return false;
   if (/^[._]/.test(localPart) || separator === '_ ') return true;
-  if (fragment !== fragment.toLowerCase()) return separator === '. ' && isNameWord(fragment);
-  return separator === '. ' || (isNameWord(fragment) && !localPart.includes(fragment));
+  if (fragment !== fragment.toLowerCase()) {
+    return (separator === '. ' || followsLabel) && isNameWord(fragment);
+  }
+  if (separator === '. ' || separator === ',' || followsLabel) return true;
+  return isNameWord(fragment) && !localPart.includes(fragment);
+}
+
+/** A space stands for a lost dot, unless it splits a word of the card, as in "jan et@". */
+function joinFragment({ fragment, separator, localPart }, isNameWord) {
+  const joinedWord = splitWords(fragment).at(-1) + splitWords(localPart)[0];
+  if (separator === ' ' && isNameWord(joinedWord)) return fragment + localPart;
+  const joiner = /[_-]/.exec(separator + localPart[0])?.[0] ?? '.';
+  return fragment + joiner + localPart.replace(/^[._-]/, '');
+}
+
+/** Removes a one-letter label that has no space after it, as in "Einfo@". */
+function removeLetterLabel(localPart, isNameWord) {
+  const word = /^E([a-z]+)/.exec(localPart)?.[1];
+  const hasLabel =
+    word && !isNameWord(`e${word}`) && (isNameWord(word) || ROLE_MAILBOXES.has(word));
+  return hasLabel ? localPart.slice(1) : localPart;
 }
 
 /** Reads the local part at the end of `text`. Returns `{ localPart, start }`, or null. */
@@ -61,22 +85,24 @@ function readLocalPart(text, isNameWord) {
   let localPart = match[0].replace(ATTACHED_LABEL, '');
   let start = match.index;
   const [, fragment, separator] = PRECEDING_FRAGMENT.exec(text.slice(0, start)) ?? [];
-  if (fragment && isSplitFragment({ fragment, separator, localPart }, isNameWord)) {
-    const joiner = /[_-]/.exec(separator + localPart[0])?.[0] ?? '.';
-    localPart = fragment + joiner + localPart.replace(/^[._-]/, '');
-    start -= fragment.length + separator.length;
+  if (fragment) {
+    const fragmentStart = start - fragment.length - separator.length;
+    const followsLabel = /mail ?: ?$/i.test(text.slice(0, fragmentStart));
+    const split = { fragment, separator, localPart, followsLabel };
+    if (isSplitFragment(split, isNameWord)) {
+      localPart = joinFragment(split, isNameWord);
+      start = fragmentStart;
+    }
   }
-  // A one-letter label without a space: "Einfo@".
-  const [, wordAfterLabel] = /^E([a-z]+)/.exec(localPart) ?? [];
-  if (wordAfterLabel && !isNameWord(`e${wordAfterLabel}`)) {
-    const hasLabel = isNameWord(wordAfterLabel) || ROLE_MAILBOXES.has(wordAfterLabel);
-    if (hasLabel) localPart = localPart.slice(1);
-  }
-  return { localPart: localPart.replace(/^[._+'-]+|\.+$/g, '').replace(/\.+/g, '.'), start };
+  const cleanLocalPart = removeLetterLabel(localPart, isNameWord)
+    .replace(/^[._+'-]+|\.+$/g, '')
+    .replace(/[_-]?\.[._-]*/g, '.');
+  return { localPart: cleanLocalPart.toLowerCase(), start };
 }
 
 function extractLineEmails(lineText, isNameWord) {
   const emails = [];
+  const printedText = lineText.toLowerCase().replace(/ ?([@.]) ?/g, '$1');
   let text = restoreAtSigns(
     repairSpacing(lineText).replace(/\S+/g, (word) => (word.includes('@') ? deburr(word) : word)),
   );
@@ -84,14 +110,12 @@ function extractLineEmails(lineText, isNameWord) {
     const local = readLocalPart(text.slice(0, index), isNameWord);
     const host = readDomain(text.slice(index + 1));
     if (!local || !host || host.domain.startsWith('www.')) continue;
-    const address = `${local.localPart}@${host.domain}`.toLowerCase();
+    const address = `${local.localPart}@${host.domain}`;
     if (!isValidEmail(address) || isSocialHandle(lineText, local.localPart, host.domain)) continue;
     emails.push({
-      address,
-      isRepaired: !lineText
-        .toLowerCase()
-        .replace(/ ?([@.]) ?/g, '$1')
-        .includes(address),
+      localPart: local.localPart,
+      domain: host.domain,
+      isRepaired: host.isRepaired || !printedText.includes(`${local.localPart}@`),
     });
     text = text.slice(0, local.start) + FIELD_GAP + text.slice(index + 1 + host.length);
     index = local.start;
@@ -99,15 +123,21 @@ function extractLineEmails(lineText, isNameWord) {
   return { emails, text: emails.length > 0 ? text : lineText };
 }
 
-/** Returns `{ emails: [{ address, isRepaired }], lines }`, with the addresses cut from the lines. */
+/**
+ * Returns `{ emails: [{ localPart, domain, isRepaired }], lines }`, with the addresses cut from
+ * the lines.
+ */
 export function extractEmails(lines) {
+  const getPrintedWords = once(
+    () => new Set(lines.flatMap(({ text }) => (text.includes('@') ? [] : splitWords(text)))),
+  );
+  const isNameWord = (text) =>
+    text.length > 2 &&
+    splitWords(text).every((word) => GIVEN_NAMES.has(word) || getPrintedWords().has(word));
+
   const emails = [];
   const remainingLines = lines.map((line) => {
-    const isNameWord = (text) => {
-      const word = text.toLowerCase();
-      const isPrintedElsewhere = (other) => other !== line && splitWords(other.text).includes(word);
-      return word.length > 2 && (GIVEN_NAMES.has(word) || lines.some(isPrintedElsewhere));
-    };
+    if (!POSSIBLE_ADDRESS.test(line.text)) return line;
     const result = extractLineEmails(line.text, isNameWord);
     emails.push(...result.emails);
     return { ...line, text: result.text };

@@ -5,6 +5,7 @@ import { FIELD_GAP } from '../text/segments.js';
 import { MAIL_PROVIDERS, SOCIAL_NETWORKS, TOP_LEVEL_DOMAINS } from '../vocabularies/domains.js';
 import { getOwnerLabels, readDomain } from './readDomain.js';
 
+const POSSIBLE_URL = /[.,] ?[a-z]{2}|ww|h[tl]{2}p/i;
 // Both patterns include misreadings, such as "http:ll" and "vvww,".
 const SCHEME = 'h[tl]{2}ps? ?[:;]? ?[/|l1i\\\\]{2} ?|https?:/? ?';
 const WWW = '[wv]{3,5} ?[.,:] ?|ww\\.|w ?w ?w ?\\. ?|www[ -]?';
@@ -19,7 +20,8 @@ const PRINTER_CREDIT = /(?:designed|printed|powered|made) by|vistaprint|\bmoo\.c
 function isBareDomain(match, text) {
   const ending = match[1] ?? match[2];
   const precedingText = text.slice(0, match.index);
-  if (/mail\W*$|@$/i.test(precedingText) || /^(?:asp|vb|pvt|co)\./i.test(match[0])) return false;
+  if (/mail\W*$|\be ?[:.] ?$|@$/i.test(precedingText) || /^(?:asp|vb|pvt|co)\./i.test(match[0]))
+    return false;
   if (WEBSITE_LABEL.test(precedingText) || /\.(?:com|net|org|edu)\b/i.test(match[0])) return true;
   return TOP_LEVEL_DOMAINS.has(ending) && /[a-z][\w-]{2}/i.test(match[0].slice(0, -ending.length));
 }
@@ -36,7 +38,10 @@ function findUrlStart(text) {
 
 function extractLineUrls(lineText) {
   const urls = [];
-  let text = lineText.replace(/www\S+/gi, deburr).replace(/\.(?:c om|co m)$/, '.com');
+  let text = lineText
+    .replace(/\bwebsite[.-]/i, '')
+    .replace(/www\S+/gi, deburr)
+    .replace(/\.(?:c om|co m)$/, '.com');
   for (let position = findUrlStart(text); position; position = findUrlStart(text)) {
     const { start, domainStart, hasWww } = position;
     const host = readDomain(text.slice(domainStart));
@@ -47,10 +52,7 @@ function extractLineUrls(lineText) {
       domain: host.domain,
       url: `${hasWww ? 'www.' : ''}${host.domain}${path.replace(/[/.]+$/, '')}`,
       hasPrefix: domainStart > start,
-      isRepaired: !lineText
-        .toLowerCase()
-        .replace(/ ?\. ?/g, '.')
-        .includes(host.domain),
+      isRepaired: host.isRepaired,
     });
     text = text.slice(0, start) + FIELD_GAP + text.slice(domainEnd + path.length);
   }
@@ -62,21 +64,31 @@ function isOwnWebsite({ domain, hasPrefix }) {
   return !SOCIAL_NETWORKS.has(mainLabel) && (hasPrefix || !MAIL_PROVIDERS.has(mainLabel));
 }
 
+/** Restores a line that spells `domain` in capitals or without its dots: "ACME.CH", "acme ch". */
+function restoreDomainLine(text, domain) {
+  const key = text.toLowerCase().replace(/[^a-z\d-]/g, '');
+  const domainKey = domain.replace(/\./g, '');
+  if (key === `www${domainKey}`) return `www.${domain}`;
+  return key === domainKey && !/^[A-Z].* |@/.test(text) ? domain : text;
+}
+
 /**
  * Returns `{ websites: [{ url, domain, isRepaired }], lines }`, with the likeliest website first
  * and every link cut from the lines. Social profiles and the printer's own address are left out.
  */
-export function extractWebsites(lines, emailDomains) {
+export function extractWebsites(lines, emailDomain) {
   const urls = [];
   const remainingLines = lines.map((line) => {
-    const result = extractLineUrls(line.text);
+    const text = emailDomain ? restoreDomainLine(line.text, emailDomain) : line.text;
+    if (!POSSIBLE_URL.test(text)) return line;
+    const result = extractLineUrls(text);
     if (result.urls.length === 0) return line;
     if (PRINTER_CREDIT.test(line.text)) return { ...line, text: '' };
     urls.push(...result.urls.filter(isOwnWebsite));
     return { ...line, text: result.text };
   });
   const websites = sortBy(urls, [
-    ({ domain }) => !emailDomains.includes(domain),
+    ({ domain }) => domain !== emailDomain,
     ({ hasPrefix }) => !hasPrefix,
   ]);
   return { websites, lines: remainingLines };

@@ -1,12 +1,12 @@
 import { SECOND_LEVEL_DOMAINS, TOP_LEVEL_DOMAINS } from '../vocabularies/domains.js';
 
-// One domain label, after a dot that may be a comma, be surrounded by spaces or be missing.
-const LABEL = /^( ?[.,]{1,2} ?| |)([a-z0-9]+(?:(?:-| - |- | -(?=[a-z]))[a-z0-9]+)*)/i;
+// One domain label, after a dot that may be misread as "," or "_", be surrounded by spaces or be missing.
+const LABEL = /^( ?[.,_]{1,2} ?| |)([a-z0-9]+(?:(?:-| - |- | -(?=[a-z]))[a-z0-9]+)*)/i;
 const MISREAD_COM = /^(?:corn|c0m|con|cam|eom|oom|cont|comm|coin|cor|ccm)$/;
 const MISREAD_COUNTRY_DOMAINS = { ip: 'jp', pi: 'pl', p1: 'pl', n1: 'nl', '1n': 'in', ln: 'in' };
 // "acmecom", "acmecouk"
 const ATTACHED_ENDING =
-  /^(.{3,}?)(com|net|org|co(?=uk|jp|kr|in|za|nz))(uk|jp|kr|in|za|nz|br|au|cn|tw)?$/;
+  /^(.{3,}?)\.?(com|net|org|co(?=uk|jp|kr|in|za|nz))(uk|jp|kr|in|za|nz|br|au|cn|tw)?$/;
 const FREQUENT_COUNTRY = /^(?:ar|au|br|cn|hk|mx|my|np|pk|pl|sg|tr|tw|vn)$/;
 const MAX_LABEL_COUNT = 6;
 
@@ -69,7 +69,8 @@ function joinLabels(labels) {
 
 /**
  * Reads the domain at the start of `text`, repairing spaces, commas and missing dots.
- * Returns `{ domain, length }`, where `length` counts the characters read, or null.
+ * Returns `{ domain, length, isRepaired }`, or null. `length` counts the characters read, and
+ * `isRepaired` tells of a repair that is a guess, which one around "com" or "co.uk" is not.
  */
 export function readDomain(text) {
   // The next address on the line is not part of this domain.
@@ -77,18 +78,26 @@ export function readDomain(text) {
   const labels = readLabels(ownText);
   const labelCount = countDomainLabels(labels, ownText);
   if (labelCount > 0) {
-    return { domain: joinLabels(labels.slice(0, labelCount)), length: labels[labelCount - 1].end };
+    const domainLabels = labels.slice(0, labelCount);
+    return {
+      domain: joinLabels(domainLabels),
+      length: domainLabels.at(-1).end,
+      isRepaired: domainLabels
+        .slice(1, -1)
+        .some(({ separator, name }) => separator !== '.' && !SECOND_LEVEL_DOMAINS.has(name)),
+    };
   }
   const [printedText] = /^[a-z0-9.-]*/i.exec(ownText);
   const name = printedText.toLowerCase().replace(/[.-]+$/, '');
   const domain = ATTACHED_ENDING.exec(name)?.slice(1).filter(Boolean).join('.') ?? name;
   const isWellFormed = /^(?:[a-z0-9][a-z0-9-]*\.)+[a-z]{2,}$/.test(domain);
-  return isWellFormed ? { domain, length: printedText.length } : null;
+  return isWellFormed ? { domain, length: printedText.length, isRepaired: domain !== name } : null;
 }
 
 /** Returns the labels that name the owner, the main one first: "eu.acme.co.uk" gives acme, eu. */
 export function getOwnerLabels(domain) {
   const labels = domain.split('.').slice(0, -1);
-  if (labels.length > 1 && SECOND_LEVEL_DOMAINS.has(labels.at(-1))) labels.pop();
+  const isPublicSuffix = (label) => label.length <= 2 || SECOND_LEVEL_DOMAINS.has(label);
+  if (labels.length > 1 && /\...$/.test(domain) && isPublicSuffix(labels.at(-1))) labels.pop();
   return labels.filter((label) => label !== 'www').reverse();
 }

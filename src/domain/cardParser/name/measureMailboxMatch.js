@@ -5,15 +5,15 @@ import { ORGANIZATION_TYPES } from '../vocabularies/organizations.js';
 const MIN_FUZZY_LENGTH = 5;
 
 /** Returns the text in `mailbox` that spells `word`, with at most one edit in a long word. */
-export function findWordEcho(word, mailbox) {
+export function findWordMatch(word, mailbox) {
   if (word.length < 2) return null;
   if (mailbox.includes(word)) return word;
   if (word.length < MIN_FUZZY_LENGTH) return null;
   for (const length of [word.length, word.length + 1, word.length - 1]) {
     if (length < MIN_FUZZY_LENGTH) continue;
     const ends = [mailbox.slice(0, length), mailbox.slice(-length)];
-    const echo = ends.find((end) => distance(end, word) <= 1);
-    if (echo) return echo;
+    const match = ends.find((end) => distance(end, word) <= 1);
+    if (match) return match;
   }
   return null;
 }
@@ -40,19 +40,19 @@ function isAbbreviation(text, words) {
 }
 
 /** Returns from 0 to 1 how well the letters of an e-mail's local part match a name's words. */
-export function measureMailboxEcho(words, mailbox) {
+export function measureMailboxMatch(words, mailbox) {
   let remainder = mailbox;
   const otherWords = [];
   for (const word of [...words].sort((first, second) => second.length - first.length)) {
-    const echo = findWordEcho(word, remainder);
-    if (echo) remainder = remainder.replace(echo, '');
+    const match = findWordMatch(word, remainder);
+    if (match) remainder = remainder.replace(match, '');
     else otherWords.push(word);
   }
   const matchedLength = mailbox.length - remainder.length;
   const matchedCount = words.length - otherWords.length;
   const isExplained = isAbbreviation(remainder, otherWords);
 
-  // "balajitravels@" echoes a company's name.
+  // "balajitravels@" matches a company's name.
   if (matchedCount > 0 && remainder.length > 3 && ORGANIZATION_TYPES.has(remainder)) return 0.2;
   if (matchedCount >= 2 && (matchedLength >= 6 || isExplained)) return 1;
   if (matchedCount === 1 && isExplained) return remainder ? 0.95 : 0.8;

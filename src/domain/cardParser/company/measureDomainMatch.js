@@ -20,7 +20,7 @@ function isContraction(label, words) {
   return false;
 }
 
-function measureLabelEcho(words, label) {
+function measureLabelMatch(words, label) {
   const fullKey = words.join('');
   const mainWords = words.filter((word) => !CONNECTORS.has(word) && !COMPANY_SUFFIXES.has(word));
   const key = mainWords.join('');
@@ -43,6 +43,6 @@ function measureLabelEcho(words, label) {
 }
 
 /** Returns from 0 to 1 how well `words` match one of the card's domain labels. */
-export function measureDomainEcho(words, domainLabels) {
-  return Math.max(0, ...domainLabels.map((label) => measureLabelEcho(words, label)));
+export function measureDomainMatch(words, domainLabels) {
+  return Math.max(0, ...domainLabels.map((label) => measureLabelMatch(words, label)));
 }

@@ -1,0 +1,109 @@
+import {
+  ADDRESS_WORDS,
+  CJK_ADDRESS,
+  STREET_ENDING,
+  STREET_TYPES,
+} from '../vocabularies/addresses.js';
+import { listPhrases } from '../vocabularies/createVocabulary.js';
+import { CJK_ROLE, FREQUENT_ROLE, ROLES } from '../vocabularies/jobTitles.js';
+import {
+  CJK_DEPARTMENT,
+  CJK_ORGANIZATION,
+  DEPARTMENTS,
+  ORGANIZATION_TYPES,
+  SENTENCE_WORDS,
+} from '../vocabularies/organizations.js';
+import { COUNTRIES_BY_PLACE } from '../vocabularies/places.js';
+import {
+  isKnownName,
+  isOrganizationCompound,
+  isRoleWord,
+  isTitleWord,
+} from './vocabularyMatches.js';
+import { CJK_CHARACTER, getTextKey, splitWords } from './words.js';
+
+const EDGE_SYMBOLS =
+  /^[^\w\u00c0-\u1fff\u3005\u3041-\ud7af(@]+|[^\w\u00c0-\u1fff\u3005\u3041-\ud7af).!$+]+$/g;
+const CLOSING_QUOTES = { '"': '"', '«': '»' };
+// "C.E.O.", but not the initials of "G.M. Rao".
+const DOTTED_ABBREVIATION = /^(?:[A-Z]\. ?){1,3}[A-Z]\b(?!\.? ?[A-Z][A-Za-z]{2})/;
+const LANDMARK_START = /^(?:near|opp|opposite|behind)\b./i;
+
+/** Removes the symbols that icons and rules leave at either end of `text`. */
+function trimSymbols(text) {
+  const trimmedText = text
+    .replace(/ ?_+ ?/g, ' ')
+    .replace(EDGE_SYMBOLS, '')
+    .replace(/ [.!$+)]+$/, '');
+  const openingQuote = /^[^"«]* (["«])[^"»]+$/.exec(trimmedText)?.[1];
+  return openingQuote ? trimmedText + CLOSING_QUOTES[openingQuote] : trimmedText;
+}
+
+function hasEntry(phrases, vocabulary) {
+  return phrases.some((phrase) => vocabulary.has(phrase));
+}
+
+function isAddressText(text, words, places) {
+  if (/\d/.test(text)) {
+    return (
+      places.length > 0 ||
+      /\d{4}|\d\d-\d{3}|\d{3} \d{2}/.test(text) ||
+      words.some((word) => ADDRESS_WORDS.has(word) || STREET_ENDING.test(word))
+    );
+  }
+  if (words.length < 2) return false;
+  const lastWord = words.at(-1);
+  if (STREET_TYPES.has(lastWord)) return words.length > 2 || !words.every(isKnownName);
+  const isPlaceList = text.includes(',') && places.some((place) => place.endsWith(lastWord));
+  return isPlaceList || LANDMARK_START.test(text);
+}
+
+/** "Head" and "Lead" are roles beside a field of work, but not in "Head Office" or "Hilton Head". */
+function hasLeadRole(words) {
+  return (
+    (words.includes('head') || words.includes('lead')) &&
+    !words.includes('office') &&
+    words.some((word) => isTitleWord(word) || DEPARTMENTS.has(word))
+  );
+}
+
+function hasDottedRole(text) {
+  const abbreviation = DOTTED_ABBREVIATION.exec(text);
+  return abbreviation !== null && ROLES.has(getTextKey(abbreviation[0]));
+}
+
+/**
+ * Describes a piece of `line` by the vocabularies that its words belong to. `words` are folded, and
+ * `key` is their concatenation.
+ */
+export function createSegment(rawText, line, separator = '') {
+  const text = trimSymbols(rawText);
+  const words = splitWords(text);
+  const key = words.join('');
+  const phrases = listPhrases(words);
+  const places = phrases.filter((phrase) => COUNTRIES_BY_PLACE.has(phrase));
+  const isCjk = CJK_CHARACTER.test(text);
+  return {
+    line,
+    separator,
+    text,
+    words,
+    key,
+    isCjk,
+    places,
+    isAddress: isAddressText(text, words, places) || (isCjk && CJK_ADDRESS.test(text)),
+    isDepartment: hasEntry(phrases, DEPARTMENTS) || (isCjk && CJK_DEPARTMENT.test(key)),
+    isSentence: words.length > 1 && (hasEntry(words, SENTENCE_WORDS) || /[!?]|\.\.\./.test(text)),
+    hasRole:
+      FREQUENT_ROLE.test(key) ||
+      hasEntry(phrases, ROLES) ||
+      words.some(isRoleWord) ||
+      hasLeadRole(words) ||
+      hasDottedRole(text) ||
+      (isCjk && CJK_ROLE.test(key)),
+    hasOrganizationType:
+      hasEntry(phrases, ORGANIZATION_TYPES) ||
+      words.some(isOrganizationCompound) ||
+      (isCjk && CJK_ORGANIZATION.test(key)),
+  };
+}
