@@ -16,8 +16,8 @@ const session = new Session();
 let parseCardLines;
 
 beforeAll(async () => {
-  // Coverage omits inlined functions, which would make the counts depend on the compiler's timing.
-  setFlagsFromString('--no-turbo-inlining --no-maglev-inlining');
+  // Coverage omits optimized functions, which would make the counts depend on the compiler's timing.
+  setFlagsFromString('--no-opt --no-maglev');
   session.connect();
   await session.post('Profiler.enable');
   await session.post('Profiler.startPreciseCoverage', { callCount: true, detailed: true });
@@ -28,7 +28,7 @@ beforeAll(async () => {
 afterAll(async () => {
   await session.post('Profiler.stopPreciseCoverage');
   session.disconnect();
-  setFlagsFromString('--turbo-inlining --maglev-inlining');
+  setFlagsFromString('--opt');
 });
 
 async function countWork(texts) {
