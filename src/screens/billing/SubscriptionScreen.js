@@ -10,7 +10,7 @@ import { CurrentPlan } from './CurrentPlan';
 import { OfferList } from './OfferList';
 import { PurchaseActions } from './PurchaseActions';
 import { UsageMeters } from './UsageMeters';
-import { useActiveTier } from './useActiveTier';
+import { useActiveTier } from '../../hooks/useActiveTier';
 import { usePurchaseFlow } from './usePurchaseFlow';
 import { useSubscription } from './useSubscription';
 

@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { useToast } from '../../components/ToastProvider';
 import { OfferList } from './OfferList';
 import { PurchaseActions } from './PurchaseActions';
-import { useActiveTier } from './useActiveTier';
+import { useActiveTier } from '../../hooks/useActiveTier';
 import { usePurchaseFlow } from './usePurchaseFlow';
 
 /** Closes and calls `onUpgraded` when the tier rises, also through a purchase on another device. */

@@ -5,7 +5,7 @@ import { useAdapters } from '../../hooks/useAdapters';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useGetOffersQuery } from '../../store/billing/billingApi';
 import { purchaseOffer, restorePurchases } from '../../store/billing/purchaseThunks';
-import { useActiveTier } from './useActiveTier';
+import { useActiveTier } from '../../hooks/useActiveTier';
 
 /** The state of choosing, buying and restoring among the tiers for which `isTierOffered` is true. */
 export function usePurchaseFlow(isTierOffered) {

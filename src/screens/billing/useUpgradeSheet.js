@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 
-import { useActiveTier } from './useActiveTier';
+import { useActiveTier } from '../../hooks/useActiveTier';
 
 export const UpgradeSheetContext = createContext(null);
 

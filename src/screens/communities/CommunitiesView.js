@@ -8,7 +8,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { useListCommunitiesInfiniteQuery } from '../../store/communities/communitiesApi';
 import { CommunityCard } from './CommunityCard';
-import { PagedList } from './PagedList';
+import { PagedList } from '../../components/PagedList';
 import { SectorFilter } from './SectorFilter';
 import { useJoinedCommunities } from './useJoinedCommunities';
 

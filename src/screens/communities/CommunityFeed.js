@@ -13,7 +13,7 @@ import {
 import { selectRecordsById } from '../../store/recordSelectors';
 import { SPACING } from '../../theme/tokens';
 import { CommunityCard } from './CommunityCard';
-import { PagedList } from './PagedList';
+import { PagedList } from '../../components/PagedList';
 import { PostCard } from './PostCard';
 import { usePostMenu } from './usePostMenu';
 

@@ -9,7 +9,7 @@ import {
   useListCommunityMembersInfiniteQuery,
 } from '../../store/communities/communitiesApi';
 import { selectUserId } from '../../store/session/sessionSlice';
-import { PagedList } from './PagedList';
+import { PagedList } from '../../components/PagedList';
 import { PersonRow } from './PersonRow';
 import { useConfirmedMutation } from './useConfirmedMutation';
 

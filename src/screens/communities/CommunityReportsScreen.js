@@ -14,7 +14,7 @@ import {
   useRemoveCommunityPostMutation,
 } from '../../store/communities/communitiesApi';
 import { SPACING } from '../../theme/tokens';
-import { PagedList } from './PagedList';
+import { PagedList } from '../../components/PagedList';
 import { PostCard } from './PostCard';
 import { useConfirmedMutation } from './useConfirmedMutation';
 import { usePostMenu } from './usePostMenu';

@@ -9,7 +9,7 @@ import { FormSelectField, FormTextField } from '../../components/FormFields';
 import { useSectorOptions } from '../../hooks/useFieldOptions';
 import { useCreateCommunityMutation } from '../../store/communities/communitiesApi';
 import { selectUser } from '../../store/session/sessionSlice';
-import { CreationScreen } from './CreationScreen';
+import { CreationScreen } from '../../components/CreationScreen';
 
 export function CreateCommunityScreen({ navigation, route }) {
   const { t } = useTranslation('communities');

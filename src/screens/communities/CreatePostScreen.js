@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { FormTextField } from '../../components/FormFields';
 import { useCreateCommunityPostMutation } from '../../store/communities/communitiesApi';
-import { CreationScreen } from './CreationScreen';
+import { CreationScreen } from '../../components/CreationScreen';
 
 export function CreatePostScreen({ navigation, route }) {
   const { t } = useTranslation('communities');

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { FormTextField } from '../../components/FormFields';
 import { SPACING } from '../../theme/tokens';
-import { ListField } from './ListField';
+import { ListField } from '../../components/ListField';
 
 const FIELDS = [
   { name: 'fullName', kind: 'name', labelKey: 'fields.fullName' },

@@ -1,6 +1,5 @@
 import { CRM_NAMES } from '@metwell/core/crm/providers';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,14 +10,12 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { SwitchRow } from '../../components/SwitchRow';
+import { VirtualList } from '../../components/VirtualList';
 import { FORM_MAX_WIDTH, SPACING } from '../../theme/tokens';
 import { ExportFooter } from './ExportFooter';
 import { ExportProgress } from './ExportProgress';
 import { ExportRow } from './ExportRow';
 import { useCrmExport } from './useCrmExport';
-
-// Failures move to the top, where they must come into view.
-const SCROLL_ANCHORING = { disabled: true };
 
 function ContactResult({ contact, crmExport }) {
   const navigation = useNavigation();
@@ -88,12 +85,11 @@ export function ExportSelection({ link, contactIds, linkPicker }) {
       maxWidth={FORM_MAX_WIDTH}
       footer={<ExportFooter exportState={exportState} />}
     >
-      <FlashList
+      <VirtualList
         data={rows}
         keyExtractor={({ contact }) => contact.id}
         renderItem={({ item }) => <ContactResult {...item} />}
         ListHeaderComponent={header}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
         contentContainerStyle={styles.content}
       />
     </Screen>

@@ -13,7 +13,7 @@ import { Text } from '../../components/Text';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { downloadAccountContacts } from '../../store/crm/crmThunks';
 import { FORM_MAX_WIDTH, SPACING } from '../../theme/tokens';
-import { useActiveTier } from '../billing/useActiveTier';
+import { useActiveTier } from '../../hooks/useActiveTier';
 import { CrmList } from './CrmList';
 import { ProviderRow } from './ProviderRow';
 

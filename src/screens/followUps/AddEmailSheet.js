@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { FormTextField } from '../../components/FormFields';
 import { saveChanges } from '../../store/sync/syncThunks';
 import { updateRecord } from '../../sync/changes';
-import { FormSheet } from './FormSheet';
+import { FormSheet } from '../../components/FormSheet';
 
 const resolver = zodResolver(z.object({ email: emailSchema }));
 

@@ -12,7 +12,7 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { saveChanges } from '../../store/sync/syncThunks';
 import { createId, updateRecord } from '../../sync/changes';
 import { createInteractionChanges } from '../../sync/createInteractionChanges';
-import { FormSheet } from './FormSheet';
+import { FormSheet } from '../../components/FormSheet';
 
 /** Edits the topic and next step of `meeting`, or adds a meeting. `onSaved` receives its id. */
 export function MeetingSheet({ contact, meeting, onSaved, onClose }) {

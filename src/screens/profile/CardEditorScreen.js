@@ -19,7 +19,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { saveCardEdit, selectCardOwner } from '../../store/account/ownCard';
 import { FORM_MAX_WIDTH, SPACING } from '../../theme/tokens';
-import { ListField } from '../contactForm/ListField';
+import { ListField } from '../../components/ListField';
 import { CardAddresses } from './CardAddresses';
 import { CardFace } from './CardFace';
 import { CardStyleFields } from './CardStyleFields';

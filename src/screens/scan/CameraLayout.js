@@ -15,7 +15,7 @@ import { DARK_COLORS, SPACING } from '../../theme/tokens';
 import { CameraControls } from './CameraControls';
 import { CameraOverlay } from './CameraOverlay';
 import { CameraUnavailable } from './CameraUnavailable';
-import { useCameraPermission } from './useCameraPermission';
+import { useCameraPermission } from '../../hooks/useCameraPermission';
 import { useCardCapture } from './useCardCapture';
 import { useScript } from './useScript';
 

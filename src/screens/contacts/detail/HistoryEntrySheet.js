@@ -20,7 +20,7 @@ import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useUndoableSave } from '../../../hooks/useUndoableSave';
 import { createHistoryChanges } from '../../../store/contacts/contactChanges';
 import { saveChanges } from '../../../store/sync/syncThunks';
-import { FormSheet } from '../../followUps/FormSheet';
+import { FormSheet } from '../../../components/FormSheet';
 import { EventField } from '../EventField';
 
 const resolver = zodResolver(interactionSchema);

@@ -13,7 +13,7 @@ import { selectGroups } from '../../../store/recordSelectors';
 import { saveChanges } from '../../../store/sync/syncThunks';
 import { createRecord, updateRecord } from '../../../sync/changes';
 import { SPACING } from '../../../theme/tokens';
-import { FormSheet } from '../../followUps/FormSheet';
+import { FormSheet } from '../../../components/FormSheet';
 import { GroupIcon } from './GroupIcon';
 
 function ChoiceGrid({ label, options, field, getLabel, renderOption }) {

@@ -11,7 +11,7 @@ import { SPACING } from '../../../theme/tokens';
 import { ContactRow } from './ContactRow';
 import { ListSectionHeader } from './ListSectionHeader';
 import { SelectionBar } from './SelectionBar';
-import { VirtualList } from './VirtualList';
+import { VirtualList } from '../../../components/VirtualList';
 
 const getItemKey = ({ key }) => key;
 const getItemType = ({ section }) => (section ? 'section' : 'row');

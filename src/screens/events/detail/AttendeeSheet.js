@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import sortBy from 'lodash/sortBy';
 import xor from 'lodash/xor';
 import { useMemo, useState } from 'react';
@@ -9,6 +8,7 @@ import { Button } from '../../../components/Button';
 import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
+import { VirtualList } from '../../../components/VirtualList';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { saveAttendance, selectAttendance } from '../../../store/events/schedule';
 import { selectContactsById } from '../../../store/recordSelectors';
@@ -64,12 +64,11 @@ export function AttendeeSheet({ eventId, onClose }) {
       onClose={onClose}
     >
       <SearchField value={query} onChangeText={setQuery} placeholder={t('attendees.search')} />
-      <FlashList
+      <VirtualList
         data={contacts}
         keyExtractor={(contact) => contact.id}
         renderItem={renderContact}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <Text color="textSecondary" align="center">
             {t(query ? 'states.noMatches' : 'attendees.noContacts')}

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { searchEvents, selectLatestSearch } from '../../../store/events/eventSearch';
 import { createId } from '../../../sync/changes';
-import { useActiveTier } from '../../billing/useActiveTier';
+import { useActiveTier } from '../../../hooks/useActiveTier';
 import { useUpgradeSheet } from '../../billing/useUpgradeSheet';
 
 /**

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { FormTextField } from '../../../components/FormFields';
 import { useCreateUpdatePostMutation } from '../../../store/messages/membersApi';
-import { CreationScreen } from '../../communities/CreationScreen';
+import { CreationScreen } from '../../../components/CreationScreen';
 
 export function NewUpdateScreen({ navigation }) {
   const { t } = useTranslation('messages');

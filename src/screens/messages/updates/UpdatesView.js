@@ -8,7 +8,7 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { useListMemberUpdatesInfiniteQuery } from '../../../store/messages/membersApi';
 import { SPACING } from '../../../theme/tokens';
-import { PagedList } from '../../communities/PagedList';
+import { PagedList } from '../../../components/PagedList';
 import { UpdateCard } from './UpdateCard';
 
 const SKELETON_HEIGHT = 132;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
-import { useActiveTier } from '../../billing/useActiveTier';
+import { useActiveTier } from '../../../hooks/useActiveTier';
 import { useOpenReports } from '../../reports/useOpenReports';
 
 export function ReportsCard() {

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner, OfflineBanner } from '../../../components/Banner';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { ListSkeleton } from '../../../components/Skeleton';
+import { VirtualList } from '../../../components/VirtualList';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useFormatters } from '../../../hooks/useFormatters';
 import {
@@ -55,10 +55,9 @@ export function SuggestionList({ bridges, header }) {
   );
 
   return (
-    <FlashList
+    <VirtualList
       data={itemsByKind[selectedKind]}
       keyExtractor={(item) => item.id ?? item.contactId}
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => (
         <View style={styles.padded}>
           <SuggestionRow suggestion={buildSuggestion(item)} onDismiss={dismissSuggestion} />

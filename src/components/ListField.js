@@ -1,9 +1,9 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useValidationMessage } from '../../components/FormFields';
-import { IconButton } from '../../components/IconButton';
-import { TextField } from '../../components/TextField';
+import { useValidationMessage } from './FormFields';
+import { IconButton } from './IconButton';
+import { TextField } from './TextField';
 
 /** One text field for each item of a list. The first row adds a row, and each later row removes itself. */
 export function ListField({ control, name, kind, label, addLabel, trailing }) {

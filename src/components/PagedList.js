@@ -1,17 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import uniqBy from 'lodash/uniqBy';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorBanner } from '../../components/Banner';
-import { ErrorState } from '../../components/ErrorState';
-import { ListSkeleton } from '../../components/Skeleton';
-import { useBottomInset } from '../../hooks/useBottomInset';
-import { SPACING } from '../../theme/tokens';
-
-// New items belong at the top, in view. FlashList would otherwise scroll to keep the old ones.
-const CONTENT_POSITION = { disabled: true };
+import { ErrorBanner } from './Banner';
+import { ErrorState } from './ErrorState';
+import { ListSkeleton } from './Skeleton';
+import { VirtualList } from './VirtualList';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { SPACING } from '../theme/tokens';
 
 /**
  * The pages of an infinite `query`, with its loading, empty, offline and error states. `onRefresh`
@@ -58,7 +55,7 @@ export function PagedList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
@@ -80,7 +77,6 @@ export function PagedList({
       refreshing={isRefreshing}
       onRefresh={handleRefresh}
       onEndReached={() => hasNextPage && !isFetching && !error && query.fetchNextPage()}
-      maintainVisibleContentPosition={CONTENT_POSITION}
       contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom: bottomInset }}
     />
   );

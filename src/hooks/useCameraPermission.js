@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { useAdapters } from '../../hooks/useAdapters';
+import { useAdapters } from './useAdapters';
 
 /**
  * Asks for the camera on first use, and checks again when the user returns from Settings.

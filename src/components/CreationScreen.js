@@ -2,15 +2,15 @@ import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorBanner, OfflineBanner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { useAdapters } from '../../hooks/useAdapters';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
-import { createId } from '../../sync/changes';
-import { FORM_MAX_WIDTH } from '../../theme/tokens';
+import { ErrorBanner, OfflineBanner } from './Banner';
+import { Button } from './Button';
+import { Screen } from './Screen';
+import { Text } from './Text';
+import { useAdapters } from '../hooks/useAdapters';
+import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useDiscardPrompt } from '../hooks/useDiscardPrompt';
+import { createId } from '../sync/changes';
+import { FORM_MAX_WIDTH } from '../theme/tokens';
 
 /** A form that creates a server document. `onCreate(values, id)` gets the same id on every retry. */
 export function CreationScreen({
