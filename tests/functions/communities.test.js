@@ -2,7 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { deleteCommunityData } from '../../functions/src/services/communities/deleteCommunityData.js';
 import { exportCommunityData } from '../../functions/src/services/communities/exportCommunityData.js';
+import { BAN_LIMIT } from '../../functions/src/services/communities/memberships.js';
+import { consumeRateLimit } from '../../functions/src/services/rateLimits.js';
 import { createTestServer, matchRefusal } from '../support/functions.js';
+
+jest.mock('firebase-functions/logger');
 
 let timestamp = Date.parse('2027-02-16T09:00:00Z');
 let moderator;
@@ -111,6 +115,25 @@ describe('membership', () => {
 
     expect(await readCommunity()).toBeUndefined();
     expect(await readSubcollection('posts')).toEqual([]);
+  });
+
+  test('the last member’s retry finishes an interrupted deletion', async () => {
+    await createPost(member, 'post-1');
+    await callAs(member, 'leaveCommunity');
+    jest.spyOn(server.firestore, 'recursiveDelete').mockRejectedValueOnce(new Error('Interrupted'));
+    await expect(callAs(moderator, 'leaveCommunity')).rejects.toEqual(matchRefusal('unexpected'));
+
+    await callAs(moderator, 'leaveCommunity');
+
+    expect(await readSubcollection('posts')).toEqual([]);
+  });
+
+  test('removing members is refused past the daily limit', async () => {
+    await consumeRateLimit(server.dependencies, BAN_LIMIT, moderator.id, BAN_LIMIT.maxCount);
+
+    await expect(callAs(moderator, 'banCommunityMember', { userId: member.id })).rejects.toEqual(
+      matchRefusal('rateLimited'),
+    );
   });
 
   test('a removed member cannot rejoin', async () => {

@@ -213,6 +213,14 @@ describe('SMTP failures', () => {
     expect(await readMail(recipient)).toHaveLength(1);
   });
 
+  test('a sign-in mail that cannot be sent gets the general error', async () => {
+    const sendMail = () => server.callFunction('requestSignInCode', { email: recipient });
+
+    expect(await sendThroughFailingServer({}, { isListening: false, sendMail })).toEqual(
+      matchRefusal('unexpected'),
+    );
+  });
+
   test('a mail is not sent again after the connection broke during DATA', async () => {
     const refusal = await sendThroughFailingServer({
       onData(stream) {

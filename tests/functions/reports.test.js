@@ -1,8 +1,11 @@
 import { LANGUAGES } from '@metwell/core/languages';
+import { MAX_REPORT_CONTACTS } from '@metwell/core/reports/reportOptions';
+import times from 'lodash/times.js';
 
 import { generateNetworkRecords } from '../../dev/demo/generateNetworkRecords.js';
 import { writeRecords } from '../../functions/src/services/records.js';
 import { REPORT_STRINGS } from '../../functions/src/services/reports/locales/index.js';
+import { countDocumentReads } from '../support/countDocumentReads.js';
 import { createTestServer, matchRefusal } from '../support/functions.js';
 import { inspectPdf, readOfficeParts, readReportText } from '../support/readReportFile.js';
 
@@ -201,6 +204,21 @@ describe('refusals', () => {
     await expect(generateReport({}, await server.createUser(fields))).rejects.toEqual(
       matchRefusal('paidTierRequired'),
     );
+  });
+
+  test('too many contacts, before they are read', async () => {
+    const caller = await server.createUser({ tier: 'professional' });
+    const contacts = times(MAX_REPORT_CONTACTS + 1, (index) => ({
+      id: `contact-${index}`,
+      fullName: 'Amara',
+    }));
+    await server.seedRecords(caller, { contacts });
+
+    const readCount = await countDocumentReads(() =>
+      expect(generateReport({}, caller)).rejects.toEqual(matchRefusal('reportTooLarge')),
+    );
+
+    expect(readCount).toBeLessThan(10);
   });
 
   test('a scope without contacts', async () => {

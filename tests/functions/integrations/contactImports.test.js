@@ -69,6 +69,12 @@ describe.each(IMPORT_PROVIDERS)('%s', (provider) => {
     expect(contacts.map(({ phones }) => phones[0])).toEqual(people.map(({ phone }) => phone));
   });
 
+  test('an address book that does not fit a response is refused', async () => {
+    const people = Array(3).fill({ name: 'x'.repeat(10_000_000) });
+
+    await expect(downloadContacts(people)).rejects.toEqual(matchRefusal('addressBookTooLarge'));
+  });
+
   test('a persistent rate limit is reported', async () => {
     await expect(downloadContacts([], Array(4).fill('rateLimited'))).rejects.toEqual(
       matchRefusal('providerUnavailable'),

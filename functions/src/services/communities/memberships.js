@@ -12,7 +12,7 @@ import {
 
 const CREATION_LIMIT = { name: 'createCommunity', maxCount: 20, windowSeconds: 86_400 };
 const JOIN_LIMIT = { name: 'joinCommunity', maxCount: 200, windowSeconds: 3_600 };
-const BAN_LIMIT = { name: 'banCommunityMember', maxCount: 1_000, windowSeconds: 86_400 };
+export const BAN_LIMIT = { name: 'banCommunityMember', maxCount: 1_000, windowSeconds: 86_400 };
 
 /** Performs its transaction's last read, so the caller writes after it. */
 async function addMember(dependencies, transaction, references, user) {
@@ -38,10 +38,10 @@ async function addMember(dependencies, transaction, references, user) {
   });
 }
 
-/** Returns true when `userId` was the last member, and the community is deleted with them. */
+/** The community's document is deleted with its last member. */
 async function deleteMember(dependencies, transaction, references, userId) {
   const member = await transaction.get(references.members.doc(userId));
-  if (!member.exists) return false;
+  if (!member.exists) return;
   const { moderatorId, memberCount } = await readCommunity(transaction, references);
   const earliestMembers = await transaction.get(references.members.orderBy('joinedAt').limit(2));
   const successor = earliestMembers.docs.find(({ id }) => id !== userId);
@@ -52,13 +52,12 @@ async function deleteMember(dependencies, transaction, references, userId) {
   });
   if (!successor) {
     transaction.delete(references.community);
-    return true;
+    return;
   }
   transaction.update(references.community, {
     memberCount: memberCount - 1,
     moderatorId: moderatorId === userId ? successor.id : moderatorId,
   });
-  return false;
 }
 
 /** The client chooses `communityId`, so a retry creates no second community. */
@@ -104,10 +103,12 @@ export async function joinCommunity(dependencies, user, { communityId }) {
 /** A leaving moderator is succeeded by the member with the earliest `joinedAt`. */
 export async function leaveCommunity(dependencies, user, { communityId }) {
   const references = getCommunityReferences(dependencies, communityId);
-  const isCommunityDeleted = await dependencies.firestore.runTransaction((transaction) =>
+  await dependencies.firestore.runTransaction((transaction) =>
     deleteMember(dependencies, transaction, references, user.id),
   );
-  if (isCommunityDeleted) await dependencies.firestore.recursiveDelete(references.community);
+  // Read again, so that a retry finishes an interrupted deletion.
+  if ((await references.community.get()).exists) return;
+  await dependencies.firestore.recursiveDelete(references.community);
 }
 
 /** Also bans an author who left before the moderator saw their post. */

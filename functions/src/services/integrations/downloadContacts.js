@@ -8,6 +8,13 @@ import { getProviderConfig } from './providerConfigs.js';
 
 // The most that a Google account can hold.
 const MAX_CONTACT_COUNT = 25_000;
+// A function's response can have 32 MB.
+const MAX_RESPONSE_BYTES = 30_000_000;
+
+function createSizeError(maxCount) {
+  const message = `Only ${maxCount} contacts of the account fit one import`;
+  return new ServiceError('out-of-range', 'addressBookTooLarge', message, { maxCount });
+}
 
 function throwServiceError(error) {
   if (!(error instanceof ProviderError)) throw error;
@@ -25,6 +32,7 @@ export async function downloadContacts(dependencies, { userId, provider, ticket 
   );
 
   const contacts = [];
+  let byteCount = 0;
   let cursor;
   const fetchPage = () =>
     importProviders[provider].fetchPage({
@@ -34,14 +42,11 @@ export async function downloadContacts(dependencies, { userId, provider, ticket 
     });
   do {
     const page = await retryTransientErrors(fetchPage, dependencies.sleep).catch(throwServiceError);
+    byteCount += Buffer.byteLength(JSON.stringify(page.contacts));
+    if (byteCount > MAX_RESPONSE_BYTES) throw createSizeError(contacts.length);
     contacts.push(...page.contacts);
+    if (contacts.length > MAX_CONTACT_COUNT) throw createSizeError(MAX_CONTACT_COUNT);
     cursor = page.nextCursor;
-    if (contacts.length > MAX_CONTACT_COUNT) {
-      const message = `The account has more than ${MAX_CONTACT_COUNT} contacts`;
-      throw new ServiceError('out-of-range', 'addressBookTooLarge', message, {
-        maxCount: MAX_CONTACT_COUNT,
-      });
-    }
   } while (cursor);
   return { contacts };
 }

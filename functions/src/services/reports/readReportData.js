@@ -4,23 +4,13 @@ import map from 'lodash/map.js';
 import uniq from 'lodash/uniq.js';
 
 import { readUserEvents } from '../events/readUserEvents.js';
-import { readRecords, readRecordsByField, readRecordsById } from '../records.js';
+import {
+  getRecordCollection,
+  readRecords,
+  readRecordsByField,
+  readRecordsById,
+} from '../records.js';
 import { ServiceError } from '../ServiceError.js';
-
-/** An event's contacts include those who were first met elsewhere and met there again. */
-async function readScopeContacts(dependencies, userId, scope) {
-  const readInScope = (collection, field) =>
-    readRecordsByField(dependencies, userId, collection, field, [scope.id]);
-  if (scope.kind === 'all') return readRecords(dependencies, userId, 'contacts');
-  if (scope.kind === 'group') return readInScope('contacts', 'groupId');
-
-  const [contacts, meetings] = await Promise.all([
-    readInScope('contacts', 'eventId'),
-    readInScope('interactions', 'eventId'),
-  ]);
-  const otherIds = difference(uniq(map(meetings, 'contactId')), map(contacts, 'id'));
-  return [...contacts, ...(await readRecordsById(dependencies, userId, 'contacts', otherIds))];
-}
 
 function assertContactCount(count) {
   if (count === 0) {
@@ -33,6 +23,29 @@ function assertContactCount(count) {
       `The scope has ${count} contacts; the limit is ${MAX_REPORT_CONTACTS}`,
     );
   }
+}
+
+/** Counts first, so that an oversized address book is refused without being loaded. */
+async function readAllContacts(dependencies, userId) {
+  // Ordering by a field excludes the tombstones, which lack it.
+  const liveContacts = getRecordCollection(dependencies, userId, 'contacts').orderBy('fullName');
+  assertContactCount((await liveContacts.count().get()).data().count);
+  return readRecords(dependencies, userId, 'contacts');
+}
+
+/** An event's contacts include those who were first met elsewhere and met there again. */
+async function readScopeContacts(dependencies, userId, scope) {
+  const readInScope = (collection, field) =>
+    readRecordsByField(dependencies, userId, collection, field, [scope.id]);
+  if (scope.kind === 'all') return readAllContacts(dependencies, userId);
+  if (scope.kind === 'group') return readInScope('contacts', 'groupId');
+
+  const [contacts, meetings] = await Promise.all([
+    readInScope('contacts', 'eventId'),
+    readInScope('interactions', 'eventId'),
+  ]);
+  const otherIds = difference(uniq(map(meetings, 'contactId')), map(contacts, 'id'));
+  return [...contacts, ...(await readRecordsById(dependencies, userId, 'contacts', otherIds))];
 }
 
 /** Reads the contacts of `scope` with their history, and the groups and events that they refer to. */

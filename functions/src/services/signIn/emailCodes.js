@@ -29,6 +29,12 @@ function getCodeReference(dependencies, { purpose, email }) {
     .doc(computeHash(dependencies, purpose, email));
 }
 
+/** The app's text for `mailServiceUnavailable` suggests the mail app, which cannot send a code. */
+function throwCodeMailError(error) {
+  if (error.reason !== 'mailServiceUnavailable') throw error;
+  throw new ServiceError('internal', 'unexpected', error.message);
+}
+
 /** Mails a new code, which replaces any earlier code for the same `purpose` and `email`. */
 export async function sendEmailCode(dependencies, { purpose, email, locale, clientAddress }) {
   await consumeRateLimit(dependencies, CLIENT_LIMIT, clientAddress);
@@ -41,7 +47,9 @@ export async function sendEmailCode(dependencies, { purpose, email, locale, clie
     attemptCount: 0,
     expiresAt: new Date(dependencies.getCurrentTime().getTime() + CODE_LIFETIME_MINUTES * 60_000),
   });
-  await dependencies.mailer.sendMail({ to: email, ...renderCodeMail({ code, locale }) });
+  await dependencies.mailer
+    .sendMail({ to: email, ...renderCodeMail({ code, locale }) })
+    .catch(throwCodeMailError);
 }
 
 /** Uses the code up. A wrong, expired, used or exhausted code is refused as `invalidCode`. */
