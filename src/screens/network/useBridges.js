@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { useSelector } from 'react-redux';
 
-import { createTimeSlicer } from '../../domain/network/createTimeSlicer';
+import { createTimeSlicer } from '../../domain/scheduling/createTimeSlicer';
 import { selectDismissedSuggestions } from '../../store/network/networkSelectors';
 
 /**
