@@ -1,19 +1,34 @@
 import { CameraView } from 'expo-camera';
-import { useImperativeHandle, useRef } from 'react';
+import pTimeout from 'p-timeout';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
+import { getBarcodePayload } from './getBarcodePayload';
+
+const READY_TIMEOUT_MS = 5_000;
 const SCANNER_SETTINGS = { barcodeTypes: ['qr', 'pdf417', 'datamatrix', 'aztec'] };
 
 // On desktop expo-camera would download its decoder from a CDN. There the recognizer reads the
 // codes in the captured frame.
 const HAS_LIVE_SCANNER = Platform.OS !== 'web';
 
+function createDeferred() {
+  const deferred = {};
+  deferred.promise = new Promise((resolve) => {
+    deferred.resolve = resolve;
+  });
+  return deferred;
+}
+
 /** Fills its parent. `ref.captureImage()` resolves to a temporary image's URI; `onCode` receives payloads. */
 export function CameraPreview({ ref, isTorchOn = false, onCode, onError }) {
   const cameraRef = useRef(null);
+  const [readiness] = useState(createDeferred);
 
   useImperativeHandle(ref, () => ({
     async captureImage() {
+      // Before `onCameraReady`, `takePictureAsync` can reject on iOS and never settle on Android.
+      await pTimeout(readiness.promise, { milliseconds: READY_TIMEOUT_MS });
       const { uri } = await cameraRef.current.takePictureAsync({
         quality: 0.9,
         shutterSound: false,
@@ -24,8 +39,7 @@ export function CameraPreview({ ref, isTorchOn = false, onCode, onError }) {
 
   const scannerProps = HAS_LIVE_SCANNER && {
     barcodeScannerSettings: SCANNER_SETTINGS,
-    // On Android `data` is only the display value, such as a vCard's name.
-    onBarcodeScanned: ({ raw, data }) => onCode?.(raw ?? data),
+    onBarcodeScanned: (barcode) => onCode?.(getBarcodePayload(barcode)),
   };
 
   return (
@@ -34,6 +48,7 @@ export function CameraPreview({ ref, isTorchOn = false, onCode, onError }) {
       style={StyleSheet.absoluteFill}
       facing="back"
       enableTorch={isTorchOn}
+      onCameraReady={readiness.resolve}
       onMountError={onError}
       {...scannerProps}
     />

@@ -1,6 +1,9 @@
 import TextRecognition, { TextRecognitionScript } from '@react-native-ml-kit/text-recognition';
 import { scanFromURLAsync } from 'expo-camera';
 
+import { convertMlKitBlocks } from '../domain/cardImages/convertMlKitBlocks';
+import { getBarcodePayload } from './getBarcodePayload';
+
 const ML_KIT_SCRIPTS = {
   latin: TextRecognitionScript.LATIN,
   chinese: TextRecognitionScript.CHINESE,
@@ -11,14 +14,14 @@ const ML_KIT_SCRIPTS = {
 
 async function readLines(imageUri, script) {
   const { blocks } = await TextRecognition.recognize(imageUri, ML_KIT_SCRIPTS[script]);
-  return blocks.flatMap((block) => block.lines).map(({ text, frame }) => ({ text, frame }));
+  return convertMlKitBlocks(blocks);
 }
 
 async function readCodes(imageUri) {
   // The barcode scanner rejects on Android devices without Google Play services,
   // where the bundled text models still work.
   const barcodes = await scanFromURLAsync(imageUri, ['qr']).catch(() => []);
-  return barcodes.map((barcode) => barcode.data);
+  return barcodes.map(getBarcodePayload);
 }
 
 /** On-device recognition with ML Kit's bundled models, which read one script per call. */
