@@ -2,14 +2,25 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+async function readAndDeleteFile(file) {
+  try {
+    return await file.bytes();
+  } finally {
+    file.delete();
+  }
+}
+
 export const files = {
-  /** Opens the system file picker. Resolves to `{ name, size, readBytes }`, or null if cancelled. */
+  /**
+   * Opens the system file picker. Resolves to `{ name, size, readBytes }`, or null if cancelled.
+   * `readBytes` works once, because it deletes the picker's copy of the file.
+   */
   async pickFile() {
     // No type filter: Android providers report CSV and vCard files under many MIME types.
-    const { canceled, assets } = await getDocumentAsync();
+    const { canceled, assets } = await getDocumentAsync({ copyToCacheDirectory: true });
     if (canceled) return null;
     const file = new File(assets[0].uri);
-    return { name: assets[0].name, size: file.size, readBytes: () => file.bytes() };
+    return { name: assets[0].name, size: file.size, readBytes: () => readAndDeleteFile(file) };
   },
 
   /** Writes `text` or `base64` to a cache file and opens the system share sheet. */

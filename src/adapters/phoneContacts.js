@@ -21,10 +21,13 @@ export const phoneContacts = {
     }));
   },
 
-  /** Opens the system's new-contact form, prefilled. Resolves to whether the user saved it. */
-  addContact({ fullName, title, company, emails, phones, website }) {
+  /**
+   * Opens the system's new-contact form, prefilled. Resolves to whether the user saved it.
+   * Without `cancelLabel`, the cancel button on iOS is in English.
+   */
+  addContact({ fullName, title, company, emails, phones, website }, { cancelLabel } = {}) {
     const [givenName, ...familyNames] = fullName.split(' ');
-    return Contact.presentCreateForm({
+    const contact = {
       givenName,
       familyName: familyNames.join(' '),
       jobTitle: title,
@@ -32,6 +35,7 @@ export const phoneContacts = {
       emails: emails.map((address) => ({ label: 'work', address })),
       phones: phones.map((number) => ({ label: 'work', number })),
       urlAddresses: website ? [{ label: 'work', url: website }] : [],
-    });
+    };
+    return Contact.presentCreateForm(contact, { cancelButtonTitle: cancelLabel });
   },
 };
