@@ -30,8 +30,8 @@ async function seedOnFirstStart() {
 
 function printInstructions({ servicesUrl, lanAddress }) {
   const phoneHelp = lanAddress
-    ? 'scan the code below. Anyone on this network can reach the emulators.'
-    : 'press i or a for a simulator; for a real phone, run `npm run dev -- --lan`';
+    ? 'scan the code below (press s first for a development build). Anyone on this network can reach the emulators.'
+    : 'press i for the iOS simulator; for Android or a real phone, run `npm run dev -- --lan`';
   console.log(`
 Metwell is running. Ctrl-C stops it and keeps its data in ${DATA_DIRECTORY}.
 

@@ -21,7 +21,8 @@ const resumeSync =
   (dispatch, getState, { firebase, session }) => {
     if (!session.userId) return;
     session.syncEngine?.scheduleSync();
-    reconnectListeners(firebase).catch(console.error);
+    // It rejects only if the app is stopped meanwhile.
+    reconnectListeners(firebase).catch(() => {});
   };
 
 const handleConnectionChange = (isConnected) => (dispatch, getState) => {

@@ -72,6 +72,9 @@ export function createSyncEngine({
     save: (changes, blockedReason) =>
       writeOperations({ saved: buildOperations(changes, blockedReason) }),
     saveUndoable,
+    /** Saves `changes` in place of blocked operations. */
+    replaceOperations: (removed, changes) =>
+      writeOperations({ saved: buildOperations(changes), removed }),
     /** Replaces or drops blocked operations. */
     writeOperations,
     /** Uploads and then downloads, in the background. */

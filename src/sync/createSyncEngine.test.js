@@ -105,6 +105,42 @@ test('storage in a newer format is not opened', async () => {
   await expect(startDevice(storage)).rejects.toMatchObject({ reason: 'appOutdated' });
 });
 
+test('no stored value exceeds the 2 MB that Android can read', async () => {
+  device.network = 'disconnected';
+
+  await device.save(times(200, () => createRecord('contacts', { notes: '語'.repeat(20_000) })));
+
+  const byteCounts = [...device.storage.entries.values()].map((value) => Buffer.byteLength(value));
+  expect(Math.max(...byteCounts)).toBeLessThan(2_000_000);
+});
+
+test('a refused scan does not hold back other scans of the same event', async () => {
+  server.isRefused = ({ fullName }) => fullName === 'Jonas';
+  const attendance = createRecord('attendance', { id: 'expo', status: 'attended' });
+
+  await saveAndSync(device, [createContact('Jonas'), attendance]);
+  await saveAndSync(device, [createContact('Marta'), attendance]);
+
+  expect(listNames(server)).toEqual(['Marta']);
+});
+
+test('all queued edits of a deleted contact are reported together', async () => {
+  const [contact] = await saveAndSync(device, [createContact('Amara')]);
+  device.network = 'disconnected';
+  await device.save([updateRecord('contacts', contact, { title: 'CTO' })]);
+  await expect(device.synchronize()).rejects.toMatchObject({ reason: 'unreachable' });
+  await device.save([updateRecord('contacts', contact, { company: 'Solvia' })]);
+  await saveAndSync(await startDevice(), [deleteRecord('contacts', contact)]);
+
+  device.network = 'connected';
+  await device.synchronize();
+
+  expect(device.getOperations().map(({ blockedReason }) => blockedReason)).toEqual([
+    'contactDeleted',
+    'contactDeleted',
+  ]);
+});
+
 describe('a refused operation', () => {
   beforeEach(async () => {
     server.isRefused = ({ fullName }) => fullName === 'Jonas';

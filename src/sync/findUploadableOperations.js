@@ -1,4 +1,4 @@
-import { getContactKey, getRecordKey } from './changes';
+import { getContactKey, getRecordKey, isContactCreation } from './changes';
 
 /** A contact and its children are ordered as one unit. */
 function getOrderingKey(change) {
@@ -6,9 +6,13 @@ function getOrderingKey(change) {
 }
 
 function getBlockingKeys({ changes, blockedReason }) {
-  // An unsaved scan can wait for days, so the group and attendance that it also creates stay free.
-  const blocking =
-    blockedReason === 'scanLimit' ? changes.filter(({ contactId }) => contactId) : changes;
+  // Later edits of a deleted contact must reach the server to be blocked and restored with this one.
+  if (blockedReason === 'contactDeleted') return [];
+  // A blocked meeting can wait for days. Creating its group and attendance is idempotent, so those stay free.
+  const isBlockedMeeting = blockedReason && changes.some(isContactCreation);
+  const blocking = isBlockedMeeting
+    ? changes.filter(({ type, contactId }) => contactId || type !== 'create')
+    : changes;
   return blocking.map(getOrderingKey);
 }
 

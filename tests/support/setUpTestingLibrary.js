@@ -1,6 +1,8 @@
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 configure({ asyncUtilTimeout: 30_000 });
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 // The app updates whenever the emulators answer, which no act() scope can enclose.
 beforeEach(() => {

@@ -1,8 +1,11 @@
 /** The device's own count of the daily limit, which works offline. The server counts again. */
 import { getTierLimits } from '@metwell/core/tiers';
+import { createSelector } from '@reduxjs/toolkit';
+import difference from 'lodash/difference';
 
+import { findDuplicateContacts } from '../../domain/duplicates/findDuplicateContacts';
 import { findScanCreation, replaceScanDay } from '../../sync/scanOperations';
-import { selectRecord } from '../recordSelectors';
+import { selectContacts, selectRecord } from '../recordSelectors';
 import { selectUser } from '../session/sessionSlice';
 import { createBlockedOperationsSelector, selectOperations } from '../sync/syncSelectors';
 import { getToday } from './scanSettings';
@@ -27,15 +30,36 @@ export const getRemainingScanCount =
   (dispatch, getState, { adapters }) =>
     selectRemainingScanCount(getState(), getToday(adapters), adapters.clock.getCurrentTime());
 
-/** Saves the oldest unsaved scans that today's limit allows. Resolves to the number left over. */
+/** The unsaved scans that match a contact or an earlier unsaved scan. */
+export const selectDuplicateUnsavedScans = createSelector(
+  [selectUnsavedScans, selectContacts],
+  (operations, contacts) => {
+    const scans = operations.map(findScanCreation).map(({ id, fields }) => ({ ...fields, id }));
+    return operations.filter((operation, index) =>
+      [contacts, scans.slice(0, index)].some(
+        (list) => findDuplicateContacts(scans[index], list).length > 0,
+      ),
+    );
+  },
+);
+
+const selectDistinctUnsavedScans = (state) =>
+  difference(selectUnsavedScans(state), selectDuplicateUnsavedScans(state));
+
+/**
+ * Saves as many of `operations` as today's limit allows, and resolves to the number left over.
+ * The default is every unsaved scan that is not a duplicate.
+ */
 export const saveUnsavedScans =
-  () =>
+  (operations) =>
   async (dispatch, getState, { adapters, session }) => {
-    const unsavedScans = selectUnsavedScans(getState());
-    const saved = unsavedScans.slice(0, dispatch(getRemainingScanCount())).map((operation) => ({
-      ...replaceScanDay(operation, getToday(adapters)),
-      blockedReason: null,
-    }));
+    const candidates = operations ?? selectDistinctUnsavedScans(getState());
+    const saved = candidates
+      .slice(0, dispatch(getRemainingScanCount()))
+      .map((operation) => ({
+        ...replaceScanDay(operation, getToday(adapters)),
+        blockedReason: null,
+      }));
     await session.syncEngine.writeOperations({ saved });
-    return unsavedScans.length - saved.length;
+    return candidates.length - saved.length;
   };

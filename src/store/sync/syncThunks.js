@@ -33,7 +33,8 @@ export const discardOperations =
 /** Saves the edits of a contact that another device deleted as a new contact. */
 export const restoreDeletedContact =
   ({ contact, operations }) =>
-  async (dispatch) => {
-    await dispatch(saveChanges(createRestorationChanges(contact.id, operations)));
-    await dispatch(discardOperations(operations));
-  };
+  (dispatch, getState, { session }) =>
+    session.syncEngine.replaceOperations(
+      operations,
+      createRestorationChanges(contact.id, operations),
+    );
