@@ -1,7 +1,8 @@
 import { createCanvas } from '@napi-rs/canvas';
 
 const CARD_LINES = [
-  { text: 'NORDWIND ENERGIE', font: 'bold 36px', color: '#0B7A69', y: -120 },
+  { text: 'Nordwind Energie', font: 'bold 38px', color: '#0B7A69', y: -136 },
+  { text: 'Power for every hour', font: '28px', color: '#0B7A69', y: -94 },
   { text: 'Ingrid Solberg', font: 'bold 50px', color: '#1F2437', y: -10 },
   { text: 'Head of Procurement', font: '30px', color: '#1F2437', y: 38 },
   { text: '+49 30 23125 142', font: '30px', color: '#1F2437', y: 116 },

@@ -9,6 +9,7 @@ import { findAccessibilityViolations } from '../browser/findAccessibilityViolati
 import { openWebApp } from '../browser/openWebApp.js';
 import { createAccount } from '../demo/createAccount.js';
 import { DEMO_ACCOUNTS } from '../demo/seedDemoData.js';
+import { findSmallTargets } from './findSmallTargets.js';
 
 const SETTLE_DELAY_MS = 400;
 const STEP_TIMEOUT_MS = 40_000;
@@ -49,7 +50,22 @@ async function prepareUser(account, { dependencies, demoUsers, locale }) {
   return createAccount(dependencies, { email: demoUsers[account].email, locale });
 }
 
+/** Runs in the page. Chromium's fake camera has no `facingMode`, so its preview would be mirrored. */
+function emulateRearCamera() {
+  const { getSettings } = MediaStreamTrack.prototype;
+  MediaStreamTrack.prototype.getSettings = function getRearCameraSettings() {
+    return { ...getSettings.call(this), facingMode: 'environment' };
+  };
+}
+
+/** Runs in the page. Navigates as the browser's Forward button does, without loading the app again. */
+function pushPath(path) {
+  history.pushState(null, '', path);
+  dispatchEvent(new PopStateEvent('popstate'));
+}
+
 async function emulateDevice(page, { safeAreaInsets, textScale }) {
+  await page.addInitScript(emulateRearCamera);
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
   await session.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
@@ -69,7 +85,7 @@ export async function runTour(tour, variant, { browser, dependencies, demoUsers,
 
   const controls = await openWebApp(browser, {
     customToken: user && (await dependencies.auth.createCustomToken(user.id)),
-    preparePage: (page) => emulateDevice(page, variant),
+    preparePage: (page) => Promise.all([emulateDevice(page, variant), tour.preparePage?.(page)]),
     viewport,
     colorScheme,
     locale,
@@ -81,14 +97,15 @@ export async function runTour(tour, variant, { browser, dependencies, demoUsers,
     await page.waitForTimeout(SETTLE_DELAY_MS);
     await page.screenshot({ path: getImagePath(name) });
     if (!variant.isAudited) return;
-    for (const violation of await findAccessibilityViolations(page))
-      console.error(`${name}: ${violation}`);
+    const findings = await Promise.all([findAccessibilityViolations(page), findSmallTargets(page)]);
+    for (const finding of findings.flat()) console.error(`${name}: ${finding}`);
   }
 
   try {
     await tour.run({
       ...controls,
       capture,
+      openPath: (path) => page.evaluate(pushPath, path),
       t: await createTranslator(locale),
       dependencies,
       user,

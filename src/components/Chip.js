@@ -6,11 +6,11 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A selected chip without an `icon` shows a check mark. `hasMenu` marks one that opens a picker. */
+/** A selected toggle without an `icon` shows a check mark. `hasMenu` marks a chip that opens a picker. */
 export function Chip({ label, icon, isSelected, hasMenu = false, onPress, ...props }) {
   const styles = useStyles();
   const color = isSelected ? 'accent' : 'text';
-  const iconName = icon ?? (isSelected ? 'check' : null);
+  const iconName = icon ?? (isSelected && !hasMenu ? 'check' : null);
   const toggleProps = isSelected !== undefined &&
     !hasMenu && { role: 'checkbox', 'aria-checked': isSelected };
 

@@ -1,16 +1,15 @@
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
-import { ErrorBanner, OfflineBanner } from './Banner';
-import { Button } from './Button';
-import { Screen } from './Screen';
-import { Text } from './Text';
 import { useAdapters } from '../hooks/useAdapters';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useDiscardPrompt } from '../hooks/useDiscardPrompt';
 import { createId } from '../sync/changes';
 import { FORM_MAX_WIDTH } from '../theme/tokens';
+import { OfflineBanner } from './Banner';
+import { Screen } from './Screen';
+import { SubmitButton } from './SubmitButton';
+import { Text } from './Text';
 
 /** A form that creates a server document. `onCreate(values, id)` gets the same id on every retry. */
 export function CreationScreen({
@@ -23,7 +22,6 @@ export function CreationScreen({
   onCreated,
   children,
 }) {
-  const { t } = useTranslation('communities');
   const { haptics } = useAdapters();
   const [id] = useState(createId);
   const allowLeaving = useDiscardPrompt(useFormState({ control: form.control }).isDirty);
@@ -43,13 +41,9 @@ export function CreationScreen({
       title={title}
       leading="close"
       maxWidth={FORM_MAX_WIDTH}
-      footer={<Button label={submitLabel} isLoading={submit.isPending} onPress={submit.run} />}
+      footer={<SubmitButton label={submitLabel} action={submit} />}
     >
-      {submit.error ? (
-        <ErrorBanner error={submit.error} onRetry={submit.run} />
-      ) : (
-        <OfflineBanner message={offlineMessage ?? t('offline')} />
-      )}
+      {!submit.error && <OfflineBanner message={offlineMessage} />}
       {children}
       <Text variant="caption" color="textSecondary">
         {note}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsShortLayout } from '../hooks/useIsShortLayout';
 import { SPACING } from '../theme/tokens';
 import { Button } from './Button';
 import { Illustration } from './Illustration';
@@ -7,10 +8,16 @@ import { Text } from './Text';
 
 /** An illustration, one sentence and the next step. An action holds the props of a `Button`. */
 export function EmptyState({ icon, title, message, action, secondaryAction, style }) {
+  const isShortLayout = useIsShortLayout();
   return (
-    <View style={[styles.state, style]}>
+    <View style={[styles.state, isShortLayout && styles.compact, style]}>
       <Illustration icon={icon} />
-      <Text role="heading" aria-level={2} variant="title" align="center">
+      <Text
+        role="heading"
+        aria-level={2}
+        variant={isShortLayout ? 'header' : 'title'}
+        align="center"
+      >
         {title}
       </Text>
       {Boolean(message) && (
@@ -34,4 +41,5 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.lg,
   },
+  compact: { gap: SPACING.sm, padding: SPACING.sm },
 });

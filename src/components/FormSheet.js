@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useConfirmDiscard } from '../hooks/useDiscardPrompt';
 import { ErrorBanner } from './Banner';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
-import { useAsyncAction } from '../hooks/useAsyncAction';
-import { useConfirmDiscard } from '../hooks/useDiscardPrompt';
 
 /** A sheet with a Save button, which asks before it discards typed text. */
 export function FormSheet({ title, isDirty, onSubmit, onClose, children }) {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsTextLarge } from '../hooks/useTextScale';
 import { SPACING, TOUCH_TARGET } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -20,15 +21,21 @@ function useLeadingAction(leading) {
 export function Header({ title, leading = 'back', actions = [] }) {
   const insets = useSafeAreaInsets();
   const leadingAction = useLeadingAction(leading);
-  // Both sides are equally wide, which keeps the title centred.
-  const sideStyle = { width: Math.max(actions.length, 1) * TOUCH_TARGET };
+  const isTextLarge = useIsTextLarge();
+  // Sides of equal width keep the title centred, but large text needs that space.
+  const sideStyle = { minWidth: (isTextLarge ? 1 : Math.max(actions.length, 1)) * TOUCH_TARGET };
 
   return (
     <View style={[styles.header, { marginTop: insets.top }]}>
       <View style={sideStyle}>{leadingAction && <IconButton {...leadingAction} />}</View>
       <View style={styles.title}>
         {Boolean(title) && (
-          <Text role="heading" variant="header" align="center" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant={isTextLarge ? 'section' : 'header'}
+            align="center"
+            numberOfLines={isTextLarge ? 3 : 2}
+          >
             {title}
           </Text>
         )}

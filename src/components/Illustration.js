@@ -1,18 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
 
+import { useIsShortLayout } from '../hooks/useIsShortLayout';
 import { useTheme } from '../theme/ThemeProvider';
 import { LIGHT_COLORS } from '../theme/tokens';
 import { Icon } from './Icon';
 
 const SIZE = 164;
+const SHORT_LAYOUT_SCALE = 0.6;
 
 /** Two cards on a disc. The front one shows `icon`, or a person's details without one. */
 export function Illustration({ icon }) {
   const { colors, isDark } = useTheme();
+  const scale = useIsShortLayout() ? SHORT_LAYOUT_SCALE : 1;
+  const dimensions = { width: SIZE * scale, height: SIZE * scale };
   return (
-    <View aria-hidden style={styles.illustration}>
-      <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
+    <View aria-hidden style={[styles.illustration, dimensions]}>
+      <Svg {...dimensions} viewBox={`0 0 ${SIZE} ${SIZE}`} style={StyleSheet.absoluteFill}>
         <Circle cx={82} cy={82} r={82} fill={colors.accentTint} />
         <Rect
           x={12}
@@ -40,17 +44,11 @@ export function Illustration({ icon }) {
           </>
         )}
       </Svg>
-      {icon && <Icon name={icon} size={46} color="onHeroSecondary" />}
+      {icon && <Icon name={icon} size={46 * scale} color="onHeroSecondary" />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  illustration: {
-    width: SIZE,
-    height: SIZE,
-    alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  illustration: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
 });

@@ -6,7 +6,7 @@ import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 
 /** One text field for each item of a list. The first row adds a row, and each later row removes itself. */
-export function ListField({ control, name, kind, label, addLabel, trailing }) {
+export function ListField({ control, name, label, addLabel, trailing, ...inputProps }) {
   const { t } = useTranslation();
   const getMessage = useValidationMessage();
   const {
@@ -16,7 +16,7 @@ export function ListField({ control, name, kind, label, addLabel, trailing }) {
   const items = value.length > 0 ? value : [''];
 
   const getRowProps = (index) => ({
-    kind,
+    ...inputProps,
     value: items[index],
     onChangeText: (text) =>
       onChange(items.map((item, itemIndex) => (itemIndex === index ? text : item))),

@@ -1,14 +1,13 @@
 import uniqBy from 'lodash/uniqBy';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTranslation } from 'react-i18next';
 
+import { useBottomInset } from '../hooks/useBottomInset';
+import { SPACING } from '../theme/tokens';
 import { ErrorBanner } from './Banner';
 import { ErrorState } from './ErrorState';
 import { ListSkeleton } from './Skeleton';
 import { VirtualList } from './VirtualList';
-import { useBottomInset } from '../hooks/useBottomInset';
-import { SPACING } from '../theme/tokens';
 
 /**
  * The pages of an infinite `query`, with its loading, empty, offline and error states. `onRefresh`
@@ -24,7 +23,6 @@ export function PagedList({
   renderItem,
   onRefresh,
 }) {
-  const { t } = useTranslation('communities');
   const bottomInset = useBottomInset();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const { currentData, isFetching, hasNextPage, isFetchingNextPage, isFetchNextPageError } = query;
@@ -44,13 +42,7 @@ export function PagedList({
   function renderPlaceholder() {
     if (currentData) return emptyState;
     if (error)
-      return (
-        <ErrorState
-          error={error}
-          offlineMessage={offlineMessage ?? t('offline')}
-          onRetry={handleRefresh}
-        />
-      );
+      return <ErrorState error={error} offlineMessage={offlineMessage} onRetry={handleRefresh} />;
     return <ListSkeleton rowCount={4} cardHeight={skeletonHeight} style={styles.item} />;
   }
 

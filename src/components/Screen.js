@@ -4,6 +4,7 @@ import { useBottomInset } from '../hooks/useBottomInset';
 import { createStyles } from '../theme/ThemeProvider';
 import { CONTENT_MAX_WIDTH, RADIUS, SHADOWS, SPACING } from '../theme/tokens';
 import { Header } from './Header';
+import { useIsOverflowing } from './useIsOverflowing';
 
 /**
  * A header above the rounded content panel. The content scrolls, with padding and gaps; pass
@@ -21,6 +22,7 @@ export function Screen({
 }) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
+  const [isOverflowing, scrollViewProps] = useIsOverflowing();
   const columnStyle = [styles.column, { maxWidth }];
 
   return (
@@ -35,6 +37,7 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             ref={scrollRef}
+            {...scrollViewProps}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[
@@ -49,7 +52,11 @@ export function Screen({
           <View style={[columnStyle, styles.fill]}>{children}</View>
         )}
         {footer && (
-          <View style={[columnStyle, styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
+          <View style={[styles.footer, isOverflowing && styles.dividedFooter]}>
+            <View style={[columnStyle, styles.footerContent, { paddingBottom: bottomInset }]}>
+              {footer}
+            </View>
+          </View>
         )}
       </View>
     </KeyboardAvoidingView>
@@ -69,5 +76,7 @@ const useStyles = createStyles((colors) => ({
   column: { width: '100%', alignSelf: 'center' },
   content: { flexGrow: 1, padding: SPACING.lg, gap: SPACING.md },
   fill: { flex: 1 },
-  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, gap: SPACING.sm },
+  footer: { borderTopWidth: 1, borderColor: 'transparent' },
+  dividedFooter: { borderColor: colors.divider },
+  footerContent: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, gap: SPACING.sm },
 }));

@@ -8,27 +8,53 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
+import { useIsTextLarge } from '../hooks/useTextScale';
 import { createStyles } from '../theme/ThemeProvider';
 import { FORM_MAX_WIDTH, RADIUS, SPACING } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlays';
 import { Text } from './Text';
 import { useDismissRequest } from './useDismissRequest';
+import { useDragToDismiss } from './useDragToDismiss';
 import { useEntrance } from './useEntrance';
 
-function SheetPanel({ title, onClose, isScrollable = true, footer, children }) {
+function SheetHeader({ title, gesture, onClose }) {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
+  const isWideLayout = useIsWideLayout();
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={styles.header}>
+        {!isWideLayout && <View style={styles.dragHandle} />}
+        <Text role="heading" variant={isTextLarge ? 'section' : 'header'} style={styles.fill}>
+          {title}
+        </Text>
+        <IconButton
+          icon="close"
+          label={t('actions.close')}
+          color="textSecondary"
+          onPress={onClose}
+        />
+      </View>
+    </GestureDetector>
+  );
+}
+
+function SheetPanel({ title, onClose, isScrollable = true, footer, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
   const panelRef = useRef(null);
   const backdropEntrance = useEntrance(0);
   const panelEntrance = useEntrance(SPACING.xxl);
+  const drag = useDragToDismiss({ isEnabled: !isWideLayout, onDismiss: onClose });
   useDismissRequest(panelRef, onClose);
   useAnnouncement(title);
 
@@ -51,7 +77,7 @@ function SheetPanel({ title, onClose, isScrollable = true, footer, children }) {
         />
       </Animated.View>
       <Animated.View style={[styles.frame, !isScrollable && styles.tallFrame, panelEntrance]}>
-        <View
+        <Animated.View
           ref={panelRef}
           role="dialog"
           aria-label={title}
@@ -61,19 +87,10 @@ function SheetPanel({ title, onClose, isScrollable = true, footer, children }) {
             styles.panel,
             isWideLayout && styles.dialog,
             { paddingBottom: insets.bottom + SPACING.md },
+            drag.style,
           ]}
         >
-          <View style={styles.header}>
-            <Text role="heading" variant="header" style={styles.fill}>
-              {title}
-            </Text>
-            <IconButton
-              icon="close"
-              label={t('actions.close')}
-              color="textSecondary"
-              onPress={onClose}
-            />
-          </View>
+          <SheetHeader title={title} gesture={drag.gesture} onClose={onClose} />
           {isScrollable ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
@@ -86,7 +103,7 @@ function SheetPanel({ title, onClose, isScrollable = true, footer, children }) {
             <View style={[styles.content, styles.fill]}>{children}</View>
           )}
           {footer && <View style={styles.footer}>{footer}</View>}
-        </View>
+        </Animated.View>
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -130,7 +147,16 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     paddingStart: 20,
     paddingEnd: SPACING.sm,
-    paddingTop: SPACING.md,
+    paddingTop: SPACING.lg,
+  },
+  dragHandle: {
+    position: 'absolute',
+    top: SPACING.sm,
+    start: '45%',
+    end: '45%',
+    height: 4,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.inputBorder,
   },
   content: { paddingHorizontal: 20, paddingVertical: SPACING.sm, gap: SPACING.md },
   footer: { paddingHorizontal: 20, paddingTop: SPACING.sm, gap: SPACING.sm },

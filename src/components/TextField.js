@@ -65,6 +65,8 @@ export function TextField({
           aria-invalid={Boolean(error)}
           accessibilityHint={error || hint}
           weight={inputProps.multiline || !inputProps.value ? 500 : 600}
+          // iOS does not scroll a multi-line input above the keyboard while it can scroll by itself.
+          scrollEnabled={inputProps.multiline ? false : undefined}
           onFocus={handleFocus}
           onBlur={handleBlur}
           style={inputStyle}

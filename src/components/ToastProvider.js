@@ -88,8 +88,10 @@ const useStyles = createStyles((colors) => ({
   },
   toast: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.md,
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
     width: '100%',
     maxWidth: FORM_MAX_WIDTH,
     minHeight: 52,
@@ -101,5 +103,5 @@ const useStyles = createStyles((colors) => ({
     boxShadow: SHADOWS.floating,
   },
   passThrough: { pointerEvents: 'none' },
-  message: { flex: 1, paddingVertical: SPACING.md },
+  message: { flexGrow: 1, flexBasis: '50%', paddingVertical: SPACING.md },
 }));

@@ -1,10 +1,10 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../theme/tokens';
-import { TabButton } from './TabButton';
-import { openTab, TABS } from './tabs';
+import { TabList } from './TabList';
+import { TABS } from './tabs';
 
 function getActiveTabName({ routes }) {
   if (routes.some(({ name }) => name === 'Scan')) return 'Scan';
@@ -17,17 +17,12 @@ export function SideRail({ state, navigation }) {
   const activeName = getActiveTabName(state);
   return (
     <ScrollView style={styles.rail} contentContainerStyle={{ paddingTop: insets.top }}>
-      <View role="tablist" style={styles.tabs}>
-        {TABS.map((tab) => (
-          <TabButton
-            key={tab.name}
-            tab={tab}
-            isActive={tab.name === activeName}
-            onPress={() => openTab(navigation, tab)}
-            style={styles.tab}
-          />
-        ))}
-      </View>
+      <TabList
+        navigation={navigation}
+        activeName={activeName}
+        style={styles.tabs}
+        tabStyle={styles.tab}
+      />
     </ScrollView>
   );
 }

@@ -1,10 +1,10 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles } from '../theme/ThemeProvider';
+import { createStyles, useTheme } from '../theme/ThemeProvider';
 import { SHADOWS, SPACING } from '../theme/tokens';
-import { TabButton } from './TabButton';
-import { openTab, TABS } from './tabs';
+import { TabList } from './TabList';
 
 const PILL_HEIGHT = 64;
 const SCAN_BUTTON_OVERHANG = 20;
@@ -19,27 +19,36 @@ export function useTabBarHeight() {
 
 export function TabBar({ state, navigation }) {
   const styles = useStyles();
+  const { colors } = useTheme();
+  const bottomMargin = useBottomMargin();
   const activeName = state.routes[state.index].name;
   return (
-    <View style={[styles.bar, { bottom: useBottomMargin() }]}>
+    <View style={[styles.bar, { bottom: bottomMargin }]}>
+      <LinearGradient
+        colors={[`${colors.surface}00`, colors.surface, colors.surface]}
+        style={[styles.scrim, { bottom: -bottomMargin }]}
+      />
       <View style={styles.pill} />
-      <View role="tablist" style={styles.tabs}>
-        {TABS.map((tab) => (
-          <TabButton
-            key={tab.name}
-            tab={tab}
-            isActive={tab.name === activeName}
-            onPress={() => openTab(navigation, tab)}
-            style={styles.tab}
-          />
-        ))}
-      </View>
+      <TabList
+        navigation={navigation}
+        activeName={activeName}
+        style={styles.tabs}
+        tabStyle={styles.tab}
+      />
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
   bar: { position: 'absolute', start: SPACING.md, end: SPACING.md, pointerEvents: 'box-none' },
+  // Fades out the content that scrolls behind and below the bar.
+  scrim: {
+    position: 'absolute',
+    top: 0,
+    start: -SPACING.md,
+    end: -SPACING.md,
+    pointerEvents: 'none',
+  },
   pill: {
     position: 'absolute',
     start: 0,

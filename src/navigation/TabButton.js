@@ -25,7 +25,6 @@ export function TabButton({ tab, isActive, onPress, style }) {
   return (
     <Touchable
       role="tab"
-      aria-label={label}
       aria-selected={isActive}
       accessibilityHint={
         unreadCount > 0 ? t('messages:chats.unreadChats', { count: unreadCount }) : undefined

@@ -1,4 +1,5 @@
 import { act, fireEvent, waitFor } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createFakeNotifications } from '../../dev/fakes/createFakeNotifications';
 import * as descriptions from '../../src/screens/contacts/describeContact';
@@ -103,6 +104,38 @@ describe('list', () => {
     expect(await device.findByText('You already have a group with this name.')).toBeOnTheScreen();
   });
 
+  test('deleting a group keeps the contacts that its row lists', async () => {
+    const { device, user } = await launchWithContacts();
+    const group = buildRecord('groups', { name: 'Buyers', color: '#1B2B5B', icon: 'tag' });
+    await backend.seedRecords(user, {
+      groups: [group],
+      contacts: [{ ...kenji, groupId: group.id }],
+    });
+    await device.press('Filters and tools');
+    await device.press('Groups');
+    await device.findByText('1 contact');
+    await device.press('Buyers');
+    await device.findByText('Kenji Tanaka');
+    await device.press('Back');
+
+    await device.press('More');
+    await device.press('Delete group');
+    await device.findByText('No groups yet');
+    await device.press('Back');
+
+    expect(await device.findByText('Kenji Tanaka')).toBeOnTheScreen();
+  });
+
+  test('dragging a sheet down closes it', async () => {
+    const { device } = await launchWithContacts();
+    await device.press('Filters and tools');
+    await device.findByText('Select contacts');
+
+    act(() => fireGestureHandler(getByGestureTestId('drag-to-dismiss'), [{ translationY: 120 }]));
+
+    expect(device.queryByText('Select contacts')).toBeNull();
+  });
+
   test('setting the event of a selection also moves its first meetings', async () => {
     const { device, user } = await launchWithContacts();
 
@@ -145,6 +178,19 @@ describe('detail', () => {
     expect(new Set(renderedIds)).toEqual(new Set([amara.id]));
   });
 
+  test('an open edit survives the deletion of its contact on another device', async () => {
+    const { device, user } = await launchWithContacts();
+    await device.press('Amara Okafor');
+    await device.press('Edit');
+    await device.fill('Title', 'CTO');
+
+    await backend.seedRecords(user, { contacts: [{ id: amara.id, deletedAt: LONG_AGO }] });
+    await device.press('Restore as new contact');
+
+    expect(await device.findByText('CTO · Nordwind')).toBeOnTheScreen();
+    await waitForRecord(user, 'contacts', { fullName: 'Amara Okafor', title: 'CTO' });
+  });
+
   test.each([
     ['Call', 'tel:+492015550142'],
     [
@@ -168,6 +214,19 @@ describe('detail', () => {
     await device.press('Save to phone');
 
     expect(device.adapters.phoneContacts.addedContacts).toMatchObject([{ phones: amara.phones }]);
+  });
+
+  test('a history entry can be edited and deleted', async () => {
+    const { device } = await launchWithContacts();
+    await device.press('Amara Okafor');
+
+    await device.press('Met at Energy Week');
+    await device.fill('We talked about', 'heat pumps');
+    await device.press('Save');
+    await device.press('heat pumps');
+    await device.press('Delete entry');
+
+    expect(await device.findByText(/notes will appear here/)).toBeOnTheScreen();
   });
 
   test('a note joins the history and ends the quiet status', async () => {

@@ -126,11 +126,29 @@ describe('the review form', () => {
     await scanCard(device, JONAS_CARD);
     await device.fill('Title', 'Chair');
 
-    await device.press('Add the back of the card');
+    await device.press('Back of the card');
     await captureCard(device, ['Tel. +49 30 23125 100']);
 
     expect(await device.findByDisplayValue('+49 30 23125100')).toBeOnTheScreen();
     expect(device.getByLabelText('Title')).toHaveDisplayValue('Chair');
+  });
+
+  test('ignores a back that is recognized after its camera was closed', async () => {
+    const device = await launchApp({ user });
+    await scanCard(device, JONAS_CARD);
+    let finishRecognition;
+    device.adapters.textRecognizer.recognize = () =>
+      new Promise((resolve) => (finishRecognition = resolve));
+    await device.press('Back of the card');
+    await device.press('Take the photo');
+    await waitFor(() => expect(finishRecognition).toBeDefined());
+    await device.press('Close');
+    await device.press('Save');
+    await device.findByText('History');
+
+    await act(async () => finishRecognition({ lines: [], codes: ['tel:+493023125100'] }));
+
+    expect(device.queryByText('Check the details')).toBeNull();
   });
 
   test('defaults to the current event and marks it attended', async () => {

@@ -84,6 +84,21 @@ describe('an unsaved scan', () => {
     await waitForContacts([{ fullName: 'Amara Okafor', notes: 'Booth 12' }]);
   });
 
+  test('that was scanned twice is saved once, and again only on request', async () => {
+    await device.press('Not now');
+    await captureCard(device);
+    await device.press('Save');
+    await device.press('Continue with Professional');
+    await waitForContacts([{ notes: 'Booth 12' }]);
+    await device.press('Close');
+
+    await device.press('Review');
+    await device.findByText('Met before?');
+    await device.press('Keep both');
+
+    await waitForContacts([{ fullName: 'Amara Okafor' }, { fullName: 'Amara Okafor' }]);
+  });
+
   test('can be saved on the next day', async () => {
     const { clock } = device.adapters;
     const nextDay = new Date(clock.getCurrentTime().getTime() + DAY_MS);

@@ -31,15 +31,42 @@ const scrollTo = (page, text) =>
     .last()
     .evaluate((element) => element.scrollIntoView());
 
+const QUERY_URL = /:runQuery/;
+
+async function captureFirstDownload({ page, t, press, waitForText, capture }) {
+  await waitForText(t('states.errorTitle'));
+  await capture('download-error');
+  // The later route takes precedence, and holds the requests until the skeleton is captured.
+  const loadingCapture = press(t('actions.retry')).then(() => capture('loading'));
+  await page.route(QUERY_URL, (route) => loadingCapture.then(() => route.continue()));
+  await loadingCapture;
+}
+
 export const tours = [
   {
     name: 'empty',
     account: 'empty',
-    async run({ page, t, waitForText, capture }) {
+    preparePage: (page) =>
+      page.route(QUERY_URL, (route) =>
+        route.fulfill({ status: 500, json: { error: { status: 'INTERNAL' } } }),
+      ),
+    async run(controls) {
+      const { page, t, press, waitForText, openPath, capture } = controls;
+      await captureFirstDownload(controls);
       await waitForText(t('contacts:list.emptyTitle'));
       await page.context().setOffline(true);
       await waitForText(t('states.offline'));
       await capture('empty-offline');
+      await page.context().setOffline(false);
+      await openPath('/groups');
+      await capture('groups-empty');
+      await openPath('/contacts/deleted');
+      await capture('missing');
+      await openPath('/import');
+      await chooseFile(controls, 'attendees.csv', ATTENDEES_CSV);
+      await press(t('contacts:import.submit', { count: 3 }));
+      await waitForText(t('contacts:import.undo'));
+      await capture('import-result');
     },
   },
   {
@@ -66,6 +93,9 @@ export const tours = [
       await press(t('contacts:list.options'));
       await press(t('contacts:groups.title'));
       await capture('groups');
+      await press('Investors');
+      await capture('subset');
+      await press(t('actions.back'));
       await press(t('contacts:groups.create'));
       await capture('group-editor');
     },
@@ -87,6 +117,11 @@ export const tours = [
       await press(t('actions.discard'));
       await press(t('contacts:reminders.remindMe'));
       await capture('reminder');
+      await press(t('contacts:reminders.custom'));
+      await capture('reminder-custom');
+      await press(t('actions.close'));
+      await press(t('actions.more'));
+      await capture('menu');
       await press(t('actions.close'));
       await press(t('actions.edit'));
       await capture('edit');
@@ -111,18 +146,6 @@ export const tours = [
       await capture('import-columns');
       await scrollTo(page, t('contacts:import.skippedRows'));
       await capture('import-problems');
-    },
-  },
-  {
-    name: 'import-result',
-    account: 'empty',
-    async run(controls) {
-      const { t, press, waitForText, capture } = controls;
-      await press(t('contacts:import.title'));
-      await chooseFile(controls, 'attendees.csv', ATTENDEES_CSV);
-      await press(t('contacts:import.submit', { count: 3 }));
-      await waitForText(t('contacts:import.undo'));
-      await capture('import-result');
     },
   },
 ];

@@ -12,17 +12,30 @@ function createRecords({ dependencies, user }) {
 }
 
 const seed = (context) => seedRecords(context.dependencies, context.user, createRecords(context));
-const openPath = (page, path) => page.goto(new URL(path, page.url()).href);
+
+async function captureSingleMails({ t, waitForText, openPath, capture, ...context }) {
+  const [first, , third, followedUp] = createRecords(context).contacts;
+  await openPath(`/follow-ups/${first.id}/introduction/${third.id}`);
+  await waitForText(t('followUps:editor.reword'));
+  await capture('introduction');
+  await openPath(`/follow-ups/${followedUp.id}`);
+  await waitForText(followedUp.emails[0]);
+  await capture('sent');
+  await openPath(`/follow-ups/${first.id}`);
+  await waitForText(t('followUps:status.queuedOffline'));
+  await capture('queued');
+  await openPath('/follow-ups/deleted');
+  await capture('missing-contact');
+}
 
 export const tours = [
   {
     name: 'waiting',
     account: 'empty',
     seed,
-    async run({ page, t, press, waitForText, capture }) {
-      await waitForText(t('followUps:banner.ready', { count: 3 }));
-      await capture('banner');
-      await page.getByText(t('followUps:banner.ready', { count: 3 })).click();
+    async run(controls) {
+      const { page, t, press, waitForText, capture } = controls;
+      await press(t('followUps:banner.ready', { count: 3 }));
       await capture('editor');
       await press(t('followUps:meeting.title'));
       await capture('meeting');
@@ -33,24 +46,15 @@ export const tours = [
       await press(t('followUps:send.confirm'));
       await waitForText(t('followUps:editor.noEmail'));
       await capture('no-email');
-      await press(t('followUps:editor.next'));
+      await press(t('followUps:editor.skip'));
+      await waitForText(t('followUps:titles.position', { position: 3, total: 3 }));
       await press(t('followUps:editor.next'));
       await capture('summary');
-    },
-  },
-  {
-    name: 'single',
-    account: 'empty',
-    seed,
-    async run({ page, t, waitForText, capture, ...context }) {
-      const [first, , third, followedUp] = createRecords(context).contacts;
-      await waitForText(first.fullName);
-      await openPath(page, `/follow-ups/${first.id}/introduction/${third.id}`);
-      await waitForText(t('followUps:editor.reword'));
-      await capture('introduction');
-      await openPath(page, `/follow-ups/${followedUp.id}`);
-      await waitForText(followedUp.emails[0]);
-      await capture('sent');
+      await press(t('followUps:summary.restart'));
+      await press(t('followUps:editor.skip'));
+      await waitForText(t('followUps:summary.emptyTitle'));
+      await capture('empty');
+      await captureSingleMails(controls);
     },
   },
 ];

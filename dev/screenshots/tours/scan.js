@@ -1,85 +1,129 @@
+import { createCanvas } from '@napi-rs/canvas';
+
 import { createDemoRecords } from '../../demo/createDemoRecords.js';
 import { seedRecords } from '../../demo/seedRecords.js';
 
 const createBook = (user) => createDemoRecords({ user, contactCount: 4, currentTime: new Date() });
 
-function seedScanCount({ dependencies, user }, scanCount) {
+function createUsage(scanCount) {
   const scanIds = Array.from({ length: scanCount }, (value, index) => `scan-${index}`);
-  return seedRecords(dependencies, user, {
-    ...createBook(user),
-    usage: [{ id: new Date().toISOString().slice(0, 10), scanIds }],
-  });
+  return [{ id: new Date().toISOString().slice(0, 10), scanIds }];
 }
 
-async function scanCard({ page, t, press, waitForText }) {
+async function pressShutter({ page, t, press }) {
   await page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
   await press(t('scan:camera.shutter'));
-  await waitForText(t('scan:review.title'));
+}
+
+async function scanCard(controls) {
+  await pressShutter(controls);
+  await controls.waitForText(controls.t('scan:review.title'));
+}
+
+async function captureCamera({ t, press, waitForText, capture }) {
+  await press(t('tabs.scan'));
+  await waitForText('Energy Week Essen');
+  await press('Energy Week Essen');
+  await capture('event-picker');
+  await press(t('actions.close'));
+  await press(t('scan:scripts.title'));
+  await capture('scripts');
+  await press(t('scan:scripts.latin'));
+  await capture('camera');
+}
+
+async function captureReview(controls) {
+  const { t, press, fill, capture } = controls;
+  await scanCard(controls);
+  await capture('review');
+  await press(t('scan:back.title'));
+  await capture('back');
+  await press(t('actions.close'));
+  await fill(t('fields.topic'), 'battery storage for the Essen site');
+  await fill(t('fields.nextStep'), 'send the pilot results');
+  await press(t('fields.priority'));
+  await capture('review-meeting');
+  await press(t('scan:review.saveAndScanNext'));
+}
+
+async function captureBatch(controls) {
+  const { page, t, press, waitForText, capture } = controls;
+  await press(t('scan:modes.batch'));
+  await pressShutter(controls);
+  await waitForText(t('scan:batch.review', { total: 1 }));
+  await page.context().setOffline(true);
+  await capture('batch-offline');
+  await page.context().setOffline(false);
+  await press(t('scan:batch.review', { total: 1 }));
+  await capture('batch-review');
+  await press('Ingrid Solberg');
+  await press(t('actions.save'));
+  await capture('duplicate');
+}
+
+async function captureLimit({ t, press, waitForText, capture, dependencies, user }) {
+  const [contact] = createBook(user).contacts;
+  const title = 'Chief Storage Officer';
+  await seedRecords(dependencies, user, {
+    usage: createUsage(15),
+    contacts: [
+      {
+        ...contact,
+        fullName: 'Ingrid Solberg',
+        title,
+        conflicts: [{ field: 'title', value: 'VP Storage' }],
+      },
+    ],
+  });
+  // The renamed contact joins the open duplicate prompt once the seeded records have downloaded.
+  await waitForText(title);
+  await press(t('scan:duplicate.keepBoth'));
+  await waitForText(t('actions.notNow'));
+  await capture('limit');
+  await press(t('actions.notNow'));
+  await capture('batch-empty');
+  await press(t('scan:batch.openContacts'));
+  await capture('sync-banners');
+  await press(t('sync:review'));
+  await capture('sync-issues');
 }
 
 export const tours = [
   {
     name: 'card',
     account: 'empty',
-    seed: (context) => seedScanCount(context, 4),
+    seed: ({ dependencies, user }) =>
+      seedRecords(dependencies, user, { ...createBook(user), usage: createUsage(4) }),
     async run(controls) {
-      const { page, t, press, fill, waitForText, capture } = controls;
-      await press(t('tabs.scan'));
-      await waitForText('Energy Week Essen');
-      await capture('camera');
-      await press('Energy Week Essen');
-      await capture('event-picker');
-      await press(t('actions.close'));
-      await scanCard(controls);
-      await capture('review');
-      await fill(t('fields.topic'), 'battery storage for the Essen site');
-      await fill(t('fields.nextStep'), 'send the pilot results');
-      await press(t('fields.priority'));
-      await capture('review-meeting');
-      await press(t('scan:review.saveAndScanNext'));
-      await scanCard(controls);
-      await press(t('scan:review.saveAndScanNext'));
-      await capture('duplicate');
-      await press(t('scan:duplicate.merge'));
-      await press(t('scan:modes.batch'));
-      await page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
-      await press(t('scan:camera.shutter'));
-      await waitForText(t('scan:batch.review', { total: 1 }));
-      await page.context().setOffline(true);
-      await capture('stack-offline');
-      await press(t('scan:batch.review', { total: 1 }));
-      await capture('stack-review');
-    },
-  },
-  {
-    name: 'limit',
-    account: 'empty',
-    seed: (context) => seedScanCount(context, 15),
-    async run(controls) {
-      const { t, press, capture, dependencies, user } = controls;
-      const [contact] = createBook(user).contacts;
-      await seedRecords(dependencies, user, {
-        contacts: [{ ...contact, conflicts: [{ field: 'title', value: 'VP Storage' }] }],
-      });
-      await press(t('tabs.scan'));
-      await scanCard(controls);
-      await press(t('actions.save'));
-      await capture('limit');
-      await press(t('actions.notNow'));
-      await press(t('actions.close'));
-      await capture('waiting-banners');
-      await press(t('sync:review'));
-      await capture('waiting');
+      await captureCamera(controls);
+      await captureReview(controls);
+      await captureBatch(controls);
+      await captureLimit(controls);
     },
   },
   {
     name: 'denied',
     account: 'empty',
     contextOptions: { permissions: [] },
-    async run({ t, press, waitForText, capture }) {
+    async run({ page, t, press, waitForText, openPath, capture }) {
+      await waitForText(t('contacts:list.emptyTitle'));
+      await openPath('/waiting');
+      await capture('sync-empty');
+      await press(t('actions.done'));
       await press(t('tabs.scan'));
       await waitForText(t('scan:camera.deniedTitle'));
       await capture('camera-denied');
+      const chooser = page.waitForEvent('filechooser');
+      await press(t('scan:camera.photos'));
+      await (
+        await chooser
+      ).setFiles({
+        name: 'blank.png',
+        mimeType: 'image/png',
+        buffer: createCanvas(64, 64).toBuffer('image/png'),
+      });
+      await waitForText(t('scan:camera.unreadable'));
+      await capture('unreadable');
       await press(t('scan:camera.type'));
       await press(t('actions.save'));
       await capture('manual-entry-error');

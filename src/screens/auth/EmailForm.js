@@ -5,9 +5,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { ErrorBanner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormFields';
+import { SubmitButton } from '../../components/SubmitButton';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { requestSignInCode } from '../../store/session/sessionThunks';
 
@@ -39,12 +38,7 @@ export function EmailForm() {
         enterKeyHint="send"
         onSubmitEditing={request.run}
       />
-      <ErrorBanner error={request.error} onRetry={request.run} />
-      <Button
-        label={t('welcome.requestCode')}
-        isLoading={request.isPending}
-        onPress={request.run}
-      />
+      <SubmitButton label={t('welcome.requestCode')} action={request} />
     </>
   );
 }

@@ -4,11 +4,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { ErrorBanner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { FormSelectField, FormTextField } from '../../components/FormFields';
+import { FormSelectField } from '../../components/FormFields';
+import { ProfileFields } from '../../components/ProfileFields';
 import { Screen } from '../../components/Screen';
 import { SelectField } from '../../components/SelectField';
+import { SubmitButton } from '../../components/SubmitButton';
 import { Text } from '../../components/Text';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -50,36 +50,10 @@ export function ProfileSetupScreen() {
       title={t('profile.title')}
       leading={{ icon: 'close', label: t('profile.cancel'), onPress: () => dispatch(signOut()) }}
       maxWidth={FORM_MAX_WIDTH}
-      footer={
-        <>
-          <ErrorBanner error={save.error} onRetry={save.run} />
-          <Button label={t('profile.submit')} isLoading={save.isPending} onPress={save.run} />
-        </>
-      }
+      footer={<SubmitButton label={t('profile.submit')} action={save} />}
     >
       <Text color="textSecondary">{t('profile.introduction')}</Text>
-      <FormTextField
-        control={control}
-        name="name"
-        kind="name"
-        autoComplete="name"
-        label={t('fields.fullName')}
-      />
-      <FormTextField
-        control={control}
-        name="title"
-        autoComplete="organization-title"
-        label={t('fields.title')}
-        placeholder={t('profile.optional')}
-      />
-      <FormTextField
-        control={control}
-        name="company"
-        kind="name"
-        autoComplete="organization"
-        label={t('fields.company')}
-        placeholder={t('profile.optional')}
-      />
+      <ProfileFields control={control} />
       <FormSelectField
         control={control}
         name="sector"

@@ -71,7 +71,11 @@ export function CompanyCard({ contact }) {
           <Button variant="link" label={t('actions.retry')} onPress={retry} />
         )}
       </View>
-      {Boolean(info?.description) && <Text color="textSecondary">{info.description}</Text>}
+      {Boolean(info?.description) && (
+        <Text variant="caption" color="textSecondary">
+          {info.description}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -1,11 +1,11 @@
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { FormTextField } from '../../components/FormFields';
-import { SPACING } from '../../theme/tokens';
 import { ListField } from '../../components/ListField';
+import { SPACING } from '../../theme/tokens';
 
 const FIELDS = [
   { name: 'fullName', kind: 'name', labelKey: 'fields.fullName' },
@@ -17,7 +17,7 @@ const FIELDS = [
 ];
 
 /** What a card holds. Each of `lowConfidenceFields` is marked until the user edits it. */
-export function ContactFields({ control, lowConfidenceFields = [] }) {
+export function ContactFields({ form: { control, setFocus }, lowConfidenceFields = [] }) {
   const { t } = useTranslation('scan');
   const { dirtyFields } = useFormState({ control });
   const badge = (
@@ -29,15 +29,31 @@ export function ContactFields({ control, lowConfidenceFields = [] }) {
     />
   );
 
-  return FIELDS.map(({ name, kind, labelKey, addLabelKey }) => {
+  function renderField({ name, kind, labelKey, addLabelKey }, index) {
     const isMarked = lowConfidenceFields.includes(name) && !dirtyFields[name];
-    const props = { control, name, kind, label: t(labelKey), trailing: isMarked && badge };
+    const nextField = FIELDS[index + 1];
+    const props = {
+      control,
+      name,
+      kind,
+      label: t(labelKey),
+      trailing: isMarked && badge,
+      // Autofill would offer the user's own details.
+      autoComplete: 'off',
+      ...(nextField && {
+        enterKeyHint: 'next',
+        submitBehavior: 'submit',
+        onSubmitEditing: () => setFocus(nextField.name),
+      }),
+    };
     return addLabelKey ? (
       <ListField key={name} {...props} addLabel={t(addLabelKey)} />
     ) : (
       <FormTextField key={name} {...props} />
     );
-  });
+  }
+
+  return <View style={styles.fields}>{FIELDS.map(renderField)}</View>;
 }
 
-const styles = StyleSheet.create({ badge: { marginEnd: SPACING.sm } });
+const styles = StyleSheet.create({ fields: { gap: SPACING.sm }, badge: { marginEnd: SPACING.sm } });

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Banner, ErrorBanner } from '../../components/Banner';
@@ -7,7 +6,7 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useTextScale } from '../../hooks/useTextScale';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { saveFollowUp } from '../../store/followUps/draftThunks';
 import { selectOutboxEntry } from '../../store/followUps/followUpSelectors';
 import { markFollowUpSent } from '../../store/followUps/sendThunks';
@@ -21,9 +20,6 @@ import { SendActions } from './SendActions';
 import { useDraft } from './useDraft';
 import { useDraftRewriting } from './useDraftRewriting';
 import { useRecipients } from './useRecipients';
-
-// Below this height, at the default text size, two fixed buttons would leave no room for the mail.
-const MIN_HEIGHT_FOR_FOOTER = 620;
 
 function DeliveryErrorBanner({ followUpId, onMarkSent }) {
   const { t } = useTranslation('followUps');
@@ -42,7 +38,7 @@ export function DraftEditor({ followUp, notice, onFinished, ...screenProps }) {
   const { t } = useTranslation('followUps');
   const dispatch = useDispatch();
   const { haptics } = useAdapters();
-  const hasFixedFooter = useWindowDimensions().height / useTextScale() >= MIN_HEIGHT_FOR_FOOTER;
+  const hasFixedFooter = !useIsShortLayout();
   const { draft, saveError, editText, saveDraft } = useDraft(followUp);
   const rewriting = useDraftRewriting({ draft, saveDraft });
   const contacts = useRecipients(draft);

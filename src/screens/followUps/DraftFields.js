@@ -1,7 +1,7 @@
 import { MAIL_LIMITS, mailContentSchema } from '@metwell/core/drafts/draftSchemas';
 import { getTextDirection } from '@metwell/core/languages';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useValidationMessage } from '../../components/FormFields';
 import { TextField } from '../../components/TextField';
@@ -32,16 +32,14 @@ export function DraftFields({ draft, isReadOnly, onEdit }) {
         submitBehavior="blurAndSubmit"
         enterKeyHint="done"
         onChangeText={(text) => onEdit({ subject: text.replace(/[\r\n]+/g, ' ') })}
-        inputStyle={[styles.growing, directionStyle]}
+        inputStyle={directionStyle}
       />
-      <TextField {...bodyProps} inputStyle={[styles.growing, styles.body, directionStyle]} />
+      <TextField {...bodyProps} inputStyle={[styles.body, directionStyle]} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  // A native multiline input grows with its text by itself.
-  growing: Platform.select({ web: { fieldSizing: 'content' }, default: {} }),
   body: { minHeight: 260 },
   ltr: { textAlign: 'left', writingDirection: 'ltr' },
   rtl: { textAlign: 'right', writingDirection: 'rtl' },

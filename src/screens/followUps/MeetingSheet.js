@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { DateField } from '../../components/DateField';
-import { FormTextField } from '../../components/FormFields';
+import { FormSheet } from '../../components/FormSheet';
 import { Text } from '../../components/Text';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { saveChanges } from '../../store/sync/syncThunks';
 import { createId, updateRecord } from '../../sync/changes';
 import { createInteractionChanges } from '../../sync/createInteractionChanges';
-import { FormSheet } from '../../components/FormSheet';
+import { TopicFields } from '../contactForm/TopicFields';
 
 /** Edits the topic and next step of `meeting`, or adds a meeting. `onSaved` receives its id. */
 export function MeetingSheet({ contact, meeting, onSaved, onClose }) {
@@ -20,7 +20,7 @@ export function MeetingSheet({ contact, meeting, onSaved, onClose }) {
   const dispatch = useDispatch();
   const currentTime = useCurrentTime();
   const [date, setDate] = useState(currentTime);
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(meetingSchema),
     defaultValues: { topic: meeting?.topic ?? '', nextStep: meeting?.nextStep ?? '' },
   });
@@ -52,22 +52,7 @@ export function MeetingSheet({ contact, meeting, onSaved, onClose }) {
           onChange={setDate}
         />
       )}
-      <FormTextField
-        control={control}
-        name="topic"
-        label={t('fields.topic')}
-        placeholder={t('meeting.topicExample')}
-        autoCapitalize="none"
-        enterKeyHint="next"
-        onSubmitEditing={() => setFocus('nextStep')}
-      />
-      <FormTextField
-        control={control}
-        name="nextStep"
-        label={t('fields.nextStep')}
-        placeholder={t('meeting.nextStepExample')}
-        autoCapitalize="none"
-      />
+      <TopicFields control={control} />
     </FormSheet>
   );
 }

@@ -1,4 +1,3 @@
-import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -23,6 +22,7 @@ import {
   selectAssessedBatchScans,
 } from '../../store/scans/batchScans';
 import { SPACING } from '../../theme/tokens';
+import { describeContact } from '../contacts/describeContact';
 import { useScanLimitSheet } from './useScanLimitSheet';
 
 const STATUS_BADGES = {
@@ -36,8 +36,8 @@ function BatchScanRow({ batchScan, onPress }) {
   const dispatch = useDispatch();
   const showToast = useToast();
   const { status, ...storedScan } = batchScan;
-  const { fullName, title, company } = batchScan.scan.contact;
-  const name = fullName || t('batch.unnamed');
+  const { contact } = batchScan.scan;
+  const name = contact.fullName || t('batch.unnamed');
 
   const restoration = useAsyncAction(() => dispatch(saveBatchScan(storedScan)));
   const removal = useAsyncAction(async () => {
@@ -55,7 +55,7 @@ function BatchScanRow({ batchScan, onPress }) {
         <View style={styles.texts}>
           <Text variant="row">{name}</Text>
           <Text variant="caption" color="textSecondary">
-            {compact([title, company]).join(' · ')}
+            {describeContact(contact)}
           </Text>
           <Badge {...STATUS_BADGES[status]} label={t(`batch.statuses.${status}`)} />
         </View>

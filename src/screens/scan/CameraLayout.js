@@ -9,13 +9,13 @@ import { Header } from '../../components/Header';
 import { OptionSheet } from '../../components/OptionSheet';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useCameraPermission } from '../../hooks/useCameraPermission';
 import { scriptChosen } from '../../store/scans/scanSettings';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 import { DARK_COLORS, SPACING } from '../../theme/tokens';
 import { CameraControls } from './CameraControls';
 import { CameraOverlay } from './CameraOverlay';
 import { CameraUnavailable } from './CameraUnavailable';
-import { useCameraPermission } from '../../hooks/useCameraPermission';
 import { useCardCapture } from './useCardCapture';
 import { useScript } from './useScript';
 

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Banner, OfflineBanner } from '../../components/Banner';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
-import { useIsTextLarge } from '../../hooks/useTextScale';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { DARK_COLORS, RADIUS, SPACING } from '../../theme/tokens';
 import { EdgeGuide } from './EdgeGuide';
 
 function Hint({ capture, isScriptSupported }) {
   const { t } = useTranslation('scan');
-  const isTextLarge = useIsTextLarge();
+  const isShortLayout = useIsShortLayout();
   const idleHint = isScriptSupported ? t('camera.hint') : t('camera.unsupportedScript');
 
   return (
@@ -21,7 +21,7 @@ function Hint({ capture, isScriptSupported }) {
       {capture.isReading && (
         <ProgressBar fraction={capture.progress} label={t('camera.reading')} color="accent" />
       )}
-      {!isTextLarge && (
+      {!isShortLayout && (
         <Text variant="small" weight={500} color="primary" align="center">
           {t('camera.privacy')}
         </Text>

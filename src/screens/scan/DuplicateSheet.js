@@ -1,4 +1,3 @@
-import compact from 'lodash/compact';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +7,7 @@ import { Card } from '../../components/Card';
 import { OptionRow } from '../../components/OptionSheet';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { describeContact } from '../contacts/describeContact';
 
 export function DuplicateSheet({ duplicates, onMerge, onKeepBoth, onClose }) {
   const { t } = useTranslation('scan');
@@ -16,16 +16,16 @@ export function DuplicateSheet({ duplicates, onMerge, onKeepBoth, onClose }) {
   return (
     <Sheet title={t('duplicate.title')} onClose={onClose}>
       <Card variant="list" role="radiogroup">
-        {duplicates.map(({ id, fullName, title, company, emails }) => (
+        {duplicates.map((contact) => (
           <OptionRow
-            key={id}
+            key={contact.id}
             option={{
-              leading: <Avatar name={fullName} />,
-              label: fullName,
-              description: compact([title, company]).join(' · ') || emails[0],
+              leading: <Avatar name={contact.fullName} />,
+              label: contact.fullName,
+              description: describeContact(contact),
             }}
-            isSelected={id === selectedId}
-            onPress={() => setSelectedId(id)}
+            isSelected={contact.id === selectedId}
+            onPress={() => setSelectedId(contact.id)}
           />
         ))}
       </Card>

@@ -7,7 +7,6 @@ import { Chip, ChipRow } from '../../components/Chip';
 import { selectRecord } from '../../store/recordSelectors';
 import { GroupPickerSheet } from '../contacts/groups/GroupPickerSheet';
 import { ReminderChip } from '../contacts/reminders/ReminderChip';
-import { EventChip } from './EventChip';
 import { useSuggestedGroup } from './useSuggestedGroup';
 
 function GroupChips({ control }) {
@@ -48,13 +47,9 @@ function GroupChips({ control }) {
   );
 }
 
-/** The event, group, priority and reminder of the review form. */
+/** The group, priority and reminder of the review form. */
 export function FilingChips({ control }) {
   const { t } = useTranslation('scan');
-  const { value: eventId, onChange: setEventId } = useController({
-    control,
-    name: 'eventId',
-  }).field;
   const { value: priority, onChange: setPriority } = useController({
     control,
     name: 'priority',
@@ -66,7 +61,6 @@ export function FilingChips({ control }) {
 
   return (
     <ChipRow>
-      <EventChip isHighlighted eventId={eventId} onChange={setEventId} />
       <GroupChips control={control} />
       <Chip
         icon={priority ? 'star' : 'star-outline'}

@@ -6,31 +6,20 @@ import { FormTextField } from '../../components/FormFields';
 import { Icon } from '../../components/Icon';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SPACING } from '../../theme/tokens';
+import { TopicFields } from '../contactForm/TopicFields';
 
 export function MeetingFields({ control }) {
   const { t } = useTranslation('scan');
-  const fieldProps = { control, multiline: true, isBorderless: true };
   return (
     <>
       <SectionHeader title={t('review.whyItMattered')} />
       <Card variant="filled" style={styles.card}>
+        <TopicFields control={control} isBorderless />
         <FormTextField
-          {...fieldProps}
-          name="topic"
-          autoCapitalize="none"
-          label={t('fields.topic')}
-          placeholder={t('review.topicExample')}
-        />
-        <FormTextField
-          {...fieldProps}
-          name="nextStep"
-          autoCapitalize="none"
-          label={t('fields.nextStep')}
-          placeholder={t('review.nextStepExample')}
-        />
-        <FormTextField
-          {...fieldProps}
+          control={control}
           name="notes"
+          multiline
+          isBorderless
           label={t('fields.notes')}
           placeholder={t('review.noteHint')}
           trailing={<Icon name="lock" size={16} color="textSecondary" style={styles.lock} />}

@@ -16,6 +16,8 @@ export function ScanBackScreen({ navigation, route }) {
   const [isUnreadable, setIsUnreadable] = useState(false);
 
   function handleRecognized(back) {
+    // Recognition can finish after the user has closed this screen and saved the form.
+    if (!navigation.isFocused()) return;
     if (back.lines.length + back.codes.length === 0) return setIsUnreadable(true);
     const recognition = mergeCardSides(capture.recognition, back);
     const scan = dispatch(parseRecognition(recognition, capture.eventId));

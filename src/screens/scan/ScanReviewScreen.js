@@ -1,5 +1,6 @@
 import { meetingSchema } from '@metwell/core/contactSchema';
 import { useState } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -7,6 +8,7 @@ import { z } from 'zod';
 
 import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ChipRow } from '../../components/Chip';
 import { Screen } from '../../components/Screen';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useToday } from '../../hooks/useToday';
@@ -16,6 +18,7 @@ import { FORM_MAX_WIDTH, SPACING } from '../../theme/tokens';
 import { ContactFields } from '../contactForm/ContactFields';
 import { useContactForm } from '../contactForm/useContactForm';
 import { DuplicateSheet } from './DuplicateSheet';
+import { EventChip } from './EventChip';
 import { FilingChips } from './FilingChips';
 import { MeetingFields } from './MeetingFields';
 import { UnusedLines } from './UnusedLines';
@@ -60,6 +63,7 @@ export function ScanReviewScreen({ navigation, route }) {
       extraValues: { topic: '', nextStep: '', eventId, remindAt: null, group: null },
     },
   );
+  const { field: eventField } = useController({ control: form.control, name: 'eventId' });
   const { submit, error, duplicatePrompt } = useReviewSubmission(form, capture);
   const unusedUrls = scan.urls.filter((url) => url !== scan.contact.website);
 
@@ -89,19 +93,23 @@ export function ScanReviewScreen({ navigation, route }) {
         </>
       }
     >
-      <ContactFields control={form.control} lowConfidenceFields={scan.lowConfidenceFields} />
-      <UnusedLines lines={[...scan.unusedLines, ...unusedUrls]} form={form} />
-      {isScan && !capture.hasBack && (
-        <Button
-          variant="link"
-          icon="camera-flip-outline"
-          label={t('back.add')}
-          onPress={() => navigation.navigate('ScanBack', { capture })}
-          style={styles.backButton}
-        />
-      )}
-      <FilingChips control={form.control} />
+      <View style={styles.cardDetails}>
+        <ChipRow style={styles.toolbar}>
+          <EventChip isHighlighted eventId={eventField.value} onChange={eventField.onChange} />
+          {isScan && !capture.hasBack && (
+            <Button
+              variant="link"
+              icon="camera-plus-outline"
+              label={t('back.title')}
+              onPress={() => navigation.navigate('ScanBack', { capture })}
+            />
+          )}
+        </ChipRow>
+        <ContactFields form={form} lowConfidenceFields={scan.lowConfidenceFields} />
+        <UnusedLines lines={[...scan.unusedLines, ...unusedUrls]} form={form} />
+      </View>
       <MeetingFields control={form.control} />
+      <FilingChips control={form.control} />
       {duplicatePrompt && <DuplicateSheet {...duplicatePrompt} />}
     </Screen>
   );
@@ -110,5 +118,6 @@ export function ScanReviewScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   button: { flexGrow: 1, maxWidth: '100%' },
-  backButton: { alignSelf: 'flex-start', marginVertical: -SPACING.sm },
+  cardDetails: { gap: SPACING.xs, marginTop: -SPACING.sm },
+  toolbar: { justifyContent: 'space-between' },
 });

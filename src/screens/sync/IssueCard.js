@@ -11,12 +11,12 @@ import { ListRow } from '../../components/ListRow';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { discardOperations } from '../../store/sync/syncThunks';
 
-/** Blocked `operations`, which can be discarded. `action` is `{ label, createThunk }`. */
-export function IssueCard({ name, description, operations, action }) {
+/** Blocked `operations`, which can be discarded. `action` is `{ label, onPress }`, and `badge` sits beside it. */
+export function IssueCard({ name, description, operations, badge, action }) {
   const { t } = useTranslation('sync');
   const dispatch = useDispatch();
   const confirm = useConfirm();
-  const resolution = useAsyncAction(() => dispatch(action.createThunk()));
+  const resolution = useAsyncAction(() => action.onPress());
   const removal = useAsyncAction(async () => {
     const question = {
       title: t('removal.title'),
@@ -43,12 +43,21 @@ export function IssueCard({ name, description, operations, action }) {
         }
       />
       {action && (
-        <View style={styles.action}>
-          <Button variant="link" label={action.label} onPress={resolution.run} />
+        <View style={styles.footer}>
+          {badge}
+          <Button
+            variant="link"
+            label={action.label}
+            onPress={resolution.run}
+            style={styles.button}
+          />
         </View>
       )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ action: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  button: { marginStart: 'auto' },
+});

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { OfflineBanner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
@@ -19,6 +19,7 @@ import { UnsavedScans } from './UnsavedScans';
 
 function RefusedOperationCard({ operation }) {
   const { t } = useTranslation('sync');
+  const dispatch = useDispatch();
   const contactId = operation.changes.find((change) => change.contactId)?.contactId;
   const name = useSelector((state) => selectContact(state, contactId)?.fullName);
   return (
@@ -26,13 +27,14 @@ function RefusedOperationCard({ operation }) {
       name={name ?? t('refused.unnamed')}
       description={t('refused.message')}
       operations={[operation]}
-      action={{ label: t('actions.retry'), createThunk: () => retryOperations([operation]) }}
+      action={{ label: t('actions.retry'), onPress: () => dispatch(retryOperations([operation])) }}
     />
   );
 }
 
 export function SyncIssuesScreen({ navigation }) {
   const { t } = useTranslation('sync');
+  const dispatch = useDispatch();
   const unsavedScans = useSelector(selectUnsavedScans);
   const conflicts = useSelector(selectConflicts);
   const refusedOperations = useSelector(selectRefusedOperations);
@@ -74,7 +76,10 @@ export function SyncIssuesScreen({ navigation }) {
           name={edit.contact.fullName}
           description={t('deleted.message')}
           operations={edit.operations}
-          action={{ label: t('deleted.restore'), createThunk: () => restoreDeletedContact(edit) }}
+          action={{
+            label: t('deleted.restore'),
+            onPress: () => dispatch(restoreDeletedContact(edit)),
+          }}
         />
       ))}
     </Screen>

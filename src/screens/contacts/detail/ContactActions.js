@@ -15,7 +15,7 @@ import { MessageAction } from '../../messages/MessageAction';
 import { useOpenUrl } from './useOpenUrl';
 
 /** Opens the only one of `values`, or lets the user choose among several. */
-function ReachTile({ icon, label, values, formatValue = String, formatUrl }) {
+function AddressTile({ icon, label, values, formatValue = String, formatUrl }) {
   const openUrl = useOpenUrl();
   const [isChoosing, setIsChoosing] = useState(false);
   const actions = values.map((value) => ({
@@ -48,14 +48,14 @@ export function ContactActions({ contact }) {
   return (
     <ActionTileRow>
       <MessageAction contact={contact} />
-      <ReachTile
+      <AddressTile
         icon="phone"
         label={t('detail.call')}
         values={contact.phones}
         formatValue={formatPhoneNumber}
         formatUrl={formatPhoneUrl}
       />
-      <ReachTile
+      <AddressTile
         icon="email-outline"
         label={t('detail.email')}
         values={contact.emails}

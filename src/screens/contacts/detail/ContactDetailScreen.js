@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
 import { Screen } from '../../../components/Screen';
+import { SyncRefreshControl } from '../../../components/SyncRefreshControl';
 import { selectContact } from '../../../store/recordSelectors';
 import { FORM_MAX_WIDTH } from '../../../theme/tokens';
 import { ContactDetail } from './ContactDetail';
@@ -12,7 +13,7 @@ function LoadedContactScreen({ contact }) {
   const navigation = useNavigation();
   const { actions, sheets } = useContactMenu(contact, { onDeleted: navigation.goBack });
   return (
-    <Screen actions={actions} maxWidth={FORM_MAX_WIDTH}>
+    <Screen actions={actions} maxWidth={FORM_MAX_WIDTH} refreshControl={<SyncRefreshControl />}>
       <ContactDetail contact={contact} />
       {sheets}
     </Screen>

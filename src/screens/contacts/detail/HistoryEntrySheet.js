@@ -10,6 +10,7 @@ import { Button } from '../../../components/Button';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { DateField } from '../../../components/DateField';
 import { FormTextField } from '../../../components/FormFields';
+import { FormSheet } from '../../../components/FormSheet';
 import {
   INTERACTION_KINDS,
   interactionSchema,
@@ -20,7 +21,7 @@ import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useUndoableSave } from '../../../hooks/useUndoableSave';
 import { createHistoryChanges } from '../../../store/contacts/contactChanges';
 import { saveChanges } from '../../../store/sync/syncThunks';
-import { FormSheet } from '../../../components/FormSheet';
+import { TopicFields } from '../../contactForm/TopicFields';
 import { EventField } from '../EventField';
 
 const resolver = zodResolver(interactionSchema);
@@ -50,18 +51,7 @@ function EntryFields({ control, isNew }) {
       )}
       {kind.value === 'meeting' && (
         <>
-          <FormTextField
-            control={control}
-            name="topic"
-            label={t('fields.topic')}
-            autoCapitalize="none"
-          />
-          <FormTextField
-            control={control}
-            name="nextStep"
-            label={t('fields.nextStep')}
-            autoCapitalize="none"
-          />
+          <TopicFields control={control} />
           <EventField value={eventId.value} onChange={eventId.onChange} />
         </>
       )}

@@ -28,7 +28,9 @@ export function useContactMenu(contact, { onDeleted } = {}) {
   const share = useAsyncAction(() =>
     dispatch(exportContacts([contact], { format: 'vcard', includesNotes: false })),
   );
-  const saveToPhone = useAsyncAction(() => phoneContacts.addContact(contact));
+  const saveToPhone = useAsyncAction(() =>
+    phoneContacts.addContact(contact, { cancelLabel: t('actions.cancel') }),
+  );
   const deletion = useAsyncAction(async () => {
     await deleteContacts([contact]);
     onDeleted?.();

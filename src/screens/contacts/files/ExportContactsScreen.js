@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
-import { Banner, ErrorBanner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
+import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { OptionRow } from '../../../components/OptionSheet';
 import { Screen } from '../../../components/Screen';
 import { ListSkeleton } from '../../../components/Skeleton';
+import { SubmitButton } from '../../../components/SubmitButton';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { Text } from '../../../components/Text';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -56,15 +56,11 @@ export function ExportContactsScreen({ navigation, route }) {
       title={t('export.title')}
       maxWidth={FORM_MAX_WIDTH}
       footer={
-        <>
-          <ErrorBanner error={sharing.error} onRetry={sharing.run} />
-          <Button
-            icon="export-variant"
-            label={t('export.submit', { count })}
-            isLoading={sharing.isPending}
-            onPress={sharing.run}
-          />
-        </>
+        <SubmitButton
+          icon="export-variant"
+          label={t('export.submit', { count })}
+          action={sharing}
+        />
       }
     >
       {!hasDownloaded && <Banner tone="warning" message={t('list.downloading', { count })} />}

@@ -1,4 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import compact from 'lodash/compact';
 import noop from 'lodash/noop';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,13 +25,17 @@ function ImportResult({ entries, onUndone }) {
   const undo = useUndoImport(onUndone);
   const mergedCount = entries.filter(({ contactId }) => contactId).length;
   const addedCount = entries.length - mergedCount;
+  const [title, message] = compact([
+    addedCount > 0 && t('import.added', { count: addedCount }),
+    mergedCount > 0 && t('import.merged', { count: mergedCount }),
+  ]);
   const showContacts = () => navigation.navigate('Tabs', { screen: 'Connect' }, { pop: true });
 
   return (
     <EmptyState
       icon="check-bold"
-      title={t('import.added', { count: addedCount })}
-      message={mergedCount > 0 && t('import.merged', { count: mergedCount })}
+      title={title}
+      message={message}
       action={{ label: t('import.showContacts'), onPress: showContacts }}
       secondaryAction={
         addedCount > 0 && { label: t('import.undo'), isLoading: undo.isPending, onPress: undo.run }

@@ -17,14 +17,13 @@ import { useImportAnalysis } from './useImportAnalysis';
 
 const MERGE_ALL = { all: 'merge' };
 
-function PreviewContent({ sourceName, analysis, choices, onChoose, onParseOptionsChange }) {
+function PreviewContent({ analysis, choices, onChoose, onParseOptionsChange }) {
   const { t } = useTranslation('contacts');
   const { contacts, table, columnFields, dateOrder } = analysis;
   const hasContacts = contacts.length > 0;
 
   return (
     <>
-      <ImportSummary sourceName={sourceName} analysis={analysis} />
       {!hasContacts && (
         <Banner
           tone="warning"
@@ -93,6 +92,13 @@ export function ImportPreview({ source, onConfirm, onCancel }) {
     setChoices({ ...choices, resolutions: { all: resolutions.all } });
   }
 
+  // Detection often misreads a legacy encoding, so for such a file this field comes first.
+  const encodingField = source.bytes && (
+    <EncodingField
+      encoding={parseOptions.encoding}
+      onChange={(encoding) => replaceParseOptions({ encoding })}
+    />
+  );
   const footer = analysis && (
     <Button
       label={t('import.submit', { count: entries.length })}
@@ -113,21 +119,17 @@ export function ImportPreview({ source, onConfirm, onCancel }) {
       {error && <ErrorState error={error} />}
       {error && <Button variant="outline" label={t('actions.back')} onPress={onCancel} />}
       {!error && !analysis && <ListSkeleton rowCount={4} cardHeight={96} />}
+      {analysis && <ImportSummary sourceName={source.sourceName} analysis={analysis} />}
+      {analysis?.isLegacyEncoding && encodingField}
       {analysis && (
         <PreviewContent
-          sourceName={source.sourceName}
           analysis={analysis}
           choices={choices}
           onChoose={(values) => setChoices({ ...choices, ...values })}
           onParseOptionsChange={(values) => replaceParseOptions({ ...parseOptions, ...values })}
         />
       )}
-      {analysis && source.bytes && (
-        <EncodingField
-          encoding={parseOptions.encoding}
-          onChange={(encoding) => replaceParseOptions({ encoding })}
-        />
-      )}
+      {analysis && !analysis.isLegacyEncoding && encodingField}
     </Screen>
   );
 }

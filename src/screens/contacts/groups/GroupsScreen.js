@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import groupBy from 'lodash/groupBy';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 
 import { ActionSheet } from '../../../components/ActionSheet';
 import { OfflineBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { ListSkeleton } from '../../../components/Skeleton';
@@ -17,7 +18,7 @@ import { useUndoableSave } from '../../../hooks/useUndoableSave';
 import { createGroupDeletion } from '../../../store/contacts/contactChanges';
 import { selectContacts } from '../../../store/recordSelectors';
 import { selectHasDownloaded } from '../../../store/sync/syncSelectors';
-import { FORM_MAX_WIDTH } from '../../../theme/tokens';
+import { FORM_MAX_WIDTH, SPACING } from '../../../theme/tokens';
 import { GroupEditorSheet } from './GroupEditorSheet';
 import { GroupIcon } from './GroupIcon';
 import { useSortedGroups } from './useSortedGroups';
@@ -43,22 +44,28 @@ function GroupRow({ group, members = [] }) {
 
   return (
     <>
-      <ListRow
-        leading={<GroupIcon color={group.color} icon={group.icon} size={44} />}
-        title={group.name}
-        subtitle={t('contactCount', { count: members.length })}
-        onPress={() => setIsMenuOpen(true)}
-      />
+      <View style={styles.row}>
+        <ListRow
+          leading={<GroupIcon color={group.color} icon={group.icon} size={44} />}
+          title={group.name}
+          subtitle={t('contactCount', { count: members.length })}
+          trailing={null}
+          onPress={showMembers}
+          style={styles.fill}
+        />
+        <IconButton
+          icon="dots-horizontal"
+          color="textSecondary"
+          label={t('actions.more')}
+          accessibilityHint={group.name}
+          onPress={() => setIsMenuOpen(true)}
+        />
+      </View>
       <ActionSheet
         isVisible={isMenuOpen}
         title={group.name}
         onClose={() => setIsMenuOpen(false)}
         actions={[
-          members.length > 0 && {
-            icon: 'account-multiple-outline',
-            label: t('groups.showMembers'),
-            onPress: showMembers,
-          },
           { icon: 'pencil-outline', label: t('groups.edit'), onPress: () => setIsEditing(true) },
           {
             icon: 'delete-outline',
@@ -106,3 +113,8 @@ export function GroupsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', marginEnd: -SPACING.sm },
+  fill: { flex: 1 },
+});

@@ -1,28 +1,22 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { Platform, RefreshControl } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { Platform } from 'react-native';
 
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { SyncRefreshControl } from '../../../components/SyncRefreshControl';
+import { VirtualList } from '../../../components/VirtualList';
 import { useBottomInset } from '../../../hooks/useBottomInset';
-import { synchronize } from '../../../store/sync/syncThunks';
-import { useTheme } from '../../../theme/ThemeProvider';
 import { SPACING } from '../../../theme/tokens';
 import { ContactRow } from './ContactRow';
 import { ListSectionHeader } from './ListSectionHeader';
 import { SelectionBar } from './SelectionBar';
-import { VirtualList } from '../../../components/VirtualList';
 
 const getItemKey = ({ key }) => key;
 const getItemType = ({ section }) => (section ? 'section' : 'row');
 
 /** The virtualised list of `buildListItems` or `createRowItems`, with `selection` from `useSelection`. */
 export function ContactList({ items, selection, activeId, onOpen, ...listProps }) {
-  const dispatch = useDispatch();
-  const { colors } = useTheme();
   const isFocused = useIsFocused();
   const bottomInset = useBottomInset();
-  const refresh = useAsyncAction(() => dispatch(synchronize()));
   const { selectedIds, addIds, toggleId, endSelection } = selection;
 
   const renderItem = useCallback(
@@ -50,13 +44,7 @@ export function ContactList({ items, selection, activeId, onOpen, ...listProps }
         getItemType={getItemType}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-        refreshControl={
-          <RefreshControl
-            refreshing={refresh.isPending}
-            onRefresh={refresh.run}
-            tintColor={colors.textSecondary}
-          />
-        }
+        refreshControl={<SyncRefreshControl />}
         contentContainerStyle={{ paddingBottom: selectedIds ? SPACING.lg : bottomInset }}
         {...listProps}
       />

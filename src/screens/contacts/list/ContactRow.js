@@ -103,7 +103,6 @@ export const ContactRow = memo(function ContactRow({
       rowId={contactId}
       actions={swipeActions}
       isEnabled={!isSelecting}
-
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={isChecked}
       aria-current={isActive}

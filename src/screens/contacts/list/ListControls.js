@@ -24,13 +24,7 @@ function GroupingChip() {
 
   return (
     <>
-      <Chip
-        label={t(`groupings.${grouping}`)}
-        isSelected
-        hasMenu
-        icon={false}
-        onPress={() => setIsOpen(true)}
-      />
+      <Chip label={t(`groupings.${grouping}`)} isSelected hasMenu onPress={() => setIsOpen(true)} />
       <OptionSheet
         isVisible={isOpen}
         title={t('list.arrange')}

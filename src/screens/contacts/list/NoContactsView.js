@@ -7,6 +7,7 @@ import { OfflineBanner } from '../../../components/Banner';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { ListSkeleton } from '../../../components/Skeleton';
+import { SyncRefreshControl } from '../../../components/SyncRefreshControl';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { selectHasDownloaded, selectSyncErrorReason } from '../../../store/sync/syncSelectors';
@@ -52,7 +53,10 @@ function NoContactsState() {
 /** The People segment without contacts: the first download, its failure, or an empty account. */
 export function NoContactsView() {
   return (
-    <ScrollView contentContainerStyle={[styles.content, { paddingBottom: useBottomInset() }]}>
+    <ScrollView
+      refreshControl={<SyncRefreshControl />}
+      contentContainerStyle={[styles.content, { paddingBottom: useBottomInset() }]}
+    >
       <OfflineBanner />
       <SyncBanners />
       <NoContactsState />

@@ -41,8 +41,8 @@ function PermissionBanner() {
 /** Shown on a device, such as a new phone, that has coming reminders but may not notify. */
 export function ReminderPermissionBanner() {
   const currentTime = useCurrentTime().toISOString();
-  const hasComingReminder = useSelector(
+  const hasUpcomingReminder = useSelector(
     (state) => selectReminderContacts(state).at(-1)?.remindAt > currentTime,
   );
-  return hasComingReminder && <PermissionBanner />;
+  return hasUpcomingReminder && <PermissionBanner />;
 }
