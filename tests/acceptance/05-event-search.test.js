@@ -15,7 +15,7 @@ test('a free user searches Germany and Energy, sees results and has 9 searches l
   await device.press('Search');
 
   const result = await device.findByRole('button', { name: 'E-world energy & water 2027' });
-  expect(result).toHaveTextContent(/Feb 16 – Feb 18.*Messe Essen, Essen/);
+  expect(result).toHaveTextContent(/Feb 16–18.*Messe Essen, Essen/);
   expect(device.getByText('12 events')).toBeOnTheScreen();
   expect(device.getByText('9 searches left this week')).toBeOnTheScreen();
 });

@@ -66,7 +66,7 @@ test('a drag turns the globe', async () => {
   expect(await waitForMovement(label, startX, 50)).toBe(true);
 });
 
-test("a marker opens the event's map, which a drag pans", async () => {
+test("a marker opens the event's map, which a drag pans and the wheel zooms", async () => {
   const { page, globe } = await openGlobe();
   await globe.click();
   const map = page.getByRole('img', { name: 'Map of Lagos' });
@@ -76,6 +76,12 @@ test("a marker opens the event's map, which a drag pans", async () => {
   await dragFromCenter(map, 80);
 
   expect(await waitForMovement(pinLabel, startX, 50)).toBe(true);
+
+  const { x: draggedX } = await pinLabel.boundingBox();
+  await map.hover({ position: { x: 10, y: 200 } });
+  await page.mouse.wheel(0, -100);
+
+  expect(await waitForMovement(pinLabel, draggedX, 40)).toBe(true);
 });
 
 test('a drag turns the globe of a live link under its content security policy', async () => {

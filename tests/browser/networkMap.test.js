@@ -9,14 +9,20 @@ let browser;
 beforeAll(async () => {
   browser = await launchBrowser();
 });
+afterEach(() => Promise.all(browser.contexts().map((context) => context.close())));
 afterAll(() => browser.close());
 
-test('a zoomed map follows a vertical drag', async () => {
+async function openMap(contextOptions) {
   const user = await backend.createUser();
   await seedNetworkRecords(backend.dependencies, user, 20);
   const customToken = await backend.dependencies.auth.createCustomToken(user.id);
-  const { page, press } = await openWebApp(browser, { customToken });
+  const { page, press } = await openWebApp(browser, { customToken, ...contextOptions });
   await press('Map');
+  return { page, press };
+}
+
+test('a zoomed map follows a vertical drag', async () => {
+  const { page, press } = await openMap();
   await press('Zoom in');
   const centerLabel = page.getByTestId('network-map').getByText('You', { exact: true });
   await page.getByTestId('network-map').hover();
@@ -29,4 +35,14 @@ test('a zoomed map follows a vertical drag', async () => {
   const hasMovedDown = ([element, top]) => element.getBoundingClientRect().top > top + 50;
   await page.waitForFunction(hasMovedDown, [await centerLabel.elementHandle(), y]);
   expect((await centerLabel.boundingBox()).x).toBeCloseTo(x, 0);
+});
+
+test('the wheel zooms the map on a desktop', async () => {
+  const { page } = await openMap({ viewport: { width: 1280, height: 800 } });
+  await page.getByTestId('network-map').hover();
+
+  await page.mouse.wheel(0, -100);
+
+  await page.getByRole('button', { name: 'Show the whole map' }).waitFor();
+  expect(await page.getByRole('button', { name: 'Zoom out' }).isEnabled()).toBe(true);
 });

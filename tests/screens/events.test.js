@@ -4,6 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { FIXED_CLOCK, runSearchOnFixedClock, seedCatalogue } from '../support/events';
 import { backend, launchApp } from '../support/launchApp';
+import { seedMutualContacts } from '../support/members';
 import { buildContact, buildRecord } from '../support/records';
 
 const PAST_EVENT = { id: 'smm-hamburg-2026', name: 'SMM Hamburg 2026' };
@@ -72,15 +73,18 @@ describe('Find', () => {
     expect(await device.findByText("That's all your searches this week")).toBeOnTheScreen();
   });
 
-  test('a bookmarked result is in My schedule', async () => {
+  test('a bookmarked result is in My schedule until it is removed', async () => {
     const device = await openSegment('Find');
     await device.fill('Region', 'Essen');
     await device.press('Search');
 
     await device.press('Add to my schedule');
     await device.press('My schedule');
+    await device.press(UPCOMING_EVENT.name);
+    await device.press('Remove from my schedule');
+    await device.press('Back');
 
-    expect(await device.findByText(UPCOMING_EVENT.name)).toBeOnTheScreen();
+    expect(await device.findByText('Nothing planned yet')).toBeOnTheScreen();
   });
 });
 
@@ -94,6 +98,18 @@ describe('Event detail', () => {
     await device.press('Done');
 
     expect(await device.findByText('1 person you know is going')).toBeOnTheScreen();
+  });
+
+  test("a member's own plan makes them a known attendee", async () => {
+    const device = await openSegment('My schedule', PLANNED);
+    const member = await backend.createUser({ name: 'Jonas Berg' });
+    await seedMutualContacts(backend, user, member);
+    await backend.seedRecords(member, PLANNED);
+
+    await device.press(UPCOMING_EVENT.name);
+
+    await device.findByRole('heading', { name: '1 person you know is going' });
+    expect(device.getByText('Jonas Berg')).toBeOnTheScreen();
   });
 
   test("the calendar receives the venue's dates", async () => {
@@ -200,12 +216,28 @@ describe('Globe', () => {
     );
   });
 
-  test('a planned event is not ticked for a live link', async () => {
+  test('a planned event is not selected for a live link', async () => {
     const device = await openSegment('Globe', PLANNED);
 
     await device.press('Share my globe');
     await device.press('Live link');
 
     expect(await device.findByRole('checkbox', { name: UPCOMING_EVENT.name })).not.toBeChecked();
+  });
+
+  test('loaded live links stay listed when a refresh fails', async () => {
+    const device = await openSegment('Globe');
+    await device.press('Share my globe');
+    await device.press('Live link');
+    await device.press('Create live link');
+    await device.findByText('Copy link');
+    await device.press('Back');
+
+    device.goOffline();
+    await device.press('Share my globe');
+    await device.press('Live links');
+
+    await device.findByText(/We can't reach Metwell/);
+    expect(device.getByText('Copy link')).toBeOnTheScreen();
   });
 });

@@ -110,6 +110,20 @@ describe('with a connected CRM', () => {
     expect(await device.findByText('1 contact is in HubSpot')).toBeOnTheScreen();
   });
 
+  test('an expired link can be disconnected', async () => {
+    await backend.seedRecords(user, { crmLinks: [{ id: provider, provider, status: 'expired' }] });
+    await device.press('Me');
+    await device.press('CRM and imports');
+    await device.findByText('Access has expired');
+
+    await device.press('Disconnect');
+    await device.findByText('Disconnect HubSpot?');
+    await device.press('Disconnect');
+
+    await device.waitForRemoval('Access has expired');
+    expect(await backend.readRecords(user, 'crmLinks')).toMatchObject([{ status: 'revoked' }]);
+  });
+
   test('disconnecting asks first', async () => {
     await device.press('Me');
     await device.press('CRM and imports');
@@ -141,6 +155,22 @@ describe('account imports', () => {
 
     await device.findByText('0 contacts added');
     await waitFor(async () => expect(await backend.readRecords(user, 'contacts')).toHaveLength(24));
+  });
+
+  test('Undo removes the contacts of a Microsoft import, and no others', async () => {
+    const user = await backend.createUser();
+    await backend.seedRecords(user, { contacts: [buildContact({ fullName: 'Odile Marchand' })] });
+    const readNames = async () =>
+      (await backend.readRecords(user, 'contacts')).map(({ fullName }) => fullName);
+    const device = await openIntegrations(user);
+    await device.press('Microsoft');
+    await device.press(/^Import \d+ contacts/);
+    await waitFor(async () => expect((await readNames()).length).toBeGreaterThan(1));
+
+    await device.press('Undo import');
+    await device.press('Remove them');
+
+    await waitFor(async () => expect(await readNames()).toEqual(['Odile Marchand']));
   });
 
   test('a denied consent is explained', async () => {

@@ -1,5 +1,4 @@
 import { act, within } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { backend, launchApp } from '../support/launchApp';
@@ -39,8 +38,6 @@ async function openSegment(segment, seededRecords = records) {
 }
 
 const findMap = async (device) => within(await device.findByTestId('network-map'));
-
-beforeAll(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } }));
 
 describe('Map', () => {
   test('without contacts it offers a scan', async () => {

@@ -1,8 +1,11 @@
+import { captureRequestStates } from '../captureRequestStates.js';
+
 export const tours = [
   {
     name: 'purchase',
     account: 'empty',
-    async run({ page, t, press, waitForText, capture }) {
+    async run(controls) {
+      const { page, t, press, waitForText, capture } = controls;
       const purchaseLabel = t('billing:purchase.continue', { plan: t('tiers.professional') });
       await press(t('tabs.me'));
       await press(t('account:me.integrations'));
@@ -16,7 +19,10 @@ export const tours = [
       await page.context().setOffline(false);
       await press(t('actions.notNow'));
       await press(t('actions.back'));
-      await press(t('account:me.plan'));
+      await captureRequestStates(controls, 'plan', /getSubscription/, () =>
+        press(t('account:me.plan')),
+      );
+      await press(t('actions.retry'));
       await waitForText(t('billing:usage.usedOfLimit', { used: 0, limit: 15 }));
       await capture('plan-free');
       await press(purchaseLabel);

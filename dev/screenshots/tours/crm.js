@@ -36,6 +36,14 @@ async function seedMixedResults(dependencies, user) {
   await writeRecords(dependencies, user.id, writes);
 }
 
+function seedExpiredLink(dependencies, user) {
+  const connectedLink = { provider: 'zoho', status: 'connected', lastExportAt: null };
+  return writeRecords(dependencies, user.id, [
+    { type: 'update', collection: 'crmLinks', id: 'hubspot', fields: { status: 'expired' } },
+    { collection: 'crmLinks', id: connectedLink.provider, fields: connectedLink },
+  ]);
+}
+
 export const tours = [
   {
     name: 'export',
@@ -59,6 +67,9 @@ export const tours = [
       await press('Amara Okafor');
       await capture('contact-status');
       await press(t('actions.back'));
+      await seedExpiredLink(dependencies, user);
+      await waitForText(t('crm:links.reconnect'));
+      await capture('expired');
       await press(t('actions.back'));
       await capture('retry-banner');
       await press(t('tabs.me'));

@@ -1,5 +1,6 @@
 import { readRecords } from '../../../functions/src/services/records.js';
 import { seedRecords } from '../../demo/seedRecords.js';
+import { captureRequestStates } from '../captureRequestStates.js';
 
 const PLANNED_EVENT = { id: 'e-world-energy-and-water-2027', name: 'E-world energy & water 2027' };
 const ATTENDED_EVENT_IDS = [
@@ -49,6 +50,10 @@ export const tours = [
       await press(t('actions.search'));
       await waitForText(t('events:errors.unknownRegion'));
       await capture('find-error');
+      await fill(t('events:find.region'), 'Tuvalu');
+      await press(t('actions.search'));
+      await waitForText(t('events:find.emptyTitle'));
+      await capture('find-empty');
       await press(t('events:segments.globe'));
       await capture('globe-empty');
       await press(t('events:segments.schedule'));
@@ -72,7 +77,7 @@ export const tours = [
       await press(t('events:segments.schedule'));
       await capture('schedule');
       await press(PLANNED_EVENT.name);
-      await page.getByRole('link', { name: '©' }).first().waitFor();
+      await page.getByRole('button', { name: '©' }).first().waitFor();
       await capture('detail');
       await press(t('events:attendees.mark'));
       await capture('attendees');
@@ -82,6 +87,9 @@ export const tours = [
       await capture('street-map');
       await press(t('events:map.zoomIn'));
       await capture('street-map-zoomed');
+      await press(t('actions.back'));
+      await press(t('events:schedule.remove'));
+      await capture('detail-removed');
     },
   },
   {
@@ -102,6 +110,29 @@ export const tours = [
         .getByText(t('events:peopleMet.title'))
         .evaluate((element) => element.scrollIntoView());
       await capture('people-met');
+    },
+  },
+  {
+    name: 'states',
+    account: 'empty',
+    async run(controls) {
+      const { page, t, press, openPath, waitForText, capture } = controls;
+      await press(t('tabs.events'));
+      await page.context().setOffline(true);
+      await capture('find-offline');
+      await page.context().setOffline(false);
+      await captureRequestStates(controls, 'detail', /getEventDetail/, () =>
+        openPath('/events/removed'),
+      );
+      await press(t('actions.retry'));
+      await waitForText(t('events:detail.missingTitle'));
+      await capture('detail-missing');
+      await captureRequestStates(controls, 'links', /listGlobeLinks/, () =>
+        openPath('/live-links'),
+      );
+      await press(t('actions.retry'));
+      await waitForText(t('events:links.emptyTitle'));
+      await capture('links-empty');
     },
   },
   {

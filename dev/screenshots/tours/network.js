@@ -39,12 +39,15 @@ export const tours = [
       await capture('insights');
       await scrollDown(page, 2000);
       await capture('insights-end');
+      await page.context().setOffline(true);
+      await press(t('contacts:segments.map'));
+      await capture('map-offline');
     },
   },
   {
     name: 'reports',
     account: 'paid',
-    async run({ page, t, press, waitForText, capture }) {
+    async run({ page, t, press, openPath, waitForText, capture }) {
       await press(t('contacts:segments.insights'));
       await press(t('reports:entry.title'));
       await press(t('reports:create'));
@@ -62,18 +65,26 @@ export const tours = [
       await press(t('reports:create'));
       await waitForText(t('errors.unreachable'));
       await capture('reports-offline');
+      await openPath('/reports/other-device');
+      await waitForText(t('reports:preview.missingTitle'));
+      await capture('report-missing');
     },
   },
   {
     name: 'first-contacts',
     account: 'empty',
     async run({ page, t, press, waitForText, capture, dependencies, user }) {
+      await press(t('contacts:segments.insights'));
+      await waitForText(t('network:insights.emptyTitle'));
+      await capture('insights-empty');
       await press(t('contacts:segments.map'));
       await waitForText(t('network:map.emptyTitle'));
       await capture('map-empty');
       await seedNetworkRecords(dependencies, user, 3);
       await page.getByTestId('network-map').waitFor();
       await capture('map-small');
+      await press(t('contacts:segments.insights'));
+      await capture('insights-small');
     },
   },
   {

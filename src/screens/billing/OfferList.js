@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Banner, ErrorBanner } from '../../components/Banner';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
+import { CheckMark } from '../../components/CheckMark';
 import { ListSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { createStyles } from '../../theme/ThemeProvider';
@@ -20,11 +20,7 @@ function OfferCard({ offer: { tier, displayPrice }, isSelected, onPress }) {
       onPress={onPress}
       style={[styles.card, isSelected && styles.selected]}
     >
-      <Icon
-        name={isSelected ? 'check-circle' : 'circle-outline'}
-        size={22}
-        color={isSelected ? 'accent' : 'textSecondary'}
-      />
+      <CheckMark isChecked={isSelected} />
       <View style={styles.texts}>
         <View style={styles.heading}>
           <Text variant="row">{t(`tiers.${tier}`)}</Text>

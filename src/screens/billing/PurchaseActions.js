@@ -5,17 +5,18 @@ import { Banner, ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { useAdapters } from '../../hooks/useAdapters';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { SPACING } from '../../theme/tokens';
 
 const SUCCESS = { tone: 'success', icon: 'check-circle-outline' };
-const WAITING = { tone: 'warning', icon: 'clock-outline' };
+const PENDING = { tone: 'warning', icon: 'clock-outline' };
 const FAILURE = { tone: 'error', icon: 'alert-circle-outline' };
 const OUTCOME_APPEARANCES = {
   purchased: SUCCESS,
   scheduled: SUCCESS,
   restored: SUCCESS,
-  pending: WAITING,
-  unverified: WAITING,
+  pending: PENDING,
+  unverified: PENDING,
   failed: FAILURE,
   restoreFailed: FAILURE,
   cancelled: { tone: 'primary' },
@@ -28,6 +29,7 @@ const PAYMENT_OUTCOMES = ['purchased', 'scheduled', 'pending', 'unverified'];
 function PurchaseTerms() {
   const { t } = useTranslation('billing');
   const { browser, legalUrls = {} } = useAdapters();
+  const { run: openUrl } = useAsyncAction(browser.openUrl);
   const links = Object.entries(legalUrls).filter(([, url]) => url);
   return (
     <View>
@@ -41,7 +43,7 @@ function PurchaseTerms() {
             role="link"
             variant="link"
             label={t(`legal.${name}`)}
-            onPress={() => browser.openUrl(url)}
+            onPress={() => openUrl(url)}
           />
         ))}
       </View>

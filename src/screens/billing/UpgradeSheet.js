@@ -8,9 +8,9 @@ import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/ToastProvider';
+import { useActiveTier } from '../../hooks/useActiveTier';
 import { OfferList } from './OfferList';
 import { PurchaseActions } from './PurchaseActions';
-import { useActiveTier } from '../../hooks/useActiveTier';
 import { usePurchaseFlow } from './usePurchaseFlow';
 
 /** Closes and calls `onUpgraded` when the tier rises, also through a purchase on another device. */
@@ -45,7 +45,7 @@ export function UpgradeSheet({ feature, contactName, onUpgraded, onClose }) {
       )}
       {PAID_TIERS.some(isHigherTier) ? (
         <>
-          <OfflineBanner message={t('offers.offline')} />
+          {!flow.error && <OfflineBanner message={t('offers.offline')} />}
           <OfferList flow={flow} />
           <PurchaseActions flow={flow} onDismiss={onClose} />
         </>

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
+import { useActiveTier } from '../../hooks/useActiveTier';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useGetOffersQuery } from '../../store/billing/billingApi';
 import { purchaseOffer, restorePurchases } from '../../store/billing/purchaseThunks';
-import { useActiveTier } from '../../hooks/useActiveTier';
 
 /** The state of choosing, buying and restoring among the tiers for which `isTierOffered` is true. */
 export function usePurchaseFlow(isTierOffered) {

@@ -26,6 +26,6 @@ export function useSubscription() {
     subscription: data?.subscription,
     isLoading,
     error: !isOffline && error,
-    reload: () => loadSubscription(),
+    reloadSubscription: () => loadSubscription(),
   };
 }

@@ -1,58 +1,56 @@
 import { CRM_NAMES, CRM_PROVIDERS } from '@metwell/core/crm/providers';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { Card } from '../../components/Card';
-import { useConfirm } from '../../components/ConfirmProvider';
+import { DownloadGate } from '../../components/DownloadGate';
+import { IconButton } from '../../components/IconButton';
 import { ListSkeleton } from '../../components/Skeleton';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
-import { connectCrm, disconnectCrm } from '../../store/crm/crmThunks';
 import { selectRecord } from '../../store/recordSelectors';
-import { selectHasDownloaded } from '../../store/sync/syncSelectors';
-import { usePaidAction } from '../billing/useUpgradeSheet';
+import { SPACING } from '../../theme/tokens';
 import { ProviderRow } from './ProviderRow';
+import { useCrmLinkActions } from './useCrmLinkActions';
 
-function ConnectRow({ provider, isExpired }) {
+function ExpiredRow({ onConnect, onDisconnect, ...rowProps }) {
   const { t } = useTranslation('crm');
-  const dispatch = useDispatch();
-  const runPaidAction = usePaidAction('crm');
-  const connect = useAsyncAction(() => dispatch(connectCrm(provider)));
-
   return (
-    <ProviderRow
-      provider={provider}
-      title={CRM_NAMES[provider]}
-      subtitle={isExpired && t('links.expired')}
-      actionLabel={t(isExpired ? 'links.reconnect' : 'links.connect')}
-      isLoading={connect.isPending}
-      onPress={() => runPaidAction(connect.run)}
-    />
+    <View style={styles.row}>
+      <ProviderRow
+        {...rowProps}
+        subtitle={t('links.expired')}
+        actionLabel={t('links.reconnect')}
+        onPress={onConnect}
+        style={styles.fill}
+      />
+      <IconButton
+        icon="close"
+        size={18}
+        color="textSecondary"
+        label={t('links.disconnect')}
+        accessibilityHint={rowProps.title}
+        onPress={onDisconnect}
+      />
+    </View>
   );
 }
 
-function DisconnectRow({ link: { provider, lastExportAt } }) {
+function CrmRow({ provider }) {
   const { t } = useTranslation('crm');
-  const dispatch = useDispatch();
-  const confirm = useConfirm();
   const { formatDate } = useFormatters();
-  const crm = CRM_NAMES[provider];
-  const disconnect = useAsyncAction(() => dispatch(disconnectCrm(provider)));
+  const { status, lastExportAt } =
+    useSelector((state) => selectRecord(state, 'crmLinks', provider)) ?? {};
+  const { connectLink, disconnectLink, isPending } = useCrmLinkActions(provider);
+  const rowProps = { provider, status, title: CRM_NAMES[provider], isLoading: isPending };
 
-  async function handlePress() {
-    const isConfirmed = await confirm({
-      title: t('links.disconnectTitle', { crm }),
-      message: t('links.disconnectMessage', { crm }),
-      confirmLabel: t('links.disconnect'),
-      isDestructive: true,
-    });
-    if (isConfirmed) disconnect.run();
-  }
-
+  if (status === 'expired')
+    return <ExpiredRow {...rowProps} onConnect={connectLink} onDisconnect={disconnectLink} />;
+  if (status !== 'connected')
+    return <ProviderRow {...rowProps} actionLabel={t('links.connect')} onPress={connectLink} />;
   return (
     <ProviderRow
-      provider={provider}
-      title={crm}
+      {...rowProps}
       subtitle={
         lastExportAt
           ? t('links.lastExport', { date: formatDate(lastExportAt, 'dayMonth') })
@@ -60,25 +58,24 @@ function DisconnectRow({ link: { provider, lastExportAt } }) {
       }
       actionLabel={t('links.disconnect')}
       actionColor="textSecondary"
-      isLoading={disconnect.isPending}
-      onPress={handlePress}
+      onPress={disconnectLink}
     />
   );
 }
 
-function CrmRow({ provider }) {
-  const link = useSelector((state) => selectRecord(state, 'crmLinks', provider));
-  if (link?.status === 'connected') return <DisconnectRow link={link} />;
-  return <ConnectRow provider={provider} isExpired={link?.status === 'expired'} />;
-}
-
 export function CrmList() {
-  if (!useSelector(selectHasDownloaded)) return <ListSkeleton rowCount={CRM_PROVIDERS.length} />;
   return (
-    <Card variant="list">
-      {CRM_PROVIDERS.map((provider) => (
-        <CrmRow key={provider} provider={provider} />
-      ))}
-    </Card>
+    <DownloadGate skeleton={<ListSkeleton rowCount={CRM_PROVIDERS.length} />}>
+      <Card variant="list">
+        {CRM_PROVIDERS.map((provider) => (
+          <CrmRow key={provider} provider={provider} />
+        ))}
+      </Card>
+    </DownloadGate>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', marginEnd: -SPACING.md },
+  fill: { flex: 1 },
+});

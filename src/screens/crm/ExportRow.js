@@ -2,6 +2,7 @@ import { CRM_NAMES } from '@metwell/core/crm/providers';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../components/Badge';
+import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsTextLarge } from '../../hooks/useTextScale';
@@ -12,12 +13,13 @@ const BADGES = {
   failed: { tone: 'error', icon: 'alert-circle-outline' },
 };
 
-/** A `ListRow` that states an export's result. At large text sizes the sentence replaces the badge. */
+/** A `ListRow` that states an export's result. Beside a long or large sentence, the badge is only an icon. */
 export function ExportRow({ crmExport, ...rowProps }) {
   const { t } = useTranslation('crm');
   const { formatDate } = useFormatters();
   const isTextLarge = useIsTextLarge();
   const { provider, state, error, errorDetail, exportedAt } = crmExport;
+  const { icon, tone } = BADGES[state];
   const result = t(`results.${error ?? state}`, {
     crm: CRM_NAMES[provider],
     date: exportedAt && formatDate(exportedAt, 'dateTime'),
@@ -27,7 +29,11 @@ export function ExportRow({ crmExport, ...rowProps }) {
     <ListRow
       subtitle={[result, errorDetail].filter(Boolean).join('\n')}
       trailing={
-        isTextLarge ? null : <Badge {...BADGES[state]} label={t(`exportStates.${state}`)} />
+        isTextLarge || errorDetail ? (
+          <Icon name={icon} color={tone} />
+        ) : (
+          <Badge icon={icon} tone={tone} label={t(`exportStates.${state}`)} />
+        )
       }
       {...rowProps}
     />

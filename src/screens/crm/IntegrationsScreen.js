@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { Badge } from '../../components/Badge';
 import { OfflineBanner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
+import { useActiveTier } from '../../hooks/useActiveTier';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { downloadAccountContacts } from '../../store/crm/crmThunks';
 import { FORM_MAX_WIDTH, SPACING } from '../../theme/tokens';
-import { useActiveTier } from '../../hooks/useActiveTier';
+import { PaidBadge } from '../billing/PaidBadge';
 import { CrmList } from './CrmList';
 import { ProviderRow } from './ProviderRow';
 
@@ -56,9 +56,7 @@ function Section({ title, badge, hint, children }) {
 
 export function IntegrationsScreen() {
   const { t } = useTranslation('crm');
-  const paidBadge = useActiveTier() === 'free' && (
-    <Badge tone="accent" icon="license" label={t('integrations.paid')} />
-  );
+  const paidBadge = useActiveTier() === 'free' && <PaidBadge />;
   return (
     <Screen title={t('integrations.title')} maxWidth={FORM_MAX_WIDTH}>
       <OfflineBanner message={t('integrations.offline')} />

@@ -13,10 +13,22 @@ const ICONS = {
   microsoft: 'microsoft',
 };
 
-export function ProviderIcon({ provider }) {
+const STATUS_ICONS = {
+  connected: { name: 'check-circle', color: 'success' },
+  expired: { name: 'alert-circle', color: 'warning' },
+};
+
+/** `status` is that of the provider's link, if there is one. */
+export function ProviderIcon({ provider, status }) {
+  const styles = useStyles();
   return (
-    <View style={useStyles().tile}>
+    <View style={styles.tile}>
       <Icon name={ICONS[provider]} />
+      {STATUS_ICONS[status] && (
+        <View style={styles.status}>
+          <Icon {...STATUS_ICONS[status]} size={18} />
+        </View>
+      )}
     </View>
   );
 }
@@ -29,5 +41,12 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.field,
     backgroundColor: colors.primaryTint,
+  },
+  status: {
+    position: 'absolute',
+    end: -6,
+    bottom: -6,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surface,
   },
 }));

@@ -9,6 +9,7 @@ import { ProviderIcon } from './ProviderIcon';
 /** A service and the one action that pressing it performs. `actionColor` is a theme colour's name. */
 export function ProviderRow({
   provider,
+  status,
   subtitle,
   actionLabel,
   actionColor = 'accent',
@@ -31,7 +32,7 @@ export function ProviderRow({
   return (
     <ListRow
       aria-busy={isLoading}
-      leading={<ProviderIcon provider={provider} />}
+      leading={<ProviderIcon provider={provider} status={status} />}
       subtitle={isTextLarge ? stackedSubtitle : subtitle}
       trailing={
         isLoading ? <ActivityIndicator aria-hidden color={colors.accent} /> : !isTextLarge && action

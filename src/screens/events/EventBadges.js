@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { SPACING } from '../../theme/tokens';
 
-export function EventBadges({ event, phase, status, peopleCount = 0 }) {
+export function EventBadges({ event, phase, status, peopleCount = 0, hasPlannedBadge }) {
   const { t } = useTranslation('events');
   const isUnconfirmed = phase === 'past' && status === 'planned' && !event.isCustom;
   const badges = [
@@ -16,6 +16,9 @@ export function EventBadges({ event, phase, status, peopleCount = 0 }) {
     },
     status === 'attended' &&
       peopleCount === 0 && { icon: 'check', tone: 'success', label: t('status.attended') },
+    hasPlannedBadge &&
+      phase !== 'past' &&
+      status === 'planned' && { icon: 'bookmark', tone: 'primary', label: t('status.planned') },
     isUnconfirmed && {
       icon: 'help-circle-outline',
       tone: 'warning',

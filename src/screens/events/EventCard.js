@@ -47,7 +47,7 @@ export const EventCard = memo(function EventCard({
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
   const { formatDates, formatVenue } = useEventText();
-  const { phase, status, setStatus } = useAttendanceStatus(event);
+  const { phase, status, addToSchedule, removeFromSchedule } = useAttendanceStatus(event);
   const venue = formatVenue(event);
 
   return (
@@ -76,7 +76,7 @@ export const EventCard = memo(function EventCard({
           color={status ? 'accent' : 'textSecondary'}
           label={t(status ? 'schedule.remove' : 'schedule.add')}
           accessibilityHint={event.name}
-          onPress={() => setStatus(status ? null : 'planned')}
+          onPress={status ? removeFromSchedule : addToSchedule}
           style={styles.bookmark}
         />
       )}

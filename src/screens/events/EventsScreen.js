@@ -7,14 +7,13 @@ import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { createStyles } from '../../theme/ThemeProvider';
-import { SPACING } from '../../theme/tokens';
+import { LIST_PANE_MAX_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
 import { EventDetail } from './detail/EventDetail';
 import { FindView } from './find/FindView';
 import { GlobeView } from './globe/GlobeView';
 import { ScheduleView } from './schedule/ScheduleView';
 
 const SEGMENTS = ['find', 'schedule', 'globe'];
-const MAX_WIDTH = 1120;
 
 export function EventsScreen({ navigation }) {
   const { t } = useTranslation('events');
@@ -37,6 +36,7 @@ export function EventsScreen({ navigation }) {
     navigation.navigate('CustomEventEditor');
   }
 
+  const hasDetailPane = isWideLayout && segment !== 'globe';
   const listProps = {
     selectedEventId: isWideLayout ? selectedEventId : null,
     onOpenEvent: openEvent,
@@ -53,16 +53,17 @@ export function EventsScreen({ navigation }) {
       leading={null}
       actions={[headerAction]}
       isScrollable={false}
-      maxWidth={MAX_WIDTH}
+      maxWidth="100%"
     >
-      <SegmentedControl
-        options={SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))}
-        value={segment}
-        onChange={setSegment}
-        style={styles.segments}
-      />
-      <View style={styles.columns}>
-        <View style={styles.column}>
+      <View style={[styles.segments, isWideLayout && styles.listPane]}>
+        <SegmentedControl
+          options={SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))}
+          value={segment}
+          onChange={setSegment}
+        />
+      </View>
+      <View style={styles.panes}>
+        <View style={[styles.pane, hasDetailPane && styles.listPane]}>
           {segment === 'find' && <FindView {...listProps} />}
           {segment === 'schedule' && <ScheduleView {...listProps} onFindEvents={showFind} />}
           {segment === 'globe' && (
@@ -74,8 +75,8 @@ export function EventsScreen({ navigation }) {
             />
           )}
         </View>
-        {isWideLayout && segment !== 'globe' && (
-          <View style={[styles.column, styles.detail]}>
+        {hasDetailPane && (
+          <View style={[styles.pane, styles.detailPane]}>
             {selectedEventId ? (
               <EventDetail
                 key={selectedEventId}
@@ -97,8 +98,15 @@ export function EventsScreen({ navigation }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  segments: { margin: SPACING.lg, marginBottom: SPACING.sm },
-  columns: { flex: 1, flexDirection: 'row' },
-  column: { flex: 1 },
-  detail: { borderStartWidth: 1, borderColor: colors.divider },
+  segments: { padding: SPACING.lg, paddingBottom: SPACING.sm },
+  panes: { flex: 1, flexDirection: 'row' },
+  pane: { flex: 1 },
+  listPane: { maxWidth: LIST_PANE_MAX_WIDTH },
+  detailPane: {
+    overflow: 'hidden',
+    borderStartWidth: 1,
+    borderTopWidth: 1,
+    borderTopStartRadius: RADIUS.panel,
+    borderColor: colors.divider,
+  },
 }));

@@ -9,7 +9,7 @@ const SUGGESTION_COUNT = 4;
 const ICONS = { continent: 'earth', country: 'flag-outline', city: 'city-variant-outline' };
 
 /** Lists `suggest(text, options)`. `onSelect` receives the region and its displayed name. */
-export function RegionSuggestions({ text, suggest, onSelect }) {
+export function RegionSuggestions({ text, suggest, onSelect, style }) {
   const { locale } = useFormatters();
   const deferredText = useDeferredValue(text, '');
   const regions = useMemo(
@@ -19,7 +19,7 @@ export function RegionSuggestions({ text, suggest, onSelect }) {
   if (regions.length === 0) return null;
 
   return (
-    <Card variant="list">
+    <Card variant="list" style={style}>
       {regions.map((region) => {
         const name = formatRegion(region, locale);
         return (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RoundButton } from './RoundButton';
+import { MapButton } from '../../components/MapButton';
 
 const ZOOM_STEP = 1.6;
 
@@ -10,8 +10,8 @@ export function ZoomButtons({ onZoom, style }) {
   const { t } = useTranslation('events');
   return (
     <View style={[styles.buttons, style]}>
-      <RoundButton icon="plus" label={t('map.zoomIn')} onPress={() => onZoom(ZOOM_STEP)} />
-      <RoundButton icon="minus" label={t('map.zoomOut')} onPress={() => onZoom(1 / ZOOM_STEP)} />
+      <MapButton icon="plus" label={t('map.zoomIn')} onPress={() => onZoom(ZOOM_STEP)} />
+      <MapButton icon="minus" label={t('map.zoomOut')} onPress={() => onZoom(1 / ZOOM_STEP)} />
     </View>
   );
 }

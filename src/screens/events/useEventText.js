@@ -3,6 +3,7 @@ import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 import { useMemo } from 'react';
 
+import { formatDateRange } from '../../domain/events/formatDateRange';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
 
@@ -14,13 +15,8 @@ export function useEventText() {
   const currentYear = String(useCurrentTime().getFullYear());
 
   return useMemo(() => {
-    function formatDates(
-      { startDate, endDate },
-      { hasYear = !endDate.startsWith(currentYear) } = {},
-    ) {
-      const end = formatDate(endDate, hasYear ? 'date' : 'dayMonth');
-      return startDate === endDate ? end : `${formatDate(startDate, 'dayMonth')} – ${end}`;
-    }
+    const formatDates = (event, { hasYear = !event.endDate.startsWith(currentYear) } = {}) =>
+      formatDateRange(event, hasYear ? 'date' : 'dayMonth', formatDate);
     const formatCity = ({ city, country }) => joinNames([city, getCountryName(country, locale)]);
 
     return {

@@ -4,12 +4,14 @@ import { useSelector } from 'react-redux';
 
 import { OfflineBanner } from '../../components/Banner';
 import { ListSkeleton } from '../../components/Skeleton';
+import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { selectEventsById } from '../../store/events/eventCache';
 import { selectInsights, selectQuietContacts } from '../../store/network/networkSelectors';
 import { SPACING } from '../../theme/tokens';
+import { useOpenContacts } from '../contacts/useOpenContacts';
 import { BarList } from './insights/BarList';
 import { createCountBars } from './insights/createCountBars';
 import { InsightCard } from './insights/InsightCard';
@@ -19,7 +21,6 @@ import { QuietCard } from './insights/QuietCard';
 import { ReportsCard } from './insights/ReportsCard';
 import { NetworkStates } from './NetworkStates';
 import { useNetworkSelector } from './useNetworkSelector';
-import { useOpenContacts } from './useOpenContacts';
 
 function InsightFigures({ total, quietContacts }) {
   const { t } = useTranslation('network');
@@ -39,7 +40,7 @@ function InsightFigures({ total, quietContacts }) {
     },
     {
       value: formatNumber(quietContacts.length),
-      label: t('insights.figures.quiet'),
+      label: t('insights.figures.quiet', { count: quietContacts.length }),
       onPress: createHandler(t('insights.quiet'), quietContacts),
     },
   ];
@@ -82,6 +83,7 @@ function Insights() {
   return (
     <ScrollView
       testID="insights"
+      refreshControl={<SyncRefreshControl />}
       contentContainerStyle={[styles.content, styles.stack, { paddingBottom }]}
     >
       <OfflineBanner message={t('insights.offline')} />

@@ -1,6 +1,6 @@
 import { useWindowDimensions, View } from 'react-native';
 
-import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { SIDE_PANEL_WIDTH, useHasSidePanel } from '../../hooks/useHasSidePanel';
 import { selectNetwork } from '../../store/network/networkSelectors';
 import { createStyles } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
@@ -15,8 +15,8 @@ const MIN_MAP_HEIGHT = 270;
 
 function MapWithSuggestions() {
   const styles = useStyles();
-  const { width, height } = useWindowDimensions();
-  const hasSidePanel = useIsWideLayout() && width > height;
+  const { height } = useWindowDimensions();
+  const hasSidePanel = useHasSidePanel();
   const network = useNetworkSelector(selectNetwork);
   const bridges = useBridges(network);
 
@@ -49,5 +49,5 @@ export function NetworkMapView() {
 
 const useStyles = createStyles((colors) => ({
   columns: { flex: 1, flexDirection: 'row', paddingBottom: SPACING.xl },
-  sidePanel: { width: 410, borderStartWidth: 1, borderColor: colors.divider },
+  sidePanel: { width: SIDE_PANEL_WIDTH, borderStartWidth: 1, borderColor: colors.divider },
 }));

@@ -28,7 +28,6 @@ export function FormatPicker({ value, onChange }) {
           <Card
             key={format}
             role="radio"
-
             aria-checked={isSelected}
             onPress={() => onChange(format)}
             style={[styles.tile, { flexBasis }, isSelected && styles.selected]}

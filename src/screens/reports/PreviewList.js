@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SectionHeader } from '../../components/SectionHeader';
+import { VirtualList } from '../../components/VirtualList';
 import { SPACING } from '../../theme/tokens';
 import { PreviewOverview } from './PreviewOverview';
 import { PreviewRow } from './PreviewRow';
@@ -21,7 +21,7 @@ export function PreviewList({ model }) {
   const containerProps = { dir: direction, style: [styles.item, { direction }] };
 
   return (
-    <FlashList
+    <VirtualList
       tabIndex={0}
       data={items}
       getItemType={({ row }) => (row ? 'row' : 'heading')}

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Banner, OfflineBanner } from '../../components/Banner';
+import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { SelectField } from '../../components/SelectField';
 import { ListSkeleton } from '../../components/Skeleton';
@@ -58,12 +59,14 @@ function ReportFields({ values, scopeOptions, onChange }) {
           />
         )}
       </View>
-      <SwitchRow
-        icon="lock-outline"
-        title={t('notes.label')}
-        subtitle={t('notes.hint')}
-        {...fields.includeNotes}
-      />
+      <Card variant="list">
+        <SwitchRow
+          icon="lock-outline"
+          title={t('notes.label')}
+          subtitle={t('notes.hint')}
+          {...fields.includeNotes}
+        />
+      </Card>
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { foldText } from '@metwell/core/text/foldText';
 import sortBy from 'lodash/sortBy';
 import xor from 'lodash/xor';
 import { useMemo, useState } from 'react';
@@ -5,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Button } from '../../../components/Button';
+import { CheckMark } from '../../../components/CheckMark';
 import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
@@ -13,7 +15,6 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { saveAttendance, selectAttendance } from '../../../store/events/schedule';
 import { selectContactsById } from '../../../store/recordSelectors';
 import { useContactSearch } from '../../contacts/list/useContactSearch';
-import { CheckMark } from '../CheckMark';
 import { PersonRow } from './PersonRow';
 
 /** The contacts that match `query`; without one, all contacts with `firstIds` at the top. */
@@ -25,7 +26,7 @@ function useMatchingContacts(query, firstIds) {
       sortBy(
         contactsById,
         ({ id }) => !firstIds.includes(id),
-        ({ fullName }) => fullName.toLowerCase(),
+        ({ fullName }) => foldText(fullName),
       ),
     [contactsById, firstIds],
   );

@@ -8,11 +8,12 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { ListRow } from '../../../components/ListRow';
 import { ListSkeleton } from '../../../components/Skeleton';
+import { SyncRefreshControl } from '../../../components/SyncRefreshControl';
 import { Text } from '../../../components/Text';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useGetEventDetailQuery } from '../../../store/events/eventsApi';
 import { selectNormalizedEvent } from '../../../store/events/schedule';
-import { SPACING } from '../../../theme/tokens';
+import { CONTENT_MAX_WIDTH, SPACING } from '../../../theme/tokens';
 import { EventBadges } from '../EventBadges';
 import { MapPreview } from '../map/MapPreview';
 import { useAttendanceStatus } from '../useAttendanceStatus';
@@ -20,7 +21,12 @@ import { useEventText } from '../useEventText';
 import { EventActions } from './EventActions';
 import { KnownAttendees } from './KnownAttendees';
 import { PeopleMet } from './PeopleMet';
-import { AttendedSwitch, CustomEventRows, ScheduleButton } from './ScheduleControls';
+import {
+  AddToScheduleButton,
+  AttendedSwitch,
+  CustomEventRows,
+  RemoveFromScheduleRow,
+} from './ScheduleControls';
 
 function EventFacts({ event, phase, status }) {
   const { t } = useTranslation('events');
@@ -37,7 +43,7 @@ function EventFacts({ event, phase, status }) {
         <Text role="heading" variant="title">
           {event.name}
         </Text>
-        <EventBadges event={event} phase={phase} status={status} />
+        <EventBadges event={event} phase={phase} status={status} hasPlannedBadge />
       </View>
       <View>
         <ListRow
@@ -51,13 +57,17 @@ function EventFacts({ event, phase, status }) {
   );
 }
 
-function EventContent({ event, onDeleted }) {
+function EventContent({ event, onReload, onDeleted }) {
   const { t } = useTranslation('events');
   const insetStyle = { paddingBottom: useBottomInset() };
   const { phase, status } = useAttendanceStatus(event);
+  const isScheduled = event.isCustom || Boolean(status);
   return (
     <>
-      <ScrollView contentContainerStyle={[styles.content, event.isCustom && insetStyle]}>
+      <ScrollView
+        refreshControl={<SyncRefreshControl reload={onReload} />}
+        contentContainerStyle={[styles.column, styles.content, isScheduled && insetStyle]}
+      >
         <OfflineBanner message={t('schedule.offline')} />
         <EventFacts event={event} phase={phase} status={status} />
         {hasCoordinates(event) && <MapPreview event={event} />}
@@ -66,10 +76,11 @@ function EventContent({ event, onDeleted }) {
         {phase !== 'past' && <KnownAttendees event={event} />}
         <PeopleMet event={event} />
         {event.isCustom && <CustomEventRows event={event} onDeleted={onDeleted} />}
+        {!event.isCustom && status && <RemoveFromScheduleRow event={event} />}
       </ScrollView>
-      {!event.isCustom && (
-        <View style={[styles.footer, insetStyle]}>
-          <ScheduleButton event={event} />
+      {!isScheduled && (
+        <View style={[styles.column, styles.footer, insetStyle]}>
+          <AddToScheduleButton event={event} />
         </View>
       )}
     </>
@@ -85,7 +96,10 @@ export function EventDetail({ eventId, onDeleted }) {
     { skip: event?.isCustom, refetchOnMountOrArgChange: true },
   );
 
-  if (event) return <EventContent event={event} onDeleted={onDeleted} />;
+  if (event) {
+    const reloadEvent = event.isCustom ? undefined : () => refetch().unwrap();
+    return <EventContent event={event} onReload={reloadEvent} onDeleted={onDeleted} />;
+  }
   if (error && !isFetching) return <ErrorState error={error} onRetry={refetch} />;
   if (currentData?.event === null)
     return (
@@ -99,6 +113,7 @@ export function EventDetail({ eventId, onDeleted }) {
 }
 
 const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: CONTENT_MAX_WIDTH, alignSelf: 'center' },
   content: { padding: SPACING.lg, gap: SPACING.md },
   footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 });

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
+import { useOpenContacts } from '../../contacts/useOpenContacts';
 import { PersonRow } from './PersonRow';
 
 const VISIBLE_ROW_COUNT = 5;
@@ -9,9 +9,7 @@ const VISIBLE_ROW_COUNT = 5;
 /** The first few `contacts`, and a link to all of them under `title`. */
 export function PeopleList({ title, contacts, renderTrailing }) {
   const { t } = useTranslation('events');
-  const navigation = useNavigation();
-  const openAll = () =>
-    navigation.navigate('ContactSubset', { title, contactIds: contacts.map(({ id }) => id) });
+  const openContacts = useOpenContacts();
   return (
     <>
       {contacts.slice(0, VISIBLE_ROW_COUNT).map((contact, index) => (
@@ -21,7 +19,7 @@ export function PeopleList({ title, contacts, renderTrailing }) {
         <Button
           variant="link"
           label={t('detail.seeAll', { total: contacts.length })}
-          onPress={openAll}
+          onPress={() => openContacts(title, contacts)}
         />
       )}
     </>

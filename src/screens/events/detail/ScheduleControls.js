@@ -11,30 +11,31 @@ import { useUndoableSave } from '../../../hooks/useUndoableSave';
 import { listEventDeletionChanges } from '../../../store/events/schedule';
 import { useAttendanceStatus } from '../useAttendanceStatus';
 
-/** The main action for a catalogue event. */
-export function ScheduleButton({ event }) {
+export function AddToScheduleButton({ event }) {
   const { t } = useTranslation('events');
-  const { phase, status, setStatus } = useAttendanceStatus(event);
-  return status ? (
-    <Button
-      variant="outline"
-      icon="bookmark-remove-outline"
-      label={t('schedule.remove')}
-      onPress={() => setStatus(null)}
-    />
-  ) : (
-    <Button
-      icon="bookmark-outline"
-      label={t('schedule.add')}
-      onPress={() => setStatus(phase === 'past' ? 'attended' : 'planned')}
-    />
+  const { addToSchedule } = useAttendanceStatus(event);
+  return <Button icon="bookmark-outline" label={t('schedule.add')} onPress={addToSchedule} />;
+}
+
+export function RemoveFromScheduleRow({ event }) {
+  const { t } = useTranslation('events');
+  const { removeFromSchedule } = useAttendanceStatus(event);
+  return (
+    <Card variant="list">
+      <ListRow
+        icon="bookmark-remove-outline"
+        title={t('schedule.remove')}
+        trailing={null}
+        onPress={removeFromSchedule}
+      />
+    </Card>
   );
 }
 
 /** Lets the user confirm a scheduled event at which they scanned nobody. */
 export function AttendedSwitch({ event }) {
   const { t } = useTranslation('events');
-  const { phase, status, setStatus } = useAttendanceStatus(event);
+  const { phase, status, setAttended } = useAttendanceStatus(event);
   if (phase === 'upcoming' || !status) return null;
   return (
     <Card variant="list">
@@ -42,7 +43,7 @@ export function AttendedSwitch({ event }) {
         title={t('detail.attended')}
         subtitle={t('detail.attendedHint')}
         value={status === 'attended'}
-        onChange={(isAttended) => setStatus(isAttended ? 'attended' : 'planned')}
+        onChange={setAttended}
       />
     </Card>
   );

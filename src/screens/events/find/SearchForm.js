@@ -7,7 +7,6 @@ import { Keyboard, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { ErrorBanner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
 import { useValidationMessage } from '../../../components/FormFields';
 import { IconButton } from '../../../components/IconButton';
 import { SelectField } from '../../../components/SelectField';
@@ -22,6 +21,7 @@ import { RADIUS, SPACING } from '../../../theme/tokens';
 import { RegionSuggestions } from '../RegionSuggestions';
 
 const MIN_ROW_WIDTH = 325;
+const PERMANENT_ERROR_REASONS = ['unknownRegion', 'searchLimitReached'];
 
 export function SearchForm({ error, isPending, onSearch }) {
   const { t, i18n } = useTranslation('events');
@@ -51,63 +51,58 @@ export function SearchForm({ error, isPending, onSearch }) {
     onSearch(query, () => onSearch(query));
   }
 
-  const buttonProps = {
-    icon: 'magnify',
-    label: t('actions.search'),
-    isDisabled: isPending,
-    onPress: handleSubmit,
-  };
   const suggestions = region.isEditing && (
     <RegionSuggestions
       text={region.text}
       suggest={suggestRegions}
       onSelect={(_, text) => setRegion({ text })}
+      style={styles.fullRow}
     />
   );
 
   return (
     <View onLayout={handleLayout} style={styles.form}>
-      <View style={isStacked ? styles.form : styles.row}>
-        <TextField
-          kind="name"
-          label={t('find.region')}
-          placeholder={t('find.regionPlaceholder')}
-          value={region.text}
-          error={getValidationMessage(region.issue)}
-          enterKeyHint="search"
-          selectTextOnFocus
-          onChangeText={(text) => setRegion({ text, isEditing: true })}
-          onSubmitEditing={handleSubmit}
-          style={!isStacked && styles.field}
-        />
-        {isStacked && suggestions}
-        <SelectField
-          label={t('fields.sector')}
-          options={[{ value: null, label: t('find.allSectors') }, ...sectorOptions]}
-          value={sector}
-          onChange={setSector}
-          style={!isStacked && styles.field}
-        />
-        {isStacked ? (
-          <Button {...buttonProps} />
-        ) : (
-          <IconButton {...buttonProps} color="onAccent" style={styles.button} />
-        )}
-      </View>
+      <TextField
+        kind="name"
+        label={t('find.region')}
+        placeholder={t('find.regionPlaceholder')}
+        value={region.text}
+        error={getValidationMessage(region.issue)}
+        enterKeyHint="search"
+        selectTextOnFocus
+        onChangeText={(text) => setRegion({ text, isEditing: true })}
+        onSubmitEditing={handleSubmit}
+        style={isStacked ? styles.fullRow : styles.field}
+      />
+      {isStacked && suggestions}
+      <SelectField
+        label={t('fields.sector')}
+        options={[{ value: null, label: t('find.allSectors') }, ...sectorOptions]}
+        value={sector}
+        onChange={setSector}
+        style={styles.field}
+      />
+      <IconButton
+        icon="magnify"
+        label={t('actions.search')}
+        color="onAccent"
+        isDisabled={isPending}
+        onPress={handleSubmit}
+        style={styles.button}
+      />
       {!isStacked && suggestions}
       <ErrorBanner
         error={error}
-        onRetry={
-          ['unknownRegion', 'searchLimitReached'].includes(error?.reason) ? undefined : handleSubmit
-        }
+        onRetry={PERMANENT_ERROR_REASONS.includes(error?.reason) ? undefined : handleSubmit}
+        style={styles.fullRow}
       />
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  form: { gap: SPACING.sm },
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  form: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACING.sm },
+  fullRow: { width: '100%' },
   field: { flex: 1 },
   button: { width: 52, height: 52, borderRadius: RADIUS.pill, backgroundColor: colors.accent },
 }));

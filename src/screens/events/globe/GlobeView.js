@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import { OfflineBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { DownloadGate } from '../../../components/DownloadGate';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
-import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
-import { selectHasDownloaded } from '../../../store/sync/syncSelectors';
+import { SIDE_PANEL_WIDTH, useHasSidePanel } from '../../../hooks/useHasSidePanel';
 import { SPACING } from '../../../theme/tokens';
 import { EventList } from '../EventList';
 import { GlobeEventRow } from './GlobeEventRow';
@@ -17,19 +16,18 @@ import { GlobeWithControls } from './GlobeWithControls';
 import { PeriodChips } from './PeriodChips';
 import { useGlobeEvents } from './useGlobeEvents';
 
-/** On a phone the globe leaves room below it, where a drag scrolls instead of turning it. */
-function useGlobeSize(isWideLayout) {
+/** Above its list, the globe leaves room below it, where a drag scrolls instead of turning it. */
+function useGlobeSize(hasSidePanel) {
   const { width, height } = useWindowDimensions();
   return Math.floor(
-    isWideLayout
-      ? Math.min(width * 0.45, height * 0.7, 620)
+    hasSidePanel
+      ? Math.min(width * 0.45, height * 0.75)
       : Math.min(width - 2 * SPACING.lg, height * 0.43),
   );
 }
 
 function GlobeSummary({ events, period, onFindEvents }) {
   const { t } = useTranslation('events');
-  const hasDownloaded = useSelector(selectHasDownloaded);
   if (events.length > 0) {
     return (
       <>
@@ -40,22 +38,21 @@ function GlobeSummary({ events, period, onFindEvents }) {
       </>
     );
   }
-  if (!hasDownloaded) return <ListSkeleton rowCount={1} cardHeight={72} />;
   return (
-    <>
+    <DownloadGate skeleton={<ListSkeleton rowCount={1} cardHeight={72} />}>
       <Text color="textSecondary" align="center">
         {t(`globe.empty.${period}`)}
       </Text>
       <Button label={t('find.action')} onPress={onFindEvents} />
-    </>
+    </DownloadGate>
   );
 }
 
 export function GlobeView({ period, onPeriodChange, onShare, onFindEvents }) {
   const { t } = useTranslation('events');
   const navigation = useNavigation();
-  const isWideLayout = useIsWideLayout();
-  const size = useGlobeSize(isWideLayout);
+  const hasSidePanel = useHasSidePanel();
+  const size = useGlobeSize(hasSidePanel);
   const events = useGlobeEvents(period);
   const openMap = (event) => navigation.navigate('StreetMap', { event });
 
@@ -65,6 +62,7 @@ export function GlobeView({ period, onPeriodChange, onShare, onFindEvents }) {
       key={`${period}:${events.length}`}
       events={events}
       size={size}
+      isInScrollView={!hasSidePanel}
       onSelectEvent={openMap}
       onLongPress={onShare}
     />
@@ -72,8 +70,8 @@ export function GlobeView({ period, onPeriodChange, onShare, onFindEvents }) {
 
   return (
     <View style={styles.columns}>
-      {isWideLayout && <View style={styles.globeColumn}>{globe}</View>}
-      <View style={styles.listColumn}>
+      {hasSidePanel && <View style={styles.globeColumn}>{globe}</View>}
+      <View style={hasSidePanel ? styles.sidePanel : styles.list}>
         <EventList
           data={[...events].reverse()}
           renderItem={({ item }) => <GlobeEventRow event={item} onPress={() => openMap(item)} />}
@@ -81,7 +79,7 @@ export function GlobeView({ period, onPeriodChange, onShare, onFindEvents }) {
             <View style={styles.header}>
               <OfflineBanner message={t('globe.offline')} />
               <PeriodChips value={period} onChange={onPeriodChange} />
-              {!isWideLayout && globe}
+              {!hasSidePanel && globe}
               <GlobeSummary events={events} period={period} onFindEvents={onFindEvents} />
             </View>
           }
@@ -93,7 +91,8 @@ export function GlobeView({ period, onPeriodChange, onShare, onFindEvents }) {
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
-  globeColumn: { padding: SPACING.lg },
-  listColumn: { flex: 1 },
+  globeColumn: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.lg },
+  sidePanel: { width: SIDE_PANEL_WIDTH, flexShrink: 1 },
+  list: { flex: 1 },
   header: { gap: SPACING.md, paddingBottom: SPACING.sm },
 });

@@ -75,7 +75,6 @@ export function useGlobeMotion({ initialView, size, isRotating, hasInertia, onIn
 
   const gesture = useMemo(() => {
     const pan = Gesture.Pan()
-
       .minDistance(DRAG_THRESHOLD)
       .averageTouches(true)
       .onBegin(() => {

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { useWheelZoom } from '../../../hooks/useWheelZoom';
 import { SPACING } from '../../../theme/tokens';
 import { ZoomButtons } from '../ZoomButtons';
 import { MapCanvas } from './MapCanvas';
@@ -14,6 +15,7 @@ import { VenuePin } from './VenuePin';
  */
 export function InteractiveMap({ map, size, label, pinLabel }) {
   const { camera, settledCamera, minScale, gesture, zoomBy } = useMapCamera(map, size);
+  const wheelRef = useWheelZoom(zoomBy);
   const overviewSide = 2 * map.radius * minScale;
 
   const mapStyle = useAnimatedStyle(() => {
@@ -37,7 +39,7 @@ export function InteractiveMap({ map, size, label, pinLabel }) {
   ];
 
   return (
-    <>
+    <View ref={wheelRef} style={StyleSheet.absoluteFill}>
       <GestureDetector gesture={gesture}>
         <View accessible role="img" aria-label={label} collapsable={false} style={styles.layer}>
           <Animated.View style={[styles.layer, mapStyle]}>
@@ -58,11 +60,11 @@ export function InteractiveMap({ map, size, label, pinLabel }) {
         </View>
       </GestureDetector>
       <ZoomButtons onZoom={zoomBy} style={styles.zoomButtons} />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
-  zoomButtons: { end: SPACING.md, bottom: SPACING.md, gap: SPACING.sm },
+  zoomButtons: { end: SPACING.md, bottom: SPACING.md },
 });

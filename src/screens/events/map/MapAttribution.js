@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ActionSheet } from '../../../components/ActionSheet';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useAdapters } from '../../../hooks/useAdapters';
@@ -20,28 +22,34 @@ const REGIONAL_CREDITS = {
 export function MapAttribution({ map }) {
   const { t } = useTranslation('events');
   const { run: openUrl } = useAsyncAction(useAdapters().browser.openUrl);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   if (!map) return <View style={styles.credits} />;
+
+  const credits = Object.entries(map.isRegional ? REGIONAL_CREDITS : STREET_CREDITS).map(
+    ([name, url]) => ({
+      icon: 'open-in-new',
+      label: t(`map.credits.${name}`),
+      onPress: () => openUrl(url),
+    }),
+  );
   return (
-    <View style={styles.credits}>
-      {Object.entries(map.isRegional ? REGIONAL_CREDITS : STREET_CREDITS).map(([name, url]) => (
-        <Touchable key={name} role="link" onPress={() => openUrl(url)} style={styles.link}>
-          <Text variant="small" weight={500} color="textSecondary" style={styles.text}>
-            {t(`map.credits.${name}`)}
-          </Text>
-        </Touchable>
-      ))}
-    </View>
+    <>
+      <Touchable onPress={() => setIsSheetVisible(true)} style={styles.credits}>
+        <Text weight={500} color="textSecondary" style={styles.text}>
+          {credits.map(({ label }) => label).join(' · ')}
+        </Text>
+      </Touchable>
+      <ActionSheet
+        isVisible={isSheetVisible}
+        title={t('map.creditsTitle')}
+        actions={credits}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  credits: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    minHeight: TOUCH_TARGET,
-    columnGap: SPACING.sm,
-    marginVertical: -SPACING.sm,
-  },
-  link: { flexShrink: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
-  text: { fontSize: 10, textDecorationLine: 'underline' },
+  credits: { justifyContent: 'center', minHeight: TOUCH_TARGET, marginVertical: -SPACING.sm },
+  text: { fontSize: 10, lineHeight: 14, paddingVertical: SPACING.sm },
 });

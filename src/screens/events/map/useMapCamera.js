@@ -5,8 +5,9 @@ import { clamp, useAnimatedReaction, useSharedValue } from 'react-native-reanima
 import { scheduleOnRN } from 'react-native-worklets';
 
 const SETTLE_DELAY_MS = 80;
-const STREET_ZOOM = { initial: 1.25, max: 6 };
-const REGIONAL_ZOOM = { initial: 1.25, max: 5 };
+const INITIAL_ZOOM = 1.25;
+const MAX_STREET_ZOOM = 6;
+const MAX_REGIONAL_ZOOM = 5;
 
 /** Pans by `changeX`, `changeY` and zooms by `factor` around a focal point, all in points. */
 function moveCamera(camera, limits, { changeX = 0, changeY = 0, factor = 1, focalX, focalY }) {
@@ -33,13 +34,13 @@ function moveCamera(camera, limits, { changeX = 0, changeY = 0, factor = 1, foca
  * value that follows the gestures; `settledCamera` is state that follows once they pause.
  */
 export function useMapCamera({ radius, isRegional }, { width, height }) {
-  const zoom = isRegional ? REGIONAL_ZOOM : STREET_ZOOM;
+  const maxZoom = isRegional ? MAX_REGIONAL_ZOOM : MAX_STREET_ZOOM;
   const minScale = Math.max(width, height) / (2 * radius);
-  const limits = { radius, width, height, minScale, maxScale: minScale * zoom.max };
+  const limits = { radius, width, height, minScale, maxScale: minScale * maxZoom };
   const [settledCamera, setSettledCamera] = useState({
     x: 0,
     y: 0,
-    scale: minScale * zoom.initial,
+    scale: minScale * INITIAL_ZOOM,
   });
   const camera = useSharedValue(settledCamera);
 
@@ -69,6 +70,7 @@ export function useMapCamera({ radius, isRegional }, { width, height }) {
       }),
   );
 
-  const zoomBy = (factor) => camera.set(moveCamera(camera.get(), limits, { factor }));
+  const zoomBy = (factor, focus) =>
+    camera.set(moveCamera(camera.get(), limits, { factor, focalX: focus?.x, focalY: focus?.y }));
   return { camera, settledCamera, minScale, gesture, zoomBy };
 }

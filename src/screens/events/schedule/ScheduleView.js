@@ -7,12 +7,13 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { OfflineBanner } from '../../../components/Banner';
+import { DownloadGate } from '../../../components/DownloadGate';
 import { EmptyState } from '../../../components/EmptyState';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { ListSkeleton } from '../../../components/Skeleton';
+import { SyncRefreshControl } from '../../../components/SyncRefreshControl';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { selectScheduleEntries } from '../../../store/events/schedule';
-import { selectHasDownloaded } from '../../../store/sync/syncSelectors';
 import { SPACING } from '../../../theme/tokens';
 import { EventCard } from '../EventCard';
 import { EventList } from '../EventList';
@@ -38,7 +39,6 @@ export function ScheduleView({ selectedEventId, onOpenEvent, onAddEvent, onFindE
   const { t } = useTranslation('events');
   const currentTime = useCurrentTime();
   const entries = useSelector(selectScheduleEntries);
-  const hasDownloaded = useSelector(selectHasDownloaded);
   const rows = useMemo(() => listScheduleRows(entries, currentTime), [currentTime, entries]);
 
   function renderRow({ item: { name, event, peopleCount } }) {
@@ -58,9 +58,10 @@ export function ScheduleView({ selectedEventId, onOpenEvent, onAddEvent, onFindE
       data={rows}
       getItemType={(row) => (row.event ? 'event' : 'section')}
       renderItem={renderRow}
+      refreshControl={<SyncRefreshControl />}
       ListHeaderComponent={<OfflineBanner message={t('schedule.offline')} style={styles.spaced} />}
       ListEmptyComponent={
-        hasDownloaded ? (
+        <DownloadGate skeleton={<ListSkeleton cardHeight={88} />}>
           <EmptyState
             icon="calendar-blank-outline"
             title={t('schedule.emptyTitle')}
@@ -68,9 +69,7 @@ export function ScheduleView({ selectedEventId, onOpenEvent, onAddEvent, onFindE
             action={{ label: t('find.action'), onPress: onFindEvents }}
             secondaryAction={{ label: t('editor.add'), onPress: onAddEvent }}
           />
-        ) : (
-          <ListSkeleton cardHeight={88} />
-        )
+        </DownloadGate>
       }
     />
   );

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CheckMark } from '../../../components/CheckMark';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
-import { CheckMark } from '../CheckMark';
 import { useEventText } from '../useEventText';
 
 export function EventChecklist({ period, selection: { events, isShared, setShared } }) {

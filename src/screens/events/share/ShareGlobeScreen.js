@@ -2,10 +2,10 @@ import { DEFAULT_LINK_EXPIRY_DAYS } from '@metwell/core/events/globeEvents';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorBanner, OfflineBanner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
+import { OfflineBanner } from '../../../components/Banner';
 import { Screen } from '../../../components/Screen';
 import { SelectField } from '../../../components/SelectField';
+import { SubmitButton } from '../../../components/SubmitButton';
 import { Text } from '../../../components/Text';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -45,16 +45,12 @@ export function ShareGlobeScreen({ navigation, route }) {
 
   const share = useAsyncAction(isLink ? createLink : shareFile, { isErrorInline: true });
   const footer = (
-    <>
-      <ErrorBanner error={share.error} onRetry={share.run} />
-      <Button
-        icon={isLink ? 'link-variant' : 'export-variant'}
-        label={t(share.isPending ? 'share.preparing' : `share.submit.${format}`)}
-        isLoading={share.isPending}
-        isDisabled={!isLink && selection.sharedEvents.length === 0}
-        onPress={share.run}
-      />
-    </>
+    <SubmitButton
+      action={share}
+      icon={isLink ? 'link-variant' : 'export-variant'}
+      label={t(share.isPending ? 'share.preparing' : `share.submit.${format}`)}
+      isDisabled={!isLink && selection.sharedEvents.length === 0}
+    />
   );
 
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
-import { useOpenContacts } from '../useOpenContacts';
+import { useOpenContacts } from '../../contacts/useOpenContacts';
 import { BarRow } from './BarRow';
 
 const PAGE_SIZE = 20;

@@ -8,7 +8,7 @@ import { useIsRightToLeft } from '../../../hooks/useIsRightToLeft';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { SPACING } from '../../../theme/tokens';
-import { useOpenContacts } from '../useOpenContacts';
+import { useOpenContacts } from '../../contacts/useOpenContacts';
 
 const PLOT_HEIGHT = 84;
 /** The padding that Chart Kit leaves around a plot with empty axis labels. */
@@ -29,10 +29,12 @@ export function ColumnChart({ bars }) {
   const visualBars = useIsRightToLeft() ? [...bars].reverse() : bars;
 
   function renderBar({ bar, radius }) {
-    const fill = bar.raw === bars.at(-1) ? colors.accent : colors.primaryTint;
-    return (
-      <Rect x={bar.x} y={bar.y} width={bar.width} height={bar.height} rx={radius} fill={fill} />
-    );
+    const { x, y, width: barWidth, height } = bar;
+    const fillProps =
+      bar.raw === bars.at(-1)
+        ? { fill: colors.accent }
+        : { fill: colors.primary, fillOpacity: 0.28 };
+    return <Rect x={x} y={y} width={barWidth} height={height} rx={radius} {...fillProps} />;
   }
 
   return (
@@ -77,7 +79,6 @@ export function ColumnChart({ bars }) {
           </Text>
           <Pressable
             role="button"
-
             aria-label={t('insights.barDescription', { label, count: contacts.length })}
             disabled={contacts.length === 0}
             onPress={() => openContacts(label, contacts)}

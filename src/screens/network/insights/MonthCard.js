@@ -15,19 +15,19 @@ export function MonthCard({ byMonth }) {
   const { t } = useTranslation('network');
   const { formatDate, formatNumber } = useFormatters();
   const isTextLarge = useIsTextLarge();
-  const [showsYear, setShowsYear] = useState(false);
+  const [isYearShown, setIsYearShown] = useState(false);
 
   const formatMonth = (monthKey, style) => formatDate(`${monthKey}-01`, style);
-  const months = showsYear ? byMonth : byMonth.slice(-RECENT_MONTH_COUNT);
+  const months = isYearShown ? byMonth : byMonth.slice(-RECENT_MONTH_COUNT);
   const bars = createCountBars(months, (key) => formatMonth(key, 'monthYear'), formatNumber);
   const action = {
-    label: showsYear ? t('insights.showHalfYear') : t('insights.showYear'),
-    onPress: () => setShowsYear(!showsYear),
+    label: isYearShown ? t('insights.showHalfYear') : t('insights.showYear'),
+    onPress: () => setIsYearShown(!isYearShown),
   };
 
   return (
     <InsightCard title={t('insights.byMonth')} action={action}>
-      {showsYear || isTextLarge ? (
+      {isYearShown || isTextLarge ? (
         <BarList bars={[...bars].reverse()} initialCount={byMonth.length} />
       ) : (
         <ColumnChart

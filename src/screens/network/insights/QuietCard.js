@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '../../../components/Text';
+import { useOpenContacts } from '../../contacts/useOpenContacts';
 import { SuggestionRow } from '../suggestions/SuggestionRow';
 import { useSuggestionBuilders } from '../suggestions/useSuggestionBuilders';
-import { useOpenContacts } from '../useOpenContacts';
 import { InsightCard } from './InsightCard';
 
 const VISIBLE_COUNT = 3;

@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { useActiveTier } from '../../../hooks/useActiveTier';
+import { useIsTextLarge } from '../../../hooks/useTextScale';
+import { PaidBadge } from '../../billing/PaidBadge';
 import { useOpenReports } from '../../reports/useOpenReports';
 
 export function ReportsCard() {
   const { t } = useTranslation('reports');
-  const isPaid = useActiveTier() !== 'free';
+  const isTextLarge = useIsTextLarge();
+  const hasBadge = useActiveTier() === 'free' && !isTextLarge;
   const openReports = useOpenReports();
   return (
     <Card variant="list">
@@ -16,9 +18,7 @@ export function ReportsCard() {
         icon="file-chart"
         title={t('entry.title')}
         subtitle={t('entry.subtitle')}
-        trailing={
-          isPaid ? undefined : <Badge tone="accent" icon="crown-outline" label={t('entry.paid')} />
-        }
+        trailing={hasBadge ? <PaidBadge /> : undefined}
         onPress={openReports}
       />
     </Card>

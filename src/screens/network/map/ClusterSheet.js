@@ -1,14 +1,15 @@
 import { getClusterColor } from '@metwell/core/network/map/clusterColors';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
+import { VirtualList } from '../../../components/VirtualList';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { SPACING } from '../../../theme/tokens';
-import { useOpenContacts } from '../useOpenContacts';
+import { useOpenContacts } from '../../contacts/useOpenContacts';
 
 /** The map's legend and its text equivalent. */
 export function ClusterSheet({ clusters, getClusterName, onClose }) {
@@ -31,7 +32,8 @@ export function ClusterSheet({ clusters, getClusterName, onClose }) {
         <Badge icon="circle-outline" label={t('map.legend.quiet')} />
         <Badge icon="rhombus-outline" label={t('map.legend.bridge')} />
       </View>
-      <FlatList
+      <VirtualList
+        keyExtractor={({ key }) => `cluster:${key}`}
         data={clusters}
         renderItem={({ item: cluster }) => (
           <ListRow

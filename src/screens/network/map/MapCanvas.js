@@ -10,6 +10,7 @@ import Animated from 'react-native-reanimated';
 
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useTextScale } from '../../../hooks/useTextScale';
+import { useWheelZoom } from '../../../hooks/useWheelZoom';
 import { TEXT_VARIANTS } from '../../../theme/tokens';
 import { getControlBoxes, MapControls } from './MapControls';
 import { MapLabels } from './MapLabels';
@@ -74,6 +75,12 @@ export function MapCanvas({ layout, frame, getClusterName, isInScrollView, ...co
     if (clusterViewport.scale > viewport.scale) camera.showViewport(clusterViewport);
   }
 
+  function handleWheelZoom(factor, { x, y }) {
+    camera.applyGesture({ factor, focusX: x - frame.width / 2, focusY: y - frame.height / 2 });
+    camera.rebuildScene();
+  }
+
+  const wheelRef = useWheelZoom(handleWheelZoom, { isInScrollView });
   const allowsScrolling = isInScrollView && camera.isHome;
   const tap = Gesture.Tap()
     .withTestId('network-map-tap')
@@ -82,7 +89,7 @@ export function MapCanvas({ layout, frame, getClusterName, isInScrollView, ...co
     .onEnd(handleTap);
 
   return (
-    <>
+    <View ref={wheelRef} style={StyleSheet.absoluteFill}>
       <GestureDetector
         gesture={Gesture.Race(createMoveGesture(camera, frame, allowsScrolling), tap)}
         touchAction={allowsScrolling ? 'pan-y' : 'none'}
@@ -103,7 +110,7 @@ export function MapCanvas({ layout, frame, getClusterName, isInScrollView, ...co
         </View>
       </GestureDetector>
       <MapControls camera={camera} {...controlProps} />
-    </>
+    </View>
   );
 }
 

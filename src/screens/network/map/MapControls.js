@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
-import { Icon } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
+import { MapButton } from '../../../components/MapButton';
 import { useIsTextLarge } from '../../../hooks/useTextScale';
-import { createStyles } from '../../../theme/ThemeProvider';
-import { RADIUS, SPACING, TOUCH_TARGET } from '../../../theme/tokens';
+import { SPACING, TOUCH_TARGET } from '../../../theme/tokens';
 
 const CORNER_WIDTH = TOUCH_TARGET + SPACING.md;
 const CHIP_WIDTH = 124;
@@ -22,25 +20,8 @@ export function getControlBoxes({ width, height }) {
   ];
 }
 
-function MapButton({ icon, label, onPress, style, ...props }) {
-  const styles = useStyles();
-  return (
-    <Touchable
-      aria-label={label}
-      onPress={() => onPress()}
-      style={[styles.target, style]}
-      {...props}
-    >
-      <View style={styles.disc}>
-        <Icon name={icon} size={18} />
-      </View>
-    </Touchable>
-  );
-}
-
 export function MapControls({ camera, clusterBy, onClusterByChange, onShowList }) {
   const { t } = useTranslation('network');
-  const styles = useStyles();
   const { width } = useWindowDimensions();
   const isCompact = useIsTextLarge() || width < 3 * CHIP_WIDTH;
   const otherClusterBy = clusterBy === 'sector' ? 'company' : 'sector';
@@ -89,20 +70,10 @@ export function MapControls({ camera, clusterBy, onClusterByChange, onShowList }
 }
 
 // The map is never mirrored, so its corners are left and right.
-const useStyles = createStyles((colors) => ({
-  target: { width: TOUCH_TARGET, height: TOUCH_TARGET, padding: 5 },
-  disc: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.surface,
-  },
+const styles = StyleSheet.create({
   clusterBy: { position: 'absolute', left: SPACING.lg, top: 0 },
   list: { position: 'absolute', right: SPACING.md, top: 0 },
   zoomIn: { position: 'absolute', right: SPACING.md, bottom: TOUCH_TARGET },
   zoomOut: { position: 'absolute', right: SPACING.md, bottom: 0 },
   showAll: { position: 'absolute', left: SPACING.md, bottom: 0 },
-}));
+});

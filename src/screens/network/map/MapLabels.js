@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Text } from '../../../components/Text';
 import { createStyles } from '../../../theme/ThemeProvider';
+import { RADIUS } from '../../../theme/tokens';
 
 const BACKGROUND_ALPHA = 'D9';
 
@@ -79,5 +80,8 @@ export function MapLabels({ scene, fontSize }) {
 
 const useStyles = createStyles((colors) => ({
   box: { position: 'absolute', justifyContent: 'center' },
-  background: { borderRadius: 999, backgroundColor: `${colors.surface}${BACKGROUND_ALPHA}` },
+  background: {
+    borderRadius: RADIUS.pill,
+    backgroundColor: `${colors.surface}${BACKGROUND_ALPHA}`,
+  },
 }));

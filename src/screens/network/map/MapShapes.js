@@ -1,6 +1,7 @@
 import { getClusterColor } from '@metwell/core/network/map/clusterColors';
 import { getDiamondPath } from '@metwell/core/network/map/getDiamondPath';
 import { StyleSheet } from 'react-native';
+import { interpolateColor } from 'react-native-reanimated';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 
 import { useTheme } from '../../../theme/ThemeProvider';
@@ -12,9 +13,24 @@ const SMALL_CLUSTER_RADIUS = 10;
 
 const getCircleProps = ({ x, y, radius }) => ({ cx: x, cy: y, r: radius });
 
-function getClusterOpacity({ radius }, isCollapsed) {
+function getTintStrength({ radius }, isCollapsed) {
   if (!isCollapsed) return 0.1;
-  return radius < SMALL_CLUSTER_RADIUS ? 0.6 : 0.2;
+  return radius < SMALL_CLUSTER_RADIUS ? 0.6 : 0.14;
+}
+
+/** The tint is opaque, so that rings and spokes pass behind the cluster. */
+function ClusterShape({ mark, color, isCollapsed }) {
+  const { colors } = useTheme();
+  const strength = getTintStrength(mark, isCollapsed);
+  const tint = interpolateColor(strength, [0, 1], [colors.surface, color], 'RGB', { gamma: 1 });
+  return (
+    <Circle
+      {...getCircleProps(mark)}
+      fill={tint}
+      stroke={isCollapsed ? color : 'none'}
+      strokeOpacity={0.45}
+    />
+  );
 }
 
 function NodeShape({ node, color }) {
@@ -70,11 +86,11 @@ export function MapShapes({ scene, frame }) {
         <Line key={key} {...line} stroke={getColor(colorIndex)} strokeOpacity={0.2} />
       ))}
       {scene.clusters.map((mark) => (
-        <Circle
+        <ClusterShape
           key={mark.cluster.key}
-          {...getCircleProps(mark)}
-          fill={getColor(mark.colorIndex)}
-          fillOpacity={getClusterOpacity(mark, scene.isCollapsed)}
+          mark={mark}
+          color={getColor(mark.colorIndex)}
+          isCollapsed={scene.isCollapsed}
         />
       ))}
       {scene.bridgeLines.map(({ key, colorIndex, ...line }) => (

@@ -1,6 +1,6 @@
 import { getFittedViewport, MAX_SCALE } from '@metwell/core/network/map/viewport';
 import { useMemo, useState } from 'react';
-import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useIsMotionReduced } from '../../../hooks/useIsMotionReduced';
@@ -12,11 +12,6 @@ const HOME_CAMERA = { x: 0, y: 0, zoom: 1 };
 const MAX_ZOOM_DRIFT = 1.35;
 const ANIMATION = { duration: 260 };
 
-function clampValue(value, min, max) {
-  'worklet';
-  return Math.min(max, Math.max(min, value));
-}
-
 /** Pans by `deltaX, deltaY` and zooms by `factor` around a point measured from the frame's middle. */
 function moveCamera(
   camera,
@@ -24,12 +19,12 @@ function moveCamera(
   bounds,
 ) {
   'worklet';
-  const zoom = clampValue(camera.zoom * factor, 1, bounds.maxZoom);
+  const zoom = clamp(camera.zoom * factor, 1, bounds.maxZoom);
   const x = focusX + ((camera.x - focusX) * zoom) / camera.zoom + deltaX;
   const y = focusY + ((camera.y - focusY) * zoom) / camera.zoom + deltaY;
   const maxX = bounds.halfWidth * zoom;
   const maxY = bounds.halfHeight * zoom;
-  return { x: clampValue(x, -maxX, maxX), y: clampValue(y, -maxY, maxY), zoom };
+  return { x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY), zoom };
 }
 
 function hasDrifted(camera, sceneCamera) {

@@ -1,0 +1,4 @@
+/** A phone has no wheel events. */
+export function useWheelZoom() {
+  return null;
+}

@@ -1,9 +1,0 @@
-import { Icon } from '../../components/Icon';
-
-export function CheckMark({ isChecked }) {
-  return isChecked ? (
-    <Icon name="check-circle" color="accent" />
-  ) : (
-    <Icon name="circle-outline" color="inputBorder" />
-  );
-}
