@@ -95,7 +95,7 @@ module.exports = {
   projects: [
     createNodeProject('node', NODE_TEST_DIRECTORIES),
     createNodeProject('browser', ['tests/browser']),
-    createNativeProject('ios', ['src', 'tests/screens', 'tests/acceptance']),
+    createNativeProject('ios', ['src', 'tests/screens', 'tests/storedData', 'tests/acceptance']),
     createNativeProject('android', ['tests/acceptance']),
   ],
 };

@@ -8,15 +8,10 @@ import { resolve } from 'node:path';
 const jestPath = createRequire(import.meta.url).resolve('jest/bin/jest');
 const jestArgs = process.argv.slice(2);
 
-function listTestPaths() {
-  const output = execFileSync(process.execPath, [jestPath, '--listTests', ...jestArgs]);
-  return output.toString().split('\n');
-}
-
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(1));
 
-const testPaths = listTestPaths();
-const hasTestsIn = (directory) => testPaths.some((path) => path.startsWith(resolve(directory)));
+const testList = execFileSync(process.execPath, [jestPath, '--listTests', ...jestArgs]);
+const hasTestsIn = (directory) => testList.includes(resolve(directory));
 const servers = [];
 
 if (hasTestsIn('tests')) {
