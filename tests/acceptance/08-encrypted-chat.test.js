@@ -16,7 +16,7 @@ test('the recipient reads a message whose stored record holds only ciphertext', 
 
   await openChat(sender, jonas);
   await sendText(sender, TEXT);
-  await recipient.press(/^Lena Fischer, 1 unread message/);
+  await recipient.press(/1 unread message/);
 
   expect(await recipient.findByText(TEXT)).toBeOnTheScreen();
   expect(recipient.getByText('End-to-end encrypted · Compare codes')).toBeOnTheScreen();

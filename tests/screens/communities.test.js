@@ -49,13 +49,16 @@ async function openCommunity(user) {
   return device;
 }
 
-test('joining shows the feed', async () => {
+test('joining shows the feed, whose authors can be messaged', async () => {
   await createPost(moderator, 'Welcome');
   const device = await openCommunity(await backend.createUser());
 
   await device.press('Join community');
 
   expect(await device.findByText('Welcome')).toBeOnTheScreen();
+  await device.press('Options for the post by Nadia Rahimi');
+  await device.press('Message Nadia Rahimi');
+  expect(await device.findByText(/^Only you and Nadia Rahimi/)).toBeOnTheScreen();
 });
 
 test('another sector does not list the community', async () => {

@@ -25,7 +25,7 @@ const { seedConversation, seedDevice } = requireOutsideJest('dev/demo/seedConver
 const UNREADABLE_TEXT = 'Message cannot be read on this device.';
 
 /** Stores unread messages from `sender`, and starts the recipient's device that can decrypt them. */
-async function launchWithMessages(sender, recipient, texts) {
+async function launchRecipient(sender, recipient, texts) {
   const messages = texts.map((text, index) => ({
     sender,
     text,
@@ -37,7 +37,11 @@ async function launchWithMessages(sender, recipient, texts) {
   const secureStorage = createFakeSecureStorage({
     [storageKey]: JSON.stringify(deriveDemoKeyPair(storageKey)),
   });
-  const device = await launchApp({ user: recipient, adapters: { secureStorage } });
+  return launchApp({ user: recipient, adapters: { secureStorage } });
+}
+
+async function launchWithMessages(sender, recipient, texts) {
+  const device = await launchRecipient(sender, recipient, texts);
   await device.press('Messages');
   return device;
 }
@@ -52,6 +56,21 @@ async function launchOpenChats() {
 }
 
 const getTexts = (elements) => elements.map(({ props }) => props.children);
+
+/** Without layout, the virtualised list renders only its first rows. */
+const getThreadRows = (device) => device.UNSAFE_getByProps({ inverted: true }).props.data;
+
+/** `respond(sendRequest)` answers the first write of a message. */
+function interceptFirstUpload(respond) {
+  const { fetch } = global;
+  let uploadCount = 0;
+  const fetchSpy = jest.spyOn(global, 'fetch').mockImplementation(async (url, options) => {
+    const sendRequest = () => fetch(url, options);
+    const isFirstUpload = options?.body?.includes('wrappedKeys') && ++uploadCount === 1;
+    return isFirstUpload ? respond(sendRequest) : sendRequest();
+  });
+  return { getUploadCount: () => uploadCount, restore: () => fetchSpy.mockRestore() };
+}
 
 describe('delivery', () => {
   test('messages written offline survive a restart and arrive once, in order', async () => {
@@ -76,22 +95,18 @@ describe('delivery', () => {
   test('a message whose acknowledgement is lost is stored once and shown as sent', async () => {
     const [lena, jonas] = await createMutualContacts();
     const device = await launchWithMessages(jonas, lena, []);
-    const { fetch } = global;
-    let writeCount = 0;
-    const fetchSpy = jest.spyOn(global, 'fetch').mockImplementation(async (url, options) => {
-      const response = await fetch(url, options);
-      if (options?.body?.includes('wrappedKeys') && ++writeCount === 1)
-        throw new TypeError('Network error');
-      return response;
+    const interceptor = interceptFirstUpload(async (sendRequest) => {
+      await sendRequest();
+      throw new TypeError('Network error');
     });
 
     await openChat(device, jonas);
     await sendText(device, 'Only once');
     await device.press('Back');
     await device.press('Back');
-    await waitFor(() => expect(writeCount).toBe(2));
+    await waitFor(() => expect(interceptor.getUploadCount()).toBe(2));
     await device.waitForRemoval('Sending');
-    fetchSpy.mockRestore();
+    interceptor.restore();
 
     expect(device.queryByText('Not sent')).toBeNull();
     expect(await readStoredMessages(lena, jonas)).toHaveLength(1);
@@ -111,6 +126,26 @@ describe('delivery', () => {
     expect(await device.findByText(/^Sent /)).toBeOnTheScreen();
   });
 
+  test('a queued message does not overtake one that failed', async () => {
+    const [lena, jonas] = await createMutualContacts();
+    const device = await launchWithMessages(jonas, lena, []);
+    await openChat(device, jonas);
+    device.goOffline();
+    for (const text of ['Part 1', 'Part 2']) await sendText(device, text);
+    const interceptor = interceptFirstUpload(() =>
+      Response.json({ error: { status: 'RESOURCE_EXHAUSTED' } }, { status: 429 }),
+    );
+
+    device.goOnline();
+    expect(await device.findAllByText('Not sent')).toHaveLength(2);
+    interceptor.restore();
+    await device.press('Retry');
+
+    await waitFor(async () => expect(await readStoredMessages(lena, jonas)).toHaveLength(2));
+    await device.waitForRemoval('Sending');
+    expect(getTexts(device.getAllByText(/^Part/)).reverse()).toEqual(['Part 1', 'Part 2']);
+  });
+
   test('a received globe opens the street map of an event', async () => {
     const [lena, jonas] = await createMutualContacts();
     const date = new Date().toISOString().slice(0, 10);
@@ -122,7 +157,7 @@ describe('delivery', () => {
 
     await sender.press('Send a globe');
     await sender.press('Send globe');
-    await recipient.press(/^Lena Fischer.*Globe with 1 event/);
+    await recipient.press(/Globe with 1 event/);
     await recipient.press(/Lena Fischer's year/);
     await recipient.press(/Energy Week/);
 
@@ -135,7 +170,8 @@ describe('reading', () => {
     const [lena, jonas] = await createMutualContacts();
     const device = await launchWithMessages(jonas, lena, ['Hello', 'Coffee?']);
 
-    await device.press(/^Jonas Lindqvist, 2 unread messages, Coffee\?/);
+    await device.findByText('Coffee?');
+    await device.press(/2 unread messages/);
 
     await waitFor(async () => {
       const [summary] = await backend.readRecords(lena, 'conversationSummaries');
@@ -157,6 +193,44 @@ describe('reading', () => {
     expect(await device.findByText('Hall 3')).toBeOnTheScreen();
   });
 
+  test('a thread that is first opened offline loads when the connection returns', async () => {
+    const [lena, jonas] = await createMutualContacts();
+    const device = await launchRecipient(jonas, lena, ['Hall 3', 'Stand 214']);
+    await device.findByHintText('1 unread chat');
+    device.goOffline();
+    await device.press('Messages');
+    await device.press(/Encrypted message/);
+    await device.findByText("You're offline");
+
+    device.goOnline();
+
+    expect(await device.findByText('Hall 3')).toBeOnTheScreen();
+  });
+
+  test('the data export holds every page of readable messages, oldest first', async () => {
+    const [lena, jonas] = await createMutualContacts();
+    const texts = times(MESSAGE_PAGE_SIZE + 1, String);
+    const device = await launchRecipient(jonas, lena, texts);
+    const [original] = await readStoredMessages(lena, jonas);
+    await original.ref.parent.doc('unreadable').set(original.data());
+    const { sharedFiles } = device.adapters.files;
+
+    await device.press('Me');
+    await device.press('Privacy and my data');
+    await device.press('Export all my data');
+
+    await waitFor(() => expect(sharedFiles).toHaveLength(1));
+    const messages = texts.map((text) => ({
+      kind: 'text',
+      text,
+      isOwn: false,
+      sentAt: expect.any(String),
+    }));
+    expect(JSON.parse(sharedFiles[0].text).conversations).toEqual([
+      { peerName: jonas.name, messages },
+    ]);
+  });
+
   test('earlier messages load on request until none are left', async () => {
     const [lena, jonas] = await createMutualContacts();
     const texts = times(MESSAGE_PAGE_SIZE + 1, String);
@@ -166,9 +240,11 @@ describe('reading', () => {
     await device.press('Show earlier messages');
 
     await device.waitForRemoval('Show earlier messages');
-    // Without layout, the virtualised list renders only its first rows.
-    const rows = device.UNSAFE_getByProps({ inverted: true }).props.data;
-    expect(rows.flatMap(({ message }) => message?.content.text ?? []).reverse()).toEqual(texts);
+    expect(
+      getThreadRows(device)
+        .flatMap(({ message }) => message?.content.text ?? [])
+        .reverse(),
+    ).toEqual(texts);
   });
 
   test('a stored message that is replayed under a new id cannot be read', async () => {
@@ -306,6 +382,33 @@ describe('fingerprint', () => {
     await scanCode(lenaPhone, getTexts(await jonasPhone.findAllByText(/^\d{5}$/)).join(' '));
 
     expect(await lenaPhone.findByText('Verified')).toBeOnTheScreen();
+  });
+
+  test('a key that an upload uses while the thread is closed gets its notice before that message', async () => {
+    const [lena, jonas] = await createMutualContacts();
+    const device = await launchWithMessages(jonas, lena, []);
+    await openChat(device, jonas);
+    await sendText(device, 'Old key');
+    await device.findByText(/^Sent /);
+    device.goOffline();
+    await sendText(device, 'New key');
+    await device.press('Back');
+    const { publicKey } = deriveDemoKeyPair('tablet');
+    await backend.firestore
+      .doc(`profiles/${jonas.id}/devices/tablet`)
+      .set({ publicKey, removedAt: null });
+
+    device.goOnline();
+    await waitFor(async () => expect(await readStoredMessages(lena, jonas)).toHaveLength(2));
+    await device.press('Message Jonas Lindqvist');
+
+    await waitFor(() =>
+      expect(
+        getThreadRows(device)
+          .map(({ type }) => type)
+          .filter((type) => type !== 'day'),
+      ).toEqual(['message', 'keyChange', 'message']),
+    );
   });
 
   test('scanning a different code shows a warning', async () => {

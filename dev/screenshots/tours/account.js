@@ -4,6 +4,7 @@ import { getOrCreateCardUrl } from '../../../functions/src/services/card/cardLin
 import { saveCardReply } from '../../../functions/src/services/card/saveCardReply.js';
 import { getUserReference } from '../../../functions/src/services/users.js';
 import { createAccount } from '../../demo/createAccount.js';
+import { captureRequestStates } from '../captureRequestStates.js';
 
 const CARD = {
   color: 'navy',
@@ -89,7 +90,7 @@ export const tours = [
       for (const reply of REPLIES)
         await saveCardReply(dependencies, { ownerId: user.id, reply, clientAddress: '127.0.0.1' });
     },
-    async run({ page, t, press, waitForText, capture, dependencies }) {
+    async run({ t, press, openPath, waitForText, capture, dependencies }) {
       await press(t('tabs.me'));
       await waitForText(t('account:received.review'));
       await capture('me-replies');
@@ -99,9 +100,31 @@ export const tours = [
       await waitForText(t('account:received.view'));
       await press(t('account:received.dismiss'));
       await capture('replies-empty');
-      await page.goto(new URL(await createMemberCardPath(dependencies), page.url()).href);
+      await openPath(await createMemberCardPath(dependencies));
       await waitForText('Marta Ruiz');
       await capture('member-card');
+    },
+  },
+  {
+    name: 'request-states',
+    account: 'empty',
+    seed: ({ dependencies, user }) =>
+      getUserReference(dependencies, user.id).update({
+        card: { ...CARD, publishedFields: ['email'] },
+      }),
+    async run(controls) {
+      const { page, t, press, openPath, waitForText, capture } = controls;
+      await captureRequestStates(controls, 'me', /getCardLink/, () => press(t('tabs.me')));
+      await captureRequestStates(controls, 'member-card', /readMemberCard/, () =>
+        openPath('/c/revoked'),
+      );
+      await page.context().setOffline(true);
+      await press(t('actions.retry'));
+      await waitForText(t('account:memberCard.offline'));
+      await capture('member-card-offline');
+      await page.context().setOffline(false);
+      await waitForText(t('account:memberCard.unavailable'));
+      await capture('member-card-unavailable');
     },
   },
   {
@@ -116,6 +139,8 @@ export const tours = [
         await capture(screen);
         await press(t('actions.back'));
       }
+      await press(t('account:signOut.action'));
+      await capture('sign-out');
     },
   },
   {

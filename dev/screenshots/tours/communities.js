@@ -1,3 +1,5 @@
+import { captureRequestStates } from '../captureRequestStates.js';
+
 async function openCommunities({ t, press, waitForText }) {
   await press(new RegExp(`^${t('tabs.messages')}`));
   await press(t('messages:segments.communities'));
@@ -16,6 +18,9 @@ export const tours = [
       await page.getByText('Grid Storage Europe').click();
       await waitForText('Nadia Rahimi');
       await capture('feed');
+      await press(t('communities:post.options', { name: 'Nadia Rahimi' }));
+      await capture('post-menu');
+      await press(t('actions.close'));
       await press(t('communities:reports.review'));
       await waitForText(t('communities:reports.keep'));
       await capture('reports');
@@ -48,6 +53,35 @@ export const tours = [
       await press(t('sectors.energy'));
       await waitForText(t('communities:offline'));
       await capture('offline');
+    },
+  },
+  {
+    name: 'states',
+    account: 'empty',
+    async run(controls) {
+      const { t, press, fill, openPath, waitForText, capture } = controls;
+      await press(t('tabs.messages'));
+      await captureRequestStates(controls, 'list', /documents:runQuery/, () =>
+        press(t('messages:segments.communities')),
+      );
+      await press(t('communities:list.start'));
+      await fill(t('communities:create.name'), 'Heat Networks');
+      await press(t('communities:create.submit'));
+      await waitForText(t('communities:community.emptyTitle'));
+      await capture('feed-empty');
+      await press(t('actions.more'));
+      await press(t('communities:reports.title'));
+      await waitForText(t('communities:reports.emptyTitle'));
+      await capture('reports-empty');
+      await press(t('actions.back'));
+      await press(t('actions.more'));
+      await press(t('communities:leave.action'));
+      await capture('leave');
+      await press(t('communities:leave.confirm'));
+      await waitForText(t('communities:list.introTitle'));
+      await openPath('/communities/deleted');
+      await waitForText(t('communities:errors.communityNotFound'));
+      await capture('not-found');
     },
   },
 ];

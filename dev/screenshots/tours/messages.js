@@ -4,6 +4,7 @@ import { createAccount } from '../../demo/createAccount.js';
 import { deriveDemoKeyPair } from '../../demo/demoKeyPairs.js';
 import { seedConversation } from '../../demo/seedConversation.js';
 import { seedRecords } from '../../demo/seedRecords.js';
+import { captureRequestStates } from '../captureRequestStates.js';
 
 function addTablet(dependencies, user) {
   const { publicKey } = deriveDemoKeyPair(`${user.id}/tablet`);
@@ -54,6 +55,7 @@ export const tours = [
       await press(t('actions.back'));
       await press(t('messages:segments.chats'));
       await press(t('messages:requests.title'));
+      await capture('requests');
       await press('Oskar Niemi');
       await waitForText('cell supply');
       await capture('request');
@@ -123,6 +125,63 @@ export const tours = [
       await fill(t('messages:thread.placeholder'), 'I have a new phone.');
       await press(t('messages:thread.send'));
       await capture('thread-states');
+    },
+  },
+  {
+    name: 'blocking',
+    account: 'empty',
+    async run({ page, t, press, openPath, waitForText, capture, dependencies, user }) {
+      const peer = await createAccount(dependencies, {
+        email: `rick.${user.email}`,
+        name: 'Rick Dunmore',
+        company: 'Leadblast',
+      });
+      await press(t('tabs.messages'));
+      await openPath(`/chats/${peer.id}`);
+      await waitForText(t('messages:thread.emptyMessage', peer));
+      await capture('thread-empty');
+      const messages = [{ sender: peer, minutesAgo: 5, text: 'Buy leads' }];
+      await seedConversation(dependencies, { starter: peer, recipient: user, messages });
+      await waitForText(t('messages:thread.unreadable'));
+      await press(t('messages:block.action'));
+      await capture('block');
+      await page
+        .getByRole('dialog')
+        .getByRole('button', { name: t('messages:block.action') })
+        .click();
+      await waitForText(t('messages:block.notice', peer));
+      await capture('thread-blocked');
+      await openPath('/blocked');
+      await capture('blocked');
+      await press(t('messages:block.unblock'));
+      await waitForText(t('messages:block.emptyTitle'));
+      await capture('blocked-empty');
+    },
+  },
+  {
+    name: 'request-states',
+    account: 'empty',
+    async run(controls) {
+      const { page, t, press, openPath, waitForText, capture, demoUsers } = controls;
+      await press(t('tabs.messages'));
+      await captureRequestStates(controls, 'updates', /listMemberUpdates/, () =>
+        press(t('messages:segments.updates')),
+      );
+      await page.context().setOffline(true);
+      await press(t('actions.retry'));
+      await waitForText(t('messages:updates.unavailable'));
+      await capture('updates-offline');
+      await page.context().setOffline(false);
+      await waitForText(t('messages:updates.emptyTitle'));
+      await capture('updates-empty');
+      await captureRequestStates(controls, 'devices', /listDevices/, () => openPath('/devices'));
+      await page.context().setOffline(true);
+      await openPath('/messages/requests');
+      await capture('requests-offline');
+      await openPath('/people-you-know');
+      await capture('people-offline');
+      await openPath(`/chats/${demoUsers.free.id}/security-code`);
+      await capture('fingerprint-offline');
     },
   },
 ];

@@ -11,6 +11,7 @@ import { CommunityCard } from './CommunityCard';
 import { PagedList } from '../../components/PagedList';
 import { SectorFilter } from './SectorFilter';
 import { useJoinedCommunities } from './useJoinedCommunities';
+import { QUERY_OPTIONS } from './queryOptions';
 
 function JoinedCommunities({ communities, limit, onOpen }) {
   const { t } = useTranslation('communities');
@@ -49,7 +50,7 @@ export function CommunitiesView() {
   const navigation = useNavigation();
   const [sector, setSector] = useState(null);
   const { communities, limit, refetch, runWithinLimit } = useJoinedCommunities();
-  const query = useListCommunitiesInfiniteQuery(sector, { refetchOnMountOrArgChange: true });
+  const query = useListCommunitiesInfiniteQuery(sector, QUERY_OPTIONS);
 
   const openCommunity = ({ id }) => navigation.navigate('Community', { communityId: id });
   const startCommunity = () =>
@@ -58,6 +59,7 @@ export function CommunitiesView() {
   return (
     <PagedList
       query={query}
+      offlineMessage={t('offline')}
       header={
         <>
           {communities && (

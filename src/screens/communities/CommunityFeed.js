@@ -16,17 +16,16 @@ import { CommunityCard } from './CommunityCard';
 import { PagedList } from '../../components/PagedList';
 import { PostCard } from './PostCard';
 import { usePostMenu } from './usePostMenu';
+import { QUERY_OPTIONS } from './queryOptions';
 
 export function CommunityFeed({ community, isModerator, onRefresh }) {
   const { t } = useTranslation('communities');
   const navigation = useNavigation();
   const communityId = community.id;
   const blockedUsers = useSelector((state) => selectRecordsById(state, 'blockedUsers'));
-  const posts = useListCommunityPostsInfiniteQuery(communityId, {
-    refetchOnMountOrArgChange: true,
-  });
+  const posts = useListCommunityPostsInfiniteQuery(communityId, QUERY_OPTIONS);
   const reports = useListCommunityReportsInfiniteQuery(communityId, {
-    refetchOnMountOrArgChange: true,
+    ...QUERY_OPTIONS,
     skip: !isModerator,
   });
   const { openMenu, menuProps } = usePostMenu(community);
@@ -41,6 +40,7 @@ export function CommunityFeed({ community, isModerator, onRefresh }) {
     <>
       <PagedList
         query={posts}
+        offlineMessage={t('offline')}
         header={
           <>
             <CommunityCard community={community} isHighlighted style={styles.card} />

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { IconButton } from '../../components/IconButton';
+import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import {
   useBanCommunityMemberMutation,
@@ -9,36 +11,49 @@ import {
   useListCommunityMembersInfiniteQuery,
 } from '../../store/communities/communitiesApi';
 import { selectUserId } from '../../store/session/sessionSlice';
-import { PagedList } from '../../components/PagedList';
+import { SPACING } from '../../theme/tokens';
+import { MessageButton } from '../messages/MessageButton';
 import { PersonRow } from './PersonRow';
 import { useConfirmedMutation } from './useConfirmedMutation';
+import { QUERY_OPTIONS } from './queryOptions';
 
 export function CommunityMembersScreen({ route }) {
   const { t } = useTranslation('communities');
   const { communityId } = route.params;
   const userId = useSelector(selectUserId);
   const moderatorId = useGetCommunityQuery(communityId).data?.moderatorId;
-  const query = useListCommunityMembersInfiniteQuery(communityId, {
-    refetchOnMountOrArgChange: true,
-  });
+  const query = useListCommunityMembersInfiniteQuery(communityId, QUERY_OPTIONS);
   const banMember = useConfirmedMutation(useBanCommunityMemberMutation(), 'removeMember');
 
-  function renderMember(member) {
-    if (member.id === moderatorId) return <PersonRow person={member} value={t('moderator')} />;
-    const removeButton = (
-      <IconButton
-        icon="account-remove-outline"
-        color="textSecondary"
-        label={t('removeMember.action', { name: member.name })}
-        onPress={() => banMember({ communityId, userId: member.id }, member)}
-      />
+  function renderActions(member) {
+    return (
+      <View style={styles.actions}>
+        {userId === moderatorId && (
+          <IconButton
+            icon="account-remove-outline"
+            color="textSecondary"
+            label={t('removeMember.action', { name: member.name })}
+            onPress={() => banMember({ communityId, userId: member.id }, member)}
+          />
+        )}
+        <MessageButton userId={member.id} name={member.name} />
+      </View>
     );
-    return <PersonRow person={member} trailing={userId === moderatorId && removeButton} />;
   }
+
+  const renderMember = (member) => (
+    <PersonRow
+      person={member}
+      value={member.id === moderatorId && t('moderator')}
+      trailing={member.id !== userId && renderActions(member)}
+    />
+  );
 
   return (
     <Screen title={t('members.title')} isScrollable={false}>
-      <PagedList query={query} renderItem={renderMember} />
+      <PagedList query={query} offlineMessage={t('offline')} renderItem={renderMember} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ actions: { flexDirection: 'row', marginEnd: -SPACING.sm } });

@@ -18,6 +18,7 @@ import { PagedList } from '../../components/PagedList';
 import { PostCard } from './PostCard';
 import { useConfirmedMutation } from './useConfirmedMutation';
 import { usePostMenu } from './usePostMenu';
+import { QUERY_OPTIONS } from './queryOptions';
 
 function ReportCard({ communityId, report, onOpenMenu }) {
   const { t } = useTranslation('communities');
@@ -61,9 +62,7 @@ export function CommunityReportsScreen({ route }) {
   const { t } = useTranslation('communities');
   const { communityId } = route.params;
   const { data: community } = useGetCommunityQuery(communityId);
-  const query = useListCommunityReportsInfiniteQuery(communityId, {
-    refetchOnMountOrArgChange: true,
-  });
+  const query = useListCommunityReportsInfiniteQuery(communityId, QUERY_OPTIONS);
   const { openMenu, menuProps } = usePostMenu(community);
 
   const renderReport = (report) => (
@@ -78,6 +77,7 @@ export function CommunityReportsScreen({ route }) {
     <Screen title={t('reports.title')} isScrollable={false}>
       <PagedList
         query={query}
+        offlineMessage={t('offline')}
         emptyState={
           <EmptyState
             icon="shield-check-outline"

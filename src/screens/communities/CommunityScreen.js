@@ -15,6 +15,7 @@ import {
 import { CommunityCard } from './CommunityCard';
 import { JoinedCommunity } from './JoinedCommunity';
 import { useJoinedCommunities } from './useJoinedCommunities';
+import { QUERY_OPTIONS } from './queryOptions';
 
 function CommunityPreview({ community, runWithinLimit }) {
   const { t } = useTranslation('communities');
@@ -52,13 +53,11 @@ function CommunityPreview({ community, runWithinLimit }) {
   );
 }
 
-export function CommunityScreen({ route }) {
+export function CommunityScreen({ navigation, route }) {
   const { t } = useTranslation('communities');
   const { communityId } = route.params;
   const joined = useJoinedCommunities();
-  const { currentData: community, ...query } = useGetCommunityQuery(communityId, {
-    refetchOnMountOrArgChange: true,
-  });
+  const { currentData: community, ...query } = useGetCommunityQuery(communityId, QUERY_OPTIONS);
   const refetchAll = () => Promise.all([query.refetch(), joined.refetch()]);
 
   if (community && joined.communities) {
@@ -72,7 +71,13 @@ export function CommunityScreen({ route }) {
   function renderPlaceholder() {
     const error = query.error ?? joined.error;
     if (community === null)
-      return <EmptyState icon="account-group-outline" title={t('errors.communityNotFound')} />;
+      return (
+        <EmptyState
+          icon="account-group-outline"
+          title={t('errors.communityNotFound')}
+          secondaryAction={{ label: t('actions.back'), onPress: navigation.goBack }}
+        />
+      );
     if (!error || query.isFetching) return <ListSkeleton rowCount={3} cardHeight={140} />;
     return <ErrorState error={error} offlineMessage={t('offline')} onRetry={refetchAll} />;
   }

@@ -26,6 +26,7 @@ export function CreateCommunityScreen({ navigation, route }) {
       title={t('create.title')}
       note={t('create.note')}
       submitLabel={t('create.submit')}
+      offlineMessage={t('offline')}
       form={form}
       onCreate={(values, communityId) => createCommunity({ ...values, communityId }).unwrap()}
       onCreated={(communityId) => navigation.replace('Community', { communityId })}

@@ -19,6 +19,7 @@ export function CreatePostScreen({ navigation, route }) {
       title={t('post.title')}
       note={t('post.audience')}
       submitLabel={t('post.submit')}
+      offlineMessage={t('offline')}
       form={form}
       onCreate={({ text }, postId) => createPost({ communityId, postId, text }).unwrap()}
       onCreated={() => navigation.goBack()}

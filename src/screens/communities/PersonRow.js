@@ -1,12 +1,16 @@
+import { formatCardSubtitle } from '@metwell/core/card/publishedCard';
+
 import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
+import { useIsTextLarge } from '../../hooks/useTextScale';
 
-export function PersonRow({ person: { name, title, company }, ...rowProps }) {
+export function PersonRow({ person, ...rowProps }) {
+  const isTextLarge = useIsTextLarge();
   return (
     <ListRow
-      leading={<Avatar name={name} size={40} />}
-      title={name}
-      subtitle={[title, company].filter(Boolean).join(' · ')}
+      leading={!isTextLarge && <Avatar name={person.name} size={40} />}
+      title={person.name}
+      subtitle={formatCardSubtitle(person)}
       {...rowProps}
     />
   );

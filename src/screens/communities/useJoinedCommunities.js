@@ -15,6 +15,7 @@ export function useJoinedCommunities() {
   const limit = getTierLimits(user, useCurrentTime()).communityCount;
   const { data, error, refetch } = useGetJoinedCommunitiesQuery(user.id, {
     refetchOnMountOrArgChange: MAX_CACHE_AGE_SECONDS,
+    refetchOnReconnect: true,
   });
 
   /** Runs `action`, which adds a membership, at once or after an upgrade. */

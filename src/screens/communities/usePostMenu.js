@@ -1,4 +1,5 @@
 import { POST_REPORT_REASONS } from '@metwell/core/communities/communitySchemas';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -19,6 +20,7 @@ const CLOSED_MENU = { isVisible: false, actions: [] };
 /** Returns `openMenu(post)` and the props of the `ActionSheet` that shows the user's options. */
 export function usePostMenu(community) {
   const { t } = useTranslation('communities');
+  const navigation = useNavigation();
   const showToast = useToast();
   const userId = useSelector(selectUserId);
   const [menu, setMenu] = useState(CLOSED_MENU);
@@ -56,12 +58,19 @@ export function usePostMenu(community) {
         },
       ];
     }
+    const messageAction = {
+      icon: 'message-outline',
+      label: t('messages:thread.messagePerson', { name: author.name }),
+      onPress: () => navigation.navigate('Conversation', { userId: authorId }),
+    };
     if (community.moderatorId !== userId) {
       return [
+        messageAction,
         { icon: 'flag-outline', label: t('report.action'), onPress: () => openReasons(input) },
       ];
     }
     return [
+      messageAction,
       {
         icon: 'delete-outline',
         label: t('removePost.action'),

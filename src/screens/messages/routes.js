@@ -10,7 +10,11 @@ import { NewUpdateScreen } from './updates/NewUpdateScreen';
 export const messagesRoutes = [
   { name: 'Conversation', component: ConversationScreen, path: 'chats/:userId' },
   { name: 'Fingerprint', component: FingerprintScreen, path: 'chats/:userId/security-code' },
-  { name: 'MessageGlobe', component: MessageGlobeScreen },
+  {
+    name: 'MessageGlobe',
+    component: MessageGlobeScreen,
+    options: { fullScreenGestureEnabled: false },
+  },
   { name: 'MessageRequests', component: MessageRequestsScreen, path: 'messages/requests' },
   { name: 'PeopleYouKnow', component: PeopleYouKnowScreen, path: 'people-you-know' },
   { name: 'NewUpdate', component: NewUpdateScreen, path: 'updates/new' },

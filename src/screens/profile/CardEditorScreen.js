@@ -8,10 +8,12 @@ import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Badge } from '../../components/Badge';
-import { ErrorBanner, OfflineBanner } from '../../components/Banner';
-import { Button } from '../../components/Button';
+import { OfflineBanner } from '../../components/Banner';
 import { FormTextField } from '../../components/FormFields';
+import { ListField } from '../../components/ListField';
+import { ProfileFields } from '../../components/ProfileFields';
 import { Screen } from '../../components/Screen';
+import { SubmitButton } from '../../components/SubmitButton';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/ToastProvider';
 import { useAdapters } from '../../hooks/useAdapters';
@@ -19,7 +21,6 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { saveCardEdit, selectCardOwner } from '../../store/account/ownCard';
 import { FORM_MAX_WIDTH, SPACING } from '../../theme/tokens';
-import { ListField } from '../../components/ListField';
 import { CardAddresses } from './CardAddresses';
 import { CardFace } from './CardFace';
 import { CardStyleFields } from './CardStyleFields';
@@ -75,25 +76,12 @@ export function CardEditorScreen({ navigation }) {
       title={t('editor.title')}
       leading="close"
       maxWidth={FORM_MAX_WIDTH}
-      footer={
-        <>
-          <ErrorBanner error={save.error} onRetry={save.run} />
-          <Button label={t('actions.save')} isLoading={save.isPending} onPress={save.run} />
-        </>
-      }
+      footer={<SubmitButton label={t('actions.save')} action={save} />}
     >
       <OfflineBanner message={t('sharing.offline')} />
       <CardPreview control={control} />
       <CardStyleFields control={control} />
-      <FormTextField
-        control={control}
-        name="name"
-        kind="name"
-        autoComplete="name"
-        label={t('fields.fullName')}
-      />
-      <FormTextField control={control} name="title" label={t('fields.title')} />
-      <FormTextField control={control} name="company" kind="name" label={t('fields.company')} />
+      <ProfileFields control={control} />
       <FormTextField
         control={control}
         name="email"

@@ -1,4 +1,3 @@
-import { getActiveTier } from '@metwell/core/tiers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -7,10 +6,9 @@ import { Banner, OfflineBanner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useActiveTier } from '../../hooks/useActiveTier';
 import { selectIsCardPublished } from '../../store/account/ownCard';
 import { selectReceivedCardCount } from '../../store/account/receivedCardSelectors';
-import { selectUser } from '../../store/session/sessionSlice';
 import { FORM_MAX_WIDTH } from '../../theme/tokens';
 import { LanguageRow } from '../settings/LanguageRow';
 import { CardActions } from './CardActions';
@@ -19,7 +17,7 @@ import { PublishSheet } from './PublishSheet';
 
 export function MeScreen({ navigation }) {
   const { t } = useTranslation('account');
-  const tier = getActiveTier(useSelector(selectUser), useCurrentTime());
+  const tier = useActiveTier();
   const isPublished = useSelector(selectIsCardPublished);
   const receivedCardCount = useSelector(selectReceivedCardCount);
   const [publishRequest, setPublishRequest] = useState(null);

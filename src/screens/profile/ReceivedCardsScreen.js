@@ -4,11 +4,13 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { OfflineBanner } from '../../components/Banner';
 import { Card } from '../../components/Card';
+import { DownloadGate } from '../../components/DownloadGate';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ListSkeleton } from '../../components/Skeleton';
+import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import { Text } from '../../components/Text';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -18,7 +20,6 @@ import {
   selectCardReplies,
   selectUnresolvedMemberCards,
 } from '../../store/account/receivedCardSelectors';
-import { selectHasDownloaded } from '../../store/sync/syncSelectors';
 import { FORM_MAX_WIDTH, SPACING } from '../../theme/tokens';
 import { ReplyCard } from './ReplyCard';
 
@@ -60,7 +61,6 @@ function renderItem({ item }) {
 export function ReceivedCardsScreen({ navigation }) {
   const { t } = useTranslation('account');
   const paddingBottom = useBottomInset();
-  const hasDownloaded = useSelector(selectHasDownloaded);
   const items = [...useSelector(selectUnresolvedMemberCards), ...useSelector(selectCardReplies)];
 
   const emptyState = (
@@ -80,9 +80,12 @@ export function ReceivedCardsScreen({ navigation }) {
       <FlatList
         data={items}
         renderItem={renderItem}
+        refreshControl={<SyncRefreshControl />}
         contentContainerStyle={[styles.list, { paddingBottom }]}
         ListEmptyComponent={
-          hasDownloaded ? emptyState : <ListSkeleton rowCount={3} cardHeight={180} />
+          <DownloadGate skeleton={<ListSkeleton rowCount={3} cardHeight={180} />}>
+            {emptyState}
+          </DownloadGate>
         }
       />
     </Screen>

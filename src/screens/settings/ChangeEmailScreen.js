@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { isolateLeftToRight, Text } from '../../components/Text';
 import { useToast } from '../../components/ToastProvider';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { confirmEmailChange, requestEmailChange } from '../../store/account/emailChange';
 import { selectUser } from '../../store/session/sessionSlice';
 import { FORM_MAX_WIDTH } from '../../theme/tokens';
@@ -17,6 +18,7 @@ export function ChangeEmailScreen({ navigation }) {
   const dispatch = useDispatch();
   const showToast = useToast();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isShortLayout = useIsShortLayout();
   const user = useSelector(selectUser);
 
   async function handleConfirm(confirmation) {
@@ -28,7 +30,7 @@ export function ChangeEmailScreen({ navigation }) {
   return (
     <Screen title={t('email.title')} maxWidth={FORM_MAX_WIDTH}>
       <OfflineBanner message={t('settings.needsConnection')} />
-      {!isKeyboardVisible && <Illustration icon="email-sync-outline" />}
+      {!isKeyboardVisible && !isShortLayout && <Illustration icon="email-sync-outline" />}
       <EmailConfirmationForm
         introduction={t('email.introduction', { email: isolateLeftToRight(user.email) })}
         label={t('email.label')}

@@ -36,7 +36,7 @@ export function PrivacyScreen({ navigation }) {
       <Card variant="list">
         <ListRow
           icon="devices"
-          title={t('privacy.devices')}
+          title={t('messages:devices.title')}
           onPress={() => navigation.navigate('Devices')}
         />
         <ListRow
@@ -46,7 +46,7 @@ export function PrivacyScreen({ navigation }) {
         />
         <ListRow
           icon="account-cancel-outline"
-          title={t('privacy.blocked')}
+          title={t('messages:block.title')}
           onPress={() => navigation.navigate('BlockedMembers')}
         />
       </Card>

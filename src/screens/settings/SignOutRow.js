@@ -9,11 +9,13 @@ import { selectPendingCardEdit } from '../../store/account/ownCard';
 import { selectUnresolvedMemberCards } from '../../store/account/receivedCardSelectors';
 import { selectQueuedEntries } from '../../store/followUps/followUpSelectors';
 import { selectOutbox } from '../../store/messages/conversationSelectors';
+import { selectBatchScans } from '../../store/scans/batchScans';
 import { signOut } from '../../store/session/closeSession';
 import { selectPendingOperations } from '../../store/sync/syncSelectors';
 
 const QUEUE_SELECTORS = [
   selectPendingOperations,
+  selectBatchScans,
   selectOutbox,
   selectQueuedEntries,
   selectUnresolvedMemberCards,

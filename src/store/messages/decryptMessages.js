@@ -8,11 +8,14 @@ import { loadLocalDevice } from './localDevice';
 
 const MESSAGES_PER_TASK = 8;
 
-const loadSenderDevices = (senderId, messages) => (dispatch, getState) => {
-  const devices = selectMemberDevices(getState(), senderId) ?? [];
-  const isCached = ({ senderDeviceId }) => devices.some(({ id }) => id === senderDeviceId);
-  return messages.every(isCached) ? devices : dispatch(downloadMemberDevices(senderId));
-};
+/** Whether the key of the device that sent a message has been downloaded. */
+export const selectHasSenderKey = (state, { senderId, senderDeviceId }) =>
+  (selectMemberDevices(state, senderId) ?? []).some(({ id }) => id === senderDeviceId);
+
+const loadSenderDevices = (senderId, messages) => (dispatch, getState) =>
+  messages.every((message) => selectHasSenderKey(getState(), message))
+    ? selectMemberDevices(getState(), senderId)
+    : dispatch(downloadMemberDevices(senderId));
 
 function readContent(message, keys) {
   try {

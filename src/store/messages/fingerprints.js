@@ -11,11 +11,11 @@ import { loadLocalDevice } from './localDevice';
 
 const INITIAL_HISTORY = { fingerprint: null, verifiedFingerprint: null, changeTimes: [] };
 
+/** `fingerprint` is null until both members' keys are on this device. */
 export const selectFingerprintHistory = (state, peerId) =>
   selectLocalRecord(state, 'fingerprints', peerId) ?? INITIAL_HISTORY;
 
-/** Null until both members' keys are on this device. */
-export const selectFingerprint = createSelector(
+const selectDevicesByUserId = createSelector(
   [
     selectUserId,
     (state, peerId) => peerId,
@@ -23,9 +23,7 @@ export const selectFingerprint = createSelector(
     selectMemberDevices,
   ],
   (userId, peerId, ownDevices, peerDevices) =>
-    ownDevices && peerDevices
-      ? computeFingerprint({ [userId]: ownDevices, [peerId]: peerDevices })
-      : null,
+    ownDevices && peerDevices ? { [userId]: ownDevices, [peerId]: peerDevices } : null,
 );
 
 const updateHistory = (peerId, fields) => (dispatch, getState) => {
@@ -37,16 +35,17 @@ const updateHistory = (peerId, fields) => (dispatch, getState) => {
 export const saveVerifiedFingerprint = (peerId, verifiedFingerprint) =>
   updateHistory(peerId, { verifiedFingerprint });
 
-const recordFingerprint =
+/** Stores the fingerprint of the downloaded keys, and the time if it has changed. */
+export const recordFingerprint =
   (peerId) =>
   async (dispatch, getState, { adapters }) => {
-    const localDevice = await dispatch(loadLocalDevice());
-    const fingerprint = selectFingerprint(getState(), peerId);
+    const { publicKey } = await dispatch(loadLocalDevice());
+    const devicesByUserId = selectDevicesByUserId(getState(), peerId);
+    if (!devicesByUserId) return;
+    const localKey = { userId: selectUserId(getState()), publicKey };
+    const fingerprint = computeFingerprint(devicesByUserId, localKey);
     const history = selectFingerprintHistory(getState(), peerId);
-    if (!fingerprint || fingerprint === history.fingerprint) return;
-    // The registration of this device itself is not a change to report.
-    const ownDevices = selectMemberDevices(getState(), selectUserId(getState()));
-    if (!ownDevices.some(({ id }) => id === localDevice.id)) return;
+    if (fingerprint === history.fingerprint) return;
 
     const changeTime = adapters.clock.getCurrentTime().toISOString();
     const changeTimes = history.fingerprint ? [...history.changeTimes, changeTime] : [];
@@ -68,7 +67,7 @@ export const watchFingerprint =
       subscribeToMember(peerId),
       dispatch(
         startWorkerTask(
-          (state) => selectFingerprint(state, peerId),
+          (state) => selectDevicesByUserId(state, peerId),
           () => recordFingerprint(peerId),
         ),
       ),

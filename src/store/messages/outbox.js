@@ -13,6 +13,7 @@ import { selectPendingOperations } from '../sync/syncSelectors';
 import { synchronize } from '../sync/syncThunks';
 import { selectOutbox, selectOutgoingMessages, selectSummary } from './conversationSelectors';
 import { downloadMemberDevices, registerDevice } from './deviceThunks';
+import { recordFingerprint } from './fingerprints';
 import { loadLocalDevice } from './localDevice';
 import { addUploadedMessage } from './threadApi';
 
@@ -38,15 +39,22 @@ export const queueMessage =
     return dispatch(saveOutgoingMessages([message]));
   };
 
-/** Queues all failed messages of a conversation again, which keeps their order. */
-export const retryFailedMessages = (peerId) => (dispatch, getState) => {
-  const failed = selectOutgoingMessages(getState(), peerId).filter(
-    ({ state }) => state === 'failed',
-  );
-  return dispatch(
-    saveOutgoingMessages(failed.map((message) => ({ ...message, state: 'sending' }))),
-  );
+/** A conversation's messages fail and are retried together, which keeps their order. */
+const updateOutgoingMessages = (peerId, previousState, fields) => (dispatch, getState) => {
+  const messages = selectOutgoingMessages(getState(), peerId)
+    .filter(({ state }) => state === previousState)
+    .map((message) => ({ ...message, ...fields }));
+  return dispatch(saveOutgoingMessages(messages));
 };
+
+export const retryFailedMessages = (peerId) =>
+  updateOutgoingMessages(peerId, 'failed', { state: 'sending' });
+
+const failQueuedMessages = (peerId, { reason = 'unexpected' }) =>
+  updateOutgoingMessages(peerId, 'sending', {
+    state: 'failed',
+    errorReason: reason === 'refused' ? 'messageRefused' : reason,
+  });
 
 /** Creates the conversation, or accepts it if it is a request. */
 export const openConversation =
@@ -73,9 +81,8 @@ const loadEncryptionKeys = (senderId, peerId) => async (dispatch) => {
   if (peerDevices.length === 0) {
     throw new RequestError('recipientHasNoDevice', new Error('peerId has no active device'));
   }
-  const recipientDevices = [...ownDevices, ...peerDevices];
   if (ownDevices.some(({ id }) => id === storedDevice.id)) {
-    return { localDevice: storedDevice, recipientDevices };
+    return { localDevice: storedDevice, recipientDevices: [...ownDevices, ...peerDevices] };
   }
   const localDevice = await dispatch(registerDevice());
   const registeredDevices = await dispatch(downloadActiveDevices(senderId));
@@ -90,6 +97,8 @@ const uploadMessage =
 
     const conversationId = getConversationId(senderId, peerId);
     const keys = await dispatch(loadEncryptionKeys(senderId, peerId));
+    // The thread may be closed, and no new key may receive a message without a notice in it.
+    await dispatch(recordFingerprint(peerId));
     const encryptedMessage = encryptMessage(
       { conversationId, id, senderId, content },
       { ...keys, secureRandom: adapters.secureRandom },
@@ -108,8 +117,8 @@ export const uploadNextMessage = () => async (dispatch, getState) => {
     await dispatch(uploadMessage(message));
   } catch (error) {
     if (error.reason === 'unreachable') throw error;
-    const errorReason = error.reason === 'refused' ? 'messageRefused' : error.reason;
-    await dispatch(saveOutgoingMessages([{ ...message, state: 'failed', errorReason }]));
+    if (!error.reason) console.error(error);
+    await dispatch(failQueuedMessages(message.peerId, error));
     return;
   }
   dispatch(addUploadedMessage(message));

@@ -12,7 +12,7 @@ import { selectUserId } from '../session/sessionSlice';
 import { watchSelector } from '../watchSelector';
 import { selectSummary } from './conversationSelectors';
 import { createThunkQuery } from './createThunkQuery';
-import { decryptMessages } from './decryptMessages';
+import { decryptMessages, selectHasSenderKey } from './decryptMessages';
 
 const EMPTY_THREAD = { messages: [], hasEarlier: false, error: null };
 
@@ -32,12 +32,13 @@ const loadStoredThread = (peerId) => async (dispatch, getState) => {
   const summary = selectSummary(getState(), peerId);
   if (!summary?.lastMessage) return EMPTY_THREAD;
   const page = selectLocalRecord(getState(), 'messagePages', peerId) ?? EMPTY_THREAD;
-  const [lastMessage, ...messages] = await dispatch(
-    decryptMessages(summary.id, [summary.lastMessage, ...page.messages]),
-  );
-  const isPageCurrent = messages[0]?.sentAt >= lastMessage.sentAt;
-  if (!isPageCurrent) messages.unshift({ ...lastMessage, isUnconfirmed: true });
-  return { ...EMPTY_THREAD, messages, hasEarlier: page.hasEarlier };
+  const messages = await dispatch(decryptMessages(summary.id, page.messages));
+  const thread = { ...EMPTY_THREAD, messages, hasEarlier: page.hasEarlier };
+  const isPageCurrent = messages[0]?.sentAt >= summary.lastMessage.sentAt;
+  // The listener delivers a message whose key has to be downloaded, so that this works offline.
+  if (isPageCurrent || !selectHasSenderKey(getState(), summary.lastMessage)) return thread;
+  const [lastMessage] = await dispatch(decryptMessages(summary.id, [summary.lastMessage]));
+  return { ...thread, messages: [{ ...lastMessage, isUnconfirmed: true }, ...messages] };
 };
 
 const applyLatestPage = (peerId, page) => async (dispatch, getState) => {

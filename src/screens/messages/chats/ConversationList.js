@@ -1,31 +1,32 @@
-import { FlashList } from '@shopify/flash-list';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
 
+import { DownloadGate } from '../../../components/DownloadGate';
 import { ListSkeleton } from '../../../components/Skeleton';
+import { SyncRefreshControl } from '../../../components/SyncRefreshControl';
+import { VirtualList } from '../../../components/VirtualList';
 import { useBottomInset } from '../../../hooks/useBottomInset';
-import { selectHasDownloaded } from '../../../store/sync/syncSelectors';
 import { SPACING } from '../../../theme/tokens';
 import { ConversationRow } from './ConversationRow';
 
-// A conversation that moves to the top has to come into view.
-const UNANCHORED = { disabled: true };
-
 export function ConversationList({ conversations, selectedPeerId, onOpen, header, emptyState }) {
-  const hasDownloaded = useSelector(selectHasDownloaded);
   const padding = { paddingTop: SPACING.sm, paddingBottom: useBottomInset() };
 
   if (conversations.length === 0) {
     return (
-      <ScrollView contentContainerStyle={[styles.placeholder, padding]}>
+      <ScrollView
+        refreshControl={<SyncRefreshControl />}
+        contentContainerStyle={[styles.placeholder, padding]}
+      >
         {header}
-        {hasDownloaded ? emptyState : <ListSkeleton style={styles.skeleton} />}
+        <DownloadGate skeleton={<ListSkeleton style={styles.skeleton} />}>
+          {emptyState}
+        </DownloadGate>
       </ScrollView>
     );
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={conversations}
       extraData={selectedPeerId}
       keyExtractor={({ peerId }) => peerId}
@@ -37,7 +38,7 @@ export function ConversationList({ conversations, selectedPeerId, onOpen, header
         />
       )}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={UNANCHORED}
+      refreshControl={<SyncRefreshControl />}
       contentContainerStyle={padding}
     />
   );

@@ -46,16 +46,9 @@ export const ConversationRow = memo(function ConversationRow({ conversation, isS
   const preview = usePreview(conversation);
   const { peerId, name, lastMessageAt, unreadCount, outgoingMessage } = conversation;
   const isUnread = unreadCount > 0;
-  const time = formatRecentTime(lastMessageAt);
-  const outgoingLabel = outgoingMessage && t(`thread.${outgoingMessage.state}`);
-  const unreadLabel = isUnread && t('chats.unreadMessages', { count: unreadCount });
 
   return (
-    <Touchable
-      aria-label={[name, unreadLabel, preview, outgoingLabel, time].filter(Boolean).join(', ')}
-      onPress={() => onOpen(peerId)}
-      style={[styles.row, isSelected && styles.selected]}
-    >
+    <Touchable onPress={() => onOpen(peerId)} style={[styles.row, isSelected && styles.selected]}>
       <Avatar name={name} size={48} />
       <View style={styles.texts}>
         <View style={styles.line}>
@@ -72,7 +65,7 @@ export const ConversationRow = memo(function ConversationRow({ conversation, isS
             weight={isUnread ? 700 : 500}
             color={isUnread ? 'accent' : 'textSecondary'}
           >
-            {time}
+            {formatRecentTime(lastMessageAt)}
           </Text>
         </View>
         <View style={styles.line}>
@@ -85,9 +78,16 @@ export const ConversationRow = memo(function ConversationRow({ conversation, isS
             {preview}
           </Text>
           {outgoingMessage && (
-            <Badge label={outgoingLabel} {...OUTGOING_BADGES[outgoingMessage.state]} />
+            <Badge
+              label={t(`thread.${outgoingMessage.state}`)}
+              {...OUTGOING_BADGES[outgoingMessage.state]}
+            />
           )}
-          <UnreadBadge count={unreadCount} />
+          {isUnread && (
+            <View role="img" aria-label={t('chats.unreadMessages', { count: unreadCount })}>
+              <UnreadBadge count={unreadCount} />
+            </View>
+          )}
         </View>
       </View>
     </Touchable>

@@ -9,7 +9,6 @@ import { Badge } from '../../../components/Badge';
 import { Banner, OfflineBanner } from '../../../components/Banner';
 import { Screen } from '../../../components/Screen';
 import { Touchable } from '../../../components/Touchable';
-import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
 import { useIsTextLarge } from '../../../hooks/useTextScale';
 import { selectIsRequest } from '../../../store/messages/conversationSelectors';
 import { SPACING, TOUCH_TARGET } from '../../../theme/tokens';
@@ -21,17 +20,10 @@ import { Thread } from './Thread';
 import { useBlockActions } from './useBlockActions';
 import { usePeer } from './usePeer';
 
-function LockIndicator({ peerId, onPress }) {
-  const { t } = useTranslation('messages');
-  const { isVerified } = useFingerprint(peerId);
-  const isKeyboardVisible = useIsKeyboardVisible();
-  if (useIsTextLarge() && isKeyboardVisible) return null;
-  const badge = isVerified
-    ? { icon: 'shield-check', label: t('thread.verified') }
-    : { icon: 'lock', label: t('thread.encrypted') };
+function LockIndicator({ icon, label, onPress }) {
   return (
     <Touchable onPress={onPress} style={styles.lock}>
-      <Badge tone="success" {...badge} />
+      <Badge tone="success" icon={icon} label={label} />
     </Touchable>
   );
 }
@@ -43,12 +35,22 @@ export function Conversation({ peerId, leading }) {
   const peer = usePeer(peerId);
   const isRequest = useSelector((state) => selectIsRequest(state, peerId));
   const { isBlocked, blockPeer, unblockPeer, confirmBlock } = useBlockActions(peer);
+  const { isVerified } = useFingerprint(peerId);
+  const isTextLarge = useIsTextLarge();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const [isReportVisible, setIsReportVisible] = useState(false);
 
   const openFingerprint = () => navigation.navigate('Fingerprint', { userId: peerId });
   const openContact = () => navigation.navigate('ContactDetail', { contactId: peer.contactId });
   const openReport = () => setIsReportVisible(true);
+  const lockAction = isVerified
+    ? { icon: 'shield-check', label: t('thread.verified'), onPress: openFingerprint }
+    : { icon: 'lock', label: t('thread.encrypted'), onPress: openFingerprint };
+  const moreAction = {
+    icon: 'dots-horizontal',
+    label: t('actions.more'),
+    onPress: () => setIsMenuVisible(true),
+  };
   const blockAction = isBlocked
     ? { icon: 'account-check-outline', label: t('block.unblock'), onPress: unblockPeer }
     : { icon: 'cancel', label: t('block.action'), onPress: confirmBlock, isDestructive: true };
@@ -86,18 +88,15 @@ export function Conversation({ peerId, leading }) {
     <Screen
       title={peer.name}
       leading={leading}
-      actions={[
-        {
-          icon: 'dots-horizontal',
-          label: t('actions.more'),
-          onPress: () => setIsMenuVisible(true),
-        },
-      ]}
+      actions={isTextLarge ? [lockAction, moreAction] : [moreAction]}
       isScrollable={false}
       footer={renderFooter()}
     >
-      <LockIndicator peerId={peerId} onPress={openFingerprint} />
-      <OfflineBanner message={t('chats.offline')} style={styles.banner} />
+      {!isTextLarge && <LockIndicator {...lockAction} />}
+      <OfflineBanner
+        message={isTextLarge ? t('states.offlineTitle') : t('chats.offline')}
+        style={styles.banner}
+      />
       <Thread peer={peer} onCompareCodes={openFingerprint} />
       <ActionSheet
         isVisible={isMenuVisible}
@@ -125,5 +124,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  banner: { marginHorizontal: SPACING.lg, marginBottom: SPACING.xs },
+  banner: { marginHorizontal: SPACING.lg, marginVertical: SPACING.xs },
 });

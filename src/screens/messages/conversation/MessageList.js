@@ -5,7 +5,6 @@ import { useSelector } from 'react-redux';
 
 import { ErrorBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { buildThreadRows } from '../../../domain/messages/buildThreadRows';
@@ -15,7 +14,9 @@ import { selectFingerprintHistory } from '../../../store/messages/fingerprints';
 import { useLoadEarlierMessagesMutation } from '../../../store/messages/threadApi';
 import { createStyles } from '../../../theme/ThemeProvider';
 import { RADIUS, SHADOWS, SPACING } from '../../../theme/tokens';
+import { KeyChangeNotice } from './KeyChangeNotice';
 import { MessageRow } from './MessageRow';
+import { PeerProfile } from './PeerProfile';
 
 const NEAR_END_OFFSET = 200;
 // A new message scrolls into view, unless the user is reading earlier ones.
@@ -27,20 +28,6 @@ function EarlierMessagesControl({ error, isLoading, onLoad }) {
   if (error) return <ErrorBanner error={error} onRetry={onLoad} />;
   return (
     <Button variant="link" label={t('thread.loadEarlier')} isLoading={isLoading} onPress={onLoad} />
-  );
-}
-
-function KeyChangeNotice({ onCompareCodes }) {
-  const { t } = useTranslation('messages');
-  const styles = useStyles();
-  return (
-    <View role="status" style={styles.keyChange}>
-      <Icon name="shield-key-outline" size={20} color="warning" />
-      <Text variant="caption" color="warning" align="center">
-        {t('thread.keyChange')}
-      </Text>
-      <Button variant="link" label={t('thread.compareCodes')} onPress={onCompareCodes} />
-    </View>
   );
 }
 
@@ -97,8 +84,10 @@ export function MessageList({ peer, messages, hasEarlier, onCompareCodes }) {
         onScroll={({ nativeEvent }) => setIsNearEnd(nativeEvent.contentOffset.y < NEAR_END_OFFSET)}
         onEndReached={() => hasEarlier && !isLoading && !error && loadEarlier()}
         ListFooterComponent={
-          hasEarlier && (
+          hasEarlier ? (
             <EarlierMessagesControl error={error} isLoading={isLoading} onLoad={loadEarlier} />
+          ) : (
+            isRequest && <PeerProfile peer={peer} />
           )
         }
         contentContainerStyle={styles.content}
@@ -119,7 +108,6 @@ const useStyles = createStyles((colors) => ({
   container: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: SPACING.lg },
   day: { marginVertical: SPACING.sm },
-  keyChange: { alignItems: 'center', marginTop: SPACING.md, paddingHorizontal: SPACING.xl },
   latestButton: {
     position: 'absolute',
     end: SPACING.lg,

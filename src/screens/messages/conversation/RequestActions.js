@@ -1,4 +1,3 @@
-import { formatCardSubtitle } from '@metwell/core/card/publishedCard';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -14,44 +13,30 @@ export function RequestActions({ peer, onBlock, onReport }) {
   const { t } = useTranslation('messages');
   const dispatch = useDispatch();
   const acceptance = useAsyncAction(() => dispatch(openConversation(peer.id)));
-  const role = formatCardSubtitle(peer);
 
   return (
     <>
-      <View>
-        {Boolean(role) && (
-          <Text variant="label" align="center" numberOfLines={2}>
-            {role}
-          </Text>
-        )}
-        <Text variant="caption" color="textSecondary" align="center">
-          {t('requests.notice', { name: peer.name })}
-        </Text>
-      </View>
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('requests.notice', { name: peer.name })}
+      </Text>
       <Button
         label={t('requests.accept')}
         isLoading={acceptance.isPending}
         onPress={acceptance.run}
       />
       <View style={styles.actions}>
-        <Button
-          variant="outline"
-          label={t('block.action')}
-          onPress={onBlock}
-          style={styles.action}
-        />
-        <Button
-          variant="danger"
-          label={t('report.action')}
-          onPress={onReport}
-          style={styles.action}
-        />
+        <Button variant="link" icon="cancel" label={t('block.action')} onPress={onBlock} />
+        <Button variant="link" icon="flag-outline" label={t('report.action')} onPress={onReport} />
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  action: { flexGrow: 1, minWidth: '45%' },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    columnGap: SPACING.lg,
+  },
 });

@@ -9,13 +9,18 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { selectOutgoingMessages } from '../../../store/messages/conversationSelectors';
+import {
+  selectOutgoingMessages,
+  selectSummary,
+} from '../../../store/messages/conversationSelectors';
 import { useGetThreadQuery } from '../../../store/messages/threadApi';
+import { selectIsOffline } from '../../../store/sync/syncSelectors';
 import { RADIUS, SPACING } from '../../../theme/tokens';
 import { MessageList } from './MessageList';
 import { useReadMarker } from './useReadMarker';
 
 const NO_MESSAGES = [];
+const OFFLINE_ERROR = { reason: 'unreachable' };
 
 function ThreadSkeleton() {
   return (
@@ -27,9 +32,30 @@ function ThreadSkeleton() {
   );
 }
 
+/** A conversation without messages, or one whose messages are not on this device yet. */
+function ThreadPlaceholder({ peer }) {
+  const { t } = useTranslation('messages');
+  const hasMessages = useSelector((state) => Boolean(selectSummary(state, peer.id)?.lastMessage));
+  const isOffline = useSelector(selectIsOffline);
+  if (hasMessages && !isOffline) return <ThreadSkeleton />;
+
+  return (
+    <ScrollView contentContainerStyle={styles.placeholder}>
+      {hasMessages ? (
+        <ErrorState error={OFFLINE_ERROR} />
+      ) : (
+        <EmptyState
+          icon="message-lock-outline"
+          title={t('thread.emptyTitle')}
+          message={peer.name && t('thread.emptyMessage', { name: peer.name })}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
 /** The stored messages of a conversation followed by the unsent ones, or its state without any. */
 export function Thread({ peer, onCompareCodes }) {
-  const { t } = useTranslation('messages');
   const { data: thread, error, refetch } = useGetThreadQuery(peer.id);
   const outgoingMessages = useSelector((state) => selectOutgoingMessages(state, peer.id));
   const storedMessages = thread?.messages ?? NO_MESSAGES;
@@ -54,13 +80,7 @@ export function Thread({ peer, onCompareCodes }) {
           onCompareCodes={onCompareCodes}
         />
       ) : (
-        <ScrollView contentContainerStyle={styles.placeholder}>
-          <EmptyState
-            icon="message-lock-outline"
-            title={t('thread.emptyTitle')}
-            message={peer.name && t('thread.emptyMessage', { name: peer.name })}
-          />
-        </ScrollView>
+        <ThreadPlaceholder peer={peer} />
       )}
     </>
   );

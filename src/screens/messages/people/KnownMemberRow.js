@@ -15,6 +15,7 @@ import { useIsTextLarge } from '../../../hooks/useTextScale';
 import { addMemberAsContact } from '../../../store/messages/memberMatches';
 import { createStyles } from '../../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../../theme/tokens';
+import { MessageButton } from '../MessageButton';
 
 const AVATAR_SIZE = 44;
 
@@ -49,7 +50,6 @@ export function KnownMemberRow({ member }) {
   const Person = contactId ? Touchable : View;
 
   const openContact = () => navigation.navigate('ContactDetail', { contactId });
-  const openConversation = () => navigation.navigate('Conversation', { userId: memberId });
   const { run: addContact } = useAsyncAction(async () => {
     await dispatch(addMemberAsContact(member));
     showToast({ message: t('people.added', { name }) });
@@ -78,13 +78,7 @@ export function KnownMemberRow({ member }) {
             style={styles.action}
           />
         )}
-        <IconButton
-          icon="message-outline"
-          size={20}
-          label={t('thread.messagePerson', { name })}
-          onPress={openConversation}
-          style={styles.action}
-        />
+        <MessageButton userId={memberId} name={name} style={styles.action} />
       </View>
       <MatchNote member={member} style={[styles.note, !isTextLarge && styles.indented]} />
     </View>

@@ -1,5 +1,4 @@
 import { foldText } from '@metwell/core/text/foldText';
-import { FlashList } from '@shopify/flash-list';
 import sortBy from 'lodash/sortBy';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,13 +13,16 @@ import { SearchField } from '../../../components/SearchField';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
+import { VirtualList } from '../../../components/VirtualList';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useRefresh } from '../../../hooks/useRefresh';
 import { selectKnownMembers } from '../../../store/messages/memberMatches';
 import { SPACING } from '../../../theme/tokens';
 import { KnownMemberRow } from './KnownMemberRow';
 import { PhoneOptIn, PhoneOptOut } from './PhoneSourceControls';
-import { useMemberMatching, usePhoneSource } from './useMemberMatching';
+import { useMemberMatching } from './useMemberMatching';
+import { usePhoneSource } from './usePhoneSource';
 
 const SOURCES = ['cards', 'phone'];
 const MIN_SEARCHABLE_COUNT = 9;
@@ -93,6 +95,7 @@ export function PeopleYouKnowScreen({ navigation }) {
   const { error, isLoading, isOnline, checkAgain } = useMemberMatching(
     phoneSource.status === 'enabled',
   );
+  const refreshProps = useRefresh(checkAgain);
   const isChecked = isOnline && !isLoading && !error;
   const scanAction = { label: t('people.scanCard'), onPress: () => navigation.navigate('Scan') };
   const refreshAction = {
@@ -146,7 +149,7 @@ export function PeopleYouKnowScreen({ navigation }) {
 
   return (
     <Screen title={t('people.title')} actions={[refreshAction]} isScrollable={false}>
-      <FlashList
+      <VirtualList
         data={rows}
         keyExtractor={({ key }) => key}
         getItemType={getRowType}
@@ -154,7 +157,7 @@ export function PeopleYouKnowScreen({ navigation }) {
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
+        {...refreshProps}
         contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom: bottomInset }}
       />
     </Screen>

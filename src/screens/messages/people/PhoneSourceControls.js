@@ -27,7 +27,7 @@ export function PhoneOptOut({ hasNoMatches, onOptOut }) {
           {t('people.noPhoneMatches')}
         </Text>
       )}
-      <Button variant="outline" label={t('people.optOut')} onPress={onOptOut} />
+      <Button variant="link" label={t('people.optOut')} onPress={onOptOut} />
     </>
   );
 }

@@ -3,17 +3,17 @@ import { useSelector } from 'react-redux';
 
 import { Avatar } from '../../../components/Avatar';
 import { OfflineBanner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { DownloadGate } from '../../../components/DownloadGate';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { selectBlockedSummaries } from '../../../store/messages/conversationSelectors';
-import { selectHasDownloaded } from '../../../store/sync/syncSelectors';
 import { FORM_MAX_WIDTH } from '../../../theme/tokens';
 import { useBlockActions } from '../conversation/useBlockActions';
 import { usePeer } from '../conversation/usePeer';
+import { RowAction } from './RowAction';
 
 function BlockedMemberRow({ peerId }) {
   const { t } = useTranslation('messages');
@@ -25,8 +25,8 @@ function BlockedMemberRow({ peerId }) {
       title={peer.name}
       subtitle={peer.company}
       trailing={
-        <Button
-          variant="link"
+        <RowAction
+          icon="account-check-outline"
           label={t('block.unblock')}
           accessibilityHint={peer.name}
           onPress={unblockPeer}
@@ -39,9 +39,7 @@ function BlockedMemberRow({ peerId }) {
 function BlockedMemberList() {
   const { t } = useTranslation('messages');
   const summaries = useSelector(selectBlockedSummaries);
-  const hasDownloaded = useSelector(selectHasDownloaded);
 
-  if (!hasDownloaded) return <ListSkeleton rowCount={2} />;
   if (summaries.length === 0) {
     return (
       <EmptyState
@@ -65,7 +63,9 @@ export function BlockedMembersScreen() {
   return (
     <Screen title={t('block.title')} maxWidth={FORM_MAX_WIDTH}>
       <OfflineBanner message={t('block.offline')} />
-      <BlockedMemberList />
+      <DownloadGate skeleton={<ListSkeleton rowCount={2} />}>
+        <BlockedMemberList />
+      </DownloadGate>
     </Screen>
   );
 }

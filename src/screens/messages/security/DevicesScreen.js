@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { OfflineBanner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { useConfirm } from '../../../components/ConfirmProvider';
 import { ErrorState } from '../../../components/ErrorState';
@@ -13,8 +12,10 @@ import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/ToastProvider';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsShortLayout } from '../../../hooks/useIsShortLayout';
 import { useListDevicesQuery, useRemoveDeviceMutation } from '../../../store/messages/membersApi';
 import { FORM_MAX_WIDTH } from '../../../theme/tokens';
+import { RowAction } from './RowAction';
 
 const PLATFORM_ICONS = { ios: 'cellphone', android: 'cellphone', web: 'monitor' };
 
@@ -37,8 +38,8 @@ function RemoveButton({ deviceId, name }) {
   });
 
   return (
-    <Button
-      variant="link"
+    <RowAction
+      icon="trash-can-outline"
       label={t('actions.remove')}
       aria-label={t('devices.removeDevice', { name })}
       isLoading={isLoading}
@@ -53,7 +54,7 @@ function DeviceRow({ device: { id, platform, model, lastSeenAt, isCurrent } }) {
   const name = model || t(`devices.platforms.${platform}`);
   return (
     <ListRow
-      icon={PLATFORM_ICONS[platform]}
+      icon={model === 'iPad' ? 'tablet' : PLATFORM_ICONS[platform]}
       title={name}
       subtitle={
         isCurrent ? t('devices.current') : t('devices.lastSeen', { date: formatDate(lastSeenAt) })
@@ -65,6 +66,7 @@ function DeviceRow({ device: { id, platform, model, lastSeenAt, isCurrent } }) {
 
 export function DevicesScreen() {
   const { t } = useTranslation('messages');
+  const isShortLayout = useIsShortLayout();
   const {
     data: devices,
     error,
@@ -81,7 +83,7 @@ export function DevicesScreen() {
       ) : (
         <>
           <OfflineBanner message={t('devices.offline')} />
-          <Illustration icon="devices" />
+          {!isShortLayout && <Illustration icon="devices" />}
           <Text color="textSecondary" align="center">
             {t('devices.explanation')}
           </Text>

@@ -63,7 +63,7 @@ function VerificationActions({ peerId, fingerprint, isVerified }) {
         />
       )}
       <Button
-        variant="outline"
+        variant={CAN_SCAN || isVerified ? 'outline' : 'accent'}
         label={isVerified ? t('fingerprint.clearVerified') : t('fingerprint.markVerified')}
         onPress={() => saveVerification(!isVerified)}
       />

@@ -1,17 +1,14 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import {
-  selectFingerprint,
-  selectFingerprintHistory,
-  watchFingerprint,
-} from '../../../store/messages/fingerprints';
+import { selectFingerprintHistory, watchFingerprint } from '../../../store/messages/fingerprints';
 
 /** The conversation's current fingerprint, or null while its keys are loading. */
 export function useFingerprint(peerId) {
   const dispatch = useDispatch();
-  const fingerprint = useSelector((state) => selectFingerprint(state, peerId));
-  const { verifiedFingerprint } = useSelector((state) => selectFingerprintHistory(state, peerId));
+  const { fingerprint, verifiedFingerprint } = useSelector((state) =>
+    selectFingerprintHistory(state, peerId),
+  );
   useEffect(() => dispatch(watchFingerprint(peerId)), [dispatch, peerId]);
 
   return { fingerprint, isVerified: Boolean(fingerprint) && fingerprint === verifiedFingerprint };

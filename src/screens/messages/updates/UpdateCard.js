@@ -21,6 +21,7 @@ import { selectUserId } from '../../../store/session/sessionSlice';
 import { updateRecord } from '../../../sync/changes';
 import { SPACING } from '../../../theme/tokens';
 import { useEventText } from '../../events/useEventText';
+import { MessageButton } from '../MessageButton';
 import { useRecentTimeFormatter } from '../useRecentTimeFormatter';
 
 function RoleBody({ update, contact }) {
@@ -119,7 +120,6 @@ export function UpdateCard({ update }) {
     .join(' · ');
 
   const openContact = () => navigation.navigate('ContactDetail', { contactId: contact.id });
-  const openConversation = () => navigation.navigate('Conversation', { userId: update.authorId });
 
   return (
     <Card style={styles.card}>
@@ -132,14 +132,7 @@ export function UpdateCard({ update }) {
           onPress={contact && openContact}
           style={styles.author}
         />
-        {!isOwn && (
-          <IconButton
-            icon="message-outline"
-            size={22}
-            label={t('thread.messagePerson', { name })}
-            onPress={openConversation}
-          />
-        )}
+        {!isOwn && <MessageButton userId={update.authorId} name={name} />}
         {isOwn && update.postId && <DeletePostButton postId={update.postId} />}
       </View>
       <Body update={update} contact={contact} />
