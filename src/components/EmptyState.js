@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.lg,
   },
-  compact: { gap: SPACING.sm, padding: SPACING.sm },
+  compact: { gap: SPACING.sm, paddingVertical: SPACING.sm },
 });

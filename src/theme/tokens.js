@@ -77,6 +77,7 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const RADIUS = { badge: 8, field: 12, card: 16, panel: 24, pill: 999 };
 
 export const TOUCH_TARGET = 44;
+export const LIST_PANE_MAX_WIDTH = 440;
 export const FORM_MAX_WIDTH = 560;
 export const CONTENT_MAX_WIDTH = 720;
 export const WIDE_LAYOUT_MIN_WIDTH = 768;

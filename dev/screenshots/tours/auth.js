@@ -20,12 +20,16 @@ export const tours = [
   {
     name: 'profile',
     account: 'new',
-    async run({ t, press, fill, capture }) {
+    async run({ page, t, press, fill, waitForText, capture }) {
       await fill(t('fields.fullName'), 'Lena Fischer');
       await press(t('auth:profile.submit'));
       await capture('profile');
       await press(t('fields.region'));
       await capture('profile-region');
+      // The message that a second tab posts when it opens.
+      await page.evaluate(() => new BroadcastChannel('metwell/app').postMessage('takeover'));
+      await waitForText(t('auth:otherTab.title'));
+      await capture('other-tab');
     },
   },
 ];

@@ -33,7 +33,7 @@ async function captureCamera({ t, press, waitForText, capture }) {
 }
 
 async function captureReview(controls) {
-  const { t, press, fill, capture } = controls;
+  const { page, t, press, fill, capture } = controls;
   await scanCard(controls);
   await capture('review');
   await press(t('scan:back.title'));
@@ -41,8 +41,10 @@ async function captureReview(controls) {
   await press(t('actions.close'));
   await fill(t('fields.topic'), 'battery storage for the Essen site');
   await fill(t('fields.nextStep'), 'send the pilot results');
-  await press(t('fields.priority'));
+  await page.evaluate(() => document.activeElement.blur());
   await capture('review-meeting');
+  await press(t('fields.priority'));
+  await capture('review-chips');
   await press(t('scan:review.saveAndScanNext'));
 }
 
@@ -61,22 +63,16 @@ async function captureBatch(controls) {
   await capture('duplicate');
 }
 
-async function captureLimit({ t, press, waitForText, capture, dependencies, user }) {
+async function seedLimitAndConflict({ page, t, dependencies, user }) {
   const [contact] = createBook(user).contacts;
-  const title = 'Chief Storage Officer';
   await seedRecords(dependencies, user, {
     usage: createUsage(15),
-    contacts: [
-      {
-        ...contact,
-        fullName: 'Ingrid Solberg',
-        title,
-        conflicts: [{ field: 'title', value: 'VP Storage' }],
-      },
-    ],
+    contacts: [{ ...contact, conflicts: [{ field: 'title', value: 'VP Storage' }] }],
   });
-  // The renamed contact joins the open duplicate prompt once the seeded records have downloaded.
-  await waitForText(title);
+  await page.getByText(t('scan:allowance', { remaining: 0, limit: 15 }), { exact: true }).waitFor();
+}
+
+async function captureLimit({ t, press, waitForText, capture }) {
   await press(t('scan:duplicate.keepBoth'));
   await waitForText(t('actions.notNow'));
   await capture('limit');
@@ -97,6 +93,7 @@ export const tours = [
     async run(controls) {
       await captureCamera(controls);
       await captureReview(controls);
+      await seedLimitAndConflict(controls);
       await captureBatch(controls);
       await captureLimit(controls);
     },

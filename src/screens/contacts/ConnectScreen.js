@@ -6,11 +6,11 @@ import { ActionSheet } from '../../components/ActionSheet';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
-import { SPACING } from '../../theme/tokens';
+import { LIST_PANE_MAX_WIDTH, SPACING } from '../../theme/tokens';
 import { InsightsView } from '../network/InsightsView';
 import { NetworkMapView } from '../network/NetworkMapView';
 import { useOpenReports } from '../reports/useOpenReports';
-import { LIST_PANE_MAX_WIDTH, PeopleView } from './list/PeopleView';
+import { PeopleView } from './list/PeopleView';
 
 const SEGMENT_VIEWS = { people: PeopleView, map: NetworkMapView, insights: InsightsView };
 

@@ -17,7 +17,6 @@ export function DraftFields({ draft, isReadOnly, onEdit }) {
     value: draft[name],
     maxLength: MAIL_LIMITS[name],
     multiline: true,
-    scrollEnabled: false,
     readOnly: isReadOnly,
     error: getMessage(mailContentSchema.shape[name].safeParse(draft[name]).error?.issues[0]),
     onChangeText: (text) => onEdit({ [name]: text }),

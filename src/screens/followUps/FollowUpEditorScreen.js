@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ListSkeleton } from '../../components/Skeleton';
 import { useToast } from '../../components/ToastProvider';
@@ -14,6 +13,7 @@ import {
 } from '../../store/followUps/followUpSelectors';
 import { selectRecord } from '../../store/recordSelectors';
 import { selectHasDownloaded, selectIsOffline } from '../../store/sync/syncSelectors';
+import { MissingContactScreen } from '../contacts/detail/MissingContactScreen';
 import { DraftEditor } from './DraftEditor';
 import { OutgoingMail } from './OutgoingMail';
 import { useRecipients } from './useRecipients';
@@ -56,19 +56,12 @@ function ContactMail({ params }) {
 
 /** One contact's mail. Route params: `{ contactId, kind?, otherContactId? }`. */
 export function FollowUpEditorScreen({ route: { params } }) {
-  const { t } = useTranslation('followUps');
-  const isDownloading = useSelector(selectIsDownloading);
   const recipientCount = useRecipients(params).length;
 
   if (recipientCount === (params.kind === 'introduction' ? 2 : 1)) {
     return <ContactMail key={JSON.stringify(params)} params={params} />;
   }
-  if (isDownloading) return <LoadingScreen />;
-  return (
-    <Screen title={t('titles.followUp')}>
-      <EmptyState icon="account-off-outline" title={t('editor.contactMissing')} />
-    </Screen>
-  );
+  return <MissingContactScreen />;
 }
 
 export function FollowUpsScreen() {

@@ -21,7 +21,7 @@ import {
   saveConfidentBatchScans,
   selectAssessedBatchScans,
 } from '../../store/scans/batchScans';
-import { SPACING } from '../../theme/tokens';
+import { FORM_MAX_WIDTH, SPACING } from '../../theme/tokens';
 import { describeContact } from '../contacts/describeContact';
 import { useScanLimitSheet } from './useScanLimitSheet';
 
@@ -87,27 +87,26 @@ export function BatchReviewScreen({ navigation }) {
     if (overLimitCount > 0) showScanLimitSheet();
   });
 
+  const openReview = (capture) => navigation.navigate('ScanReview', { capture });
+  const mainAction =
+    confidentCount > 0
+      ? { label: t('batch.saveConfident', { count: confidentCount }), onPress: save.run }
+      : {
+          label: t('batch.review', { total: batchScans.length }),
+          onPress: () => openReview(batchScans[0]),
+        };
+
   return (
     <Screen
+      maxWidth={FORM_MAX_WIDTH}
       title={t('batch.title')}
       isScrollable={false}
-      footer={
-        confidentCount > 0 && (
-          <Button
-            label={t('batch.saveConfident', { count: confidentCount })}
-            isLoading={save.isPending}
-            onPress={save.run}
-          />
-        )
-      }
+      footer={batchScans.length > 0 && <Button {...mainAction} isLoading={save.isPending} />}
     >
       <FlatList
         data={batchScans}
         renderItem={({ item }) => (
-          <BatchScanRow
-            batchScan={item}
-            onPress={() => navigation.navigate('ScanReview', { capture: item })}
-          />
+          <BatchScanRow batchScan={item} onPress={() => openReview(item)} />
         )}
         contentContainerStyle={[styles.list, { paddingBottom: bottomInset }]}
         ListHeaderComponent={<OfflineBanner />}

@@ -4,6 +4,7 @@ import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
+import { DownloadGate } from '../../../components/DownloadGate';
 import { EmptyState } from '../../../components/EmptyState';
 import { OptionRow } from '../../../components/OptionSheet';
 import { Screen } from '../../../components/Screen';
@@ -42,11 +43,9 @@ export function ExportContactsScreen({ navigation, route }) {
     const action = { label: t('add.scan'), onPress: () => navigation.navigate('Scan') };
     return (
       <Screen title={t('export.title')}>
-        {hasDownloaded ? (
+        <DownloadGate skeleton={<ListSkeleton rowCount={2} cardHeight={96} />}>
           <EmptyState icon="export-variant" title={t('export.empty')} action={action} />
-        ) : (
-          <ListSkeleton rowCount={2} cardHeight={96} />
-        )}
+        </DownloadGate>
       </Screen>
     );
   }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, OfflineBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { DownloadGate } from '../../../components/DownloadGate';
 import { ErrorState } from '../../../components/ErrorState';
 import { Screen } from '../../../components/Screen';
 import { ListSkeleton } from '../../../components/Skeleton';
@@ -16,6 +17,7 @@ import { ImportSummary, NewContactsSection, ProblemSections } from './ImportFind
 import { useImportAnalysis } from './useImportAnalysis';
 
 const MERGE_ALL = { all: 'merge' };
+const SKELETON = <ListSkeleton rowCount={4} cardHeight={96} />;
 
 function PreviewContent({ analysis, choices, onChoose, onParseOptionsChange }) {
   const { t } = useTranslation('contacts');
@@ -118,7 +120,7 @@ export function ImportPreview({ source, onConfirm, onCancel }) {
       <OfflineBanner message={t('offlineEditing')} />
       {error && <ErrorState error={error} />}
       {error && <Button variant="outline" label={t('actions.back')} onPress={onCancel} />}
-      {!error && !analysis && <ListSkeleton rowCount={4} cardHeight={96} />}
+      {!error && !analysis && <DownloadGate skeleton={SKELETON}>{SKELETON}</DownloadGate>}
       {analysis && <ImportSummary sourceName={source.sourceName} analysis={analysis} />}
       {analysis?.isLegacyEncoding && encodingField}
       {analysis && (

@@ -8,6 +8,7 @@ import { useSelector, useStore } from 'react-redux';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { OfflineBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { DownloadGate } from '../../../components/DownloadGate';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
@@ -17,7 +18,6 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useUndoableSave } from '../../../hooks/useUndoableSave';
 import { createGroupDeletion } from '../../../store/contacts/contactChanges';
 import { selectContacts } from '../../../store/recordSelectors';
-import { selectHasDownloaded } from '../../../store/sync/syncSelectors';
 import { FORM_MAX_WIDTH, SPACING } from '../../../theme/tokens';
 import { GroupEditorSheet } from './GroupEditorSheet';
 import { GroupIcon } from './GroupIcon';
@@ -85,7 +85,6 @@ export function GroupsScreen() {
   const { t } = useTranslation('contacts');
   const groups = useSortedGroups();
   const contacts = useSelector(selectContacts);
-  const hasDownloaded = useSelector(selectHasDownloaded);
   const membersByGroup = useMemo(() => groupBy(contacts, 'groupId'), [contacts]);
   const [isCreating, setIsCreating] = useState(false);
 
@@ -101,14 +100,15 @@ export function GroupsScreen() {
           <GroupRow key={group.id} group={group} members={membersByGroup[group.id]} />
         ))}
       </View>
-      {!hasDownloaded && <ListSkeleton />}
-      {hasDownloaded && groups.length === 0 && (
-        <EmptyState
-          icon="tag-multiple"
-          title={t('groups.emptyTitle')}
-          message={t('groups.emptyMessage')}
-        />
-      )}
+      <DownloadGate skeleton={<ListSkeleton />}>
+        {groups.length === 0 && (
+          <EmptyState
+            icon="tag-multiple"
+            title={t('groups.emptyTitle')}
+            message={t('groups.emptyMessage')}
+          />
+        )}
+      </DownloadGate>
       {isCreating && <GroupEditorSheet onClose={() => setIsCreating(false)} />}
     </Screen>
   );

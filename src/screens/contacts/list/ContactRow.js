@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Avatar } from '../../../components/Avatar';
+import { CheckMark } from '../../../components/CheckMark';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -29,12 +30,7 @@ function RowContent({ contact, isChecked }) {
 
   return (
     <>
-      {isChecked !== undefined && (
-        <Icon
-          name={isChecked ? 'check-circle' : 'circle-outline'}
-          color={isChecked ? 'accent' : 'inputBorder'}
-        />
-      )}
+      {isChecked !== undefined && <CheckMark isChecked={isChecked} />}
       <Avatar name={contact.fullName} />
       <View style={styles.texts}>
         <View style={styles.firstLine}>

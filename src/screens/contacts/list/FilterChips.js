@@ -5,14 +5,12 @@ import { useSelector } from 'react-redux';
 
 import { Chip } from '../../../components/Chip';
 import { OptionSheet } from '../../../components/OptionSheet';
-import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { selectCompanies } from '../../../store/contacts/listSelectors';
 import { selectHasCrmLink } from '../../../store/crm/selectors';
 
 function CompanySheet({ company, onSelect, onClose }) {
   const { t } = useTranslation('contacts');
-  const currentTime = useCurrentTime();
-  const companies = useSelector((state) => selectCompanies(state, currentTime));
+  const companies = useSelector(selectCompanies);
   const options = useMemo(() => {
     const describeCount = memoize((count) => t('contactCount', { count }));
     return [

@@ -36,11 +36,11 @@ function DownloadProgress() {
   );
 }
 
-function useListItems({ query, isSearchFocused, filters }) {
+function useListItems({ query, filters }) {
   const currentTime = useCurrentTime();
   const filteredIds = useSelector((state) => selectFilteredIds(state, filters, currentTime));
   const groupedItems = useSelector((state) => selectListItems(state, filteredIds));
-  const foundIds = useContactSearch(query, isSearchFocused);
+  const foundIds = useContactSearch(query);
   const foundItems = useMemo(
     () =>
       foundIds &&
@@ -57,9 +57,8 @@ export function PeopleList({ activeId, onOpen }) {
   const headerHeightRef = useRef(0);
   const selection = useSelection();
   const [query, setQuery] = useState('');
-  const [isSearchFocused, setIsSearchFocused] = useState(false);
   const [filters, setFilters] = useState(NO_FILTERS);
-  const { items, matchCount } = useListItems({ query, isSearchFocused, filters });
+  const { items, matchCount } = useListItems({ query, filters });
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -104,8 +103,6 @@ export function PeopleList({ activeId, onOpen }) {
       <SearchField
         value={query}
         onChangeText={setQuery}
-        onFocus={() => setIsSearchFocused(true)}
-        onBlur={() => setIsSearchFocused(false)}
         placeholder={t('list.search')}
         trailing={
           <ListOptionsButton

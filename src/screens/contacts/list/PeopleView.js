@@ -6,12 +6,10 @@ import { useSelector } from 'react-redux';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { selectContacts } from '../../../store/recordSelectors';
 import { createStyles } from '../../../theme/ThemeProvider';
-import { RADIUS } from '../../../theme/tokens';
+import { LIST_PANE_MAX_WIDTH, RADIUS } from '../../../theme/tokens';
 import { ContactDetailPane } from '../detail/ContactDetailPane';
 import { NoContactsView } from './NoContactsView';
 import { PeopleList } from './PeopleList';
-
-export const LIST_PANE_MAX_WIDTH = 440;
 
 /** The People segment. On a wide screen the chosen contact is shown beside the list. */
 export function PeopleView() {
