@@ -25,5 +25,7 @@ export function collectEvidence(allEmails, websites) {
     .map(({ localPart }) => localPart.replace(/[^a-z]/g, ''))
     .filter((mailbox) => mailbox.length > 1)
     .filter((mailbox) => !ROLE_MAILBOXES.has(mailbox) && !domainLabels.includes(mailbox));
-  return { emails, mailboxes, domainLabels, mainDomainLabel: labels[0] };
+  // A domain that was read twice in the same spelling was read correctly.
+  const isDomainRepeated = labels.lastIndexOf(labels[0]) > 0;
+  return { emails, mailboxes, domainLabels, mainDomainLabel: labels[0], isDomainRepeated };
 }

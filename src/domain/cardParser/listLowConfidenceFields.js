@@ -5,9 +5,9 @@ import { TOP_LEVEL_DOMAINS } from './vocabularies/domains.js';
 import { CREDENTIALS } from './vocabularies/personNames.js';
 import { isSimilarDomain } from './web/misreadDomains.js';
 
-const MIN_LOST_NUMBER_LENGTH = 8;
+const MIN_INCOMPLETE_PHONE_LENGTH = 8;
 
-function isDoubtfulDomain({ domain, isRepaired }, otherAddress) {
+function isLowConfidenceDomain({ domain, isRepaired }, otherAddress) {
   return (
     isRepaired ||
     !TOP_LEVEL_DOMAINS.has(domain.split('.').pop()) ||
@@ -16,7 +16,7 @@ function isDoubtfulDomain({ domain, isRepaired }, otherAddress) {
 }
 
 /** "a-lee@" is as often a misread "a.lee@" as a real address, except in Japan. */
-function hasDoubtfulHyphen({ localPart, domain }, fullName) {
+function hasAmbiguousHyphen({ localPart, domain }, fullName) {
   if (!localPart.includes('-') || fullName.includes('-') || domain.endsWith('.jp')) return false;
   const nameWords = splitWords(fullName);
   return localPart.split('-').every((piece) => nameWords.some((word) => word[0] === piece[0]));
@@ -50,11 +50,12 @@ function hasUnusedLineBelow(name, unusedSegments) {
 export function listLowConfidenceFields(details, { name, title, company, unusedSegments }) {
   const { emails, phones, websites, unparsedNumbers } = details;
   const fullName = name?.value ?? '';
-  const isDoubtfulEmail = (email) =>
-    isDoubtfulDomain(email, websites[0]) ||
-    hasDoubtfulHyphen(email, fullName) ||
+  const isLowConfidenceEmail = (email) =>
+    isLowConfidenceDomain(email, websites[0]) ||
+    hasAmbiguousHyphen(email, fullName) ||
     hasMisreadLetter(email, fullName);
-  const isLostNumber = (text) => phones.length === 0 || countDigits(text) >= MIN_LOST_NUMBER_LENGTH;
+  const isIncompletePhone = (text) =>
+    phones.length === 0 || countDigits(text) >= MIN_INCOMPLETE_PHONE_LENGTH;
   const isLowConfidence = {
     fullName: !name?.isConfident,
     title: title
@@ -62,10 +63,10 @@ export function listLowConfidenceFields(details, { name, title, company, unusedS
       : hasUnusedLineBelow(name, unusedSegments) || unusedSegments.some(({ hasRole }) => hasRole),
     company: company ? !company.isConfident : unusedSegments.some(isPlainText),
     emails:
-      emails.some(isDoubtfulEmail) ||
+      emails.some(isLowConfidenceEmail) ||
       unusedSegments.some(({ text }) => /\w@|[a-z]\.(?:com|net|org)\b/.test(text)),
-    phones: unparsedNumbers.some(isLostNumber) || phones.some((phone) => !phone.isConfident),
-    website: websites.length > 0 && isDoubtfulDomain(websites[0], emails[0]),
+    phones: unparsedNumbers.some(isIncompletePhone) || phones.some((phone) => !phone.isConfident),
+    website: websites.length > 0 && isLowConfidenceDomain(websites[0], emails[0]),
   };
   return Object.keys(isLowConfidence).filter((fieldName) => isLowConfidence[fieldName]);
 }

@@ -139,6 +139,7 @@ describe('company', () => {
     [['Orbis Enterprises', 'Private Limited'], 'Orbis Enterprises Private Limited'],
     [['Industries Ltd.', 'www.orbisindustries.example'], 'Orbis Industries Ltd.'],
     [['Janet Wilson', 'Partner, 5th Harbor Ventures'], '5th Harbor Ventures'],
+    [['NORDWLND', 'info@nordwind.example', 'www.nordwind.example'], 'NORDWIND'],
     [['Cong ty TNHH Thuong mai Sao Mai'], 'Cong ty TNHH Thuong mai Sao Mai'],
     [['Jonas Keller', 'Talspital', 'jonas@tsp.example'], 'Talspital'],
     [['Janet Wilson', 'Company Address', 'Near Harbor Bank'], ''],
@@ -193,6 +194,7 @@ describe('e-mail addresses', () => {
     ['Email: jan et@example.com', 'janet@example.com'],
     ['j@gmall.com', 'j@gmail.com'],
     ['j@ymail.com', 'j@ymail.com'],
+    ['j@grail.example', 'j@grail.example'],
   ])('reads "%s" as %s', (text, expected) => {
     expect(parseCard([text]).emails).toEqual([expected]);
   });
@@ -225,6 +227,7 @@ describe('phones', () => {
     ['T 415 555 0134 x21 F 415 555 0135', ['+14155550134']],
     ['415.555.0134 cell 415.555.0135 fax', ['+14155550134']],
     ['Tel/Fax: (415) 555-0134', ['+14155550134']],
+    ['Tel 4155550134 4', ['+14155550134']],
     ['0. 4155550134', ['+14155550134']],
     ['P: 4l5-555-O134', ['+14155550134']],
     ['+44 (0)20 7946 0321', ['+442079460321']],

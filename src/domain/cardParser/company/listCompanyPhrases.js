@@ -2,21 +2,14 @@
 import { getRowGap, indexByLine } from '../text/layout.js';
 import { createSegment } from '../text/createSegment.js';
 import { trimLeadingNoise, trimNoise } from '../text/trimNoise.js';
-import { isBusinessWord, isDictionaryWord } from '../text/vocabularyMatches.js';
 import { getTextKey } from '../text/words.js';
-import {
-  AMBIGUOUS_COMPANY_SUFFIXES,
-  COMPANY_SUFFIXES,
-  CONNECTORS,
-} from '../vocabularies/organizations.js';
 import { findLegalName } from './findLegalName.js';
-import { measureDomainMatch } from './measureDomainMatch.js';
+import { measureContinuation } from './measureContinuation.js';
 
 // A partly read logo before the legal name: "ACM ACME Ltd".
 const LEADING_LOGO_FRAGMENT = /^(\w{3,}) (?:\S{1,2} )?(?=\1)/i;
 const LEGAL_NAME_BOUNDARY =
   / ?[|•·] ?|\d - |\d{4} (?=[\u3041-\ud7af])|[=~\\{}<>*] |\b(?:division|member|subsidiary|unit|part) of /i;
-const MIN_HEADING_PROMINENCE = 0.45;
 
 /** Returns the segment of `text`, reusing `segment` when the text is the same. */
 function replaceText(segment, text) {
@@ -66,54 +59,6 @@ function listSegmentPhrases(segment, domainLabels) {
     ...parts.map((part) => createPhrase(removeLogoNoise(part), { isPart: true })),
     ...(spelling ? [createPhrase(spelling, { isExcerpt: true })] : []),
   ];
-}
-
-/** Decides whether `segment` has no brand of its own, as in "College of Technology". */
-export function isGeneric({ words }) {
-  return words.every(
-    (word) => isBusinessWord(word) || CONNECTORS.has(word) || AMBIGUOUS_COMPANY_SUFFIXES.has(word),
-  );
-}
-
-/** "Bank of" / "Elmira", or "Acme" / "Tools Ltd" */
-function isWrappedName(upper, lower) {
-  const lastWord = upper.words.at(-1);
-  const longWords = lower.words.filter((word, index) => index === 0 || word.length > 3);
-  const isLegalEnding =
-    lower.words.some((word) => COMPANY_SUFFIXES.has(word)) && isGeneric({ words: longWords });
-  return (
-    isLegalEnding ||
-    (CONNECTORS.has(lastWord) && lastWord.length > 1) ||
-    upper.line.text.endsWith('&') ||
-    /^(?:&|of |and |for )/i.test(lower.line.text)
-  );
-}
-
-/** "HARBOR" / "Family Health Care" */
-function isCaption(upper, lower) {
-  if (upper.hasOrganizationType || lower.parts.length > 1) return false;
-  const isTrade = lower.words.every(isDictionaryWord) && isBusinessWord(lower.words.at(-1));
-  return isGeneric(lower) || (isTrade && upper.line.prominence > 0.15);
-}
-
-/** Returns from 0 to 1 how likely it is that `lower` continues the company name in `upper`. */
-function measureContinuation(upper, lower, domainLabels) {
-  if (COMPANY_SUFFIXES.has(upper.words.at(-1)) && !COMPANY_SUFFIXES.has(lower.words[0])) return 0;
-  if (upper.hasRole || (upper.words.length > 2 && upper.words.every((word) => word.length < 4)))
-    return 0;
-  if (isWrappedName(upper, lower)) return 1;
-  if (lower.isSentence || lower.isDepartment || upper.isDepartment) return 0;
-
-  const upperMatch = measureDomainMatch(upper.words, domainLabels);
-  const lowerMatch = measureDomainMatch(lower.words, domainLabels);
-  const joinedMatch = measureDomainMatch([...upper.words, ...lower.words], domainLabels);
-  if (joinedMatch >= 0.75 && joinedMatch > Math.max(upperMatch, lowerMatch)) return 1;
-  if (upper.words.length > 3 || lower.words.length > 3 || lower.key.includes(upper.key)) return 0;
-  if (lowerMatch >= 0.75 || upper.isCjk !== lower.isCjk) return 0;
-  if (findLegalName(upper) || findLegalName(lower)) return 0;
-  if (isCaption(upper, lower) && (upperMatch < 0.8 || isGeneric(lower))) return 0.6;
-  const isLogo = Math.min(upper.line.prominence, lower.line.prominence) >= MIN_HEADING_PROMINENCE;
-  return isLogo ? 0.5 : 0;
 }
 
 function extendPhrase(phrase, segmentsByLine, domainLabels) {

@@ -2,6 +2,14 @@ import { getSimilarity } from '../text/words.js';
 import { isBusinessWord } from '../text/vocabularyMatches.js';
 import { COMPANY_SUFFIXES, CONNECTORS } from '../vocabularies/organizations.js';
 
+/** Levels of `measureDomainMatch` that callers compare with. */
+export const DOMAIN_MATCH = {
+  // "Nordwind" in nordwindenergie.de: the domain accounts for the whole text.
+  complete: 0.8,
+  // "Nordwind Energie" in nordwind.de or nordener.de: the text accounts for the whole domain.
+  abbreviated: 0.75,
+};
+
 const MAX_CONTRACTION_WORD_COUNT = 6;
 const MAX_CONTRACTION_LENGTH = 16;
 
@@ -28,12 +36,15 @@ function measureLabelMatch(words, label) {
   if (key.length < 3 || label.length < 2) return 0;
   if (Math.abs(key.length - label.length) <= 3 && getSimilarity(key, label) >= 0.75) return 0.85;
   if (mainWords.every(isBusinessWord) && mainWords.length === 1) return 0;
-  if (label.startsWith(fullKey) || label.startsWith(key)) return key.length > 3 ? 0.8 : 0.6;
-  if (mainWords[0] === label || (label.length > 3 && key.startsWith(label))) return 0.75;
+  if (label.startsWith(fullKey) || label.startsWith(key))
+    return key.length > 3 ? DOMAIN_MATCH.complete : 0.6;
+  if (mainWords[0] === label || (label.length > 3 && key.startsWith(label)))
+    return DOMAIN_MATCH.abbreviated;
   const canContract =
     !mainWords[0].startsWith(label) && label.length >= 3 && label.length <= MAX_CONTRACTION_LENGTH;
   const spellings = [mainWords, words].map((list) => list.slice(0, MAX_CONTRACTION_WORD_COUNT));
-  if (canContract && spellings.some((spelling) => isContraction(label, spelling))) return 0.75;
+  if (canContract && spellings.some((spelling) => isContraction(label, spelling)))
+    return DOMAIN_MATCH.abbreviated;
   if (key.length > 3 && label.includes(key)) return 0.6;
   if (mainWords.includes(label) || (label.length > 4 && key.includes(label))) return 0.55;
   const sharedLength = mainWords

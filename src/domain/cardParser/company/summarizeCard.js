@@ -1,5 +1,3 @@
-const MIN_LOGO_SIZE_DIFFERENCE = 0.7;
-
 function findRepeatedWords(segments) {
   const seenWords = new Set();
   const repeatedWords = new Set();
@@ -9,19 +7,9 @@ function findRepeatedWords(segments) {
   return repeatedWords;
 }
 
-/** Returns the indexes of the lines that are printed under much larger text. */
-function findCaptionIndexes(segments, lines) {
-  const logos = segments.filter(
-    ({ key, line }) =>
-      key.length > 3 &&
-      line.prominence > lines[line.belowIndex]?.prominence + MIN_LOGO_SIZE_DIFFERENCE,
-  );
-  return new Set(logos.map(({ line }) => line.belowIndex));
-}
-
 /** Computes once what the scores of all company phrases need to know about the whole card. */
 export function summarizeCard(segments, evidence, { name, title }) {
-  const { lines, domainLabels, mailboxes, isBadge } = evidence;
+  const { domainLabels, mailboxes, isBadge } = evidence;
   return {
     domainLabels,
     mailboxes,
@@ -29,11 +17,7 @@ export function summarizeCard(segments, evidence, { name, title }) {
     personLines: [name, title]
       .flatMap((field) => field?.sources ?? [])
       .map(({ segment }) => segment.line),
-    plainSegments: segments.filter(
-      ({ key, isAddress, isSentence }) => key.length > 3 && !isAddress && !isSentence,
-    ),
     printedLabels: domainLabels.filter((label) => segments.some(({ key }) => key.includes(label))),
     repeatedWords: findRepeatedWords(segments),
-    captionIndexes: findCaptionIndexes(segments, lines),
   };
 }

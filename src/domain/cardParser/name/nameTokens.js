@@ -45,7 +45,7 @@ function createToken(text) {
     isInitial,
     isParticle,
     isNickname: NICKNAME.test(text),
-    isNameShaped: NAME_SHAPE.test(text) && key !== '',
+    isNameShaped: key !== '' && NAME_SHAPE.test(text) && !/[a-z]{2}\.[a-z]{2}/.test(text),
     isGivenName: GIVEN_NAMES.has(words[0]) || NON_LATIN_NAMES.has(key),
     isFamilyName:
       FAMILY_NAMES.has(key) ||

@@ -21,8 +21,7 @@ const WEIGHTS = {
   titleProximity: 2,
   prominence: 1.5,
   captionStrength: -4.5,
-  isLogoSized: -1,
-  isLogoWithoutPerson: -2,
+  isLogoSized: -3,
   cutsMailboxWord: -2.5,
   precedesDetails: 0.6,
   unsupportedEdge: -0.9,
@@ -101,11 +100,8 @@ function scoreCardEvidence(span, card) {
     titleProximity: measureTitleProximity(sources, roleSegments),
     prominence: Math.min(firstLine.prominence, lastLine.prominence, 1),
     captionStrength: (isPersonal ? 0.5 : 1) * captionStrength,
-    isLogoSized: !isPersonal && firstLine.prominence > MAX_NAME_PROMINENCE,
-    isLogoWithoutPerson:
-      firstLine.prominence > MAX_NAME_PROMINENCE &&
-      roleSegments.length + mailboxes.length === 0 &&
-      !isPersonal,
+    isLogoSized:
+      !isPersonal && roleSegments.length === 0 && firstLine.prominence > MAX_NAME_PROMINENCE,
     cutsMailboxWord: cutsMailboxWord(span, mailboxes),
     precedesDetails: [lastLine, lines[lastLine.belowIndex]].some((line) =>
       line?.text.includes(FIELD_GAP),

@@ -26,10 +26,10 @@ export function listReadings(text, countries) {
     .filter((country) => !lacksTrunkPrefix(digits, country))
     .map((country) => [digits, country]);
   // The plus sign is often left out, or read as a 4.
-  const [, firstGroup] = /^\(?(\d{1,4})\D/.exec(text) ?? [];
+  const [, firstGroup] = /^\(?(\d{1,6})\D/.exec(text) ?? [];
   const callingCodes = countries.map((country) => getCountryCallingCode(country));
   if (digits.length > 9 && callingCodes.includes(firstGroup)) readings.unshift([`+${digits}`]);
-  if (digits.length > 11 && callingCodes.some((code) => `4${code}` === firstGroup)) {
+  if (digits.length > 11 && callingCodes.some((code) => firstGroup?.startsWith(`4${code}`))) {
     readings.unshift([`+${digits.slice(1)}`]);
   }
   // Cards outlive trunk prefixes that their countries have abolished.

@@ -74,7 +74,7 @@ export function parseNumberRun(run, countries) {
     const head = sliceRun(run, 0, position);
     const tail = sliceRun(run, position);
     // Where spaces separate all groups, a short tail means a misread number.
-    const hasOnlySpaces = !/[/(.-]/.test(run.text.slice(position - 5, position + 2));
+    const hasOnlySpaces = !/[/(.-]|\d{7}/.test(run.text.slice(position - 7, position + 2));
     if (countDigits(tail.text) < 4 && hasOnlySpaces) continue;
     const headNumber = parseValidNumber(head.text, countries);
     if (headNumber)

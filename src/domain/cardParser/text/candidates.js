@@ -24,14 +24,19 @@ function isDifferentText(first, second) {
 
 /**
  * Returns the first candidate with the highest score, or null when that is below `minScore`.
- * It `isConfident` when it reaches `confidentScore` and leads all other text by `confidentMargin`.
+ * It `isConfident` when it reaches `confidentScore` and leads all other text by `confidentMargin`,
+ * or when it reaches twice that score.
  */
 export function selectBestCandidate(candidates, { minScore, confidentScore, confidentMargin }) {
   const best = maxBy(candidates, (candidate) => candidate.score);
   if (!best || best.score < minScore) return null;
-  const isAmbiguous = candidates.some(
-    (other) =>
-      other !== best && best.score - other.score < confidentMargin && isDifferentText(other, best),
-  );
+  const isAmbiguous =
+    best.score < 2 * confidentScore &&
+    candidates.some(
+      (other) =>
+        other !== best &&
+        best.score - other.score < confidentMargin &&
+        isDifferentText(other, best),
+    );
   return { ...best, isConfident: best.score >= confidentScore && !isAmbiguous };
 }

@@ -51,7 +51,7 @@ function measureTextSize({ text, frame }) {
   return Math.min(meanSize, 1.3 * sizeFromWidth, 1.3 * frame.height);
 }
 
-/** Decides whether two lines are parts of one widely spaced CJK name, such as "中村" and "裕". */
+/** Decides whether two lines are parts of one widely spaced CJK name, such as "山田" and "花子". */
 function isSplitCjkName(first, second) {
   if (![first, second].every((line) => line?.frame && CJK_NAME_PART.test(line.text))) return false;
   const { left, width, height } = first.frame;

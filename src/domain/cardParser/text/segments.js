@@ -10,9 +10,12 @@ export const FIELD_GAP = '\t';
 
 const TRAILING_LABEL =
   /\b(?:(?:e-?mail|tel|phone|mob|cell|fax|url)\b[ .:-]*|[a-z]{1,9}\.? ?-?: ?)$/i;
-// A street ("14 Main St", captured) or a city with its state ("Reno, NV 89501").
-const ADDRESS_START =
-  / (?:(\d{2,5},? [A-Z][\w.]* [A-Z]|ul\. |P\.? ?O\.? Box|Suite \d)|(?:(?:San|Santa|Los|Las|New|Palo|Fort|St\.) )?[A-Z][a-z]+(?: City| Park| View| Beach)?, [A-Z]{2} \d{5})/;
+// "14 Main St", "Suite 4"
+const STREET_START =
+  / (?:\d{2,5},? [A-Z][\w.]* [A-Z]|ul\. |P\.? ?O\.? Box|(?:Add|Suite|Plot|Phase|Sector|Shop)\b\D{1,6}\d)/;
+// "Reno, NV 89501"
+const CITY_AND_STATE =
+  / (?:(?:San|Santa|Los|Las|New|Palo|Fort|St\.) )?[A-Z][a-z]+(?: City| Park| View| Beach)?, [A-Z]{2} \d{5}/;
 // "Ann B, Lee"
 const MISREAD_INITIAL = /^((?:[A-Z][A-Za-z.]+ ){1,2}[A-Z]), (?=[A-Z][A-Za-z]{2})/;
 // Punctuation, and "at" except in "Attorney at Law" and "Editor at Large".
@@ -34,11 +37,12 @@ function removeTrailingLabel(text) {
 
 /** Separates an address from the name or title that the recognizer joined to it across columns. */
 function splitColumns(text) {
-  const match = ADDRESS_START.exec(text);
+  const street = STREET_START.exec(text);
+  const match = street ?? CITY_AND_STATE.exec(text);
   if (!match) return text;
   const head = text.slice(0, match.index);
   const words = splitWords(head);
-  const isOtherColumn = match[1]
+  const isOtherColumn = street
     ? words.length > 1 && !words.some((word) => ADDRESS_WORDS.has(word))
     : words.some(isRoleWord);
   return isOtherColumn && !/\d\d/.test(head) ? head + FIELD_GAP + text.slice(match.index) : text;

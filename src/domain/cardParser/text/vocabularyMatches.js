@@ -5,7 +5,9 @@ import { COMMON_WORD_ENDING, ENGLISH_WORDS } from '../vocabularies/englishWords.
 import { JOB_FUNCTIONS, ROLE_ENDING, ROLE_MODIFIERS, ROLES } from '../vocabularies/jobTitles.js';
 import { FAX_LABELS, OTHER_LABELS, PHONE_LABELS } from '../vocabularies/labels.js';
 import {
+  AMBIGUOUS_COMPANY_SUFFIXES,
   COMPANY_SUFFIXES,
+  CONNECTORS,
   DEPARTMENTS,
   ORGANIZATION_ENDING,
   ORGANIZATION_TYPES,
@@ -37,6 +39,13 @@ export function isKnownName(word) {
 
 export function isBusinessWord(word) {
   return BUSINESS_WORDS.has(word);
+}
+
+/** Decides whether `words` have no brand among them, as in "College of Technology". */
+export function isGeneric(words) {
+  return words.every(
+    (word) => isBusinessWord(word) || CONNECTORS.has(word) || AMBIGUOUS_COMPANY_SUFFIXES.has(word),
+  );
 }
 
 export function isDictionaryWord(word) {

@@ -1,5 +1,5 @@
 import { findLegalName } from '../company/findLegalName.js';
-import { measureDomainMatch } from '../company/measureDomainMatch.js';
+import { DOMAIN_MATCH, measureDomainMatch } from '../company/measureDomainMatch.js';
 import { NOISE_SYMBOL, trimTitleNoise } from '../text/trimNoise.js';
 import { isBrandWord, isDictionaryWord, isRoleWord } from '../text/vocabularyMatches.js';
 import { getCasing, getTextKey, splitWords } from '../text/words.js';
@@ -24,7 +24,7 @@ function isEmployer(part, domainLabels) {
   return (
     EMPLOYER_SEPARATOR.test(part.separator) ||
     findLegalName(part) !== null ||
-    measureDomainMatch(part.words, domainLabels) >= 0.75 ||
+    measureDomainMatch(part.words, domainLabels) >= DOMAIN_MATCH.abbreviated ||
     (isOrganization && part.words.some(isBrandWord))
   );
 }
@@ -61,7 +61,7 @@ function isForeignTail(head, tail, segment, domainLabels) {
   return (
     (isEnglish && tail.length > 1 && tail[0].length === 1 && !tailWords.some(isDictionaryWord)) ||
     (isEnglish && SENTENCE_WORDS.has(tailWords[0]) && !/^(?:to|on)$/.test(tailWords[0])) ||
-    measureDomainMatch(tailWords, domainLabels) >= 0.8
+    measureDomainMatch(tailWords, domainLabels) >= DOMAIN_MATCH.complete
   );
 }
 
@@ -79,7 +79,7 @@ function countForeignHead(tokens, domainLabels) {
   const isForeign =
     (start > 1 ? /\d/ : /^\d+$/).test(head) ||
     isLogoToken(head) ||
-    measureDomainMatch(splitWords(head), domainLabels) >= 0.8;
+    measureDomainMatch(splitWords(head), domainLabels) >= DOMAIN_MATCH.complete;
   return isForeign ? start : 0;
 }
 

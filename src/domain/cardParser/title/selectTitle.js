@@ -1,8 +1,8 @@
 import partition from 'lodash/partition.js';
 
 import { findLegalName } from '../company/findLegalName.js';
-import { measureDomainMatch } from '../company/measureDomainMatch.js';
-import { measureSegmentProximity } from '../name/measureTitleProximity.js';
+import { DOMAIN_MATCH, measureDomainMatch } from '../company/measureDomainMatch.js';
+import { measureSegmentProximity, SAME_LINE_PROXIMITY } from '../name/measureTitleProximity.js';
 import { selectBestCandidate, sumWeights } from '../text/candidates.js';
 import { isDirectlyAbove } from '../text/layout.js';
 import {
@@ -49,7 +49,7 @@ function createCandidate(segment, { domainLabels }, name) {
   );
   const part = segment.parts[roleIndex];
   const nameProximity = name?.sources.length ? measureSegmentProximity(name.sources, segment) : 0;
-  if (!part || (!part.hasRole && nameProximity < 0.8)) return [];
+  if (!part || (!part.hasRole && nameProximity < SAME_LINE_PROXIMITY)) return [];
 
   const text = readTitleText(segment, roleIndex, domainLabels);
   const words = part.words.filter((word) => !CONNECTORS.has(word));
@@ -62,11 +62,12 @@ function createCandidate(segment, { domainLabels }, name) {
     jobFunctionShare: part.hasRole ? 0 : words.filter(isTitleWord).length / (words.length || 1),
     hasOccupationEnding: !part.hasRole && OCCUPATION_ENDING.test(lastWord),
     // A title on the name's own line is as near as one under it.
-    nameProximity: part.hasRole && nameProximity === 0.8 ? 1 : nameProximity,
+    nameProximity: part.hasRole && nameProximity === SAME_LINE_PROXIMITY ? 1 : nameProximity,
     isCompany:
       isWholePart &&
       (findLegalName(part) !== null ||
-        (!words.every(isRoleWord) && measureDomainMatch(part.words, domainLabels) >= 0.75)),
+        (!words.every(isRoleWord) &&
+          measureDomainMatch(part.words, domainLabels) >= DOMAIN_MATCH.abbreviated)),
     hasOrganizationType:
       part.hasOrganizationType && !isRoleWord(lastWord) && !words.every(isTitleWord)
         ? 2 - part.hasRole
@@ -74,7 +75,7 @@ function createCandidate(segment, { domainLabels }, name) {
     isDepartment: !part.hasRole && part.isDepartment,
     isAddress: /\d{2}/.test(text) || (segment.isAddress && nameProximity === 0),
     isSentence: part.isSentence && !isRoleWord(lastWord),
-    isLogoSized: segment.line.prominence > 0.7 && nameProximity !== 0.8,
+    isLogoSized: segment.line.prominence > 0.7 && nameProximity !== SAME_LINE_PROXIMITY,
     extraWordCount: Math.max(0, words.length - 6),
   });
   return { value: text, score, sources: [{ segment, text }] };

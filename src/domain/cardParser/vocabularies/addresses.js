@@ -18,7 +18,7 @@ export const ADDRESS_WORDS = createVocabulary(`
 /** Street types that end an address even when it has no number. */
 export const STREET_TYPES = createVocabulary(`
   street road rd avenue ave boulevard blvd parkway highway floor building bldg tower towers plaza
-  square nagar marg district province city
+  square nagar marg vihar colony chowk enclave district province city
 `);
 
 export const STREET_ENDING =

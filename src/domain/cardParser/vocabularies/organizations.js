@@ -8,7 +8,7 @@ import { createAlternation, createVocabulary } from './createVocabulary.js';
 
 // Recognizers confuse l, I and 1, and o and 0.
 const MISREAD_SUFFIXES =
-  'itd 1td lid pvtld pvtlt pvtltt pvtlid pvtitd coitd lnc 1nc spz00 spzo0 spz0o sp200 d00 sr0 gmbll';
+  'itd 1td lid ltt pvtld pvtlt coitd lnc 1nc spz00 spzo0 spz0o sp200 d00 sr0 gmbll';
 
 export const COMPANY_SUFFIXES = createVocabulary(`${LEGAL_SUFFIXES.join(' ')} ${MISREAD_SUFFIXES}`);
 export const AMBIGUOUS_COMPANY_SUFFIXES = createVocabulary(AMBIGUOUS_LEGAL_SUFFIXES.join(' '));

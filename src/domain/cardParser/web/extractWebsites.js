@@ -20,7 +20,7 @@ const PRINTER_CREDIT = /(?:designed|printed|powered|made) by|vistaprint|\bmoo\.c
 function isBareDomain(match, text) {
   const ending = match[1] ?? match[2];
   const precedingText = text.slice(0, match.index);
-  if (/mail\W*$|\be ?[:.] ?$|@$/i.test(precedingText) || /^(?:asp|vb|pvt|co)\./i.test(match[0]))
+  if (/mail\W*$|\be ?[:.] ?$|@$/i.test(precedingText) || /^(?:asp|vb|pvt|co|com)\./i.test(match[0]))
     return false;
   if (WEBSITE_LABEL.test(precedingText) || /\.(?:com|net|org|edu)\b/i.test(match[0])) return true;
   return TOP_LEVEL_DOMAINS.has(ending) && /[a-z][\w-]{2}/i.test(match[0].slice(0, -ending.length));

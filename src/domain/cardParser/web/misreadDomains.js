@@ -1,10 +1,12 @@
-import { distance } from 'fastest-levenshtein';
-
 import { getSimilarity } from '../text/words.js';
-import { MAIL_PROVIDERS } from '../vocabularies/domains.js';
 import { getOwnerLabels } from './readDomain.js';
 
-const LARGE_MAIL_PROVIDERS = ['gmail', 'yahoo', 'hotmail', 'rediffmail'];
+// Only letters that look alike: "grail" and "wahoo" are other organizations.
+const MISREADINGS_BY_PROVIDER = Object.entries({
+  gmail: /^a?[gq9](?:m|rn)a[il1]{1,2}$/,
+  hotmail: /^h[o0]t(?:m|rn)a[il1]{1,2}$/,
+  yahoo: /^[yv]ah[o0]{2}$/,
+});
 
 const getMainLabel = (domain) => getOwnerLabels(domain)[0] ?? '';
 
@@ -14,20 +16,15 @@ export function isSimilarDomain(firstDomain, secondDomain) {
   return first !== second && getSimilarity(first, second) >= 0.75;
 }
 
-function findMisreadProvider(label) {
-  if (MAIL_PROVIDERS.has(label)) return undefined;
-  const repairedLabel = label.replace('rn', 'm');
-  return LARGE_MAIL_PROVIDERS.find((provider) => distance(provider, repairedLabel) <= 1);
-}
-
 /**
  * Repairs a misread provider, such as "gmall". An address that was visibly damaged gets the domain
  * of `website`, if the two are similar.
  */
 export function repairEmailDomain(email, website) {
   const label = getMainLabel(email.domain);
-  const provider = findMisreadProvider(label);
-  if (provider)
+  const [provider = label] =
+    MISREADINGS_BY_PROVIDER.find(([, pattern]) => pattern.test(label)) ?? [];
+  if (provider !== label)
     return { ...email, domain: email.domain.replace(label, provider), isRepaired: true };
   const isMisreadWebsite =
     email.isRepaired && website && isSimilarDomain(website.domain, email.domain);
