@@ -15,7 +15,12 @@ function getStrength({ lastInteractionAt, priority }, interactionCount, currentT
   return 0.4 * frequency + 0.3 * recency + (priority ? 0.3 : 0);
 }
 
-function listEventIds(contact, interactions) {
+export function isSentFollowUp({ status, kind }) {
+  return status === 'sent' && kind !== 'introduction';
+}
+
+/** The events where `contact` was met, given its own `interactions`. */
+export function listEventIds(contact, interactions) {
   const eventIds = contact.eventId ? [contact.eventId] : [];
   for (const { eventId } of interactions) {
     if (eventId && !eventIds.includes(eventId)) eventIds.push(eventId);
@@ -36,9 +41,7 @@ export function buildNetwork(
 ) {
   const interactionsByContactId = groupBy(interactions, 'contactId');
   const followedUpContactIds = new Set(
-    followUps
-      .filter(({ status, kind }) => status === 'sent' && kind !== 'introduction')
-      .map(({ contactId }) => contactId),
+    followUps.filter(isSentFollowUp).map(({ contactId }) => contactId),
   );
 
   return contacts.map((contact) => {

@@ -1,6 +1,8 @@
 import orderBy from 'lodash/orderBy.js';
 import range from 'lodash/range.js';
 
+import { appendToList } from './appendToList.js';
+
 export const MONTH_COUNT = 12;
 
 /** An imported contact is owed a follow-up only after a dated meeting at an event. */
@@ -26,9 +28,7 @@ function groupByKeys(network, getKeys) {
   const contactsByKey = new Map();
   for (const contact of network) {
     for (const key of getKeys(contact)) {
-      if (!key) continue;
-      if (!contactsByKey.has(key)) contactsByKey.set(key, []);
-      contactsByKey.get(key).push(contact);
+      if (key) appendToList(contactsByKey, key, contact);
     }
   }
   return contactsByKey;

@@ -1,8 +1,10 @@
-import memoize from 'lodash/memoize.js';
-
 import { normalizeCompanyName } from '../text/normalizeCompanyName.js';
 
 /** Returns a memoized function from a company name to its comparison key, `''` for no company. */
 export function createCompanyKeyGetter() {
-  return memoize((company) => (company ? normalizeCompanyName(company) : ''));
+  const keysByName = new Map();
+  return function getCompanyKey(name) {
+    if (!keysByName.has(name)) keysByName.set(name, normalizeCompanyName(name));
+    return keysByName.get(name);
+  };
 }

@@ -2,6 +2,7 @@ import maxBy from 'lodash/maxBy.js';
 import orderBy from 'lodash/orderBy.js';
 import sumBy from 'lodash/sumBy.js';
 
+import { appendToList } from './appendToList.js';
 import { buildBlockGraph } from './bridges/buildBlockGraph.js';
 import { createBetweennessAccumulator } from './bridges/createBetweennessAccumulator.js';
 import { findBlocks } from './bridges/findBlocks.js';
@@ -42,9 +43,7 @@ function groupByTransitBlock(candidates) {
   const candidatesByBlock = new Map();
   for (const candidate of candidates) {
     for (const { block, affiliations } of candidate.sides) {
-      if (affiliations.length < 2) continue;
-      if (!candidatesByBlock.has(block)) candidatesByBlock.set(block, []);
-      candidatesByBlock.get(block).push(candidate);
+      if (affiliations.length > 1) appendToList(candidatesByBlock, block, candidate);
     }
   }
   return candidatesByBlock;

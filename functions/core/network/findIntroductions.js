@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import orderBy from 'lodash/orderBy.js';
 
+import { compareByStrength } from './compareByStrength.js';
 import { getElapsedDays } from './getElapsedDays.js';
 import { getIntroductionSuggestionId } from './suggestionIds.js';
 
@@ -20,11 +21,14 @@ function isEligible({ sector, companyKey, lastInteractionAt }, currentTime) {
  * few of each stops a large event from making the search quadratic.
  */
 function limitSimilarContacts(contacts) {
-  const counts = new Map();
+  const countsByCompany = new Map();
+  const countsByEvent = new Map();
   return contacts.filter(({ companyKey, eventIds }) => {
-    const keys = [`company:${companyKey}`, ...eventIds.slice(0, 1)];
-    if (keys.some((key) => counts.get(key) === MAX_SIMILAR_CONTACTS)) return false;
-    keys.forEach((key) => counts.set(key, (counts.get(key) ?? 0) + 1));
+    const companyCount = countsByCompany.get(companyKey) ?? 0;
+    const eventCount = countsByEvent.get(eventIds[0]) ?? 0;
+    if (Math.max(companyCount, eventCount) === MAX_SIMILAR_CONTACTS) return false;
+    countsByCompany.set(companyKey, companyCount + 1);
+    if (eventIds.length > 0) countsByEvent.set(eventIds[0], eventCount + 1);
     return true;
   });
 }
@@ -74,13 +78,9 @@ export function findIntroductions(
         getIntroductionSuggestionId(contactId, otherContactId),
       ),
   ]);
-  const eligibleContacts = orderBy(
-    network.filter((contact) => isEligible(contact, currentTime)),
-    ['strength', 'id'],
-    ['desc', 'asc'],
-  );
+  const eligibleContacts = network.filter((contact) => isEligible(contact, currentTime));
   const pairs = Object.values(groupBy(eligibleContacts, 'sector')).flatMap((contacts) =>
-    matchContacts(contacts, excludedIds),
+    matchContacts(contacts.sort(compareByStrength), excludedIds),
   );
   const getPairStrength = ({ contact, otherContact }) => contact.strength * otherContact.strength;
   return orderBy(pairs, getPairStrength, 'desc').slice(0, MAX_INTRODUCTIONS);

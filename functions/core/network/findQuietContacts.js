@@ -1,5 +1,4 @@
-import orderBy from 'lodash/orderBy.js';
-
+import { compareByStrength } from './compareByStrength.js';
 import { getQuietSuggestionId } from './suggestionIds.js';
 
 /**
@@ -12,6 +11,7 @@ export function findQuietContacts(network, { dismissedSuggestions = [] } = {}) {
   );
   const isDismissed = ({ id, lastInteractionAt }) =>
     (dismissalTimes.get(getQuietSuggestionId(id)) ?? '') > lastInteractionAt;
-  const quietContacts = network.filter((contact) => contact.isQuiet && !isDismissed(contact));
-  return orderBy(quietContacts, ['strength', 'id'], ['desc', 'asc']);
+  return network
+    .filter((contact) => contact.isQuiet && !isDismissed(contact))
+    .sort(compareByStrength);
 }

@@ -3,7 +3,7 @@ import { detect } from 'chardet';
 
 import { ContactFileError } from './ContactFileError.js';
 
-const SAMPLE_BYTE_COUNT = 16_384;
+const SAMPLE_BYTE_COUNT = 4_096;
 const WORKBOOK_SIGNATURE = /^(PK\x03\x04|\xd0\xcf\x11\xe0)/;
 // PDF, PNG, JPEG, GIF, gzip, an Outlook data file, and the byte order marks of UTF-32.
 const UNSUPPORTED_SIGNATURE = /^(%PDF|\x89PNG|\xff\xd8\xff|GIF8|\x1f\x8b|!BDN|\xff\xfe\0\0|\0\0)/;
@@ -27,7 +27,7 @@ function joinSplitCharacters(bytes) {
   return foldIndexes.size > 0 ? bytes.filter((_, index) => !foldIndexes.has(index)) : bytes;
 }
 
-/** Detection takes about a second a megabyte, so it gets the bytes around the first non-ASCII one. */
+/** Detection is slow and cannot be interrupted, so it gets the bytes around the first non-ASCII one. */
 function getSample(bytes) {
   const firstIndex = bytes.findIndex((byte) => byte >= 0x80);
   const start = Math.max(0, firstIndex - (firstIndex % 2) - SAMPLE_BYTE_COUNT / 4);
@@ -38,7 +38,10 @@ function createUnsupportedError() {
   return new ContactFileError('unsupportedFile', 'The file is not CSV or vCard text.');
 }
 
-/** Returns the text of a contact file. `encoding` overrides the detected character encoding. */
+/**
+ * Returns `{ text, isLegacyEncoding }`. `encoding` overrides the detected character encoding, which
+ * is only a guess when it is a legacy one.
+ */
 export function decodeContactFile(fileBytes, encoding) {
   const signature = String.fromCharCode(...fileBytes.subarray(0, 16));
   if (WORKBOOK_SIGNATURE.test(signature)) {
@@ -50,8 +53,9 @@ export function decodeContactFile(fileBytes, encoding) {
   if (UNSUPPORTED_SIGNATURE.test(signature)) throw createUnsupportedError();
 
   const bytes = /BEGIN:VCARD/i.test(signature) ? joinSplitCharacters(fileBytes) : fileBytes;
-  const text = legacyHookDecode(bytes, encoding ?? detect(getSample(bytes)));
+  const detectedEncoding = detect(getSample(bytes));
+  const text = legacyHookDecode(bytes, encoding ?? detectedEncoding);
   if (UNSUPPORTED_TEXT.test(text.slice(0, 200))) throw createUnsupportedError();
   if (!text.trim()) throw new ContactFileError('emptyFile', 'The file is empty.');
-  return text;
+  return { text, isLegacyEncoding: !/^(ASCII|UTF-)/.test(detectedEncoding) };
 }

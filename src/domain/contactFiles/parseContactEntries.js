@@ -1,3 +1,4 @@
+import { mapInSlices } from '../scheduling/mapInSlices.js';
 import { assertContactCount } from './ContactFileError.js';
 import { createFileContact } from './createFileContact.js';
 
@@ -11,24 +12,24 @@ export function skipNamelessContacts(contacts) {
   return { contacts: contacts.filter(({ fullName }) => fullName), skippedRows };
 }
 
+function getEntryTexts({ fullName, title, company, emails, phones, website, notes }) {
+  return {
+    fullName,
+    titles: [title],
+    companies: [company],
+    emails,
+    phones,
+    websites: [website],
+    notes: [notes],
+    unmappedValues: [],
+  };
+}
+
 /** As `parseContactFile`, for the unchecked entries of a Google or Microsoft address book. */
-export function parseContactEntries(entries, options) {
+export async function parseContactEntries(entries, options) {
+  const createContact = (entry) => createFileContact(getEntryTexts(entry), options);
   const result = skipNamelessContacts(
-    entries.map(({ fullName, title, company, emails, phones, website, notes }) =>
-      createFileContact(
-        {
-          fullName,
-          titles: [title],
-          companies: [company],
-          emails,
-          phones,
-          websites: [website],
-          notes: [notes],
-          unmappedValues: [],
-        },
-        options,
-      ),
-    ),
+    await mapInSlices(entries, createContact, options.yieldControl),
   );
   assertContactCount(result.contacts.length);
   return result;

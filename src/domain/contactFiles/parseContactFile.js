@@ -1,8 +1,9 @@
+import { mapInSlices } from '../scheduling/mapInSlices.js';
 import { assertContactCount, assertFileSize, MAX_IMPORT_CONTACTS } from './ContactFileError.js';
 import { decodeContactFile } from './decodeContactFile.js';
 import { detectColumnFields } from './detectColumnFields.js';
 import { skipNamelessContacts } from './parseContactEntries.js';
-import { parseVcardText } from './parseVcardText.js';
+import { readVcardContacts } from './parseVcardText.js';
 import { readCsvTable } from './readCsvTable.js';
 import { readTableContacts } from './readTableContacts.js';
 
@@ -21,32 +22,37 @@ function countCards(text) {
   return text.match(CARD_START).length;
 }
 
-function parseCsvFile(text, options) {
-  const table = readCsvTable(text, 2 * MAX_ROW_COUNT);
+async function parseVcardFile(text, options) {
+  const contacts = readVcardContacts(text, options);
+  return skipNamelessContacts(
+    await mapInSlices(contacts, (contact) => contact, options.yieldControl),
+  );
+}
+
+async function parseCsvFile(text, options) {
+  const table = await readCsvTable(text, 2 * MAX_ROW_COUNT, options.yieldControl);
   assertRowCount(table.rows.length);
   const columnFields = options.columnFields ?? detectColumnFields(table);
-  return { ...readTableContacts(table, columnFields, options), table, columnFields };
+  return { ...(await readTableContacts(table, columnFields, options)), table, columnFields };
 }
 
 /**
- * Parses the bytes of a vCard or CSV file. Throws `ContactFileError` if none of it can be used.
+ * Parses the bytes of a vCard or CSV file. Rejects with `ContactFileError` if none of it can be used.
  *
  * @param {Uint8Array | ArrayBuffer} bytes
- * @param {{ defaultCountry?: string, encoding?: string, columnFields?: string[],
- *   isDayFirst?: boolean }} options The last three override what is detected.
+ * @param {{ defaultCountry?: string, yieldControl?: Function, encoding?: string,
+ *   columnFields?: string[], isDayFirst?: boolean }} options The last three override what is detected.
  * @returns `contacts` (see `createFileContact`; a CSV may add `eventName`, `groupName` and `metOn`)
- *   and `skippedRows`, each `{ rowNumber, reason, text }`. For a CSV also `table`, `columnFields`
- *   and `dateOrder`.
+ *   and `skippedRows`, each `{ rowNumber, reason, text }`, with `isLegacyEncoding`. For a CSV also
+ *   `table`, `columnFields` and `dateOrder`.
  */
-export function parseContactFile(bytes, options = {}) {
+export async function parseContactFile(bytes, options = {}) {
   assertFileSize(bytes.byteLength);
-  const text = decodeContactFile(new Uint8Array(bytes), options.encoding);
+  const { text, isLegacyEncoding } = decodeContactFile(new Uint8Array(bytes), options.encoding);
+  await options.yieldControl?.();
   const cardCount = countCards(text);
   assertRowCount(cardCount);
-  const result =
-    cardCount > 0
-      ? skipNamelessContacts(parseVcardText(text, options))
-      : parseCsvFile(text, options);
+  const result = await (cardCount > 0 ? parseVcardFile : parseCsvFile)(text, options);
   assertContactCount(result.contacts.length);
-  return result;
+  return { ...result, isLegacyEncoding };
 }

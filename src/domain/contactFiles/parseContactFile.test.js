@@ -14,7 +14,8 @@ function parse(content, options) {
   return parseContactFile(Buffer.from(content), { defaultCountry: 'DE', ...options });
 }
 
-const parseRow = (header, row, options) => parse(`${header}\n${row}`, options).contacts[0];
+const parseRow = async (header, row, options) =>
+  (await parse(`${header}\n${row}`, options)).contacts[0];
 const replaceDelimiter = (delimiter) => CSV.replace(/,(?! Inc)/g, delimiter);
 
 describe('file forms', () => {
@@ -30,28 +31,31 @@ describe('file forms', () => {
     ['export details above the header', `Leads\nEvent:,Energy Week\nBy:,me@a.example\n\n${CSV}`],
     ['empty rows and a repeated header', `${CSV},,,\n \n${HEADER}\n`],
     ['a total and a footer', `${CSV}Total,,,1\nGenerated on 14 March\n`],
-  ])('reads a CSV with %s', (_, content) => {
-    expect(parse(content).contacts).toMatchObject([ZOE]);
+  ])('reads a CSV with %s', async (_, content) => {
+    expect((await parse(content)).contacts).toMatchObject([ZOE]);
   });
 
-  test('decodes UTF-8 that first occurs late in a file', () => {
-    const { contacts } = parse(`${HEADER}\n${'Tom Hill,Acme,,\n'.repeat(3000)}${ROW}`);
+  test('decodes UTF-8 that first occurs late in a file', async () => {
+    const { contacts } = await parse(`${HEADER}\n${'Tom Hill,Acme,,\n'.repeat(3000)}${ROW}`);
     expect(contacts.at(-1)).toMatchObject(ZOE);
   });
 
-  test('reads a card inside a cell as that cell', () => {
+  test('reads a card inside a cell as that cell', async () => {
     const notes = 'From the badge:\nBEGIN:VCARD\nFN:Other\nEND:VCARD';
-    expect(parseRow('Name,Notes', `Ann,"${notes}"`)).toMatchObject({ fullName: 'Ann', notes });
+    expect(await parseRow('Name,Notes', `Ann,"${notes}"`)).toMatchObject({
+      fullName: 'Ann',
+      notes,
+    });
   });
 
-  test('uses the given encoding', () => {
+  test('uses the given encoding', async () => {
     const bytes = [...Buffer.from('Name\n'), 0xe3, 0xe5, 0xe3];
-    expect(parse(bytes, { encoding: 'windows-1255' }).contacts[0].fullName).toBe('דוד');
+    expect((await parse(bytes, { encoding: 'windows-1255' })).contacts[0].fullName).toBe('דוד');
   });
 
-  test('restores a character that a vCard fold splits', () => {
+  test('restores a character that a vCard fold splits', async () => {
     const bytes = Buffer.from('BEGIN:VCARD\r\nFN:Zo\xc3\r\n \xab\r\nEND:VCARD', 'latin1');
-    expect(parse(bytes).contacts[0].fullName).toBe('Zoë');
+    expect((await parse(bytes)).contacts[0].fullName).toBe('Zoë');
   });
 });
 
@@ -71,8 +75,8 @@ describe('headers', () => {
     'पहला नाम,उपनाम,पद,कंपनी,ईमेल,फ़ोन',
     'الاسم الأول,اسم العائلة,المسمى الوظيفي,الشركة,البريد الإلكتروني,رقم الهاتف',
     'שם פרטי,שם משפחה,תפקיד,חברה,דוא"ל,טלפון',
-  ])('maps %s', (header) => {
-    expect(parseRow(header, ROW.replace('Zoë Müller', 'Zoë,Müller,CTO'))).toMatchObject({
+  ])('maps %s', async (header) => {
+    expect(await parseRow(header, ROW.replace('Zoë Müller', 'Zoë,Müller,CTO'))).toMatchObject({
       ...ZOE,
       title: 'CTO',
     });
@@ -81,46 +85,50 @@ describe('headers', () => {
   test.each([
     ['Mrs', ''],
     ['Sr. Engineer', 'Sr. Engineer'],
-  ])('reads a Title of %s as job title %j', (cell, expected) => {
-    expect(parseRow('Title,Name', `${cell},Ann Lee`).title).toBe(expected);
+  ])('reads a Title of %s as job title %j', async (cell, expected) => {
+    expect((await parseRow('Title,Name', `${cell},Ann Lee`)).title).toBe(expected);
   });
 
   test.each([
     'Name of the Participant,Name of Company,Email ID,Phone (with country code)',
     'Employee Name,Organisation (optional),Address,Contact',
-  ])('maps the hand-made header %s', (header) => {
-    expect(parseRow(header, ROW)).toMatchObject(ZOE);
+  ])('maps the hand-made header %s', async (header) => {
+    expect(await parseRow(header, ROW)).toMatchObject(ZOE);
   });
 
-  test('orders numbered columns by their number', () => {
-    const { emails } = parseRow('Email 2,Email,Name', 'b@b.example,a@a.example,Ann');
+  test('orders numbered columns by their number', async () => {
+    const { emails } = await parseRow('Email 2,Email,Name', 'b@b.example,a@a.example,Ann');
     expect(emails).toEqual(['a@a.example', 'b@b.example']);
   });
 
-  test('prefers the name parts to a less specific name column', () => {
-    expect(parseRow('Customer,First Name,Last Name', 'Acme,Ann,Lee').fullName).toBe('Ann Lee');
+  test('prefers the name parts to a less specific name column', async () => {
+    expect((await parseRow('Customer,First Name,Last Name', 'Acme,Ann,Lee')).fullName).toBe(
+      'Ann Lee',
+    );
   });
 
-  test("keeps another person's address and a fax out of the contact's own", () => {
+  test("keeps another person's address and a fax out of the contact's own", async () => {
     const header = 'Name,Owner Email,Phone 1 - Label,Phone 1 - Value';
-    const contact = parseRow(header, 'Ann Lee,me@a.example,Work Fax,030 23125199');
+    const contact = await parseRow(header, 'Ann Lee,me@a.example,Work Fax,030 23125199');
     expect(contact).toMatchObject({ emails: [], phones: [] });
   });
 
-  test('returns the values of unknown columns with their headers', () => {
-    expect(parseRow('Name,Booth,Birthday', 'Ann Lee,4B,0/0/00').unmappedValues).toEqual([
+  test('returns the values of unknown columns with their headers', async () => {
+    expect((await parseRow('Name,Booth,Birthday', 'Ann Lee,4B,0/0/00')).unmappedValues).toEqual([
       { label: 'Booth', value: '4B' },
     ]);
   });
 
-  test('infers the columns of a file without a header', () => {
-    expect(parse('Zoë,Müller,zoe@larkfen.example,030 23125101').contacts).toMatchObject([
+  test('infers the columns of a file without a header', async () => {
+    expect((await parse('Zoë,Müller,zoe@larkfen.example,030 23125101')).contacts).toMatchObject([
       { ...ZOE, company: '' },
     ]);
   });
 
-  test('uses the given column fields', () => {
-    const contact = parseRow('Name,Company', 'Acme,Ann', { columnFields: ['company', 'fullName'] });
+  test('uses the given column fields', async () => {
+    const contact = await parseRow('Name,Company', 'Acme,Ann', {
+      columnFields: ['company', 'fullName'],
+    });
     expect(contact).toMatchObject({ fullName: 'Ann', company: 'Acme' });
   });
 });
@@ -134,19 +142,22 @@ describe('values', () => {
     ['3023125101.0', ['+493023125101']],
     ['="03023125101"', ['+493023125101']],
     ['N/A', []],
-  ])('reads the phone cell %s', (cell, expected) => {
-    expect(parseRow('Name,Phone', `Ann,${cell}`).phones).toEqual(expected);
+  ])('reads the phone cell %s', async (cell, expected) => {
+    expect((await parseRow('Name,Phone', `Ann,${cell}`)).phones).toEqual(expected);
   });
 
-  test('reports a number whose digits a spreadsheet rounded away', () => {
-    expect(parseRow('Name,Phone', 'Ann,4.93023E+11')).toMatchObject({
+  test('reports a number whose digits a spreadsheet rounded away', async () => {
+    expect(await parseRow('Name,Phone', 'Ann,4.93023E+11')).toMatchObject({
       phones: [],
       unmappedValues: [{ kind: 'phone', value: '4.93023E+11', isInvalid: true }],
     });
   });
 
-  test('reads several addresses from one cell', () => {
-    const { emails } = parseRow('Name,Email', "Ann,Ann <A.O'Lee@a.example>; mailto:b@b.example");
+  test('reads several addresses from one cell', async () => {
+    const { emails } = await parseRow(
+      'Name,Email',
+      "Ann,Ann <A.O'Lee@a.example>; mailto:b@b.example",
+    );
     expect(emails).toEqual(["a.o'lee@a.example", 'b@b.example']);
   });
 
@@ -159,12 +170,12 @@ describe('values', () => {
     '14. März 2026',
     '2026年3月14日',
     '46095',
-  ])('reads the date %s', (cell) => {
-    expect(parseRow('Name,Scan Date', `Ann,${cell}`).metOn).toBe('2026-03-14');
+  ])('reads the date %s', async (cell) => {
+    expect((await parseRow('Name,Scan Date', `Ann,${cell}`)).metOn).toBe('2026-03-14');
   });
 
-  test('reports an ambiguous date order', () => {
-    expect(parse('Name,Date Met\nAnn,01/02/2026', { defaultCountry: 'US' })).toMatchObject({
+  test('reports an ambiguous date order', async () => {
+    expect(await parse('Name,Date Met\nAnn,01/02/2026', { defaultCountry: 'US' })).toMatchObject({
       contacts: [{ metOn: '2026-01-02' }],
       dateOrder: { isDayFirst: false, isAmbiguous: true },
     });
@@ -172,20 +183,20 @@ describe('values', () => {
 });
 
 describe('skipped rows', () => {
-  test('names the row that has no name', () => {
-    expect(parse(`${CSV}\n,Acme,info@acme.example,`).skippedRows).toEqual([
+  test('names the row that has no name', async () => {
+    expect((await parse(`${CSV}\n,Acme,info@acme.example,`)).skippedRows).toEqual([
       { rowNumber: 4, reason: 'missingName', text: 'Acme, info@acme.example' },
     ]);
   });
 
-  test('names the card that has no name', () => {
-    expect(parse('BEGIN:VCARD\nEMAIL:a@b.example\nEND:VCARD').skippedRows).toEqual([
+  test('names the card that has no name', async () => {
+    expect((await parse('BEGIN:VCARD\nEMAIL:a@b.example\nEND:VCARD')).skippedRows).toEqual([
       { rowNumber: 1, reason: 'missingName', text: 'a@b.example' },
     ]);
   });
 
-  test('an unclosed quote costs only its own row', () => {
-    expect(parse(`${HEADER}\nTom,"Acme, Inc.,tom@acme.example,\n${ROW}`)).toMatchObject({
+  test('an unclosed quote costs only its own row', async () => {
+    expect(await parse(`${HEADER}\nTom,"Acme, Inc.,tom@acme.example,\n${ROW}`)).toMatchObject({
       contacts: [ZOE],
       skippedRows: [{ rowNumber: 2, reason: 'unclosedQuote' }],
     });
@@ -198,6 +209,6 @@ test.each([
   ['unsupportedFile', '%PDF-1.7'],
   ['fileTooLarge', new ArrayBuffer(51 * 1024 * 1024)],
   ['tooManyImportContacts', `Name\n${'Ann\n'.repeat(10_001)}`],
-])('refuses a file with reason %s', (reason, content) => {
-  expect(() => parse(content)).toThrow(expect.objectContaining({ reason }));
+])('refuses a file with reason %s', async (reason, content) => {
+  await expect(parse(content)).rejects.toMatchObject({ reason });
 });

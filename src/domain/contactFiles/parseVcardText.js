@@ -4,7 +4,12 @@ import sortBy from 'lodash/sortBy.js';
 import { cleanLine } from './cleanText.js';
 import { createFileContact } from './createFileContact.js';
 import { joinNameParts } from './joinNameParts.js';
-import { readVcardProperties, splitComponents, unescapeValue } from './readVcardProperties.js';
+import {
+  readVcardProperties,
+  splitCards,
+  splitComponents,
+  unescapeValue,
+} from './readVcardProperties.js';
 
 // Properties that are kept as unmapped values. The others hold the exporter's own metadata.
 const PROPERTY_NAMES_BY_KIND = {
@@ -87,12 +92,17 @@ function isGroupCard(card) {
 }
 
 /**
- * Parses vCard 2.1, 3.0 or 4.0 text into contacts (see `createFileContact`), in order.
+ * Yields the contacts (see `createFileContact`) of vCard 2.1, 3.0 or 4.0 text, in order.
  * A card without a name is included, with `fullName: ''`.
  */
-export function parseVcardText(text, { defaultCountry } = {}) {
-  return readVcardProperties(text)
-    .map((properties) => groupBy(properties, 'name'))
-    .filter((card) => !isGroupCard(card))
-    .map((card) => createCardContact(card, { defaultCountry }));
+export function* readVcardContacts(text, { defaultCountry } = {}) {
+  for (const lines of splitCards(text)) {
+    const card = groupBy(readVcardProperties(lines), 'name');
+    if (!isGroupCard(card)) yield createCardContact(card, { defaultCountry });
+  }
+}
+
+/** All of `readVcardContacts` at once, for short text. */
+export function parseVcardText(text, options) {
+  return [...readVcardContacts(text, options)];
 }

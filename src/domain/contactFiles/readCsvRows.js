@@ -2,6 +2,8 @@ import Papa from 'papaparse';
 
 import { readCell } from './csvCells.js';
 
+const ROWS_PER_PARSE = 200;
+
 /** Removes the spaces around quoted cells, as in `Ann, "Acme, Inc."`. */
 function trimQuotedCells(text, delimiter) {
   const quotedCell = new RegExp(
@@ -17,44 +19,49 @@ function hasUnclosedQuote({ data, errors }) {
   return errors.length > 0 && data.some((cell) => cell.includes('\n'));
 }
 
-/** Parses up to the first row with an unclosed quote, and returns the text from that row on. */
-function parseWellFormedRows(text, delimiter, maxRowCount) {
-  const rows = [];
-  let rowStart = 0;
-  let remainingText = '';
+/** Parses a batch of rows, or up to the first with an unclosed quote. `length` is that of their text. */
+function parseWellFormedRows(text, delimiter) {
+  const batch = { rawRows: [], length: 0, endsAtUnclosedQuote: false };
   Papa.parse(text, {
     delimiter,
     newline: '\n',
-    preview: maxRowCount,
+    // Fast mode splits the whole text for each batch.
+    fastMode: false,
     step(result, parser) {
-      if (hasUnclosedQuote(result)) {
-        remainingText = text.slice(rowStart);
-        parser.abort();
-        return;
+      batch.endsAtUnclosedQuote = hasUnclosedQuote(result);
+      if (!batch.endsAtUnclosedQuote) {
+        batch.rawRows.push(result.data);
+        batch.length = result.meta.cursor;
       }
-      rows.push({ cells: result.data.map(readCell), hasUnclosedQuote: false });
-      rowStart = result.meta.cursor;
+      if (batch.endsAtUnclosedQuote || batch.rawRows.length === ROWS_PER_PARSE) parser.abort();
     },
   });
-  return { rows, remainingText };
+  return batch;
 }
 
-/**
- * Returns the non-empty rows of `text` as `{ rowNumber, cells, hasUnclosedQuote }`.
- * A row with an unclosed quote ends at its line break, so the rows after it are not lost.
- */
-export function readCsvRows(text, delimiter, maxRowCount = Infinity) {
-  const rows = [];
+/** A row with an unclosed quote ends at its line break, so the rows after it are not lost. */
+function* readRawRows(text, delimiter) {
   let unparsedText = trimQuotedCells(text, delimiter);
-  while (unparsedText && rows.length < maxRowCount) {
-    const result = parseWellFormedRows(unparsedText, delimiter, maxRowCount - rows.length);
-    result.rows.forEach((row) => rows.push(row));
-    const [line] = result.remainingText.split('\n', 1);
-    const cells = line.replace(/"/g, '').split(delimiter).map(readCell);
-    if (line) rows.push({ cells, hasUnclosedQuote: true });
-    unparsedText = result.remainingText.slice(line.length + 1);
+  while (unparsedText) {
+    const { rawRows, length, endsAtUnclosedQuote } = parseWellFormedRows(unparsedText, delimiter);
+    yield* rawRows.map((rawCells) => ({ rawCells, hasUnclosedQuote: false }));
+    unparsedText = unparsedText.slice(length);
+    if (endsAtUnclosedQuote) {
+      const [line] = unparsedText.split('\n', 1);
+      yield { rawCells: line.replace(/"/g, '').split(delimiter), hasUnclosedQuote: true };
+      unparsedText = unparsedText.slice(line.length + 1);
+    }
   }
-  return rows
-    .map((row, index) => ({ ...row, rowNumber: index + 1 }))
-    .filter(({ cells }) => cells.some(Boolean));
+}
+
+/** Yields the non-empty rows among the first `maxRowCount` as `{ rowNumber, cells, hasUnclosedQuote }`. */
+export function* readCsvRows(text, delimiter, maxRowCount) {
+  let rowNumber = 0;
+  // Papa Parse drops a leading byte order mark without counting it in its cursor.
+  for (const row of readRawRows(text.replaceAll('\ufeff', ''), delimiter)) {
+    rowNumber += 1;
+    if (rowNumber > maxRowCount) return;
+    const cells = row.rawCells.map(readCell);
+    if (cells.some(Boolean)) yield { rowNumber, cells, hasUnclosedQuote: row.hasUnclosedQuote };
+  }
 }

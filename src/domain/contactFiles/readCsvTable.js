@@ -2,6 +2,7 @@ import countBy from 'lodash/countBy.js';
 import maxBy from 'lodash/maxBy.js';
 import orderBy from 'lodash/orderBy.js';
 
+import { mapInSlices } from '../scheduling/mapInSlices.js';
 import { classifyHeader } from './classifyHeader.js';
 import { normalizeLineEndings } from './cleanText.js';
 import { isEmailLike, isPhoneLike } from './contactValues.js';
@@ -41,7 +42,7 @@ function findHeaderRow(rows, usualWidth) {
 
 function detectLayout(text) {
   const layouts = DELIMITERS.map((delimiter) => {
-    const rows = readCsvRows(text.slice(0, SAMPLE_LENGTH), delimiter, SAMPLE_ROW_COUNT);
+    const rows = [...readCsvRows(text.slice(0, SAMPLE_LENGTH), delimiter, SAMPLE_ROW_COUNT)];
     const usualWidth = getUsualWidth(rows);
     const headerRow = findHeaderRow(rows, usualWidth);
     const fieldCount = headerRow ? countNamedFields(headerRow) : 0;
@@ -54,10 +55,14 @@ function detectLayout(text) {
  * Finds the delimiter and the header of CSV `text`. Returns `{ headers, rows }`, where `rows` are
  * the data rows (see `readCsvRows`). In a file without a header, every header is ''.
  */
-export function readCsvTable(text, maxRowCount) {
+export async function readCsvTable(text, maxRowCount, yieldControl) {
   const normalizedText = normalizeLineEndings(text);
   const { delimiter, headerRow } = detectLayout(normalizedText);
-  const rows = readCsvRows(normalizedText, delimiter, maxRowCount);
+  const rows = await mapInSlices(
+    readCsvRows(normalizedText, delimiter, maxRowCount),
+    (row) => row,
+    yieldControl,
+  );
   if (!headerRow) {
     const widestRow = maxBy(rows, ({ cells }) => cells.length);
     return { headers: widestRow?.cells.map(() => '') ?? [], rows };

@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 
+import { mapInSlices } from '../scheduling/mapInSlices.js';
 import { createFileContact } from './createFileContact.js';
 import { COLUMN_FIELDS } from './detectColumnFields.js';
 import { FAX_LABEL } from './headerNames.js';
@@ -121,7 +122,11 @@ function getSkipReason({ cells, hasUnclosedQuote }, contact, columnCount) {
  * Reads the contacts of a table from `readCsvTable`, given one of `COLUMN_FIELDS` per column.
  * Returns `{ contacts, skippedRows, dateOrder }`. `isDayFirst` overrides the detected date order.
  */
-export function readTableContacts({ headers, rows }, columnFields, { defaultCountry, isDayFirst }) {
+export async function readTableContacts(
+  { headers, rows },
+  columnFields,
+  { defaultCountry, isDayFirst, yieldControl },
+) {
   const columns = groupColumnsByField(headers, columnFields);
   const dateCells = rows.flatMap(({ cells }) => listCells(cells, columns.metOn));
   const detectedOrder = detectDateOrder(dateCells, defaultCountry);
@@ -130,7 +135,7 @@ export function readTableContacts({ headers, rows }, columnFields, { defaultCoun
 
   const contacts = [];
   const skippedRows = [];
-  for (const row of rows) {
+  function addRow(row) {
     const contact = readRowContact(row.cells, columns, options);
     const reason = getSkipReason(row, contact, headers.length);
     if (reason) {
@@ -140,5 +145,6 @@ export function readTableContacts({ headers, rows }, columnFields, { defaultCoun
       contacts.push(contact);
     }
   }
+  await mapInSlices(rows, addRow, yieldControl);
   return { contacts, skippedRows, dateOrder };
 }

@@ -7,9 +7,9 @@ const CARD_BOUNDARY = /^\s*(BEGIN|END) ?: ?VCARD\s*$/i;
 const QUOTED_PRINTABLE_LINE = /^[^:]*QUOTED-PRINTABLE/i;
 const BINARY_LINE = /^(?:[\w-]+\.)?(?:PHOTO|LOGO|SOUND|KEY)[;:]/i;
 
-/** Splits `text` into the lines of each card. An AGENT card nested in another is dropped. */
-function splitCards(text) {
-  const cards = [];
+/** Yields the lines of each card in `text`. An AGENT card nested in another is dropped. */
+export function* splitCards(text) {
+  let outerCard = null;
   const openCards = [];
   let indentation = '';
   // Concatenated files may lack a line break between cards.
@@ -26,13 +26,14 @@ function splitCards(text) {
       openCards.push([]);
     } else if (boundary) {
       indentation = /^[ \t]*/.exec(line)[0];
-      cards.push([]);
-      openCards.splice(0, openCards.length, cards.at(-1));
+      if (outerCard) yield outerCard;
+      outerCard = [];
+      openCards.splice(0, openCards.length, outerCard);
     } else {
       card?.push(line.startsWith(indentation) ? line.slice(indentation.length) : line);
     }
   }
-  return cards;
+  if (outerCard) yield outerCard;
 }
 
 /** Joins folded lines and quoted-printable soft line breaks, and drops embedded binary data. */
@@ -75,11 +76,11 @@ function parseContentLine(line) {
 }
 
 /**
- * Returns, for each card in `text`, its `{ group, name, parameters, value }` properties.
+ * Returns the `{ group, name, parameters, value }` properties in the `lines` of one card.
  * `parameters` is the raw parameter text, and `value` still has its backslash escapes.
  */
-export function readVcardProperties(text) {
-  return splitCards(text).map((lines) => unfoldLines(lines).map(parseContentLine).filter(Boolean));
+export function readVcardProperties(lines) {
+  return unfoldLines(lines).map(parseContentLine).filter(Boolean);
 }
 
 export function unescapeValue(value) {

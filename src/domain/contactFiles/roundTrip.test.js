@@ -34,14 +34,17 @@ const contactArbitrary = fc.record({
 test.each([
   ['CSV', formatContactsCsv],
   ['vCard', formatContactsVcard],
-])('exported %s is read back unchanged', (_, formatContacts) => {
-  fc.assert(
-    fc.property(fc.array(contactArbitrary, { minLength: 1, maxLength: 4 }), (contacts) => {
-      const bytes = Buffer.from(formatContacts(contacts));
-      expect(parseContactFile(bytes, { defaultCountry: 'US' }).contacts).toEqual(
-        contacts.map((contact) => ({ ...contact, unmappedValues: [] })),
-      );
-    }),
+])('exported %s is read back unchanged', async (_, formatContacts) => {
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(contactArbitrary, { minLength: 1, maxLength: 4 }),
+      async (contacts) => {
+        const bytes = Buffer.from(formatContacts(contacts));
+        expect((await parseContactFile(bytes, { defaultCountry: 'US' })).contacts).toEqual(
+          contacts.map((contact) => ({ ...contact, unmappedValues: [] })),
+        );
+      },
+    ),
     { seed: 1, numRuns: 300 },
   );
 });

@@ -1,9 +1,8 @@
-import { CONTACT_LIMITS } from '@metwell/core/contactSchema';
 import { foldText } from '@metwell/core/text/foldText';
 
 import { createDuplicateIndex } from '../duplicates/createDuplicateIndex.js';
 import { mergeContactFields } from '../duplicates/mergeContactFields.js';
-import { truncateText } from './createImportCandidate.js';
+import { mapInSlices } from '../scheduling/mapInSlices.js';
 
 export const RESOLUTIONS = ['merge', 'keepBoth', 'skip'];
 
@@ -11,7 +10,7 @@ export const RESOLUTIONS = ['merge', 'keepBoth', 'skip'];
  * Address books hold many people with no address and no company, whom the duplicate rule cannot
  * match. So that importing twice adds nobody, they match by name and phone, or by name alone.
  */
-function createImportIndex(contacts) {
+function createImportIndex() {
   const duplicateIndex = createDuplicateIndex();
   const contactsByKey = new Map();
   const createKey = ({ fullName }, phone = '') => `${foldText(fullName)}/${phone}`;
@@ -19,8 +18,8 @@ function createImportIndex(contacts) {
   function addContact(contact) {
     duplicateIndex.addContact(contact);
     for (const phone of ['', ...contact.phones]) {
-      if (!contactsByKey.has(createKey(contact, phone)))
-        contactsByKey.set(createKey(contact, phone), contact);
+      const key = createKey(contact, phone);
+      if (!contactsByKey.has(key)) contactsByKey.set(key, contact);
     }
   }
 
@@ -33,7 +32,6 @@ function createImportIndex(contacts) {
     );
   }
 
-  contacts.forEach(addContact);
   return { addContact, findMatch };
 }
 
@@ -41,11 +39,11 @@ function createImportIndex(contacts) {
  * Splits `candidates` into `newCandidates` and `duplicates`, each `{ candidate, match }`.
  * A match is a saved contact, which has an `id`, or an earlier candidate.
  */
-export function findImportDuplicates(candidates, contacts) {
-  const index = createImportIndex(contacts);
+export async function findImportDuplicates(candidates, contacts, yieldControl) {
+  const index = createImportIndex();
   const newCandidates = [];
   const duplicates = [];
-  for (const candidate of candidates) {
+  function addCandidate(candidate) {
     const match = index.findMatch(candidate);
     if (match) {
       duplicates.push({ candidate, match });
@@ -54,6 +52,8 @@ export function findImportDuplicates(candidates, contacts) {
       index.addContact(candidate);
     }
   }
+  await mapInSlices(contacts, index.addContact, yieldControl);
+  await mapInSlices(candidates, addCandidate, yieldControl);
   return { newCandidates, duplicates };
 }
 
@@ -84,11 +84,5 @@ export function mergeCandidate(contact, candidate) {
     .filter((line) => !knownLines.has(line))
     .join('\n')
     .trim();
-  const values = mergeContactFields(contact, { ...candidate, notes });
-  return {
-    ...candidate,
-    ...contact,
-    ...values,
-    notes: truncateText(values.notes, CONTACT_LIMITS.notes),
-  };
+  return { ...candidate, ...contact, ...mergeContactFields(contact, { ...candidate, notes }) };
 }

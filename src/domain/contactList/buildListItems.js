@@ -1,102 +1,108 @@
+import { appendToList } from '@metwell/core/network/appendToList';
+import { listEventIds } from '@metwell/core/network/buildNetwork';
+import { compareText } from '@metwell/core/text/compareText';
 import { foldText } from '@metwell/core/text/foldText';
+import memoize from 'lodash/memoize.js';
+import sortBy from 'lodash/sortBy.js';
 
 export const GROUPINGS = ['event', 'group', 'name'];
 
 const LETTER = /^\p{L}/u;
 
-function compareValues(first, second) {
-  if (first === second) return 0;
-  return first < second ? -1 : 1;
+/** Cached per contact object, which an edit replaces. */
+const getNameRow = memoize(({ id, fullName }) => ({ id, nameKey: foldText(fullName) }));
+getNameRow.cache = new WeakMap();
+
+const compareByName = (first, second) => compareText(first.nameKey, second.nameKey);
+const compareNewestFirst = (first, second) =>
+  compareText(second.at, first.at) || compareText(first.nameKey, second.nameKey);
+
+function createSection(kind, id, rows) {
+  const contactIds = rows.map((row) => row.id);
+  return { key: `${kind}/${id}`, kind, id, contactIds, latestAt: rows[0]?.at ?? '' };
 }
 
-/** Compares folded names, because a collator takes seconds on thousands of names on a phone. */
-function sortByName(contacts) {
-  return contacts
-    .map((contact) => ({ contact, key: foldText(contact.fullName) }))
-    .sort((first, second) => compareValues(first.key, second.key))
-    .map(({ contact }) => contact);
-}
-
-function addToSection(sections, kind, id, contact) {
-  const key = `${kind}/${id}`;
-  if (!sections.has(key)) sections.set(key, { key, kind, id, contactIds: [], latestAt: '' });
-  sections.get(key).contactIds.push(contact.id);
-  return sections.get(key);
-}
-
-/** Returns one `{ contact, eventId, at }` for each event where a contact was met. */
-function listEventMeetings(contacts, interactions, eventsById) {
-  const contactsById = new Map(contacts.map((contact) => [contact.id, contact]));
-  const meetings = new Map();
-  function addMeeting(contact, eventId, at) {
-    if (contact && eventsById[eventId])
-      meetings.set(`${eventId}/${contact.id}`, { contact, eventId, at });
+function getLatestTimeAtEvent(contact, interactions, eventId) {
+  let latestTime = (contact.eventId === eventId && contact.metAt) || '';
+  for (const interaction of interactions) {
+    if (interaction.eventId === eventId && interaction.at > latestTime) latestTime = interaction.at;
   }
-  contacts.forEach((contact) => addMeeting(contact, contact.eventId, contact.metAt ?? ''));
-  interactions.forEach(({ contactId, eventId, at }) =>
-    addMeeting(contactsById.get(contactId), eventId, at),
+  return latestTime;
+}
+
+function groupByEvent(contacts, { interactionsByContact, eventsById }) {
+  const rowsByEventId = new Map();
+  const importedRows = [];
+  for (const contact of contacts) {
+    const { id, nameKey } = getNameRow(contact);
+    const interactions = interactionsByContact[id] ?? [];
+    const eventIds = listEventIds(contact, interactions).filter((eventId) => eventsById[eventId]);
+    for (const eventId of eventIds) {
+      const at = getLatestTimeAtEvent(contact, interactions, eventId);
+      appendToList(rowsByEventId, eventId, { id, nameKey, at });
+    }
+    if (eventIds.length > 0) continue;
+    if (contact.source === 'import') importedRows.push({ id, nameKey });
+    else appendToList(rowsByEventId, null, { id, nameKey, at: contact.metAt ?? '' });
+  }
+
+  const sections = Array.from(rowsByEventId, ([eventId, rows]) =>
+    createSection(eventId ? 'event' : 'noEvent', eventId, rows.sort(compareNewestFirst)),
   );
-  return [...meetings.values()];
-}
-
-function groupByEvent(contacts, { interactions, eventsById }) {
-  const eventMeetings = listEventMeetings(contacts, interactions, eventsById);
-  const contactsWithEvent = new Set(eventMeetings.map(({ contact }) => contact));
-  const others = contacts.filter((contact) => !contactsWithEvent.has(contact));
-  const otherMeetings = others
-    .filter(({ source }) => source !== 'import')
-    .map((contact) => ({ contact, eventId: null, at: contact.metAt ?? '' }));
-
-  const sections = new Map();
-  const meetings = [...eventMeetings, ...otherMeetings];
-  for (const { contact, eventId, at } of meetings.sort((first, second) =>
-    compareValues(second.at, first.at),
-  )) {
-    addToSection(sections, eventId ? 'event' : 'noEvent', eventId, contact).latestAt ||= at;
-  }
-  for (const contact of others.filter(({ source }) => source === 'import')) {
-    addToSection(sections, 'imported', null, contact);
-  }
-  return [...sections.values()];
+  return [
+    ...sections.sort((first, second) => compareText(second.latestAt, first.latestAt)),
+    createSection('imported', null, importedRows.sort(compareByName)),
+  ];
 }
 
 function groupByGroup(contacts, { groupsById }) {
-  const sections = new Map();
+  const rowsByGroupId = new Map();
   for (const contact of contacts) {
-    if (groupsById[contact.groupId]) addToSection(sections, 'group', contact.groupId, contact);
-    else addToSection(sections, 'noGroup', null, contact);
+    const groupId = groupsById[contact.groupId] ? contact.groupId : null;
+    appendToList(rowsByGroupId, groupId, getNameRow(contact));
   }
-  const getSortKey = ({ id }) => (id ? foldText(groupsById[id].name) : '\uffff');
-  return [...sections.values()].sort((first, second) =>
-    compareValues(getSortKey(first), getSortKey(second)),
+  const sections = Array.from(rowsByGroupId, ([groupId, rows]) =>
+    createSection(groupId ? 'group' : 'noGroup', groupId, rows.sort(compareByName)),
   );
+  return sortBy(sections, ({ id }) => id && foldText(groupsById[id].name));
 }
 
 function groupByInitial(contacts) {
-  const sections = new Map();
-  for (const contact of contacts) {
-    const initial = LETTER.exec(foldText(contact.fullName))?.[0].toUpperCase() ?? '#';
-    addToSection(sections, 'initial', initial, contact);
+  const rowsByInitial = new Map();
+  for (const row of contacts.map(getNameRow).sort(compareByName)) {
+    appendToList(rowsByInitial, LETTER.exec(row.nameKey)?.[0].toUpperCase() ?? '#', row);
   }
-  return [...sections.values()];
+  return Array.from(rowsByInitial, ([initial, rows]) => createSection('initial', initial, rows));
 }
 
 const GROUP_FUNCTIONS = { event: groupByEvent, group: groupByGroup, name: groupByInitial };
+
+/**
+ * Returns the sections of the list in order, each `{ key, kind, id, contactIds, latestAt }`.
+ * By event, a contact is listed under every event where they were met.
+ *
+ * @param {{ grouping: string, interactionsByContact: object, eventsById: object, groupsById: object }} context
+ */
+export function buildListSections(contacts, context) {
+  return GROUP_FUNCTIONS[context.grouping](contacts, context);
+}
 
 export function createRowItems(contactIds, keyPrefix = '') {
   return contactIds.map((contactId) => ({ key: `${keyPrefix}/${contactId}`, contactId }));
 }
 
 /**
- * Returns the items of the grouped list: each `{ key, section }`, then a `{ key, contactId }` for each
- * of its rows. A section is `{ kind, id, contactIds, latestAt }`. By event, a contact is listed under
- * every event where they were met.
- *
- * @param {{ grouping: string, interactions: object[], eventsById: object, groupsById: object }} context
+ * Returns a `{ key, section }` for each section that has rows, then a `{ key, contactId }` for each
+ * of its rows. A Set of `visibleIds` limits the rows.
  */
-export function buildListItems(contacts, context) {
-  return GROUP_FUNCTIONS[context.grouping](sortByName(contacts), context).flatMap((section) => [
-    { key: section.key, section },
-    ...createRowItems(section.contactIds, section.key),
-  ]);
+export function buildListItems(sections, visibleIds) {
+  const itemLists = sections.map((section) => {
+    const contactIds = visibleIds
+      ? section.contactIds.filter((id) => visibleIds.has(id))
+      : section.contactIds;
+    if (contactIds.length === 0) return [];
+    const header = { key: section.key, section: { ...section, contactIds } };
+    return [header].concat(createRowItems(contactIds, section.key));
+  });
+  return [].concat(...itemLists);
 }

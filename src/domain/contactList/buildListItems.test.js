@@ -1,4 +1,4 @@
-import { buildListItems } from './buildListItems.js';
+import { buildListItems, buildListSections } from './buildListItems.js';
 
 const CONTACTS = [
   { id: 'zoe', fullName: 'Zoë', eventId: 'spring', metAt: '2026-03-01', groupId: 'press' },
@@ -7,14 +7,14 @@ const CONTACTS = [
   { id: 'ann', fullName: 'Ann', source: 'import', metAt: null },
 ];
 
-function listEntries(grouping, interactions = []) {
+function listEntries(grouping, interactionsByContact = {}, visibleIds = null) {
   const context = {
     grouping,
-    interactions,
+    interactionsByContact,
     eventsById: { spring: {}, autumn: {} },
     groupsById: { press: { name: 'Press' } },
   };
-  return buildListItems(CONTACTS, context)
+  return buildListItems(buildListSections(CONTACTS, context), visibleIds)
     .map(({ section, contactId }) => contactId ?? `[${section.id ?? section.kind}]`)
     .join(' ');
 }
@@ -25,9 +25,13 @@ test('by event, the newest section comes first and imports come last', () => {
 
 test('a contact met again is listed under both events', () => {
   const meeting = { contactId: 'zoe', eventId: 'autumn', at: '2026-10-02' };
-  expect(listEntries('event', [meeting])).toBe(
+  expect(listEntries('event', { zoe: [meeting] })).toBe(
     '[autumn] zoe oskar [noEvent] olga [spring] zoe [imported] ann',
   );
+});
+
+test('a filter removes rows and the sections that it empties', () => {
+  expect(listEntries('name', {}, new Set(['olga', 'zoe']))).toBe('[O] olga [Z] zoe');
 });
 
 test('by group, a deleted group counts as none', () => {

@@ -1,21 +1,44 @@
+import { isSentFollowUp, listEventIds } from '@metwell/core/network/buildNetwork';
 import { isAwaitingFollowUp } from '@metwell/core/network/computeInsights';
-import { getElapsedDays } from '@metwell/core/network/getElapsedDays';
+import { isQuietContact } from '@metwell/core/network/isQuietContact';
+import { subDays } from 'date-fns/subDays';
+
+import { getCompanyKey } from '../companies/getCompanyKey.js';
 
 const RECENT_DAYS = 30;
 
-function wasMetRecently({ id, metAt }, { interactionsByContact, currentTime }) {
-  const meetings = (interactionsByContact[id] ?? []).filter(({ kind }) => kind === 'meeting');
-  const times = [metAt, ...meetings.map(({ at }) => at)];
-  return times.some((time) => time && getElapsedDays(time, currentTime) <= RECENT_DAYS);
-}
-
-const PREDICATES = {
-  recent: wasMetRecently,
-  quiet: (contact) => contact.isQuiet,
-  company: (contact, { filters }) => contact.companyKey === filters.company.key,
-  priority: (contact) => contact.priority,
-  notFollowedUp: isAwaitingFollowUp,
-  notInCrm: (contact, { exportedContactIds }) => !exportedContactIds.has(contact.id),
+/** Each takes the context of `filterContacts` and returns a predicate of a contact. */
+const PREDICATE_CREATORS = {
+  recent({ interactionsByContact, currentTime }) {
+    const startTime = subDays(currentTime, RECENT_DAYS).toISOString();
+    const isRecentMeeting = ({ kind, at }) => kind === 'meeting' && at >= startTime;
+    return ({ id, metAt }) =>
+      metAt >= startTime || interactionsByContact[id]?.some(isRecentMeeting);
+  },
+  quiet({ interactionsByContact, currentTime }) {
+    return (contact) => {
+      const interactionCount = interactionsByContact[contact.id]?.length ?? 0;
+      return isQuietContact(contact, { interactionCount, currentTime });
+    };
+  },
+  company({ filters }) {
+    return ({ company }) => getCompanyKey(company) === filters.company.key;
+  },
+  priority() {
+    return ({ priority }) => priority;
+  },
+  notFollowedUp({ interactionsByContact, followUpsByContact }) {
+    return (contact) =>
+      isAwaitingFollowUp({
+        source: contact.source,
+        metAt: contact.metAt,
+        eventIds: listEventIds(contact, interactionsByContact[contact.id] ?? []),
+        isFollowedUp: followUpsByContact[contact.id]?.some(isSentFollowUp),
+      });
+  },
+  notInCrm({ exportedContactIds }) {
+    return ({ id }) => !exportedContactIds.has(id);
+  },
 };
 
 export function hasActiveFilter(filters) {
@@ -23,12 +46,11 @@ export function hasActiveFilter(filters) {
 }
 
 /**
- * Returns the contacts of a `buildNetwork` result that pass every filter. Each of `context.filters`
- * is a boolean, except `company`, which is `{ key, name }` or null.
+ * Returns the contacts that pass every filter. Each of `context.filters` is a boolean, except
+ * `company`, which is `{ key, name }` or null.
  */
-export function filterContacts(network, context) {
-  const predicates = Object.keys(PREDICATES)
+export function filterContacts(contacts, context) {
+  return Object.keys(PREDICATE_CREATORS)
     .filter((name) => context.filters[name])
-    .map((name) => PREDICATES[name]);
-  return network.filter((contact) => predicates.every((predicate) => predicate(contact, context)));
+    .reduce((matches, name) => matches.filter(PREDICATE_CREATORS[name](context)), contacts);
 }

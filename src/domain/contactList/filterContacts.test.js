@@ -1,4 +1,3 @@
-import { buildNetwork } from '@metwell/core/network/buildNetwork';
 import groupBy from 'lodash/groupBy.js';
 
 import { filterContacts } from './filterContacts.js';
@@ -15,15 +14,10 @@ const interactions = [
   { contactId: 'old', kind: 'meeting', at: '2025-01-01' },
   { contactId: 'old', kind: 'email', at: '2025-01-02' },
 ];
-const network = buildNetwork({
-  contacts,
-  interactions,
-  followUps: [{ contactId: 'old', status: 'sent' }],
-  currentTime,
-});
 const context = {
   currentTime,
   interactionsByContact: groupBy(interactions, 'contactId'),
+  followUpsByContact: { old: [{ status: 'sent' }] },
   exportedContactIds: new Set(['new', 'old']),
 };
 
@@ -35,5 +29,7 @@ test.each([
   [{ notInCrm: true }, ['metAgain', 'undated']],
   [{ recent: true, priority: true, quiet: false }, ['new']],
 ])('%j keeps %j', (filters, expectedIds) => {
-  expect(filterContacts(network, { ...context, filters }).map(({ id }) => id)).toEqual(expectedIds);
+  expect(filterContacts(contacts, { ...context, filters }).map(({ id }) => id)).toEqual(
+    expectedIds,
+  );
 });

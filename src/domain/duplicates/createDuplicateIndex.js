@@ -1,8 +1,10 @@
+import { appendToList } from '@metwell/core/network/appendToList';
 import { foldText } from '@metwell/core/text/foldText';
-import { normalizeCompanyName } from '@metwell/core/text/normalizeCompanyName';
 import { transliterateText } from '@metwell/core/text/transliterateText';
 import memoize from 'lodash/memoize.js';
 import uniq from 'lodash/uniq.js';
+
+import { getCompanyKey } from '../companies/getCompanyKey.js';
 
 const NAME_AFFIXES = new Set(['dr', 'prof', 'mr', 'mrs', 'ms', 'phd', 'mba', 'esq']);
 const WORD = /[\p{L}\p{M}\p{N}]+/gu;
@@ -22,37 +24,53 @@ function getNameKeys(fullName) {
   return uniq(keys).filter(Boolean);
 }
 
-function getCompanyKeys(company) {
-  return getSpellings(company).map(normalizeCompanyName).filter(Boolean);
+const getCompanyKeys = memoize((company) =>
+  getSpellings(company).map(getCompanyKey).filter(Boolean),
+);
+getCompanyKeys.cache = new Map();
+
+function getEmailKeys({ emails }) {
+  return (emails ?? []).map((email) => email?.trim().toLowerCase()).filter(Boolean);
+}
+
+function getPersonKeys({ fullName }, companyKey) {
+  return getNameKeys(fullName).map((nameKey) => `${nameKey} ${companyKey}`);
 }
 
 /**
- * Indexes contacts by e-mail address and by name plus company. `findMatches(candidate)` takes
- * constant time and returns contacts in insertion order; `addContact(contact)` extends the index.
+ * Indexes contacts by e-mail address and by name plus company. `findMatches(candidate)` returns
+ * contacts in insertion order; `addContact(contact)` extends the index. Name keys are expensive, so
+ * a company's names are indexed only when a candidate works there.
  */
 export function createDuplicateIndex(contacts = []) {
   const indexedContacts = [];
   const positionsByKey = new Map();
-  const getCachedCompanyKeys = memoize(getCompanyKeys);
-
-  function getMatchKeys({ fullName, company, emails }) {
-    const emailKeys = (emails ?? []).map((email) => email?.trim().toLowerCase()).filter(Boolean);
-    const personKeys = getCachedCompanyKeys(company).flatMap((companyKey) =>
-      getNameKeys(fullName).map((nameKey) => `${nameKey} ${companyKey}`),
-    );
-    return [...emailKeys, ...personKeys];
-  }
+  const pendingPositionsByCompany = new Map();
 
   function addContact(contact) {
-    for (const key of getMatchKeys(contact)) {
-      if (!positionsByKey.has(key)) positionsByKey.set(key, []);
-      positionsByKey.get(key).push(indexedContacts.length);
+    const position = indexedContacts.push(contact) - 1;
+    getEmailKeys(contact).forEach((key) => appendToList(positionsByKey, key, position));
+    getCompanyKeys(contact.company).forEach((key) =>
+      appendToList(pendingPositionsByCompany, key, position),
+    );
+  }
+
+  function indexCompanyNames(companyKey) {
+    for (const position of pendingPositionsByCompany.get(companyKey) ?? []) {
+      const keys = getPersonKeys(indexedContacts[position], companyKey);
+      keys.forEach((key) => appendToList(positionsByKey, key, position));
     }
-    indexedContacts.push(contact);
+    pendingPositionsByCompany.delete(companyKey);
   }
 
   function findMatches(candidate) {
-    return uniq(getMatchKeys(candidate).flatMap((key) => positionsByKey.get(key) ?? []))
+    const companyKeys = getCompanyKeys(candidate.company);
+    companyKeys.forEach(indexCompanyNames);
+    const keys = [
+      ...getEmailKeys(candidate),
+      ...companyKeys.flatMap((companyKey) => getPersonKeys(candidate, companyKey)),
+    ];
+    return uniq(keys.flatMap((key) => positionsByKey.get(key) ?? []))
       .sort((first, second) => first - second)
       .map((position) => indexedContacts[position])
       .filter((contact) => !candidate.id || contact.id !== candidate.id);

@@ -3,7 +3,8 @@ import compact from 'lodash/compact.js';
 import union from 'lodash/union.js';
 import uniq from 'lodash/uniq.js';
 
-const TEXT_FIELDS = ['fullName', 'title', 'company', 'website'];
+import { fitContactLimits, TEXT_FIELDS, truncateText } from './fitContactLimits.js';
+
 const REPLACEABLE_FIELDS = [...TEXT_FIELDS, 'sector', 'groupId', 'remindAt'];
 
 function appendText(text, addition) {
@@ -23,17 +24,16 @@ export function mergeContactFields(existing, incoming, { isIncomingNewer = false
   const displacedValues = TEXT_FIELDS.filter(
     (field) => other[field] && other[field].toLowerCase() !== values[field].toLowerCase(),
   ).map((field) => other[field]);
+  const cardText = uniq(compact([preferred.cardText, other.cardText])).join('\n\n');
 
-  return {
+  return fitContactLimits({
     ...values,
     emails: union(preferred.emails, other.emails),
     phones: union(preferred.phones, other.phones),
     notes: [incoming.notes, displacedValues.join(' · ')].reduce(appendText, existing.notes),
-    cardText: uniq(compact([preferred.cardText, other.cardText]))
-      .join('\n\n')
-      .slice(0, CONTACT_LIMITS.cardText),
+    cardText: truncateText(cardText, CONTACT_LIMITS.cardText),
     priority: Boolean(existing.priority || incoming.priority),
     eventId: existing.eventId ?? incoming.eventId ?? null,
     metAt: compact([existing.metAt, incoming.metAt]).sort()[0] ?? null,
-  };
+  });
 }

@@ -1,8 +1,9 @@
 import { classifyRole } from '@metwell/core/drafts/planning/classifyRole';
-import { normalizeCompanyName } from '@metwell/core/text/normalizeCompanyName';
 import countBy from 'lodash/countBy.js';
 import maxBy from 'lodash/maxBy.js';
 import memoize from 'lodash/memoize.js';
+
+import { getCompanyKey } from '../companies/getCompanyKey.js';
 
 const GROUP_KEYS_BY_ROLE = {
   recruiter: 'recruiters',
@@ -15,7 +16,6 @@ const GROUP_KEYS_BY_ROLE = {
   technical: 'peers',
 };
 
-const getCompanyKey = memoize(normalizeCompanyName);
 const getTitleRole = memoize((title) => classifyRole({ title }));
 
 function findCommonestGroupId(contacts) {

@@ -1,4 +1,5 @@
 import { foldText } from '@metwell/core/text/foldText';
+import compact from 'lodash/compact.js';
 
 import { tokenizeText } from './searchTokens.js';
 import { createVocabulary } from './vocabulary.js';
@@ -17,13 +18,9 @@ const TEXT_FIELDS = Object.keys(FIELD_WEIGHTS);
 const EMAIL_WEIGHT = 2;
 const PHONE_WEIGHT = 2;
 
-/**
- * Builds an inverted index for `searchContacts`. Beside its own fields, a contact may have
- * `eventName`, `groupName` and `historyText`. Pass a memoized `tokenize` to rebuild quickly.
- *
- * `postingLists[tokenId]` is a flat list of pairs: a contact's index, and its field's weight.
- */
-export function createSearchIndex(contacts, { tokenize = tokenizeText } = {}) {
+/** Builds the index of `createSearchIndex` one contact at a time. */
+export function createIndexBuilder(tokenize) {
+  const contactIds = [];
   const postingsByToken = new Map();
 
   function addTokens(tokens, contactIndex, weight) {
@@ -34,18 +31,34 @@ export function createSearchIndex(contacts, { tokenize = tokenizeText } = {}) {
     }
   }
 
-  contacts.forEach((contact, contactIndex) => {
-    for (const field of TEXT_FIELDS) {
-      if (contact[field]) addTokens(tokenize(contact[field]), contactIndex, FIELD_WEIGHTS[field]);
-    }
-    contact.emails?.forEach((email) => addTokens(tokenize(email), contactIndex, EMAIL_WEIGHT));
-    const phoneDigits = (contact.phones ?? []).map((phone) => foldText(phone).replace(/\D/g, ''));
+  function addContact(contact) {
+    const contactIndex = contactIds.push(contact.id) - 1;
+    const addText = (text, weight) => text && addTokens(tokenize(text), contactIndex, weight);
+    TEXT_FIELDS.forEach((field) => addText(contact[field], FIELD_WEIGHTS[field]));
+    contact.emails?.forEach((email) => addText(email, EMAIL_WEIGHT));
+    const phoneDigits = compact(contact.phones).map((phone) => foldText(phone).replace(/\D/g, ''));
     addTokens(phoneDigits, contactIndex, PHONE_WEIGHT);
-  });
+  }
 
-  return {
-    contactIds: contacts.map(({ id }) => id),
-    postingLists: [...postingsByToken.values()],
-    vocabulary: createVocabulary([...postingsByToken.keys()]),
-  };
+  function buildIndex() {
+    return {
+      contactIds,
+      postingLists: [...postingsByToken.values()],
+      vocabulary: createVocabulary([...postingsByToken.keys()]),
+    };
+  }
+
+  return { addContact, buildIndex };
+}
+
+/**
+ * Builds an inverted index for `searchContacts`. Beside its own fields, a contact may have
+ * `eventName`, `groupName` and `historyText`.
+ *
+ * `postingLists[tokenId]` is a flat list of pairs: a contact's index, and its field's weight.
+ */
+export function createSearchIndex(contacts, { tokenize = tokenizeText } = {}) {
+  const builder = createIndexBuilder(tokenize);
+  contacts.forEach(builder.addContact);
+  return builder.buildIndex();
 }

@@ -4,8 +4,8 @@ import compact from 'lodash/compact';
 import pick from 'lodash/pick';
 
 import { listMeetings } from '../../domain/contactHistory/meetings';
-import { truncateText } from '../../domain/contactImport/createImportCandidate';
 import { mergeCandidate } from '../../domain/contactImport/planImport';
+import { truncateText } from '../../domain/duplicates/fitContactLimits';
 import { createFollowUpRecord } from '../../domain/followUps/createFollowUpRecord';
 import { GROUP_COLORS, GROUP_ICONS, MAX_GROUP_NAME_LENGTH } from '../../domain/groups/groupSchema';
 import { createId, createRecord, updateRecord } from '../../sync/changes';

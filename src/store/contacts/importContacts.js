@@ -19,7 +19,7 @@ import {
 import { saveChanges } from '../sync/syncThunks';
 import { createEntryChanges, resolveImportNames } from './createImportChanges';
 
-const ENTRIES_PER_SAVE = 500;
+const ENTRIES_PER_SAVE = 200;
 
 /** Local records of the latest import: its `summary`, and the checksums of each saved chunk. */
 const IMPORT_LOG = 'importLog';
@@ -118,18 +118,22 @@ export const undoImport = () => async (dispatch, getState) => {
   const createdContacts = selectLocalRecords(getState(), IMPORT_LOG)
     .flatMap(({ checksums = [] }) => checksums)
     .filter(([id]) => selectContact(getState(), id));
-  const uneditedContacts = createdContacts.filter(
-    ([id, checksum]) => getChecksum(getState(), id) === checksum,
-  );
-  await dispatch(saveChanges(uneditedContacts.map(([id]) => deleteRecord('contacts', { id }))));
+  let removedCount = 0;
+  for (const contactChunk of chunk(createdContacts, ENTRIES_PER_SAVE)) {
+    const deletions = contactChunk
+      .filter(
+        ([id, checksum]) =>
+          selectContact(getState(), id) && getChecksum(getState(), id) === checksum,
+      )
+      .map(([id]) => deleteRecord('contacts', { id }));
+    await dispatch(saveChanges(deletions));
+    removedCount += deletions.length;
+  }
 
   const unusedRecords = listUnusedRecords(getState(), selectLatestImport(getState()).namedRecords);
   await dispatch(
     saveChanges(unusedRecords.map((record) => deleteRecord(record.collection, record))),
   );
   await dispatch(clearImportLog());
-  return {
-    removedCount: uneditedContacts.length,
-    keptCount: createdContacts.length - uneditedContacts.length,
-  };
+  return { removedCount, keptCount: createdContacts.length - removedCount };
 };

@@ -23,10 +23,15 @@ beforeEach(async () => {
 const getContacts = () => selectContacts(store.getState());
 const save = (...changes) => store.dispatch(saveChanges(changes));
 
-function importCsv(text, { resolution = 'merge', ...options } = {}) {
-  const { contacts } = parseContactFile(new TextEncoder().encode(text), { defaultCountry: 'DE' });
+async function importCsv(text, { resolution = 'merge', ...options } = {}) {
+  const { contacts } = await parseContactFile(new TextEncoder().encode(text), {
+    defaultCountry: 'DE',
+  });
   const candidates = contacts.map((contact) => createImportCandidate(contact, String));
-  const entries = planImport(findImportDuplicates(candidates, getContacts()), () => resolution);
+  const entries = planImport(
+    await findImportDuplicates(candidates, getContacts()),
+    () => resolution,
+  );
   return store.dispatch(
     importContacts(entries, { eventId: null, onProgress: () => {}, ...options }),
   );

@@ -1,18 +1,19 @@
+import { listEventIds } from '@metwell/core/network/buildNetwork';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
-import { buildListItems } from '../../domain/contactList/buildListItems';
+import { getCompanyKey } from '../../domain/companies/getCompanyKey';
+import { buildListItems, buildListSections } from '../../domain/contactList/buildListItems';
 import { filterContacts, hasActiveFilter } from '../../domain/contactList/filterContacts';
 import { getContactStatus } from '../../domain/contactList/getContactStatus';
 import { selectExportedContactIds } from '../crm/selectors';
 import { selectEventsById } from '../events/eventCache';
 import { saveLocalRecords, selectLocalRecord } from '../localRecords';
-import { selectNetwork } from '../network/networkSelectors';
 import {
   selectContact,
   selectContactFollowUps,
   selectContactInteractions,
   selectContacts,
-  selectInteractions,
+  selectFollowUpsByContact,
   selectInteractionsByContact,
   selectRecordsById,
 } from '../recordSelectors';
@@ -25,6 +26,8 @@ export const saveGrouping = (grouping) =>
 
 export const selectGrouping = (state) =>
   selectLocalRecord(state, 'listSettings', 'connect')?.grouping ?? 'event';
+
+const selectGroupsById = (state) => selectRecordsById(state, 'groups');
 
 function hasSamePositions(first, second) {
   const isSameContact = (contact, index) =>
@@ -41,15 +44,29 @@ const selectListedContacts = createSelector([selectContacts], (contacts) => [...
 
 const selectMatchingIds = createSelector(
   [
-    (state, filters, currentTime) => selectNetwork(state, currentTime),
+    selectContacts,
     (state, filters) => filters,
     (state, filters, currentTime) => currentTime,
     selectInteractionsByContact,
+    selectFollowUpsByContact,
     selectExportedContactIds,
   ],
-  (network, filters, currentTime, interactionsByContact, exportedContactIds) => {
-    const context = { filters, currentTime, interactionsByContact, exportedContactIds };
-    return new Set(filterContacts(network, context).map(({ id }) => id));
+  (
+    contacts,
+    filters,
+    currentTime,
+    interactionsByContact,
+    followUpsByContact,
+    exportedContactIds,
+  ) => {
+    const matches = filterContacts(contacts, {
+      filters,
+      currentTime,
+      interactionsByContact,
+      followUpsByContact,
+      exportedContactIds,
+    });
+    return new Set(matches.map(({ id }) => id));
   },
 );
 
@@ -58,22 +75,22 @@ export function selectFilteredIds(state, filters, currentTime) {
   return hasActiveFilter(filters) ? selectMatchingIds(state, filters, currentTime) : null;
 }
 
-/** Takes `(state, filteredIds)`. See `buildListItems`. */
-export const selectListItems = createSelector(
+const selectListSections = createSelector(
   [
     selectListedContacts,
-    (state, filteredIds) => filteredIds,
     selectGrouping,
-    selectInteractions,
+    selectInteractionsByContact,
     selectEventsById,
-    (state) => selectRecordsById(state, 'groups'),
+    selectGroupsById,
   ],
-  (contacts, filteredIds, grouping, interactions, eventsById, groupsById) => {
-    const visibleContacts = filteredIds
-      ? contacts.filter(({ id }) => filteredIds.has(id))
-      : contacts;
-    return buildListItems(visibleContacts, { grouping, interactions, eventsById, groupsById });
-  },
+  (contacts, grouping, interactionsByContact, eventsById, groupsById) =>
+    buildListSections(contacts, { grouping, interactionsByContact, eventsById, groupsById }),
+);
+
+/** Takes `(state, filteredIds)`. See `buildListItems`. */
+export const selectListItems = createSelector(
+  [selectListSections, (state, filteredIds) => filteredIds],
+  buildListItems,
 );
 
 export function selectContactStatus(state, contactId, currentTime) {
@@ -87,10 +104,12 @@ export function selectContactStatus(state, contactId, currentTime) {
   });
 }
 
-/** Takes `(state, currentTime)`. Returns `{ key, name, count }` for each company, largest first. */
-export const selectCompanies = createSelector([selectNetwork], (network) => {
+/** `{ key, name, count }` for each company, largest first. */
+export const selectCompanies = createSelector([selectContacts], (contacts) => {
   const companies = new Map();
-  for (const { companyKey: key, company: name } of network.filter(({ companyKey }) => companyKey)) {
+  for (const { company: name } of contacts) {
+    const key = getCompanyKey(name);
+    if (!key) continue;
     if (!companies.has(key)) companies.set(key, { key, name, count: 0 });
     companies.get(key).count += 1;
   }
@@ -108,16 +127,11 @@ function getHistoryText(interactions) {
 
 /** The contacts with the further texts that `createSearchIndex` reads. */
 export const selectSearchDocuments = createSelector(
-  [
-    selectContacts,
-    selectInteractionsByContact,
-    selectEventsById,
-    (state) => selectRecordsById(state, 'groups'),
-  ],
+  [selectContacts, selectInteractionsByContact, selectEventsById, selectGroupsById],
   (contacts, interactionsByContact, eventsById, groupsById) =>
     contacts.map((contact) => {
       const interactions = interactionsByContact[contact.id] ?? [];
-      const eventIds = new Set([contact, ...interactions].map(({ eventId }) => eventId));
+      const eventIds = listEventIds(contact, interactions);
       const { id, fullName, title, company, emails, phones, website, notes } = contact;
       return {
         id,
@@ -128,7 +142,7 @@ export const selectSearchDocuments = createSelector(
         phones,
         website,
         notes,
-        eventName: [...eventIds].map((eventId) => eventsById[eventId]?.name ?? '').join(' '),
+        eventName: eventIds.map((eventId) => eventsById[eventId]?.name ?? '').join(' '),
         groupName: groupsById[contact.groupId]?.name,
         historyText: getHistoryText(interactions),
       };

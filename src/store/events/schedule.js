@@ -30,11 +30,9 @@ export const selectMetContactIdsByEvent = createSelector(
   (contacts, interactions) => {
     const contactIdsByEvent = new Map();
     function addMeeting(eventId, contactId) {
-      if (eventId)
-        contactIdsByEvent.set(
-          eventId,
-          (contactIdsByEvent.get(eventId) ?? new Set()).add(contactId),
-        );
+      const contactIds = contactIdsByEvent.get(eventId);
+      if (contactIds) contactIds.add(contactId);
+      else if (eventId) contactIdsByEvent.set(eventId, new Set([contactId]));
     }
     contacts.forEach(({ eventId, id }) => addMeeting(eventId, id));
     interactions.forEach(

@@ -1,8 +1,9 @@
 import { getMailAllowance, MAIL_USAGE_ID } from '@metwell/core/drafts/mailAllowance';
+import { compareText } from '@metwell/core/text/compareText';
 import { createSelector } from '@reduxjs/toolkit';
-import maxBy from 'lodash/maxBy';
 import orderBy from 'lodash/orderBy';
 
+import { listMeetings } from '../../domain/contactHistory/meetings';
 import { selectEvent } from '../events/eventCache';
 import { selectLocalRecord, selectLocalRecordsById } from '../localRecords';
 import {
@@ -34,11 +35,9 @@ export function selectDeliveryStatus(state, followUpId) {
 }
 
 const selectDrafts = createSelector([selectFollowUps], (followUps) =>
-  orderBy(
-    followUps.filter(({ status }) => status === 'draft'),
-    'createdAt',
-    'desc',
-  ),
+  followUps
+    .filter(({ status }) => status === 'draft')
+    .sort((first, second) => compareText(second.createdAt, first.createdAt)),
 );
 
 /** The drafts that await a decision, newest first. They include those that failed to send. */
@@ -57,10 +56,9 @@ export const selectFailedFollowUps = createSelector(
 );
 
 const selectMeetings = (state, contactId) =>
-  selectContactInteractions(state, contactId).filter(({ kind }) => kind === 'meeting');
+  listMeetings(selectContactInteractions(state, contactId));
 
-export const selectLatestMeeting = (state, contactId) =>
-  maxBy(selectMeetings(state, contactId), 'at');
+export const selectLatestMeeting = (state, contactId) => selectMeetings(state, contactId).at(-1);
 
 /** The records that the composer reads. The result is a new object: compare it shallowly. */
 export function selectDraftSources(state, { kind, contactId, otherContactId, interactionId }) {

@@ -1,11 +1,11 @@
 /** Each selector takes `(state, currentTime)`. */
 import { buildNetwork } from '@metwell/core/network/buildNetwork';
 import { computeInsights } from '@metwell/core/network/computeInsights';
-import { createCompanyKeyGetter } from '@metwell/core/network/createCompanyKeyGetter';
 import { findIntroductions } from '@metwell/core/network/findIntroductions';
 import { findQuietContacts } from '@metwell/core/network/findQuietContacts';
 import { createSelector } from '@reduxjs/toolkit';
 
+import { getCompanyKey } from '../../domain/companies/getCompanyKey';
 import {
   selectContacts,
   selectFollowUps,
@@ -13,7 +13,6 @@ import {
   selectRecords,
 } from '../recordSelectors';
 
-const getCompanyKey = createCompanyKeyGetter();
 const selectCurrentTime = (state, currentTime) => currentTime;
 
 export const selectDismissedSuggestions = (state) => selectRecords(state, 'dismissedSuggestions');

@@ -4,6 +4,7 @@ import groupBy from 'lodash/groupBy';
 import { getContactKey } from '../../sync/changes';
 import { WRITABLE_COLLECTIONS } from '../../sync/collections';
 import { rebuildRecords } from '../../sync/deletedContacts';
+import { selectRecords } from '../recordSelectors';
 
 export const selectOperations = (state) => state.operations;
 
@@ -47,8 +48,8 @@ export function selectContactSyncState(state, contactId) {
 }
 
 const createConflictsSelector = (collection) =>
-  createSelector([(state) => state.records[collection]], (records) =>
-    Object.values(records)
+  createSelector([(state) => selectRecords(state, collection)], (records) =>
+    records
       .filter((record) => record.conflicts)
       .flatMap((record) => record.conflicts.map((conflict) => ({ collection, record, conflict }))),
   );

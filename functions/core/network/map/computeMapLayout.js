@@ -2,6 +2,8 @@
 import max from 'lodash/max.js';
 import meanBy from 'lodash/meanBy.js';
 
+import { compareText } from '../../text/compareText.js';
+import { appendToList } from '../appendToList.js';
 import { GOLDEN_ANGLE, positionClusters } from './positionClusters.js';
 
 const SPIRAL_SCALE = 0.6;
@@ -29,19 +31,17 @@ function getInnerRadius(reservedRadii) {
 }
 
 function compareByCreation(first, second) {
-  if (first.createdAt === second.createdAt) return first.id < second.id ? -1 : 1;
-  return first.createdAt < second.createdAt ? -1 : 1;
+  return compareText(first.createdAt, second.createdAt) || compareText(first.id, second.id);
 }
 
 /** Clusters and their contacts are both in order of creation, so a new one is always appended. */
 function groupContacts(network, field) {
   const contactsByKey = new Map();
-  for (const contact of [...network].sort(compareByCreation)) {
-    const key = contact[field] ?? '';
-    if (!contactsByKey.has(key)) contactsByKey.set(key, []);
-    contactsByKey.get(key).push(contact);
-  }
-  return [...contactsByKey];
+  network.forEach((contact) => appendToList(contactsByKey, contact[field] ?? '', contact));
+  contactsByKey.forEach((contacts) => contacts.sort(compareByCreation));
+  return Array.from(contactsByKey, ([key, contacts]) => ({ key, contacts })).sort((first, second) =>
+    compareByCreation(first.contacts[0], second.contacts[0]),
+  );
 }
 
 /** Arranges the contacts on a Fermat spiral, where a position depends only on its index. */
@@ -68,10 +68,10 @@ function createCluster(key, contacts, center, colorIndex) {
  */
 export function computeMapLayout(network, clusterBy) {
   const groups = groupContacts(network, CLUSTER_FIELDS[clusterBy]);
-  const reservedRadii = groups.map(([, contacts]) => getReservedRadius(contacts.length));
+  const reservedRadii = groups.map(({ contacts }) => getReservedRadius(contacts.length));
   const centers = positionClusters(reservedRadii, getInnerRadius(reservedRadii));
   const clusters = groups
-    .map(([key, contacts], index) => createCluster(key, contacts, centers[index], index))
+    .map(({ key, contacts }, index) => createCluster(key, contacts, centers[index], index))
     .sort((first, second) => second.nodes.length - first.nodes.length);
 
   return {
