@@ -15,6 +15,8 @@ const hasTestsIn = (directory) => testList.includes(resolve(directory));
 const servers = [];
 
 if (hasTestsIn('tests')) {
+  // A short-lived emulator spends less CPU time without Java's optimising compiler.
+  process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
   const { startBackend } = await import('../dev/backend/startBackend.mjs');
   const log = createWriteStream(process.env.METWELL_EMULATOR_LOG ?? 'emulators-debug.log');
   servers.push(await startBackend({ onLine: (line) => log.write(`${line}\n`) }));

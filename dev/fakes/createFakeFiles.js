@@ -23,5 +23,9 @@ export function createFakeFiles() {
     async shareFile(file) {
       sharedFiles.push(file);
     },
+
+    async deleteSharedFiles() {
+      sharedFiles.length = 0;
+    },
   };
 }

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 async function readAndDeleteFile(file) {
@@ -9,6 +9,8 @@ async function readAndDeleteFile(file) {
     file.delete();
   }
 }
+
+const getShareDirectory = () => new Directory(Paths.cache, 'shared');
 
 export const files = {
   /**
@@ -25,9 +27,17 @@ export const files = {
 
   /** Writes `text` or `base64` to a cache file and opens the system share sheet. */
   async shareFile({ fileName, mimeType, text, base64 }) {
-    const file = new File(Paths.cache, fileName.replace(/[\\/:*?"<>|#%]/g, '-'));
+    const directory = getShareDirectory();
+    directory.create({ idempotent: true });
+    const file = new File(directory, fileName.replace(/[\\/:*?"<>|#%]/g, '-'));
     file.create({ overwrite: true });
     file.write(text ?? base64, { encoding: text === undefined ? 'base64' : 'utf8' });
     await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
+  },
+
+  /** Shared files stay until sign-out, because the receiving app can read them late. */
+  async deleteSharedFiles() {
+    const directory = getShareDirectory();
+    if (directory.exists) directory.delete();
   },
 };

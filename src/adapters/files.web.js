@@ -24,4 +24,7 @@ export const files = {
     link.click();
     setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
   },
+
+  /** A download leaves no copy with the app. */
+  async deleteSharedFiles() {},
 };

@@ -124,6 +124,14 @@ test('a refused scan does not hold back other scans of the same event', async ()
   expect(listNames(server)).toEqual(['Marta']);
 });
 
+test('a refused contact does not hold back the rest of its import', async () => {
+  server.isRefused = ({ fullName }) => fullName === 'Jonas';
+
+  await saveAndSync(device, ['Amara', 'Jonas', 'Marta'].map(createContact));
+
+  expect(listNames(server)).toEqual(['Amara', 'Marta']);
+});
+
 test('all queued edits of a deleted contact are reported together', async () => {
   const [contact] = await saveAndSync(device, [createContact('Amara')]);
   device.network = 'disconnected';

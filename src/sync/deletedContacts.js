@@ -3,22 +3,18 @@ import pickBy from 'lodash/pickBy';
 
 import { applyChange } from './applyChange';
 import { createId, createRecord, getContactKey, getRecordKey, parseRecordKey } from './changes';
+import { extractContactOperation } from './extractContactOperation';
 
 /** Moves the edits of each deleted contact into a blocked operation; the others can then upload. */
 export function separateDeletedContacts(operation, contactIds) {
   const isOrphan = ({ type, contactId }) => type !== 'delete' && contactIds.includes(contactId);
-  const orphans = operation.changes.filter(isOrphan);
+  const blocked = {
+    ...operation,
+    blockedReason: 'contactDeleted',
+    changes: operation.changes.filter(isOrphan),
+  };
   const blockedOperations = contactIds
-    .map((contactId) => ({
-      ...operation,
-      id: `${operation.id}-${contactId}`,
-      blockedReason: 'contactDeleted',
-      changes: orphans.filter((change) => change.contactId === contactId),
-      snapshots: pickBy(
-        operation.snapshots,
-        (record) => (record.contactId ?? record.id) === contactId,
-      ),
-    }))
+    .map((contactId) => extractContactOperation(blocked, contactId))
     .filter(({ changes }) => changes.length > 0);
   const remainder = {
     ...operation,

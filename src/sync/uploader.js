@@ -1,7 +1,10 @@
 /** Sends queued operations in order, several to a transaction. */
+import groupBy from 'lodash/groupBy';
+
 import { createId } from './changes';
 import { commitBatch } from './commitBatch';
 import { separateDeletedContacts } from './deletedContacts';
+import { extractContactOperation } from './extractContactOperation';
 import { findUploadableOperations } from './findUploadableOperations';
 import { countScanOperations, isUncountedScan } from './scanOperations';
 
@@ -13,6 +16,19 @@ function takeBatch(operations, maxOperationCount) {
     changeCount += changes.length;
     return changeCount <= MAX_CHANGES_PER_BATCH;
   });
+}
+
+/** One operation for each contact of a bulk action, so that a refused contact does not block the others. */
+function splitByContact(operation) {
+  const { shared = [], ...changesByContact } = groupBy(
+    operation.changes,
+    ({ contactId }) => contactId ?? 'shared',
+  );
+  const [firstChanges = [], ...otherChanges] = Object.values(changesByContact);
+  return [
+    { ...operation, changes: [...shared, ...firstChanges] },
+    ...otherChanges.map((changes) => extractContactOperation(operation, changes[0].contactId)),
+  ];
 }
 
 /** Returns a function that uploads until nothing more can be uploaded. */
@@ -55,7 +71,8 @@ export function createUploader({ replica, remote, delayedIds, getCurrentTime }) 
       return;
     }
     maxOperationCount = Infinity;
-    await updateOperations(operations, { blockedReason: 'refused' });
+    const parts = operations.flatMap(splitByContact);
+    await updateOperations(parts, { blockedReason: parts.length > 1 ? null : 'refused' });
   }
 
   async function completeBatch(batch) {

@@ -20,9 +20,10 @@ async function cancelNotifications(notifications) {
 }
 
 /** Removes what the account left outside the app's storage. One failure does not stop the others. */
-function clearSystemData({ notifications, reportFiles, watchConnectivity }, userId) {
+function clearSystemData({ files, notifications, reportFiles, watchConnectivity }, userId) {
   return Promise.allSettled([
     cancelNotifications(notifications),
+    files.deleteSharedFiles(),
     reportFiles.deleteAll(userId),
     watchConnectivity.clearCard(),
   ]);
