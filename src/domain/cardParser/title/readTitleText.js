@@ -89,7 +89,8 @@ function trimCjkTitle(text) {
   const start = CJK_TITLE_PREFIX.exec(pieces[0])?.[0].length ?? 0;
   const end = text.length - pieces.at(-1).length;
   const splitsKatakanaWord = /^[\u30a1-\u30fc]{2}/.test(text.slice(end - 1));
-  return text.slice(start, splitsKatakanaWord ? text.length : end);
+  const hasChiefSuffix = /\bC[A-Z]O$/.test(text);
+  return text.slice(start, splitsKatakanaWord || hasChiefSuffix ? text.length : end);
 }
 
 /** Returns the job title in `segment`, without the employer, licence numbers and noise. */
