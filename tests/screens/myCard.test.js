@@ -2,6 +2,7 @@ import { act, fireEvent, waitFor } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { backend, launchApp } from '../support/launchApp';
+import { buildMemberContact } from '../support/members';
 import { buildContact } from '../support/records';
 import { requireOutsideJest } from '../support/requireOutsideJest';
 
@@ -185,11 +186,13 @@ describe('a reply from the public page', () => {
 });
 
 describe('a member’s code', () => {
-  async function scanMemberCode({ isOffline = false } = {}) {
+  async function scanMemberCode({ isOffline = false, contacts = [] } = {}) {
     const member = await backend.createUser({ name: 'Marta Ruiz', card: { publishedFields: [] } });
     const url = await readCardUrl(member);
     const user = await backend.createUser();
+    await backend.seedRecords(user, { contacts });
     const device = await launchApp({ user });
+    for (const { fullName } of contacts) await device.findByText(fullName);
     if (isOffline) device.goOffline();
     await device.press('Scan');
     await waitFor(() => expect(device.adapters.camera.previewProps?.onCode).toBeDefined());
@@ -206,6 +209,22 @@ describe('a member’s code', () => {
 
     await waitForRecords(user, 'contacts', [{ fullName: 'Marta Ruiz', memberUserId: member.id }]);
     await waitForRecords(user, 'interactions', [{ topic: 'heat pumps' }]);
+  });
+
+  test('does not take over a similar contact that is linked to another member', async () => {
+    const otherMember = await backend.createUser({ name: 'Marta Ruiz' });
+    const { member, user, device } = await scanMemberCode({
+      contacts: [buildMemberContact(otherMember)],
+    });
+
+    await device.press('Add to contacts');
+
+    await waitFor(async () => {
+      const contacts = await backend.readRecords(user, 'contacts');
+      expect(contacts.map(({ memberUserId }) => memberUserId).sort()).toEqual(
+        [member.id, otherMember.id].sort(),
+      );
+    });
   });
 
   test('that was scanned offline adds the contact once online', async () => {

@@ -10,11 +10,16 @@ import { saveMeeting } from '../scans/saveMeeting';
 import { selectUser } from '../session/sessionSlice';
 import { saveChanges } from '../sync/syncThunks';
 
-/** The existing contact that a received card would be merged into, or undefined. */
+/**
+ * The existing contact that a received card would be merged into, or undefined. A card's details
+ * are unverified, so a member's card never matches a contact that is linked to another member.
+ */
 export function selectMatchingContact(state, { card, memberUserId }) {
   return (
     selectContactsByMemberId(state)[memberUserId] ??
-    findDuplicateContacts(convertCardToContact(card), selectContacts(state))[0]
+    findDuplicateContacts(convertCardToContact(card), selectContacts(state)).find(
+      (contact) => !memberUserId || !contact.memberUserId,
+    )
   );
 }
 
