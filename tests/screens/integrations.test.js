@@ -153,7 +153,7 @@ describe('account imports', () => {
 
     await device.press(/^Import \d+ contacts/);
 
-    await device.findByText('0 contacts added');
+    await device.findByRole('heading', { name: 'Merged with 24 contacts you already had.' });
     await waitFor(async () => expect(await backend.readRecords(user, 'contacts')).toHaveLength(24));
   });
 

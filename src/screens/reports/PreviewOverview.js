@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import dropWhile from 'lodash/dropWhile';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
@@ -14,7 +15,7 @@ import { KeyFigures } from '../network/insights/KeyFigures';
 function Cover({ cover }) {
   return (
     <Card variant="hero" style={styles.cover}>
-      <Icon name="orbit" size={56} color="coral" style={styles.emblem} />
+      <Icon name="orbit" size={44} color="coral" style={styles.emblem} />
       <Text variant="label" color="onHeroSecondary">
         {cover.kind}
       </Text>
@@ -36,6 +37,19 @@ function Cover({ cover }) {
   );
 }
 
+/** Every chart is drawn as rows, so a timeline starts at its first month with a value. */
+function ChartCard({ chart: { id, title, items, maxValue } }) {
+  const rows = id === 'byMonth' ? dropWhile(items, ({ value }) => value === 0) : items;
+  if (rows.length === 0) return null;
+  return (
+    <InsightCard title={title}>
+      {rows.map(({ label, value, valueText }, index) => (
+        <BarRow key={index} label={label} valueText={valueText} fraction={value / maxValue} />
+      ))}
+    </InsightCard>
+  );
+}
+
 /** Everything of a report model that comes before its tables. */
 export function PreviewOverview({ model: { cover, summary, keyFigures, charts, orbit } }) {
   return (
@@ -44,12 +58,8 @@ export function PreviewOverview({ model: { cover, summary, keyFigures, charts, o
       <SectionHeader title={summary.title} />
       <Text>{summary.sentences.join(' ')}</Text>
       <KeyFigures figures={keyFigures} minWidth={130} />
-      {charts.map(({ id, title, items, maxValue }) => (
-        <InsightCard key={id} title={title}>
-          {items.map(({ label, value, valueText }, index) => (
-            <BarRow key={index} label={label} valueText={valueText} fraction={value / maxValue} />
-          ))}
-        </InsightCard>
+      {charts.map((chart) => (
+        <ChartCard key={chart.id} chart={chart} />
       ))}
       <InsightCard title={orbit.title}>
         <Image
@@ -69,7 +79,7 @@ export function PreviewOverview({ model: { cover, summary, keyFigures, charts, o
 const styles = StyleSheet.create({
   overview: { gap: SPACING.md },
   cover: { gap: 0, padding: 20 },
-  emblem: { alignSelf: 'flex-end', marginBottom: -SPACING.md },
+  emblem: { alignSelf: 'flex-end' },
   author: { marginTop: SPACING.lg },
   orbit: { width: '100%', marginBottom: SPACING.sm, borderRadius: RADIUS.field },
 });

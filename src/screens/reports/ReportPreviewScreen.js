@@ -44,7 +44,7 @@ function ReportActions({ report }) {
   );
 }
 
-export function ReportPreviewScreen({ route }) {
+export function ReportPreviewScreen({ navigation, route }) {
   const { t } = useTranslation('reports');
   const { reportId } = route.params;
   const record = useSelector((state) => selectRecord(state, 'reports', reportId));
@@ -69,11 +69,13 @@ export function ReportPreviewScreen({ route }) {
       </Screen>
     );
   }
-  const footer = record && (
+  const footer = record ? (
     <CreateReportButton
       label={t('preview.createAgain')}
       options={reportOptionsSchema.parse(record)}
     />
+  ) : (
+    <Button label={t('create')} onPress={() => navigation.popTo('Reports')} />
   );
   return (
     <Screen title={title} footer={footer}>

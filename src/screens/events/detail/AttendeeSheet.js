@@ -20,7 +20,7 @@ import { PersonRow } from './PersonRow';
 /** The contacts that match `query`; without one, all contacts with `firstIds` at the top. */
 function useMatchingContacts(query, firstIds) {
   const contactsById = useSelector(selectContactsById);
-  const matchingIds = useContactSearch(query, false);
+  const matchingIds = useContactSearch(query);
   const sortedContacts = useMemo(
     () =>
       sortBy(

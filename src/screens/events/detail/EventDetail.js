@@ -87,33 +87,41 @@ function EventContent({ event, onReload, onDeleted }) {
   );
 }
 
+function UnavailableEvent({ query: { currentData, error, isFetching, refetch } }) {
+  const { t } = useTranslation('events');
+  if (error && !isFetching) return <ErrorState error={error} onRetry={refetch} />;
+  if (currentData?.event !== null) return <ListSkeleton rowCount={3} cardHeight={140} />;
+  return (
+    <EmptyState
+      icon="calendar-remove-outline"
+      title={t('detail.missingTitle')}
+      message={t('detail.missingMessage')}
+    />
+  );
+}
+
 /** Shows the device's copy at once, and refreshes a catalogue event and its attendees. */
 export function EventDetail({ eventId, onDeleted }) {
-  const { t } = useTranslation('events');
   const event = useSelector((state) => selectNormalizedEvent(state, eventId));
-  const { currentData, error, isFetching, refetch } = useGetEventDetailQuery(
+  const query = useGetEventDetailQuery(
     { eventId },
     { skip: event?.isCustom, refetchOnMountOrArgChange: true },
   );
 
   if (event) {
-    const reloadEvent = event.isCustom ? undefined : () => refetch().unwrap();
+    const reloadEvent = event.isCustom ? undefined : () => query.refetch().unwrap();
     return <EventContent event={event} onReload={reloadEvent} onDeleted={onDeleted} />;
   }
-  if (error && !isFetching) return <ErrorState error={error} onRetry={refetch} />;
-  if (currentData?.event === null)
-    return (
-      <EmptyState
-        icon="calendar-remove-outline"
-        title={t('detail.missingTitle')}
-        message={t('detail.missingMessage')}
-      />
-    );
-  return <ListSkeleton rowCount={3} cardHeight={140} style={styles.content} />;
+  return (
+    <ScrollView contentContainerStyle={[styles.column, styles.content, styles.fill]}>
+      <UnavailableEvent query={query} />
+    </ScrollView>
+  );
 }
 
 const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: CONTENT_MAX_WIDTH, alignSelf: 'center' },
   content: { padding: SPACING.lg, gap: SPACING.md },
+  fill: { flexGrow: 1 },
   footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 });

@@ -7,13 +7,13 @@ import { PersonRow } from './PersonRow';
 const VISIBLE_ROW_COUNT = 5;
 
 /** The first few `contacts`, and a link to all of them under `title`. */
-export function PeopleList({ title, contacts, renderTrailing }) {
+export function PeopleList({ title, contacts, getRowProps }) {
   const { t } = useTranslation('events');
   const openContacts = useOpenContacts();
   return (
     <>
       {contacts.slice(0, VISIBLE_ROW_COUNT).map((contact, index) => (
-        <PersonRow key={contact.id} contact={contact} trailing={renderTrailing?.(index)} />
+        <PersonRow key={contact.id} contact={contact} {...getRowProps?.(index)} />
       ))}
       {contacts.length > VISIBLE_ROW_COUNT && (
         <Button

@@ -4,9 +4,11 @@ import { useSelector } from 'react-redux';
 
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { useIsTextLarge } from '../../../hooks/useTextScale';
 import { selectPeopleMet } from '../../../store/events/schedule';
 import { SPACING } from '../../../theme/tokens';
 import { useSendToCrm } from '../../crm/useSendToCrm';
@@ -14,6 +16,7 @@ import { PeopleList } from './PeopleList';
 
 export function PeopleMet({ event }) {
   const { t } = useTranslation('events');
+  const isTextLarge = useIsTextLarge();
   const sendToCrm = useSendToCrm();
   const people = useSelector((state) => selectPeopleMet(state, event.id));
   if (people.length === 0) return null;
@@ -21,12 +24,15 @@ export function PeopleMet({ event }) {
   const contacts = people.map(({ contact }) => contact);
   const sentCount = people.filter(({ isFollowedUp }) => isFollowedUp).length;
   const progress = t('peopleMet.progress', { sent: sentCount, total: people.length });
-  const renderStatus = (index) =>
-    people[index].isFollowedUp ? (
-      <Badge icon="check" tone="success" label={t('peopleMet.sent')} />
-    ) : (
-      <Badge icon="pencil" tone="accent" label={t('peopleMet.waiting')} />
-    );
+
+  function getStatusProps(index) {
+    const badge = people[index].isFollowedUp
+      ? { icon: 'check', tone: 'success', label: t('peopleMet.sent') }
+      : { icon: 'pencil', tone: 'accent', label: t('peopleMet.waiting') };
+    return isTextLarge
+      ? { value: badge.label, trailing: <Icon name={badge.icon} color={badge.tone} /> }
+      : { trailing: <Badge {...badge} /> };
+  }
 
   return (
     <>
@@ -38,7 +44,7 @@ export function PeopleMet({ event }) {
           color="success"
           style={styles.progress}
         />
-        <PeopleList title={event.name} contacts={contacts} renderTrailing={renderStatus} />
+        <PeopleList title={event.name} contacts={contacts} getRowProps={getStatusProps} />
       </View>
       <Card variant="list">
         <ListRow

@@ -88,7 +88,7 @@ export function SearchForm({ error, isPending, onSearch }) {
         color="onAccent"
         isDisabled={isPending}
         onPress={handleSubmit}
-        style={styles.button}
+        style={[styles.button, isStacked && styles.centered]}
       />
       {!isStacked && suggestions}
       <ErrorBanner
@@ -103,6 +103,7 @@ export function SearchForm({ error, isPending, onSearch }) {
 const useStyles = createStyles((colors) => ({
   form: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACING.sm },
   fullRow: { width: '100%' },
+  centered: { alignSelf: 'center' },
   field: { flex: 1 },
   button: { width: 52, height: 52, borderRadius: RADIUS.pill, backgroundColor: colors.accent },
 }));

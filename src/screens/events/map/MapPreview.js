@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ErrorBanner } from '../../../components/Banner';
 import { Icon } from '../../../components/Icon';
@@ -25,12 +25,7 @@ export function MapPreview({ event }) {
 
   return (
     <View>
-      <Touchable
-        aria-label={t('map.open')}
-        onLayout={handleLayout}
-        onPress={() => navigation.navigate('StreetMap', { event })}
-        style={styles.preview}
-      >
+      <View onLayout={handleLayout} style={styles.preview}>
         {map && size && (
           <>
             <MapCanvas
@@ -41,10 +36,16 @@ export function MapPreview({ event }) {
             <VenuePin label={map.isRegional && event.city} />
           </>
         )}
-        <View style={styles.expand}>
-          <Icon name="arrow-expand" size={16} />
-        </View>
-      </Touchable>
+        <Touchable
+          aria-label={t('map.open')}
+          onPress={() => navigation.navigate('StreetMap', { event })}
+          style={StyleSheet.absoluteFill}
+        >
+          <View style={styles.expand}>
+            <Icon name="arrow-expand" size={16} />
+          </View>
+        </Touchable>
+      </View>
       <MapAttribution map={map} />
     </View>
   );

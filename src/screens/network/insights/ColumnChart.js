@@ -29,12 +29,10 @@ export function ColumnChart({ bars }) {
   const visualBars = useIsRightToLeft() ? [...bars].reverse() : bars;
 
   function renderBar({ bar, radius }) {
-    const { x, y, width: barWidth, height } = bar;
-    const fillProps =
-      bar.raw === bars.at(-1)
-        ? { fill: colors.accent }
-        : { fill: colors.primary, fillOpacity: 0.28 };
-    return <Rect x={x} y={y} width={barWidth} height={height} rx={radius} {...fillProps} />;
+    const fill = bar.raw === bars.at(-1) ? colors.accent : colors.primaryTint;
+    return (
+      <Rect x={bar.x} y={bar.y} width={bar.width} height={bar.height} rx={radius} fill={fill} />
+    );
   }
 
   return (
