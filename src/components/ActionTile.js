@@ -1,5 +1,6 @@
 import { ActivityIndicator, View } from 'react-native';
 
+import { useIsTextLarge } from '../hooks/useTextScale';
 import { createStyles, useTheme } from '../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { Icon } from './Icon';
@@ -32,11 +33,14 @@ export function ActionTile({ icon, label, isLoading = false, onPress, ...props }
 }
 
 export function ActionTileRow({ children }) {
-  return <View style={useStyles().row}>{children}</View>;
+  const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
+  return <View style={[styles.row, isTextLarge && styles.largeRow]}>{children}</View>;
 }
 
 const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', gap: SPACING.sm },
+  largeRow: { columnGap: SPACING.xxl },
   tile: { alignItems: 'center', gap: 6, minWidth: 50 },
   square: {
     width: 48,

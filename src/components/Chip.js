@@ -1,5 +1,6 @@
 import { ScrollView, View } from 'react-native';
 
+import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { createStyles } from '../theme/ThemeProvider';
 import { SPACING, TOUCH_TARGET } from '../theme/tokens';
 import { Icon } from './Icon';
@@ -33,10 +34,14 @@ export function Chip({ label, icon, isSelected, hasMenu = false, onPress, ...pro
   );
 }
 
-/** Wraps its chips. With `isScrollable` they stay on one line, which runs under the screen's padding. */
+/**
+ * Wraps its chips. With `isScrollable` they stay on one line, which runs under the screen's padding,
+ * except on a wide screen, where a mouse could not scroll it.
+ */
 export function ChipRow({ isScrollable = false, style, children }) {
   const styles = useStyles();
-  if (!isScrollable) return <View style={[styles.row, style]}>{children}</View>;
+  const isWideLayout = useIsWideLayout();
+  if (!isScrollable || isWideLayout) return <View style={[styles.row, style]}>{children}</View>;
   return (
     <ScrollView
       horizontal

@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
     fieldSizing: 'content',
+    textOverflow: 'ellipsis',
   },
   leftToRight: { writingDirection: 'ltr' },
 });

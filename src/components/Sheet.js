@@ -23,6 +23,7 @@ import { Text } from './Text';
 import { useDismissRequest } from './useDismissRequest';
 import { useDragToDismiss } from './useDragToDismiss';
 import { useEntrance } from './useEntrance';
+import { useIsOverflowing } from './useIsOverflowing';
 
 function SheetHeader({ title, gesture, onClose }) {
   const { t } = useTranslation();
@@ -54,6 +55,7 @@ function SheetPanel({ title, onClose, isScrollable = true, footer, children }) {
   const panelRef = useRef(null);
   const backdropEntrance = useEntrance(0);
   const panelEntrance = useEntrance(SPACING.xxl);
+  const [isOverflowing, scrollViewProps] = useIsOverflowing();
   const drag = useDragToDismiss({ isEnabled: !isWideLayout, onDismiss: onClose });
   useDismissRequest(panelRef, onClose);
   useAnnouncement(title);
@@ -93,6 +95,7 @@ function SheetPanel({ title, onClose, isScrollable = true, footer, children }) {
           <SheetHeader title={title} gesture={drag.gesture} onClose={onClose} />
           {isScrollable ? (
             <ScrollView
+              {...scrollViewProps}
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
               contentContainerStyle={styles.content}
@@ -102,7 +105,9 @@ function SheetPanel({ title, onClose, isScrollable = true, footer, children }) {
           ) : (
             <View style={[styles.content, styles.fill]}>{children}</View>
           )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && (
+            <View style={[styles.footer, isOverflowing && styles.dividedFooter]}>{footer}</View>
+          )}
         </Animated.View>
       </Animated.View>
     </KeyboardAvoidingView>
@@ -159,6 +164,13 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.inputBorder,
   },
   content: { paddingHorizontal: 20, paddingVertical: SPACING.sm, gap: SPACING.md },
-  footer: { paddingHorizontal: 20, paddingTop: SPACING.sm, gap: SPACING.sm },
+  footer: {
+    paddingHorizontal: 20,
+    paddingTop: SPACING.sm,
+    gap: SPACING.sm,
+    borderTopWidth: 1,
+    borderColor: 'transparent',
+  },
+  dividedFooter: { borderColor: colors.divider },
   fill: { flex: 1 },
 }));

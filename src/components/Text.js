@@ -20,7 +20,7 @@ export function Text({
 }) {
   const { colors } = useTheme();
   const baseStyle = {
-    ...getTextStyle(variant, children, weight),
+    ...getTextStyle(variant, children, weight, props.maxFontSizeMultiplier),
     color: colors[color] ?? color,
     textAlign: TEXT_ALIGNMENTS[align],
   };

@@ -10,11 +10,18 @@ export const TEXT_ALIGNMENTS = Platform.select({
   default: { start: 'left', center: 'center', end: 'right' },
 });
 
-export function getTextStyle(variant, text, weight = TEXT_VARIANTS[variant].weight) {
+/** `maxScale` applies `maxFontSizeMultiplier` in a browser, which ignores that prop. */
+export function getTextStyle(
+  variant,
+  text,
+  weight = TEXT_VARIANTS[variant].weight,
+  maxScale = Infinity,
+) {
+  const scale = Math.min(BROWSER_TEXT_SCALE, maxScale);
   const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
   return {
     ...getFontStyle(weight, text),
-    fontSize: fontSize * BROWSER_TEXT_SCALE,
-    lineHeight: lineHeight * BROWSER_TEXT_SCALE,
+    fontSize: fontSize * scale,
+    lineHeight: lineHeight * scale,
   };
 }

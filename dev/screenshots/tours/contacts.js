@@ -1,3 +1,5 @@
+import { seedRecords } from '../../demo/seedRecords.js';
+
 const ATTENDEES_CSV = `Energy Week attendees
 
 First name;Last name;Company;Job title;E-mail;Mobile;Stand
@@ -31,6 +33,11 @@ const scrollTo = (page, text) =>
     .last()
     .evaluate((element) => element.scrollIntoView());
 
+async function waitForDownload({ page, t, waitForText }) {
+  await waitForText(t('followUps:banner.ready', { count: 3 }));
+  await page.getByText(t('contacts:list.downloading', { count: 42 })).waitFor({ state: 'hidden' });
+}
+
 const QUERY_URL = /:runQuery/;
 
 async function captureFirstDownload({ page, t, press, waitForText, capture }) {
@@ -46,9 +53,16 @@ export const tours = [
   {
     name: 'empty',
     account: 'empty',
+    // An account without any record finishes its first download without a query.
+    seed: ({ dependencies, user }) =>
+      seedRecords(dependencies, user, { usage: [{ id: '2026-01-01', scanIds: [] }] }),
     preparePage: (page) =>
       page.route(QUERY_URL, (route) =>
-        route.fulfill({ status: 500, json: { error: { status: 'INTERNAL' } } }),
+        route.fulfill({
+          status: 500,
+          headers: { 'access-control-allow-origin': '*' },
+          json: { error: { status: 'INTERNAL' } },
+        }),
       ),
     async run(controls) {
       const { page, t, press, waitForText, openPath, capture } = controls;
@@ -73,7 +87,7 @@ export const tours = [
     name: 'list',
     account: 'paid',
     async run({ page, t, press, fill, waitForText, capture }) {
-      await waitForText(t('followUps:banner.ready', { count: 3 }));
+      await waitForDownload({ page, t, waitForText });
       await capture('list');
       await swipeRow(page, 'Amara Okafor');
       await capture('swipe');
@@ -103,9 +117,8 @@ export const tours = [
   {
     name: 'detail',
     account: 'paid',
-    async run({ page, t, press, fill, waitForText, capture }) {
-      await fill(t('contacts:list.search'), 'amara');
-      await waitForText(t('contacts:contactCount', { count: 1 }));
+    async run({ page, t, press, waitForText, capture }) {
+      await waitForDownload({ page, t, waitForText });
       await press('Amara Okafor');
       await capture('detail');
       await scrollTo(page, t('contacts:history.title'));

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
+import { OfflineBanner } from '../../components/Banner';
 import { FormTextField } from '../../components/FormFields';
 import { SubmitButton } from '../../components/SubmitButton';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -38,6 +39,7 @@ export function EmailForm() {
         enterKeyHint="send"
         onSubmitEditing={request.run}
       />
+      {!request.error && <OfflineBanner message={t('welcome.offline')} />}
       <SubmitButton label={t('welcome.requestCode')} action={request} />
     </>
   );

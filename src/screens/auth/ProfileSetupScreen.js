@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { profileSchema } from '@metwell/core/profileSchema';
+import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -25,6 +26,7 @@ export function ProfileSetupScreen() {
   const { t } = useTranslation('auth');
   const dispatch = useDispatch();
   const { deviceLocale } = useAdapters();
+  const scrollRef = useRef(null);
   const user = useSelector(selectUser);
   const locale = useSelector(selectLanguage);
   const sectorOptions = useSectorOptions();
@@ -40,15 +42,22 @@ export function ProfileSetupScreen() {
       region: deviceLocale.getCountry(),
     },
   });
-  const save = useAsyncAction(
-    handleSubmit((profile) => dispatch(updateUser({ ...profile, locale }))),
-    { isErrorInline: true },
-  );
+  const saveProfile = (profile) => dispatch(updateUser({ ...profile, locale }));
+
+  /** An invalid text field gets the focus, which scrolls to it; a select field cannot. */
+  function revealSelectErrors({ name, title, company }) {
+    if (!name && !title && !company) scrollRef.current.scrollToEnd({ animated: false });
+  }
+
+  const save = useAsyncAction(() => handleSubmit(saveProfile, revealSelectErrors)(), {
+    isErrorInline: true,
+  });
 
   return (
     <Screen
       title={t('profile.title')}
       leading={{ icon: 'close', label: t('profile.cancel'), onPress: () => dispatch(signOut()) }}
+      scrollRef={scrollRef}
       maxWidth={FORM_MAX_WIDTH}
       footer={<SubmitButton label={t('profile.submit')} action={save} />}
     >

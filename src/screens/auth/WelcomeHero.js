@@ -3,12 +3,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
 import { Globe } from '../events/globe/Globe';
 
 const MAX_GLOBE_SIZE = 360;
-const GLOBE_SHARE_OF_HEIGHT = 0.25;
+const GLOBE_RATIO = 0.25;
+const WIDE_GLOBE_RATIO = 0.37;
 
 /** Unnamed markers, as decoration. */
 const MARKERS = [
@@ -29,7 +31,11 @@ const MARKERS = [
 /** The picture gives way to the keyboard, which keeps the form in view on a small phone. */
 export function WelcomeHero() {
   const { t } = useTranslation('auth');
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const isWideLayout = useIsWideLayout();
+  const globeSize = isWideLayout
+    ? Math.min(width, height) * WIDE_GLOBE_RATIO
+    : height * GLOBE_RATIO;
   const isKeyboardVisible = useIsKeyboardVisible();
 
   return (
@@ -37,11 +43,7 @@ export function WelcomeHero() {
       <View style={styles.hero}>
         {!isKeyboardVisible && (
           <View aria-hidden>
-            <Globe
-              events={MARKERS}
-              size={Math.min(height * GLOBE_SHARE_OF_HEIGHT, MAX_GLOBE_SIZE)}
-              isRotating={false}
-            />
+            <Globe events={MARKERS} size={Math.min(globeSize, MAX_GLOBE_SIZE)} isRotating={false} />
           </View>
         )}
         <Text role="heading" variant="display" align="center">

@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
-import { Banner, OfflineBanner } from '../../components/Banner';
+import { Banner } from '../../components/Banner';
 import { Text } from '../../components/Text';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { selectSessionErrorReason } from '../../store/session/sessionSlice';
@@ -39,7 +39,6 @@ export function WelcomeScreen() {
           ]}
         >
           {hasSessionExpired && <Banner tone="warning" message={t('errors.sessionExpired')} />}
-          <OfflineBanner message={t('welcome.offline')} />
           <EmailForm />
           <ProviderSignInButtons />
           <Text variant="small" weight={500} color="textSecondary" align="center">

@@ -5,12 +5,14 @@ import { useSelector } from 'react-redux';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { ListSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { chooseFollowUp } from '../../domain/followUps/chooseFollowUp';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useIsTextLarge } from '../../hooks/useTextScale';
 import { selectDeliveryStatus, selectLatestMeeting } from '../../store/followUps/followUpSelectors';
 import { selectContactFollowUps } from '../../store/recordSelectors';
+import { selectHasDownloaded } from '../../store/sync/syncSelectors';
 
 // By delivery status, or by the kind of the next mail when there is no record to open.
 const APPEARANCES = {
@@ -35,6 +37,10 @@ export function FollowUpCard({ contact }) {
   const status = useSelector((state) =>
     followUp ? selectDeliveryStatus(state, followUp.id) : kind,
   );
+  const hasDownloaded = useSelector(selectHasDownloaded);
+  // Contacts download before their follow-ups.
+  if (!followUp && !hasDownloaded) return <ListSkeleton rowCount={1} cardHeight={64} />;
+
   const { icon, color, action } = APPEARANCES[status];
 
   const actionLabel = (

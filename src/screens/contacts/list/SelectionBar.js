@@ -11,6 +11,7 @@ import { Text } from '../../../components/Text';
 import { useDismissRequest } from '../../../components/useDismissRequest';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useBottomInset } from '../../../hooks/useBottomInset';
+import { useIsTextLarge } from '../../../hooks/useTextScale';
 import { useUndoableSave } from '../../../hooks/useUndoableSave';
 import {
   createEventChanges,
@@ -31,6 +32,7 @@ export function SelectionBar({ selectedIds, onSelectAll, onEnd }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const store = useStore();
+  const isTextLarge = useIsTextLarge();
   const barRef = useRef(null);
   const bottomInset = useBottomInset();
   const saveWithUndo = useUndoableSave();
@@ -74,7 +76,7 @@ export function SelectionBar({ selectedIds, onSelectAll, onEnd }) {
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.tiles}
+        contentContainerStyle={[styles.tiles, isTextLarge && styles.largeTiles]}
       >
         {tiles.map((tile) => (
           <ActionTile key={tile.icon} {...tile} isDisabled={count === 0} />
@@ -107,10 +109,12 @@ const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     paddingStart: SPACING.xs,
     paddingEnd: SPACING.lg,
   },
   count: { flexGrow: 1 },
+  largeTiles: { gap: SPACING.xl },
   tiles: {
     flexGrow: 1,
     justifyContent: 'space-around',
