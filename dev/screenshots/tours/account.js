@@ -94,15 +94,17 @@ export const tours = [
       await press(t('tabs.me'));
       await waitForText(t('account:received.review'));
       await capture('me-replies');
+      await openPath(await createMemberCardPath(dependencies));
+      await waitForText('Marta Ruiz');
+      await capture('member-card');
+      await press(t('actions.close'));
+      await press(t('tabs.me'));
       await press(t('account:received.review'));
       await capture('replies');
       await press(t('account:received.accept'));
       await waitForText(t('account:received.view'));
       await press(t('account:received.dismiss'));
       await capture('replies-empty');
-      await openPath(await createMemberCardPath(dependencies));
-      await waitForText('Marta Ruiz');
-      await capture('member-card');
     },
   },
   {

@@ -2,7 +2,7 @@ import { updateMemberIdentifiers } from '../../../functions/src/services/members
 import { publishDevice } from '../../../functions/src/services/messages/devices.js';
 import { createAccount } from '../../demo/createAccount.js';
 import { deriveDemoKeyPair } from '../../demo/demoKeyPairs.js';
-import { seedConversation } from '../../demo/seedConversation.js';
+import { seedConversation, seedDevice } from '../../demo/seedConversation.js';
 import { seedRecords } from '../../demo/seedRecords.js';
 import { captureRequestStates } from '../captureRequestStates.js';
 
@@ -136,6 +136,8 @@ export const tours = [
         name: 'Rick Dunmore',
         company: 'Leadblast',
       });
+      await seedDevice(dependencies, peer);
+      await seedDevice(dependencies, user);
       await press(t('tabs.messages'));
       await openPath(`/chats/${peer.id}`);
       await waitForText(t('messages:thread.emptyMessage', peer));

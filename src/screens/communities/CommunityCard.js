@@ -4,12 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { useIsTextLarge } from '../../hooks/useTextScale';
 import { SPACING } from '../../theme/tokens';
 import { SectorIcon } from './SectorIcon';
 
 /** With `onPress` it is a list entry, whose description is cut to two lines or, if highlighted, omitted. */
 export function CommunityCard({ community, isHighlighted = false, onPress, style }) {
   const { t } = useTranslation('communities');
+  const isTextLarge = useIsTextLarge();
   const { name, description, sector, memberCount } = community;
   const [color, secondaryColor] = isHighlighted
     ? ['onHero', 'onHeroSecondary']
@@ -19,7 +21,7 @@ export function CommunityCard({ community, isHighlighted = false, onPress, style
   return (
     <Card variant={isHighlighted ? 'hero' : 'outlined'} onPress={onPress} style={style}>
       <View style={styles.row}>
-        <SectorIcon sector={sector} />
+        {!isTextLarge && <SectorIcon sector={sector} />}
         <View style={styles.texts}>
           <Text variant={onPress ? 'section' : 'header'} color={color}>
             {name}

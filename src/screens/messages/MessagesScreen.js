@@ -121,5 +121,5 @@ const styles = StyleSheet.create({
   layout: { flex: 1, flexDirection: 'row', gap: SPACING.md },
   listPane: { width: '40%', minWidth: 320, maxWidth: 400 },
   fill: { flex: 1 },
-  segments: { marginHorizontal: SPACING.lg, marginTop: SPACING.lg },
+  segments: { marginHorizontal: SPACING.lg, marginTop: SPACING.lg, marginBottom: SPACING.xs },
 });

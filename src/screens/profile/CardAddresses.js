@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { isolateLeftToRight, Text } from '../../components/Text';
+import { useIsTextLarge } from '../../hooks/useTextScale';
 import { SPACING } from '../../theme/tokens';
 
 /** The e-mail address, phone number and links of a card or a reply. */
 export function CardAddresses({ card: { email, phone, links = [], layout }, color = 'onHero' }) {
+  const isTextLarge = useIsTextLarge();
   const addresses = [
     { icon: 'email-outline', text: email },
     { icon: 'phone-outline', text: formatPhoneNumber(phone) },
@@ -19,7 +21,7 @@ export function CardAddresses({ card: { email, phone, links = [], layout }, colo
     <View style={styles.list}>
       {addresses.map(({ icon, text }, index) => (
         <View key={index} style={[styles.row, layout === 'centered' && styles.centeredRow]}>
-          <Icon name={icon} size={16} color={color} />
+          {!isTextLarge && <Icon name={icon} size={16} color={color} />}
           <Text variant="caption" color={color} style={styles.text}>
             {isolateLeftToRight(text)}
           </Text>

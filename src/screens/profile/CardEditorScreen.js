@@ -4,12 +4,13 @@ import { getPublishedCard } from '@metwell/core/card/publishedCard';
 import { formatPhoneNumber, normalizePhoneNumber } from '@metwell/core/phoneNumbers';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Badge } from '../../components/Badge';
 import { OfflineBanner } from '../../components/Banner';
 import { FormTextField } from '../../components/FormFields';
+import { Icon } from '../../components/Icon';
 import { ListField } from '../../components/ListField';
 import { ProfileFields } from '../../components/ProfileFields';
 import { Screen } from '../../components/Screen';
@@ -19,6 +20,7 @@ import { useToast } from '../../components/ToastProvider';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
+import { useIsTextLarge } from '../../hooks/useTextScale';
 import { saveCardEdit, selectCardOwner } from '../../store/account/ownCard';
 import { FORM_MAX_WIDTH, SPACING } from '../../theme/tokens';
 import { CardAddresses } from './CardAddresses';
@@ -33,6 +35,18 @@ function CardPreview({ control }) {
     <CardFace card={card}>
       <CardAddresses card={card} />
     </CardFace>
+  );
+}
+
+/** With large text the word would cover the field's value, so only the icon shows. */
+function HiddenBadge() {
+  const { t } = useTranslation('account');
+  return useIsTextLarge() ? (
+    <View accessible role="img" aria-label={t('editor.hidden')} style={styles.badge}>
+      <Icon name="eye-off-outline" color="textSecondary" />
+    </View>
+  ) : (
+    <Badge icon="eye-off-outline" label={t('editor.hidden')} style={styles.badge} />
   );
 }
 
@@ -66,10 +80,7 @@ export function CardEditorScreen({ navigation }) {
   );
 
   const isHidden = (field) => owner.card.publishedFields?.includes(field) === false;
-  const renderHiddenBadge = (field) =>
-    isHidden(field) && (
-      <Badge icon="eye-off-outline" label={t('editor.hidden')} style={styles.badge} />
-    );
+  const renderHiddenBadge = (field) => isHidden(field) && <HiddenBadge />;
 
   return (
     <Screen

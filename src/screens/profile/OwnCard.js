@@ -61,7 +61,6 @@ export function OwnCard({ onPublish }) {
 
   return (
     <>
-      <ErrorBanner error={error} onRetry={refresh} />
       <CardFace card={card}>
         {renderCode()}
         {isPublished && (
@@ -70,6 +69,7 @@ export function OwnCard({ onPublish }) {
           </Text>
         )}
       </CardFace>
+      <ErrorBanner error={error} onRetry={refresh} />
       {isEnlarged && (
         <LargeCodeSheet
           card={card}

@@ -9,7 +9,7 @@ import { SPACING } from '../../../theme/tokens';
 import { ConversationRow } from './ConversationRow';
 
 export function ConversationList({ conversations, selectedPeerId, onOpen, header, emptyState }) {
-  const padding = { paddingTop: SPACING.sm, paddingBottom: useBottomInset() };
+  const padding = { paddingTop: SPACING.xs, paddingBottom: useBottomInset() };
 
   if (conversations.length === 0) {
     return (

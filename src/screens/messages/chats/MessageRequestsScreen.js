@@ -18,7 +18,7 @@ export function MessageRequestsScreen({ navigation }) {
       <ConversationList
         conversations={useSelector(selectRequests)}
         onOpen={openConversation}
-        header={<OfflineBanner style={styles.banner} />}
+        header={<OfflineBanner message={t('chats.offline')} style={styles.banner} />}
         emptyState={
           <EmptyState
             icon="message-question-outline"

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { Card } from '../../../components/Card';
@@ -10,9 +10,11 @@ import { LIGHT_COLORS, SPACING } from '../../../theme/tokens';
 import { CodeFrame } from '../../profile/CardCode';
 
 const CODE_SIZE = 176;
+const NARROW_WINDOW_WIDTH = 360;
 
 export function FingerprintCard({ fingerprint, peerName }) {
   const { t } = useTranslation('messages');
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const groupStyle = [styles.group, useIsTextLarge() && styles.wideGroup];
 
   return (
@@ -29,7 +31,7 @@ export function FingerprintCard({ fingerprint, peerName }) {
         {fingerprint.split(' ').map((group, index) => (
           <Text
             key={index}
-            variant="header"
+            variant={isNarrow ? 'section' : 'header'}
             weight={600}
             color="onHero"
             align="center"
