@@ -1,7 +1,11 @@
 import { Text as NativeText } from 'react-native';
 
+import { useIsRightToLeft } from '../hooks/useIsRightToLeft';
 import { useTheme } from '../theme/ThemeProvider';
 import { getTextStyle, TEXT_ALIGNMENTS } from './textStyles';
+
+// Hebrew and Arabic.
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u06FF]/;
 
 /** Keeps a phone number, e-mail address or link in its own order inside a right-to-left layout. */
 export function isolateLeftToRight(text) {
@@ -19,10 +23,14 @@ export function Text({
   ...props
 }) {
   const { colors } = useTheme();
+  // Otherwise a sentence that starts with a Latin name would take its direction from that name.
+  const isRightToLeftText =
+    useIsRightToLeft() && typeof children === 'string' && RIGHT_TO_LEFT_LETTER.test(children);
   const baseStyle = {
     ...getTextStyle(variant, children, weight, props.maxFontSizeMultiplier),
     color: colors[color] ?? color,
     textAlign: TEXT_ALIGNMENTS[align],
+    ...(isRightToLeftText && { writingDirection: 'rtl' }),
   };
   return (
     <NativeText style={[baseStyle, style]} {...props}>

@@ -8,6 +8,7 @@ import { useColorScheme, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { ConfirmProvider, ConfirmSheet } from '../components/ConfirmProvider';
+import { DIRECTION_STYLES } from '../components/directionStyles';
 import { OverlayProvider } from '../components/Overlays';
 import { ToastProvider } from '../components/ToastProvider';
 import { useAdapters } from '../hooks/useAdapters';
@@ -60,7 +61,7 @@ export function AppShell({ navigationRef }) {
         testID="app-root"
         dir={direction}
         lang={i18n.language}
-        style={{ flex: 1, direction, backgroundColor: theme.colors.background }}
+        style={[DIRECTION_STYLES[direction], { flex: 1, backgroundColor: theme.colors.background }]}
       >
         <NavigationContainer
           ref={navigationRef}

@@ -1,7 +1,13 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { createCanvas } from '@napi-rs/canvas';
 
 import { createDemoRecords } from '../../demo/createDemoRecords.js';
 import { seedRecords } from '../../demo/seedRecords.js';
+
+const CARD_NAME = 'Ingrid Solberg';
+const POLL_INTERVAL_MS = 200;
+const UPLOAD_TIMEOUT_MS = 40_000;
 
 const createBook = (user) => createDemoRecords({ user, contactCount: 4, currentTime: new Date() });
 
@@ -58,12 +64,21 @@ async function captureBatch(controls) {
   await page.context().setOffline(false);
   await press(t('scan:batch.review', { total: 1 }));
   await capture('batch-review');
-  await press('Ingrid Solberg');
+  await press(CARD_NAME);
   await press(t('actions.save'));
   await capture('duplicate');
 }
 
+async function waitForUpload({ firestore }, user) {
+  const query = firestore
+    .collection(`users/${user.id}/contacts`)
+    .where('fullName', '==', CARD_NAME);
+  const signal = AbortSignal.timeout(UPLOAD_TIMEOUT_MS);
+  while ((await query.get()).empty) await setTimeout(POLL_INTERVAL_MS, null, { signal });
+}
+
 async function seedLimitAndConflict({ page, t, dependencies, user }) {
+  await waitForUpload(dependencies, user);
   const [contact] = createBook(user).contacts;
   await seedRecords(dependencies, user, {
     usage: createUsage(15),

@@ -8,6 +8,7 @@ import { ListRow } from '../../../components/ListRow';
 import { OptionSheet } from '../../../components/OptionSheet';
 import { Text } from '../../../components/Text';
 import { RESOLUTIONS } from '../../../domain/contactImport/planImport';
+import { useIsTextLarge } from '../../../hooks/useTextScale';
 import { PreviewSection } from './PreviewSection';
 
 const RESOLUTION_ICONS = { merge: 'call-merge', keepBoth: 'content-duplicate', skip: 'cancel' };
@@ -16,6 +17,11 @@ function DuplicateRow({ candidate, match, resolution, onChange }) {
   const { t } = useTranslation('contacts');
   const [isOpen, setIsOpen] = useState(false);
   const name = [match.fullName, match.company].filter(Boolean).join(' · ');
+  const isTextLarge = useIsTextLarge();
+  const label = t(`import.resolutions.${resolution}`);
+  const badge = (
+    <Badge tone="primary" icon={RESOLUTION_ICONS[resolution]} label={label} style={styles.badge} />
+  );
   return (
     <>
       <ListRow
@@ -23,14 +29,7 @@ function DuplicateRow({ candidate, match, resolution, onChange }) {
         subtitle={
           match.id ? t('import.matchesContact', { name }) : t('import.matchesRow', { name })
         }
-        trailing={
-          <Badge
-            tone="primary"
-            icon={RESOLUTION_ICONS[resolution]}
-            label={t(`import.resolutions.${resolution}`)}
-            style={styles.badge}
-          />
-        }
+        {...(isTextLarge ? { value: label } : { trailing: badge })}
         onPress={() => setIsOpen(true)}
       />
       <OptionSheet

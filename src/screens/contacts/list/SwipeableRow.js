@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import { I18nManager, StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { DIRECTION_STYLES } from '../../../components/directionStyles';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -21,7 +22,7 @@ export function SwipeableRow({ rowId, actions, isEnabled, onPress, ...rowProps }
   const swipeableRef = useRef(null);
   // In a browser, a swipe with the mouse ends in a click, which must not press the row.
   const isSwipedRef = useRef(false);
-  const direction = { direction: isRightToLeft ? 'rtl' : 'ltr' };
+  const directionStyle = DIRECTION_STYLES[isRightToLeft ? 'rtl' : 'ltr'];
 
   // The list reuses a row's views for another item.
   useEffect(() => {
@@ -35,7 +36,7 @@ export function SwipeableRow({ rowId, actions, isEnabled, onPress, ...rowProps }
   }
 
   const renderActions = () => (
-    <View aria-hidden style={[styles.actions, direction]}>
+    <View aria-hidden style={[styles.actions, directionStyle]}>
       {actions.map((action) => {
         const { color, tint } = TONES[action.tone];
         return (
@@ -66,7 +67,7 @@ export function SwipeableRow({ rowId, actions, isEnabled, onPress, ...rowProps }
       renderLeftActions={isRightToLeft ? renderActions : undefined}
       renderRightActions={isRightToLeft ? undefined : renderActions}
       containerStyle={styles.container}
-      childrenContainerStyle={[direction, { backgroundColor: colors.surface }]}
+      childrenContainerStyle={[directionStyle, { backgroundColor: colors.surface }]}
     >
       <Touchable {...rowProps} onPress={() => !isSwipedRef.current && onPress()} />
     </Swipeable>
@@ -75,7 +76,7 @@ export function SwipeableRow({ rowId, actions, isEnabled, onPress, ...rowProps }
 
 const styles = StyleSheet.create({
   // Swipeable lays itself out for the system's direction, which can differ from the app's.
-  container: { direction: I18nManager.isRTL ? 'rtl' : 'ltr' },
+  container: DIRECTION_STYLES[I18nManager.isRTL ? 'rtl' : 'ltr'],
   actions: { flexDirection: 'row' },
   action: {
     width: ACTION_WIDTH,
