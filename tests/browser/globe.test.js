@@ -58,14 +58,6 @@ test('the globe rotates by itself', async () => {
   expect(await waitForMovement(label, startX, 5)).toBe(true);
 });
 
-test('a drag turns the globe', async () => {
-  const { globe, label, startX } = await openGlobe();
-
-  await dragFromCenter(globe, 80);
-
-  expect(await waitForMovement(label, startX, 50)).toBe(true);
-});
-
 test("a marker opens the event's map, which a drag pans and the wheel zooms", async () => {
   const { page, globe } = await openGlobe();
   await globe.click();
@@ -97,10 +89,11 @@ test('a drag turns the globe of a live link under its content security policy', 
   expect(initialImage.equals(await canvas.screenshot())).toBe(false);
 });
 
-test('a pinch magnifies the globe', async () => {
+test('a drag turns the globe, and a pinch magnifies it', async () => {
   const { page, globe, label, startX } = await openGlobe({ hasTouch: true });
   await dragFromCenter(globe, 40);
-  await waitForMovement(label, startX, 25);
+  expect(await waitForMovement(label, startX, 25)).toBe(true);
+
   const { x, y, width } = await globe.boundingBox();
   const session = await page.context().newCDPSession(page);
 

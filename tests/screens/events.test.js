@@ -88,6 +88,21 @@ describe('Find', () => {
   });
 });
 
+test('My schedule offers a retry when the first download fails', async () => {
+  const originalFetch = global.fetch;
+  global.fetch = (url, options) =>
+    String(url).includes(':runQuery')
+      ? Promise.reject(new TypeError('Network request failed'))
+      : originalFetch(url, options);
+  try {
+    const device = await openSegment('My schedule', PLANNED);
+
+    expect(await device.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  } finally {
+    global.fetch = originalFetch;
+  }
+});
+
 describe('Event detail', () => {
   test('a contact who is marked as going is a known attendee', async () => {
     const device = await openSegment('My schedule', { ...PLANNED, contacts: [buildContact()] });

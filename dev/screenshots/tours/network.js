@@ -88,6 +88,24 @@ export const tours = [
     },
   },
   {
+    name: 'first-download',
+    account: 'paid',
+    // The route never answers, so the first download stays pending.
+    preparePage: (page) => page.route(/:runQuery/, () => {}),
+    async run({ page, t, press, waitForText, capture }) {
+      await press(t('contacts:segments.insights'));
+      await capture('insights-loading');
+      await press(t('contacts:segments.map'));
+      await capture('map-loading');
+      await page.context().setOffline(true);
+      await waitForText(t('actions.retry'));
+      await capture('map-unavailable');
+      await press(t('tabs.events'));
+      await press(t('events:segments.schedule'));
+      await capture('schedule-unavailable');
+    },
+  },
+  {
     name: 'large-network',
     account: 'empty',
     seed: ({ dependencies, user }) => seedNetworkRecords(dependencies, user, 800),

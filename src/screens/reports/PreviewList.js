@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DIRECTION_STYLES } from '../../components/directionStyles';
 import { SectionHeader } from '../../components/SectionHeader';
 import { VirtualList } from '../../components/VirtualList';
 import { SPACING } from '../../theme/tokens';
@@ -18,7 +19,7 @@ export function PreviewList({ model }) {
       ]),
     [tables],
   );
-  const containerProps = { dir: direction, style: [styles.item, { direction }] };
+  const containerProps = { dir: direction, style: [styles.item, DIRECTION_STYLES[direction]] };
 
   return (
     <VirtualList

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
 
+import { DIRECTION_STYLES } from '../../../components/directionStyles';
 import { Text } from '../../../components/Text';
 import { useIsRightToLeft } from '../../../hooks/useIsRightToLeft';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
@@ -93,7 +94,7 @@ export function ColumnChart({ bars }) {
 
 const styles = StyleSheet.create({
   chart: {
-    direction: 'ltr',
+    ...DIRECTION_STYLES.ltr,
     flexDirection: 'row',
     height: CHART_HEIGHT,
     marginHorizontal: -SPACING.lg,

@@ -4,6 +4,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { DIRECTION_STYLES } from '../../../components/directionStyles';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { ClusterSheet } from './ClusterSheet';
 import { MapCanvas } from './MapCanvas';
@@ -55,6 +56,6 @@ export function NetworkMap({ network, bridges, height }) {
 }
 
 const styles = StyleSheet.create({
-  map: { overflow: 'hidden', direction: 'ltr' },
+  map: { overflow: 'hidden', ...DIRECTION_STYLES.ltr },
   fill: { flex: 1 },
 });
