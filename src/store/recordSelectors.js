@@ -1,7 +1,7 @@
 /** The synced records as the user sees them: confirmed values with pending operations applied. */
 import { CONTACT_CHILD_COLLECTIONS } from '@metwell/core/contactChildren';
+import { groupByContact } from '@metwell/core/network/groupByContact';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
 
 const NO_RECORDS = [];
@@ -35,12 +35,10 @@ export const selectGroups = (state) => selectRecords(state, 'groups');
 export const selectInteractions = (state) => selectRecords(state, 'interactions');
 export const selectFollowUps = (state) => selectRecords(state, 'followUps');
 
-const groupByContact = (records) => groupBy(records, (record) => record.contactId);
-
 export const selectInteractionsByContact = createSelector([selectInteractions], groupByContact);
 export const selectFollowUpsByContact = createSelector([selectFollowUps], groupByContact);
 
 export const selectContactInteractions = (state, contactId) =>
-  selectInteractionsByContact(state)[contactId] ?? NO_RECORDS;
+  selectInteractionsByContact(state).get(contactId) ?? NO_RECORDS;
 export const selectContactFollowUps = (state, contactId) =>
-  selectFollowUpsByContact(state)[contactId] ?? NO_RECORDS;
+  selectFollowUpsByContact(state).get(contactId) ?? NO_RECORDS;

@@ -1,7 +1,6 @@
-import groupBy from 'lodash/groupBy.js';
-
 import { createCompanyKeyGetter } from './createCompanyKeyGetter.js';
 import { getElapsedDays } from './getElapsedDays.js';
+import { groupByContact } from './groupByContact.js';
 import { isQuietContact } from './isQuietContact.js';
 
 const RECENCY_HALF_LIFE_DAYS = 90;
@@ -39,13 +38,13 @@ export function buildNetwork(
   { contacts, interactions, followUps, currentTime },
   getCompanyKey = createCompanyKeyGetter(),
 ) {
-  const interactionsByContactId = groupBy(interactions, 'contactId');
+  const interactionsByContact = groupByContact(interactions);
   const followedUpContactIds = new Set(
     followUps.filter(isSentFollowUp).map(({ contactId }) => contactId),
   );
 
   return contacts.map((contact) => {
-    const contactInteractions = interactionsByContactId[contact.id] ?? [];
+    const contactInteractions = interactionsByContact.get(contact.id) ?? [];
     const interactionCount = contactInteractions.length;
     // Adding properties after a spread is several times slower.
     return Object.assign({}, contact, {

@@ -3,7 +3,7 @@ import range from 'lodash/range.js';
 
 import { appendToList } from './appendToList.js';
 
-export const MONTH_COUNT = 12;
+const MONTH_COUNT = 12;
 
 /** An imported contact is owed a follow-up only after a dated meeting at an event. */
 export function isAwaitingFollowUp({ source, eventIds, metAt, isFollowedUp }) {

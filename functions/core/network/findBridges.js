@@ -10,7 +10,7 @@ import { listAffiliations } from './bridges/listAffiliations.js';
 import { sampleSources } from './bridges/sampleSources.js';
 import { getBridgeSuggestionId } from './suggestionIds.js';
 
-export const MAX_BRIDGES = 5;
+const MAX_BRIDGES = 5;
 
 const MIN_CLUSTER_SIZE = 2;
 const MIN_SAMPLE_SIZE = 256;

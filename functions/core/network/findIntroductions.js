@@ -5,7 +5,7 @@ import { compareByStrength } from './compareByStrength.js';
 import { getElapsedDays } from './getElapsedDays.js';
 import { getIntroductionSuggestionId } from './suggestionIds.js';
 
-export const MAX_INTRODUCTIONS = 5;
+const MAX_INTRODUCTIONS = 5;
 
 const ACTIVE_WITHIN_DAYS = 180;
 /** Contacts kept per sector and first event, and per sector and company. */

@@ -1,7 +1,7 @@
 import { getElapsedDays } from './getElapsedDays.js';
 
-export const QUIET_AFTER_DAYS = 90;
-export const QUIET_MIN_INTERACTIONS = 2;
+const QUIET_AFTER_DAYS = 90;
+const QUIET_MIN_INTERACTIONS = 2;
 
 /**
  * A contact is quiet when it has at least 2 interactions and the last is more than 90 days old.

@@ -1,3 +1,5 @@
+import compact from 'lodash/compact.js';
+
 const MAX_LINE_BYTES = 75;
 
 function escapeUri(uri) {
@@ -39,8 +41,9 @@ function formatStructuredName(fullName) {
 }
 
 function listCardLines(contact) {
-  const { fullName, title, company, emails = [], phones = [], links = [], notes } = contact;
-  const urls = [contact.website, ...links];
+  const { title, company, notes } = contact;
+  const fullName = contact.fullName ?? '';
+  const urls = compact([contact.website].concat(contact.links));
   return [
     'BEGIN:VCARD',
     'VERSION:3.0',
@@ -48,16 +51,16 @@ function listCardLines(contact) {
     `FN:${escapeText(fullName)}`,
     company && `ORG:${escapeText(company)}`,
     title && `TITLE:${escapeText(title)}`,
-    ...emails.map((email) => email && `EMAIL;TYPE=INTERNET:${escapeText(email)}`),
-    ...phones.map((phone) => phone && `TEL;TYPE=VOICE:${escapeText(phone)}`),
-    ...urls.map((url) => url && `URL:${escapeUri(url)}`),
+    ...compact(contact.emails).map((email) => `EMAIL;TYPE=INTERNET:${escapeText(email)}`),
+    ...compact(contact.phones).map((phone) => `TEL;TYPE=VOICE:${escapeText(phone)}`),
+    ...urls.map((url) => `URL:${escapeUri(url)}`),
     notes && `NOTE:${escapeText(notes)}`,
     'END:VCARD',
   ].filter(Boolean);
 }
 
 /**
- * Formats contacts as vCard 3.0. Only `fullName` is required; `links` are further URLs after
+ * Formats contacts as vCard 3.0. Any field may be missing; `links` are further URLs after
  * `website`. `notes` are private, so omit them from a card that goes to someone else.
  */
 export function formatContactsVcard(contacts) {

@@ -1,4 +1,4 @@
-export const MAX_FILE_MEGABYTES = 50;
+const MAX_FILE_MEGABYTES = 50;
 export const MAX_IMPORT_CONTACTS = 10_000;
 
 /**

@@ -1,6 +1,7 @@
 import { foldText } from '@metwell/core/text/foldText';
 
 import {
+  BUYER_PREFIX,
   EMAIL_HEADER,
   FAX_LABEL,
   INDIRECT_HEADER,
@@ -50,6 +51,11 @@ function findCompoundHeader(header) {
   return findListedHeader(splitWords(header.split(/[/(（[|\n]| or /)[0]), 3);
 }
 
+function findBuyerHeader(text) {
+  const match = classifyHeader(text.replace(BUYER_PREFIX, ''));
+  return match && { field: match.field, rank: match.rank + 4 };
+}
+
 /**
  * Returns `{ field, rank }` for a column header, or undefined if it names no field.
  * Among columns that name the same field, the lowest `rank` is the best match.
@@ -59,6 +65,7 @@ export function classifyHeader(header) {
   const words = splitWords(header);
   const text = words.join(' ');
   if (METADATA_HEADER.test(text)) return { field: 'ignored', rank: 0 };
+  if (BUYER_PREFIX.test(text)) return findBuyerHeader(text);
   const unqualifiedWords = words.filter((word) => !qualifierWords.has(word));
   return (
     findListedHeader(words, 0) ??

@@ -9,10 +9,7 @@ export function normalizeLineEndings(text) {
 /** Trims `text`, removes control characters and composes accents. Line breaks are kept. */
 export function cleanText(text) {
   if (text === '') return text;
-  const cleanedText = normalizeLineEndings(text)
-    .replace(CONTROL_CHARACTERS, '')
-    .replace(/\u00a0/g, ' ')
-    .trim();
+  const cleanedText = normalizeLineEndings(text).replace(CONTROL_CHARACTERS, '').trim();
   // NFC also replaces the variant kanji of some Japanese names, so it runs only when needed.
   return COMBINING_MARKS.test(cleanedText) ? cleanedText.normalize('NFC') : cleanedText;
 }
@@ -20,7 +17,7 @@ export function cleanText(text) {
 /** Like `cleanText`, for a single-line field. */
 export function cleanLine(text) {
   return cleanText(text)
-    .split(/[\n\t\v]/)
+    .split(/[\n\t\v\u00a0]/)
     .map((line) => line.trim())
     .filter(Boolean)
     .join(' ');

@@ -3,7 +3,7 @@ import { normalizePhoneNumber } from '@metwell/core/phoneNumbers';
 import { foldText } from '@metwell/core/text/foldText';
 import { isValidPhoneNumber } from 'libphonenumber-js';
 
-const EMAIL_SEPARATORS = /[\s,;:<>()[\]"|/]+/;
+const EMAIL_SEPARATORS = /[\s,;:<>()[\]"|]+/;
 const PHONE_SEPARATORS = /:::|[\n,;|/]| or /;
 const PHONE_CHARACTERS = /^'?\+?[\d\s()./-]+$/;
 const SCIENTIFIC_NOTATION = /^(\d)(?:[.,](\d+))?e\+?(\d+)$/i;
@@ -20,6 +20,7 @@ export function extractEmails(text) {
     .normalize('NFKC')
     .toLowerCase()
     .split(EMAIL_SEPARATORS)
+    .flatMap((token) => (/@.*\//.test(token) ? token.split('/') : token))
     .map((token) => token.replace(/^'|['.]$|\?[^@]*$/g, ''))
     .filter(isValidEmail);
 }
@@ -46,6 +47,10 @@ function splitPhoneList(text) {
  */
 function normalizeStoredPhone(phone, defaultCountry) {
   const normalizedPhone = normalizePhoneNumber(phone, defaultCountry);
+  // Most countries dial 00 before a country code, but `defaultCountry` may not.
+  const plusPhone = normalizedPhone.replace(/^00/, '+');
+  if (plusPhone !== normalizedPhone && isValidPhoneNumber(plusPhone))
+    return normalizePhoneNumber(plusPhone);
   const isNational = phone.length === 11 && normalizedPhone !== phone;
   if (isNational || !/^[1-9]\d{10,14}$/.test(phone)) return normalizedPhone;
   return isValidPhoneNumber(`+${phone}`) ? `+${phone}` : normalizedPhone;
@@ -57,6 +62,13 @@ export function extractPhones(text, defaultCountry) {
     .map((part) => restorePhoneDigits(part.trim().replace(/^'|^tel: ?/i, '')))
     .filter((phone) => countDigits(phone) >= MIN_PHONE_DIGITS)
     .map((phone) => normalizeStoredPhone(phone, defaultCountry));
+}
+
+/** Puts `callingCode`, such as "+44" or "44", before `phone` if that makes a valid number. */
+export function addCallingCode(phone, callingCode = '') {
+  if (!/^\+?\d{1,3}$/.test(callingCode) || phone.includes('+')) return phone;
+  const internationalPhone = `+${Number(callingCode)} ${phone}`;
+  return isValidPhoneNumber(internationalPhone) ? internationalPhone : phone;
 }
 
 export function isEmailLike(text) {

@@ -1,4 +1,4 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
 import { detect } from 'chardet';
 
 import { ContactFileError } from './ContactFileError.js';
@@ -34,6 +34,12 @@ function getSample(bytes) {
   return bytes.subarray(start, start + SAMPLE_BYTE_COUNT);
 }
 
+/** vCard 2.1 names a legacy encoding in the CHARSET parameter of its properties. */
+function readDeclaredEncoding(sample) {
+  const [, charset = ''] = /;CHARSET="?(?!utf)([\w-]+)/i.exec(String.fromCharCode(...sample)) ?? [];
+  return normalizeEncoding(charset);
+}
+
 function createUnsupportedError() {
   return new ContactFileError('unsupportedFile', 'The file is not CSV or vCard text.');
 }
@@ -53,9 +59,12 @@ export function decodeContactFile(fileBytes, encoding) {
   if (UNSUPPORTED_SIGNATURE.test(signature)) throw createUnsupportedError();
 
   const bytes = /BEGIN:VCARD/i.test(signature) ? joinSplitCharacters(fileBytes) : fileBytes;
-  const detectedEncoding = detect(getSample(bytes));
-  const text = legacyHookDecode(bytes, encoding ?? detectedEncoding);
+  const sample = getSample(bytes);
+  const detectedEncoding = detect(sample);
+  const isLegacyEncoding = !/^(ASCII|UTF-)/.test(detectedEncoding);
+  const declaredEncoding = isLegacyEncoding ? readDeclaredEncoding(sample) : null;
+  const text = legacyHookDecode(bytes, encoding ?? declaredEncoding ?? detectedEncoding);
   if (UNSUPPORTED_TEXT.test(text.slice(0, 200))) throw createUnsupportedError();
   if (!text.trim()) throw new ContactFileError('emptyFile', 'The file is empty.');
-  return { text, isLegacyEncoding: !/^(ASCII|UTF-)/.test(detectedEncoding) };
+  return { text, isLegacyEncoding };
 }

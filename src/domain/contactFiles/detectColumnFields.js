@@ -1,5 +1,5 @@
 import { foldText } from '@metwell/core/text/foldText';
-import minBy from 'lodash/minBy.js';
+import sortBy from 'lodash/sortBy.js';
 
 import { classifyHeader } from './classifyHeader.js';
 import { isEmailLike, isPhoneLike, isUrlLike } from './contactValues.js';
@@ -51,11 +51,11 @@ function isMostly(values, predicate) {
 }
 
 /** Rejects a field that the values contradict, as with "Title" for Mr. or "Email opt-in". */
-function fitsValues(field, values) {
+function fitsValues({ field, rank }, values) {
   if (values.length === 0) return true;
   if (field === 'email') return values.some((value) => /@|\.[a-z]{2}/i.test(value));
   if (field === 'phone') return values.some((value) => /\p{Nd}{2}/u.test(value));
-  if (field === 'title')
+  if (field === 'title' && rank > 0)
     return !isMostly(values, (value) => HONORIFIC.test(value.split(' ').pop()));
   if (field === 'event') return !isMostly(values, parseDateCell);
   return true;
@@ -64,7 +64,7 @@ function fitsValues(field, values) {
 function createColumn(header, index, rows) {
   const values = sampleValues(rows, index);
   const match = classifyHeader(header);
-  const field = match && fitsValues(match.field, values) ? match.field : 'unmapped';
+  const field = match && fitsValues(match, values) ? match.field : 'unmapped';
   return { header, index, values, field, rank: match?.rank };
 }
 
@@ -72,8 +72,7 @@ function createColumn(header, index, rows) {
 function unmapOutrankedColumns(columns) {
   for (const field of COLUMN_FIELDS) {
     const candidates = columns.filter((column) => column.field === field);
-    const filledCandidates = candidates.filter(({ values }) => values.length > 0);
-    const best = minBy(filledCandidates, 'rank') ?? candidates[0];
+    const [best] = sortBy(candidates, ({ values }) => values.length === 0, 'rank');
     for (const column of candidates) {
       const isKept = SINGLE_COLUMN_FIELDS.includes(field)
         ? column === best

@@ -76,7 +76,7 @@ export const SECONDARY_HEADERS = {
 export const QUALIFIER_WORDS = `contact, attendee, participant, visitor, delegate, guest, speaker,
   lead, customer, client, member, candidate, registrant, person, badge, your, primary, current,
   employee, student, staff, recipient, recruiter, prospect, value, of, the, de, del, du, do,
-  contacto, contato, kontakt`;
+  contacto, contato, kontakt, ticket, holder, user, author, what, which, is, s, you, work, for`;
 
 // The patterns below are tested on the folded header, with single spaces between its words.
 
@@ -89,11 +89,16 @@ export const PHONE_HEADER =
 /** Names a phone column only if its values are phone numbers. */
 export const NUMBER_HEADER = /^(contacts?|contacto|contato|kontakt|numbers?|numero|nummer)\b/;
 
+export const CALLING_CODE_HEADER = /(country|calling|dial(l?ing)?|isd).?code/i;
+
 export const FAX_LABEL = /fax|传真|傳真|ファッ?クス|팩스|फैक्स|فاكس|פקס|факс/i;
 
 /** Another person's details, or data about an address or number rather than the value itself. */
 export const INDIRECT_HEADER =
-  /assist|asistente|secreta|manager|owner|spouse|\bby\b|^(?!.*\b(with|incl)).*\b(date|time|ext|extension|code|count)$|秘書|助理|비서/;
+  /assist|asistente|secreta|manager|owner|spouse|emergency|\border\b|\bby\b|^(?!.*\b(with|incl)).*\b(date|time|ext|extension|code|count)$|秘書|助理|비서/;
+
+/** Ticket shops list who paid beside who attends. Those columns count only if there are no others. */
+export const BUYER_PREFIX = /^(buyer|purchaser|billing) /;
 
 /** Columns that only describe another column or the exporter's own state. */
 export const METADATA_HEADER =

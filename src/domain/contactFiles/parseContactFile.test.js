@@ -53,6 +53,29 @@ describe('file forms', () => {
     expect((await parse(bytes, { encoding: 'windows-1255' })).contacts[0].fullName).toBe('דוד');
   });
 
+  test('uses the encoding that a vCard declares', async () => {
+    const bytes = Buffer.from(
+      'BEGIN:VCARD\nFN;CHARSET=windows-1255:\xe3\xe5\xe3\nEND:VCARD',
+      'latin1',
+    );
+    expect((await parse(bytes)).contacts[0].fullName).toBe('דוד');
+  });
+
+  test.each([
+    ['utf8', false],
+    ['latin1', true],
+  ])('a %s file has isLegacyEncoding %s', async (encoding, expected) => {
+    expect((await parse(Buffer.from(CSV, encoding))).isLegacyEncoding).toBe(expected);
+  });
+
+  test('reads every multi-line row of a long file, in order', async () => {
+    const notes = Array.from({ length: 450 }, (_, index) => `Row\n${index}`);
+    const { contacts } = await parse(
+      `Name,Notes\n${notes.map((note) => `Ann,"${note}"`).join('\n')}`,
+    );
+    expect(contacts.map((contact) => contact.notes)).toEqual(notes);
+  });
+
   test('restores a character that a vCard fold splits', async () => {
     const bytes = Buffer.from('BEGIN:VCARD\r\nFN:Zo\xc3\r\n \xab\r\nEND:VCARD', 'latin1');
     expect((await parse(bytes)).contacts[0].fullName).toBe('Zoë');
@@ -91,9 +114,24 @@ describe('headers', () => {
 
   test.each([
     'Name of the Participant,Name of Company,Email ID,Phone (with country code)',
+    "What is your name?,Company's name,Your email,Mobile No.",
+    'Ticket Full Name,Ticket Company Name,Ticket Email,Ticket Phone Number',
+    'Buyer Name,Buyer Company,Buyer Email,Buyer Phone',
     'Employee Name,Organisation (optional),Address,Contact',
   ])('maps the hand-made header %s', async (header) => {
     expect(await parseRow(header, ROW)).toMatchObject(ZOE);
+  });
+
+  test('keeps a Job Title that looks like an honorific', async () => {
+    expect((await parseRow('Name,Job Title', 'Ann Lee,Prof')).title).toBe('Prof');
+  });
+
+  test("keeps the buyer of a ticket out of the attendee's details", async () => {
+    const contact = await parseRow(
+      'Buyer Name,Buyer Email,Attendee Name,Email',
+      'Bo Ek,bo@b.example,Ann Lee,ann@a.example',
+    );
+    expect(contact).toMatchObject({ fullName: 'Ann Lee', emails: ['ann@a.example'] });
   });
 
   test('orders numbered columns by their number', async () => {
@@ -144,6 +182,29 @@ describe('values', () => {
     ['N/A', []],
   ])('reads the phone cell %s', async (cell, expected) => {
     expect((await parseRow('Name,Phone', `Ann,${cell}`)).phones).toEqual(expected);
+  });
+
+  test.each(['+44', '44'])('reads a number in the country of its calling code %s', async (code) => {
+    const { phones } = await parseRow('Name,Country Code,Phone', `Ann,${code},20 7946 0458`);
+    expect(phones).toEqual(['+442079460458']);
+  });
+
+  test('reads the 00 prefix in a country that dials another', async () => {
+    const { phones } = await parseRow('Name,Phone', 'Ann,0044 20 7946 0458', {
+      defaultCountry: 'US',
+    });
+    expect(phones).toEqual(['+442079460458']);
+  });
+
+  test('reads the first of the companies in a Google cell', async () => {
+    expect((await parseRow('Name,Organization Name', 'Ann,Acme ::: Orbis')).company).toBe('Acme');
+  });
+
+  test.each([
+    ['a/b@a.example', ['a/b@a.example']],
+    ['a@a.example/b@b.example', ['a@a.example', 'b@b.example']],
+  ])('reads the slash in %s', async (cell, expected) => {
+    expect((await parseRow('Name,Email', `Ann,${cell}`)).emails).toEqual(expected);
   });
 
   test('reports a number whose digits a spreadsheet rounded away', async () => {

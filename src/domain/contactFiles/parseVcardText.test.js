@@ -14,12 +14,20 @@ test.each([
   ['N when FN is empty', ['N:Berg;Anna;Maria;Dr.;', 'FN:'], 'Anna Maria Berg'],
   ['a Japanese N', ['N:山田;太郎;;;'], '山田太郎'],
   ['a folded line', ['FN:Anna', '  Berg'], 'Anna Berg'],
+  ['indented properties', ['  VERSION:3.0', '  FN:Anna Berg'], 'Anna Berg'],
   ['a lower-case property', ['fn:Anna Berg'], 'Anna Berg'],
   ['a soft break inside a character', ['FN;ENCODING=QUOTED-PRINTABLE:Zo=C3=', '=AB'], 'Zoë'],
   ['a soft break before spaces', ['FN;QUOTED-PRINTABLE:Zo=C3=  ', '=AB'], 'Zoë'],
   ['Shift_JIS', ['FN;CHARSET=SHIFT_JIS;ENCODING=QUOTED-PRINTABLE:=8ER=93c'], '山田'],
 ])('reads the name from %s', (_, lines, expected) => {
   expect(parseCard(...lines).fullName).toBe(expected);
+});
+
+test.each([
+  ['an unescaped line break', ['NOTE:Hall 4', 'Stand 12'], 'Hall 4\nStand 12'],
+  ['a fold before END:VCARD', ['NOTE:Ends in ', ' END:VCARD'], 'Ends in END:VCARD'],
+])('reads a note with %s', (_, lines, expected) => {
+  expect(parseCard(...lines).notes).toBe(expected);
 });
 
 test('separates the company from its department', () => {

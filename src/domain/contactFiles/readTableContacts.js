@@ -2,9 +2,10 @@ import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 
 import { mapInSlices } from '../scheduling/mapInSlices.js';
+import { addCallingCode } from './contactValues.js';
 import { createFileContact } from './createFileContact.js';
 import { COLUMN_FIELDS } from './detectColumnFields.js';
-import { FAX_LABEL } from './headerNames.js';
+import { CALLING_CODE_HEADER, FAX_LABEL } from './headerNames.js';
 import { joinNameParts } from './joinNameParts.js';
 import { detectDateOrder, parseDateCell } from './parseDateCell.js';
 
@@ -47,6 +48,10 @@ function listCells(cells, columns) {
   return columns.map(({ index }) => cells[index]).filter(Boolean);
 }
 
+function listValues(cells, columns) {
+  return listCells(cells, columns).flatMap((cell) => cell.split(VALUE_SEPARATOR));
+}
+
 /** A display name such as "Berg, Anna" or an e-mail address gives way to the name's parts. */
 function getFullName(cells, columns) {
   const [displayName, givenName, middleName, familyName] = [
@@ -72,7 +77,11 @@ function listUnmappedValues(cells, columns) {
     }));
 }
 
-function readRowContact(cells, columns, { defaultCountry, isDayFirst, columnCount }) {
+function readRowContact(
+  cells,
+  columns,
+  { defaultCountry, isDayFirst, columnCount, callingCodeIndex },
+) {
   const faxColumns = columns.phone.filter(({ labelIndex }) =>
     FAX_LABEL.test(cells[labelIndex] ?? ''),
   );
@@ -81,11 +90,13 @@ function readRowContact(cells, columns, { defaultCountry, isDayFirst, columnCoun
   const metOn = parseDateCell(dateCell, isDayFirst);
   const texts = {
     fullName: getFullName(cells, columns),
-    titles: listCells(cells, columns.title),
-    companies: listCells(cells, columns.company),
+    titles: listValues(cells, columns.title),
+    companies: listValues(cells, columns.company),
     emails: listCells(cells, columns.email),
-    phones: listCells(cells, phoneColumns),
-    websites: listCells(cells, columns.website).flatMap((cell) => cell.split(VALUE_SEPARATOR)),
+    phones: listCells(cells, phoneColumns).map((phone) =>
+      addCallingCode(phone, cells[callingCodeIndex]),
+    ),
+    websites: listValues(cells, columns.website),
     notes: listCells(cells, columns.notes),
     unmappedValues: [
       ...listCells(cells, faxColumns).map((value) => ({ kind: 'fax', value })),
@@ -131,7 +142,12 @@ export async function readTableContacts(
   const dateCells = rows.flatMap(({ cells }) => listCells(cells, columns.metOn));
   const detectedOrder = detectDateOrder(dateCells, defaultCountry);
   const dateOrder = { ...detectedOrder, isDayFirst: isDayFirst ?? detectedOrder.isDayFirst };
-  const options = { defaultCountry, isDayFirst: dateOrder.isDayFirst, columnCount: headers.length };
+  const options = {
+    defaultCountry,
+    isDayFirst: dateOrder.isDayFirst,
+    columnCount: headers.length,
+    callingCodeIndex: headers.findIndex((header) => CALLING_CODE_HEADER.test(header)),
+  };
 
   const contacts = [];
   const skippedRows = [];

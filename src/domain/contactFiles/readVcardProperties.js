@@ -7,6 +7,8 @@ const CARD_BOUNDARY = /^\s*(BEGIN|END) ?: ?VCARD\s*$/i;
 const QUOTED_PRINTABLE_LINE = /^[^:]*QUOTED-PRINTABLE/i;
 const BINARY_LINE = /^(?:[\w-]+\.)?(?:PHOTO|LOGO|SOUND|KEY)[;:]/i;
 
+const isFoldedLine = (line) => line[0] === ' ' || line[0] === '\t';
+
 /** Yields the lines of each card in `text`. An AGENT card nested in another is dropped. */
 export function* splitCards(text) {
   let outerCard = null;
@@ -18,19 +20,24 @@ export function* splitCards(text) {
     .split('\n');
 
   for (const line of lines) {
-    const boundary = CARD_BOUNDARY.exec(line)?.[1].toUpperCase();
     const card = openCards.at(-1);
+    // A card's first line cannot continue another, so its leading whitespace is indentation.
+    if (card?.length === 0) indentation = /^[ \t]*/.exec(line)[0];
+    const content = line.startsWith(indentation)
+      ? line.slice(indentation.length)
+      : line.trimStart();
+    const boundary =
+      card && isFoldedLine(content) ? null : CARD_BOUNDARY.exec(line)?.[1].toUpperCase();
     if (boundary === 'END') {
       openCards.pop();
     } else if (boundary && /^AGENT[^:]*:\s*$/i.test(card?.at(-1) ?? '')) {
       openCards.push([]);
     } else if (boundary) {
-      indentation = /^[ \t]*/.exec(line)[0];
       if (outerCard) yield outerCard;
       outerCard = [];
       openCards.splice(0, openCards.length, outerCard);
-    } else {
-      card?.push(line.startsWith(indentation) ? line.slice(indentation.length) : line);
+    } else if (content || card?.length > 0) {
+      card?.push(content);
     }
   }
   if (outerCard) yield outerCard;
@@ -43,8 +50,11 @@ function unfoldLines(lines) {
     const parts = contentLines.at(-1);
     if (parts?.at(-1).trimEnd().endsWith('=') && QUOTED_PRINTABLE_LINE.test(parts[0])) {
       parts.push(parts.pop().trimEnd().slice(0, -1), line.replace(/^[ \t](?==)/, ''));
-    } else if (parts && (line[0] === ' ' || line[0] === '\t')) {
+    } else if (parts && isFoldedLine(line)) {
       parts.push(line.slice(1));
+    } else if (parts && /^NOTE\b/i.test(parts[0]) && !CONTENT_LINE.test(line)) {
+      // Some writers leave the line breaks of a note unescaped.
+      parts.push(`\n${line}`);
     } else if (line) {
       contentLines.push([line]);
     }

@@ -28,13 +28,25 @@ const contactArbitrary = fc.record({
   emails: fc.subarray(['ann+expo@a.example', "o'neil@b.example", '-x@c.example']),
   phones: fc.subarray(['+442079460458', '+14155550134 ext. 12', '555-0100']),
   website: fc.constantFrom('', 'a.example', 'https://a.example/x;y,z?q=1'),
-  notes: createTextArbitrary([...FRAGMENTS, '\n', '\t'], 60),
+  notes: createTextArbitrary([...FRAGMENTS, '\n', '\t', '\u00a0'], 60),
 });
 
-test.each([
+const FORMATS = [
   ['CSV', formatContactsCsv],
   ['vCard', formatContactsVcard],
-])('exported %s is read back unchanged', async (_, formatContacts) => {
+];
+
+test.each(FORMATS)(
+  '%s export treats null and missing fields as empty',
+  async (_, formatContacts) => {
+    const text = formatContacts([{ fullName: 'Ann', title: null, emails: null, phones: [null] }]);
+    expect((await parseContactFile(Buffer.from(text))).contacts).toMatchObject([
+      { fullName: 'Ann', title: '', company: '', emails: [], phones: [] },
+    ]);
+  },
+);
+
+test.each(FORMATS)('exported %s is read back unchanged', async (_, formatContacts) => {
   await fc.assert(
     fc.asyncProperty(
       fc.array(contactArbitrary, { minLength: 1, maxLength: 4 }),

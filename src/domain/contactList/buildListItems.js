@@ -1,5 +1,4 @@
 import { appendToList } from '@metwell/core/network/appendToList';
-import { listEventIds } from '@metwell/core/network/buildNetwork';
 import { compareText } from '@metwell/core/text/compareText';
 import { foldText } from '@metwell/core/text/foldText';
 import memoize from 'lodash/memoize.js';
@@ -10,45 +9,47 @@ export const GROUPINGS = ['event', 'group', 'name'];
 const LETTER = /^\p{L}/u;
 
 /** Cached per contact object, which an edit replaces. */
-const getNameRow = memoize(({ id, fullName }) => ({ id, nameKey: foldText(fullName) }));
-getNameRow.cache = new WeakMap();
+const getRow = memoize(({ id, fullName, metAt }) => ({
+  id,
+  nameKey: foldText(fullName),
+  at: metAt ?? '',
+}));
+getRow.cache = new WeakMap();
 
 const compareByName = (first, second) => compareText(first.nameKey, second.nameKey);
 const compareNewestFirst = (first, second) =>
-  compareText(second.at, first.at) || compareText(first.nameKey, second.nameKey);
+  first.at === second.at
+    ? compareText(first.nameKey, second.nameKey)
+    : compareText(second.at, first.at);
 
-function createSection(kind, id, rows) {
+function createSection(kind, id, rows, latestAt = '') {
   const contactIds = rows.map((row) => row.id);
-  return { key: `${kind}/${id}`, kind, id, contactIds, latestAt: rows[0]?.at ?? '' };
-}
-
-function getLatestTimeAtEvent(contact, interactions, eventId) {
-  let latestTime = (contact.eventId === eventId && contact.metAt) || '';
-  for (const interaction of interactions) {
-    if (interaction.eventId === eventId && interaction.at > latestTime) latestTime = interaction.at;
-  }
-  return latestTime;
+  return { key: `${kind}/${id}`, kind, id, contactIds, latestAt };
 }
 
 function groupByEvent(contacts, { interactionsByContact, eventsById }) {
   const rowsByEventId = new Map();
   const importedRows = [];
   for (const contact of contacts) {
-    const { id, nameKey } = getNameRow(contact);
-    const interactions = interactionsByContact[id] ?? [];
-    const eventIds = listEventIds(contact, interactions).filter((eventId) => eventsById[eventId]);
-    for (const eventId of eventIds) {
-      const at = getLatestTimeAtEvent(contact, interactions, eventId);
-      appendToList(rowsByEventId, eventId, { id, nameKey, at });
-    }
-    if (eventIds.length > 0) continue;
-    if (contact.source === 'import') importedRows.push({ id, nameKey });
-    else appendToList(rowsByEventId, null, { id, nameKey, at: contact.metAt ?? '' });
+    const row = getRow(contact);
+    let hasEvent = Boolean(eventsById[contact.eventId]);
+    if (hasEvent) appendToList(rowsByEventId, contact.eventId, row);
+    interactionsByContact.get(row.id)?.forEach(({ eventId, at }) => {
+      const isListed =
+        eventId === contact.eventId || rowsByEventId.get(eventId)?.at(-1).id === row.id;
+      if (isListed || !eventsById[eventId]) return;
+      appendToList(rowsByEventId, eventId, { ...row, at });
+      hasEvent = true;
+    });
+    if (hasEvent) continue;
+    if (contact.source === 'import') importedRows.push(row);
+    else appendToList(rowsByEventId, null, row);
   }
 
-  const sections = Array.from(rowsByEventId, ([eventId, rows]) =>
-    createSection(eventId ? 'event' : 'noEvent', eventId, rows.sort(compareNewestFirst)),
-  );
+  const sections = Array.from(rowsByEventId, ([eventId, rows]) => {
+    rows.sort(compareNewestFirst);
+    return createSection(eventId ? 'event' : 'noEvent', eventId, rows, rows[0].at);
+  });
   return [
     ...sections.sort((first, second) => compareText(second.latestAt, first.latestAt)),
     createSection('imported', null, importedRows.sort(compareByName)),
@@ -59,7 +60,7 @@ function groupByGroup(contacts, { groupsById }) {
   const rowsByGroupId = new Map();
   for (const contact of contacts) {
     const groupId = groupsById[contact.groupId] ? contact.groupId : null;
-    appendToList(rowsByGroupId, groupId, getNameRow(contact));
+    appendToList(rowsByGroupId, groupId, getRow(contact));
   }
   const sections = Array.from(rowsByGroupId, ([groupId, rows]) =>
     createSection(groupId ? 'group' : 'noGroup', groupId, rows.sort(compareByName)),
@@ -69,7 +70,7 @@ function groupByGroup(contacts, { groupsById }) {
 
 function groupByInitial(contacts) {
   const rowsByInitial = new Map();
-  for (const row of contacts.map(getNameRow).sort(compareByName)) {
+  for (const row of contacts.map(getRow).sort(compareByName)) {
     appendToList(rowsByInitial, LETTER.exec(row.nameKey)?.[0].toUpperCase() ?? '#', row);
   }
   return Array.from(rowsByInitial, ([initial, rows]) => createSection('initial', initial, rows));
@@ -81,7 +82,7 @@ const GROUP_FUNCTIONS = { event: groupByEvent, group: groupByGroup, name: groupB
  * Returns the sections of the list in order, each `{ key, kind, id, contactIds, latestAt }`.
  * By event, a contact is listed under every event where they were met.
  *
- * @param {{ grouping: string, interactionsByContact: object, eventsById: object, groupsById: object }} context
+ * @param {{ grouping: string, interactionsByContact: Map, eventsById: object, groupsById: object }} context
  */
 export function buildListSections(contacts, context) {
   return GROUP_FUNCTIONS[context.grouping](contacts, context);

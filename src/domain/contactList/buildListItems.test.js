@@ -1,3 +1,5 @@
+import { groupByContact } from '@metwell/core/network/groupByContact';
+
 import { buildListItems, buildListSections } from './buildListItems.js';
 
 const CONTACTS = [
@@ -7,10 +9,10 @@ const CONTACTS = [
   { id: 'ann', fullName: 'Ann', source: 'import', metAt: null },
 ];
 
-function listEntries(grouping, interactionsByContact = {}, visibleIds = null) {
+function listEntries(grouping, interactions = [], visibleIds = null) {
   const context = {
     grouping,
-    interactionsByContact,
+    interactionsByContact: groupByContact(interactions),
     eventsById: { spring: {}, autumn: {} },
     groupsById: { press: { name: 'Press' } },
   };
@@ -25,13 +27,13 @@ test('by event, the newest section comes first and imports come last', () => {
 
 test('a contact met again is listed under both events', () => {
   const meeting = { contactId: 'zoe', eventId: 'autumn', at: '2026-10-02' };
-  expect(listEntries('event', { zoe: [meeting] })).toBe(
+  expect(listEntries('event', [meeting])).toBe(
     '[autumn] zoe oskar [noEvent] olga [spring] zoe [imported] ann',
   );
 });
 
 test('a filter removes rows and the sections that it empties', () => {
-  expect(listEntries('name', {}, new Set(['olga', 'zoe']))).toBe('[O] olga [Z] zoe');
+  expect(listEntries('name', [], new Set(['olga', 'zoe']))).toBe('[O] olga [Z] zoe');
 });
 
 test('by group, a deleted group counts as none', () => {

@@ -13,11 +13,11 @@ const PREDICATE_CREATORS = {
     const startTime = subDays(currentTime, RECENT_DAYS).toISOString();
     const isRecentMeeting = ({ kind, at }) => kind === 'meeting' && at >= startTime;
     return ({ id, metAt }) =>
-      metAt >= startTime || interactionsByContact[id]?.some(isRecentMeeting);
+      metAt >= startTime || interactionsByContact.get(id)?.some(isRecentMeeting);
   },
   quiet({ interactionsByContact, currentTime }) {
     return (contact) => {
-      const interactionCount = interactionsByContact[contact.id]?.length ?? 0;
+      const interactionCount = interactionsByContact.get(contact.id)?.length ?? 0;
       return isQuietContact(contact, { interactionCount, currentTime });
     };
   },
@@ -32,8 +32,8 @@ const PREDICATE_CREATORS = {
       isAwaitingFollowUp({
         source: contact.source,
         metAt: contact.metAt,
-        eventIds: listEventIds(contact, interactionsByContact[contact.id] ?? []),
-        isFollowedUp: followUpsByContact[contact.id]?.some(isSentFollowUp),
+        eventIds: listEventIds(contact, interactionsByContact.get(contact.id) ?? []),
+        isFollowedUp: followUpsByContact.get(contact.id)?.some(isSentFollowUp),
       });
   },
   notInCrm({ exportedContactIds }) {

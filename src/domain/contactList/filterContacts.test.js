@@ -1,4 +1,4 @@
-import groupBy from 'lodash/groupBy.js';
+import { groupByContact } from '@metwell/core/network/groupByContact';
 
 import { filterContacts } from './filterContacts.js';
 
@@ -16,8 +16,8 @@ const interactions = [
 ];
 const context = {
   currentTime,
-  interactionsByContact: groupBy(interactions, 'contactId'),
-  followUpsByContact: { old: [{ status: 'sent' }] },
+  interactionsByContact: groupByContact(interactions),
+  followUpsByContact: groupByContact([{ contactId: 'old', status: 'sent' }]),
   exportedContactIds: new Set(['new', 'old']),
 };
 

@@ -1,7 +1,7 @@
 import { isQuietContact } from '@metwell/core/network/isQuietContact';
 
 /** A reminder is due from its time until the next interaction. */
-export function isReminderDue({ remindAt, lastInteractionAt }, currentTime) {
+function isReminderDue({ remindAt, lastInteractionAt }, currentTime) {
   return Boolean(remindAt) && new Date(remindAt) <= currentTime && !(lastInteractionAt > remindAt);
 }
 

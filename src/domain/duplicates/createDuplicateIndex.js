@@ -18,7 +18,10 @@ function getSpellings(text) {
 /** The keys ignore spacing ("Mary Ann", "Maryann") and word order ("Okafor, Amara"). */
 function getNameKeys(fullName) {
   const keys = getSpellings(fullName).flatMap((spelling) => {
-    const words = (foldText(spelling).match(WORD) ?? []).filter((word) => !NAME_AFFIXES.has(word));
+    const allWords = foldText(spelling).match(WORD) ?? [];
+    const nameWords = allWords.filter((word) => !NAME_AFFIXES.has(word));
+    // "Mr Lee" is not "Mrs Lee", and Mba is also a family name.
+    const words = nameWords.length > 1 ? nameWords : allWords;
     return [words.join(''), [...words].sort().join('')];
   });
   return uniq(keys).filter(Boolean);
@@ -49,10 +52,9 @@ export function createDuplicateIndex(contacts = []) {
 
   function addContact(contact) {
     const position = indexedContacts.push(contact) - 1;
-    getEmailKeys(contact).forEach((key) => appendToList(positionsByKey, key, position));
-    getCompanyKeys(contact.company).forEach((key) =>
-      appendToList(pendingPositionsByCompany, key, position),
-    );
+    for (const key of getEmailKeys(contact)) appendToList(positionsByKey, key, position);
+    for (const key of getCompanyKeys(contact.company))
+      appendToList(pendingPositionsByCompany, key, position);
   }
 
   function indexCompanyNames(companyKey) {
@@ -76,6 +78,13 @@ export function createDuplicateIndex(contacts = []) {
       .filter((contact) => !candidate.id || contact.id !== candidate.id);
   }
 
+  function isIndexOf(list) {
+    return (
+      list.length === indexedContacts.length &&
+      list.every((contact, position) => contact === indexedContacts[position])
+    );
+  }
+
   contacts.forEach(addContact);
-  return { addContact, findMatches, getContactCount: () => indexedContacts.length };
+  return { addContact, findMatches, isIndexOf };
 }

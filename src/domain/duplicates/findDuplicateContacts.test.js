@@ -60,6 +60,10 @@ test.each([
     ['', 'Orbis'],
   ],
   [
+    ['Mr Lee', 'Orbis'],
+    ['Mrs Lee', 'Orbis'],
+  ],
+  [
     ['Sue Li', 'Orbis'],
     ['Su Li', 'Orbis'],
   ],
@@ -85,4 +89,12 @@ test('an index finds a contact that was added later', () => {
   const index = createDuplicateIndex();
   index.addContact(contact);
   expect(index.findMatches({ ...contact })).toEqual([contact]);
+});
+
+test('a contact that replaced another in the same array is found', () => {
+  const candidate = createContact('Ann Lee', 'Orbis');
+  const contacts = [createContact('Bo Ek', 'Orbis')];
+  findDuplicateContacts(candidate, contacts);
+  contacts[0] = { ...candidate };
+  expect(findDuplicateContacts(candidate, contacts)).toEqual([candidate]);
 });

@@ -1,3 +1,6 @@
+import { CONTACT_LIMITS } from '@metwell/core/contactSchema';
+import times from 'lodash/times.js';
+
 import { buildContact } from '../../../tests/support/records.js';
 import { mergeContactFields } from './mergeContactFields.js';
 
@@ -44,4 +47,18 @@ test('merging the same values twice changes nothing more', () => {
   const merged = mergeContactFields(existing, incoming);
 
   expect(mergeContactFields({ ...existing, ...merged }, incoming)).toEqual(merged);
+});
+
+test('an address beyond the limit goes into the notes', () => {
+  const emails = times(CONTACT_LIMITS.emailCount, (index) => `ann${index}@a.example`);
+
+  const merged = mergeContactFields(buildContact({ emails }), { emails: ['ann@b.example'] });
+
+  expect(merged).toMatchObject({ emails, notes: 'ann@b.example' });
+});
+
+test('merged notes are cut at their limit', () => {
+  const notes = 'x'.repeat(CONTACT_LIMITS.notes);
+
+  expect(mergeContactFields(buildContact({ notes }), { notes: 'More' }).notes).toBe(notes);
 });

@@ -1,9 +1,9 @@
 import { isValidEmail } from '@metwell/core/fieldSchemas';
 import { hashEmail, hashPhoneNumber } from '@metwell/core/members/hashIdentifier';
 import { normalizePhoneNumber } from '@metwell/core/phoneNumbers';
-import chunk from 'lodash/chunk.js';
 
-export const ENTRIES_PER_TASK = 20;
+import { createTimeSlicer } from '../scheduling/createTimeSlicer.js';
+import { mapInSlices } from '../scheduling/mapInSlices.js';
 
 const E164_PATTERN = /^\+\d+$/;
 
@@ -23,16 +23,14 @@ export function hashIdentifiers({ emails = [], phones = [] }, defaultCountry) {
   return [...emailIdentifiers, ...phoneIdentifiers];
 }
 
-/** Returns a Map from hash to identifier. Yields between chunks, so that input stays responsive. */
+/** Returns a Map from hash to identifier. Works in time slices, so that input stays responsive. */
 export async function hashEntries(entries, defaultCountry) {
   const identifiersByHash = new Map();
-  for (const entryChunk of chunk(entries, ENTRIES_PER_TASK)) {
-    await new Promise((resolve) => setTimeout(resolve));
-    for (const entry of entryChunk) {
-      for (const { hash, value } of hashIdentifiers(entry, defaultCountry)) {
-        identifiersByHash.set(hash, { value, entryId: entry.id, entryName: entry.fullName });
-      }
+  function addEntry(entry) {
+    for (const { hash, value } of hashIdentifiers(entry, defaultCountry)) {
+      identifiersByHash.set(hash, { value, entryId: entry.id, entryName: entry.fullName });
     }
   }
+  await mapInSlices(entries, addEntry, createTimeSlicer());
   return identifiersByHash;
 }

@@ -1,3 +1,5 @@
+import without from 'lodash/without.js';
+
 import { parseCardLines } from '../cardParser/parseCardLines.js';
 import { isBusinessWord, isRoleWord } from '../cardParser/text/vocabularyMatches.js';
 import { splitWords } from '../cardParser/text/words.js';
@@ -43,6 +45,16 @@ function joinNameFields(fields) {
   return [...fields.slice(0, index), nameField, ...fields.slice(index + 2)];
 }
 
+/** Badges list a company more often than a title, so an unrecognized field beats the address's domain. */
+function preferListedCompany(contact, otherLines, text) {
+  if (text.includes(contact.company)) return { contact, otherLines };
+  const company = otherLines.find((line) => /^\p{L}\D*$/u.test(line));
+  if (company)
+    return { contact: { ...contact, company }, otherLines: without(otherLines, company) };
+  if (!contact.title || splitWords(contact.title).some(isRoleWord)) return { contact, otherLines };
+  return { contact: { ...contact, company: contact.title, title: '' }, otherLines };
+}
+
 /**
  * Reads badge text such as "1042|Ann|Lee|Acme|ann@acme.example". Organizers order the fields
  * differently, so they are classified like the lines of a card. Returns null without a person.
@@ -52,5 +64,5 @@ export function parseDelimitedBadge(text, options) {
   const { lowConfidenceFields, unusedLines, ...contact } = parseCardLines(lines, options);
   const hasPerson = contact.emails.length > 0 || (contact.fullName && lines.length > 1);
   if (!hasPerson && lowConfidenceFields.includes('fullName')) return null;
-  return { contact, lowConfidenceFields, otherLines: unusedLines };
+  return { lowConfidenceFields, ...preferListedCompany(contact, unusedLines, text) };
 }

@@ -7,9 +7,11 @@ import { readUriFields } from './readUriFields.js';
 
 // The largest QR code holds 7,089 characters.
 const MAX_PAYLOAD_LENGTH = 8000;
-const WEB_LINK = /^(?:URL(?:TO)?:)?((?:https?:\/\/|www\.)[^\s/]\S*)$/i;
+const WEB_LINK = /^https?:\/\/[^\s/]\S*$/i;
+const LINK_WITHOUT_SCHEME = /^(?:www\.[^\s/]|(?:[a-z\d-]+\.)+[a-z]{2,}\/)\S*$/i;
+// The last two are the SEPA and Swiss payment codes, which name a person.
 const OTHER_FORMAT =
-  /^(?:[a-z][\w+.-]*:\/\/|(?:wifi|geo|begin|javascript|data|mailto|tel|smsto):|\{)/i;
+  /^(?:[a-z][\w+.-]*:\/\/|(?:wifi|geo|begin|javascript|data|mailto|tel|smsto):|\{|BCD\s+00\d\s|SPC\s+0\d{3}\s)/i;
 
 function createContactPayload({ unmappedValues, ...contact }) {
   const hasValue = contact.fullName || contact.company || contact.emails[0] || contact.phones[0];
@@ -34,10 +36,11 @@ function readContactPayload(text, options) {
  * - `{ kind: 'opaque', text }`, such as a badge's id
  */
 export function parseQrPayload(text, { defaultCountry } = {}) {
-  const trimmedText = text.trim();
+  const trimmedText = (text ?? '').trim();
   if (trimmedText.length > MAX_PAYLOAD_LENGTH) return { kind: 'opaque', text };
-  const [, link] = WEB_LINK.exec(trimmedText) ?? [];
-  if (link) return { kind: 'url', url: /^www/i.test(link) ? `https://${link}` : link };
+  const link = trimmedText.replace(/^URL(TO)?:/i, '');
+  if (WEB_LINK.test(link)) return { kind: 'url', url: link };
+  if (LINK_WITHOUT_SCHEME.test(link)) return { kind: 'url', url: `https://${link}` };
   const payload = readContactPayload(trimmedText, { defaultCountry });
   return payload ? { kind: 'contact', ...payload } : { kind: 'opaque', text };
 }

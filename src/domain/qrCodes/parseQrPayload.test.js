@@ -18,6 +18,26 @@ test.each([
       website: 'https://ashgrove.example/team',
     },
   ],
+  [
+    'nested JSON with a list and a number',
+    '{"attendee":{"name":"Ann Lee","emails":["ann@a.example"],"phone":2079460321}}',
+    { fullName: 'Ann Lee', emails: ['ann@a.example'], phones: ['+442079460321'] },
+  ],
+  [
+    'keys separated by commas',
+    'Name: Ann Lee, Company: Orbis, Inc.',
+    { fullName: 'Ann Lee', company: 'Orbis, Inc.' },
+  ],
+  [
+    'a query string',
+    'name=Ann+Lee&email=ann%40a.example',
+    { fullName: 'Ann Lee', emails: ['ann@a.example'] },
+  ],
+  [
+    'a badge whose company differs from its domain',
+    '1042|Ann|Lee|Larkfen|ann@lfholding.example',
+    { company: 'Larkfen' },
+  ],
   ['a Japanese MECARD, family name first', 'MECARD:N:山田,太郎;;', { fullName: '山田太郎' }],
   [
     'a BIZCARD, without its fax number',
@@ -121,3 +141,17 @@ test('any text has one of the three kinds', () => {
     numRuns: 500,
   });
 });
+
+test('a link without a scheme opens by https', () => {
+  expect(parseQrPayload('cards.example/ann')).toEqual({
+    kind: 'url',
+    url: 'https://cards.example/ann',
+  });
+});
+
+test.each([null, 'BCD\n002\n1\nSCT\nBANKDEFFXXX\nAnn Lee\nDE00100000000000000000'])(
+  '%j names no contact',
+  (text) => {
+    expect(parseQrPayload(text).kind).toBe('opaque');
+  },
+);

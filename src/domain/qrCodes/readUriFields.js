@@ -1,6 +1,6 @@
 import { isValidEmail } from '@metwell/core/fieldSchemas';
 
-function decodePercentEscapes(text) {
+export function decodePercentEscapes(text) {
   try {
     return decodeURIComponent(text);
   } catch {

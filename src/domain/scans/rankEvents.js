@@ -34,7 +34,7 @@ function isNearby(event, { position, region }) {
 }
 
 /** True for an event within a day of its dates that the user planned, created or is near. */
-export function isLikelyEvent(event, context) {
+function isLikelyEvent(event, context) {
   return (
     getDayOffset(event, context.today) <= MAX_DEFAULT_DAY_OFFSET &&
     (isOwnEvent(event, context) || isNearby(event, context))

@@ -1,7 +1,7 @@
 import { foldText } from '@metwell/core/text/foldText';
 import compact from 'lodash/compact.js';
 
-import { tokenizeText } from './searchTokens.js';
+import { createUnspacedToken, tokenizeText } from './searchTokens.js';
 import { createVocabulary } from './vocabulary.js';
 
 const FIELD_WEIGHTS = {
@@ -15,6 +15,7 @@ const FIELD_WEIGHTS = {
   historyText: 1,
 };
 const TEXT_FIELDS = Object.keys(FIELD_WEIGHTS);
+const NAME_FIELDS = ['fullName', 'company'];
 const EMAIL_WEIGHT = 2;
 const PHONE_WEIGHT = 2;
 
@@ -35,6 +36,10 @@ export function createIndexBuilder(tokenize) {
     const contactIndex = contactIds.push(contact.id) - 1;
     const addText = (text, weight) => text && addTokens(tokenize(text), contactIndex, weight);
     TEXT_FIELDS.forEach((field) => addText(contact[field], FIELD_WEIGHTS[field]));
+    for (const field of NAME_FIELDS) {
+      if (contact[field]?.includes(' '))
+        addTokens([createUnspacedToken(contact[field])], contactIndex, FIELD_WEIGHTS[field]);
+    }
     contact.emails?.forEach((email) => addText(email, EMAIL_WEIGHT));
     const phoneDigits = compact(contact.phones).map((phone) => foldText(phone).replace(/\D/g, ''));
     addTokens(phoneDigits, contactIndex, PHONE_WEIGHT);

@@ -50,7 +50,7 @@ function rankContacts({ contactIds }, scoresByTerm) {
  * order of the index. Typos and matches inside a word count only when nothing else matches.
  */
 export function searchContacts(searchIndex, query) {
-  const boundedQuery = query.trim().slice(0, MAX_QUERY_LENGTH);
+  const boundedQuery = (query ?? '').trim().slice(0, MAX_QUERY_LENGTH);
   const terms = splitQuery(joinDigitGroups(boundedQuery));
   if (terms.length === 0) return boundedQuery ? [] : [...searchIndex.contactIds];
 

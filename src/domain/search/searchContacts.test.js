@@ -16,6 +16,7 @@ const CONTACTS = {
   jonas: { fullName: 'Jonas Müller', company: 'AT&T', phones: ['+971501234567'] },
   lukasz: { fullName: 'Łukasz Bjørnstad', company: 'Atlas Tech', historyText: 'battery pilot' },
   sean: { fullName: 'Seán O’Brien', title: 'Co-founder' },
+  blank: { fullName: null, emails: [null], phones: [null] },
   john: { fullName: 'John Smith' },
   taro: { fullName: '山田 太郎', company: '株式会社ミライAI' },
   minjun: { fullName: '김민준' },
@@ -32,6 +33,7 @@ test.each([
   ['event', 'energy week', 'amara'],
   ['history', 'battery', 'lukasz'],
   ['e-mail address', 'A.Okafor@nordwind.example', 'amara'],
+  ['pasted address', '<a.okafor@nordwind.example>,', 'amara'],
   ['e-mail domain', '@nordwind', 'amara'],
   ['national number', '020 7946 0458', 'amara'],
   ['international number', '0044 (0)20 7946-0458', 'amara'],
@@ -43,11 +45,13 @@ test.each([
   ['name without its apostrophe', 'obrien', 'sean'],
   ['word without its hyphen', 'cofounder', 'sean'],
   ['word with an ampersand', 'at&t', 'jonas'],
+  ['company without its space', 'atlastech', 'lukasz'],
   ['end of a word', 'wind', 'amara'],
   ['typo in a word that also starts another name', 'jon smith', 'john'],
   ['Japanese name without its space', '山田太郎', 'taro'],
   ['hiragana for katakana', 'みらい', 'taro'],
   ['Korean given name', '민준', 'minjun'],
+  ['unfinished Korean syllable', '김ㅁ', 'minjun'],
   ['Arabic name without hamza', 'احمد', 'ahmed'],
   ['Arabic compound name with a space', 'عبد الله', 'ahmed'],
   ['Arabic word without its article', 'واحه', 'ahmed'],
@@ -67,8 +71,8 @@ test.each(['amara smith', 'okxfxr', '020 7946 0459', '(*'])('finds nothing for %
   expect(search(query)).toEqual([]);
 });
 
-test('returns every contact for an empty query', () => {
-  expect(search(' ')).toEqual(Object.keys(CONTACTS));
+test.each([' ', null])('returns every contact for the empty query %j', (query) => {
+  expect(search(query)).toEqual(Object.keys(CONTACTS));
 });
 
 test('finds a word through any one typo', () => {

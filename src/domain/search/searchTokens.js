@@ -6,6 +6,8 @@ const CJK_RUN = /[\u3005-\u3007\u3041-\u30fa\u30fc\u3400-\u9fff\uac00-\ud7af]+/g
 const SEPARATORS =
   /[\s!"$%'()*,\-./:-@[-`{-~\u00a1-\u00bf\u2010-\u205e\u3001-\u3003\u3008-\u3011\u30fb\u05be\u060c\u061b\u061f\u0964]+/;
 const ARABIC_ARTICLE = /^ال(?=..)/;
+// A Korean keyboard shows a lone consonant while the next syllable is typed.
+const UNFINISHED_SYLLABLE = / [\u1100-\u1112]$/;
 const KATAKANA_OFFSET = 0x60;
 
 function normalizeText(text) {
@@ -43,10 +45,19 @@ export function tokenizeText(text) {
   return [...tokens];
 }
 
+/**
+ * Lets "vanderberg" find "Jan van der Berg". No term starts with the underscore, so the token matches
+ * only inside a word, which counts when nothing else does.
+ */
+export function createUnspacedToken(text) {
+  return `_${foldText(text).replaceAll(' ', '')}`;
+}
+
 /** Returns the terms of `query`. An e-mail address is one term. */
 export function splitQuery(query) {
   return normalizeText(query)
-    .split(/\s+/)
+    .replace(UNFINISHED_SYLLABLE, '')
+    .split(/[\s<>(),;:"]+/)
     .flatMap((word) => (/.@|@./.test(word) ? word : word.replace(/'/g, '').split(SEPARATORS)))
     .map((term) => term.replace(/^[&+#]+/, ''))
     .filter(Boolean);

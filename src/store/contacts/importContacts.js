@@ -19,7 +19,9 @@ import {
 import { saveChanges } from '../sync/syncThunks';
 import { createEntryChanges, resolveImportNames } from './createImportChanges';
 
-const ENTRIES_PER_SAVE = 200;
+// A larger save blocks the thread for longer; a smaller one reruns the selectors more often.
+const ENTRIES_PER_SAVE = 400;
+const DELETIONS_PER_SAVE = 1_000;
 
 /** Local records of the latest import: its `summary`, and the checksums of each saved chunk. */
 const IMPORT_LOG = 'importLog';
@@ -119,7 +121,7 @@ export const undoImport = () => async (dispatch, getState) => {
     .flatMap(({ checksums = [] }) => checksums)
     .filter(([id]) => selectContact(getState(), id));
   let removedCount = 0;
-  for (const contactChunk of chunk(createdContacts, ENTRIES_PER_SAVE)) {
+  for (const contactChunk of chunk(createdContacts, DELETIONS_PER_SAVE)) {
     const deletions = contactChunk
       .filter(
         ([id, checksum]) =>

@@ -1,7 +1,5 @@
 import { createOfflineStore } from '../../../dev/createOfflineStore';
-import { parseContactFile } from '../../domain/contactFiles/parseContactFile';
-import { createImportCandidate } from '../../domain/contactImport/createImportCandidate';
-import { findImportDuplicates, planImport } from '../../domain/contactImport/planImport';
+import { planImport } from '../../domain/contactImport/planImport';
 import { createRecord, updateRecord } from '../../sync/changes';
 import {
   selectContacts,
@@ -10,6 +8,7 @@ import {
   selectInteractions,
 } from '../recordSelectors';
 import { saveChanges } from '../sync/syncThunks';
+import { analyzeImport } from './analyzeImport';
 import { createHistoryChanges } from './contactChanges';
 import { importContacts, undoImport } from './importContacts';
 
@@ -23,19 +22,20 @@ beforeEach(async () => {
 const getContacts = () => selectContacts(store.getState());
 const save = (...changes) => store.dispatch(saveChanges(changes));
 
+function analyzeCsv(text, signal) {
+  return store.dispatch(analyzeImport({ bytes: new TextEncoder().encode(text) }, {}, signal));
+}
+
 async function importCsv(text, { resolution = 'merge', ...options } = {}) {
-  const { contacts } = await parseContactFile(new TextEncoder().encode(text), {
-    defaultCountry: 'DE',
-  });
-  const candidates = contacts.map((contact) => createImportCandidate(contact, String));
-  const entries = planImport(
-    await findImportDuplicates(candidates, getContacts()),
-    () => resolution,
-  );
+  const entries = planImport(await analyzeCsv(text), () => resolution);
   return store.dispatch(
     importContacts(entries, { eventId: null, onProgress: () => {}, ...options }),
   );
 }
+
+test('an aborted analysis rejects', async () => {
+  await expect(analyzeCsv('Name\nAnn Lee', AbortSignal.abort())).rejects.toThrow('aborted');
+});
 
 test('an undated row gets no date, meeting or draft', async () => {
   await importCsv('Name\nAnn Lee');

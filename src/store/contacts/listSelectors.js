@@ -130,7 +130,7 @@ export const selectSearchDocuments = createSelector(
   [selectContacts, selectInteractionsByContact, selectEventsById, selectGroupsById],
   (contacts, interactionsByContact, eventsById, groupsById) =>
     contacts.map((contact) => {
-      const interactions = interactionsByContact[contact.id] ?? [];
+      const interactions = interactionsByContact.get(contact.id) ?? [];
       const eventIds = listEventIds(contact, interactions);
       const { id, fullName, title, company, emails, phones, website, notes } = contact;
       return {

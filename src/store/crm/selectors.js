@@ -1,5 +1,5 @@
+import { groupByContact } from '@metwell/core/network/groupByContact';
 import { createSelector } from '@reduxjs/toolkit';
-import groupBy from 'lodash/groupBy';
 import orderBy from 'lodash/orderBy';
 
 import { selectRecords } from '../recordSelectors';
@@ -28,12 +28,10 @@ export const selectExportedContactIds = createSelector(
     new Set(crmExports.filter(({ exportedAt }) => exportedAt).map(({ contactId }) => contactId)),
 );
 
-const selectExportsByContact = createSelector([selectCrmExports], (crmExports) =>
-  groupBy(crmExports, 'contactId'),
-);
+const selectExportsByContact = createSelector([selectCrmExports], groupByContact);
 
 export const selectContactExports = (state, contactId) =>
-  selectExportsByContact(state)[contactId] ?? NO_EXPORTS;
+  selectExportsByContact(state).get(contactId) ?? NO_EXPORTS;
 
 /** The failed exports, except those to a CRM that the user has disconnected. */
 export const selectFailedExports = createSelector(

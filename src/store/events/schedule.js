@@ -25,7 +25,7 @@ export const selectNormalizedEvent = createSelector([selectEvent], normalizeEven
 });
 
 /** A Map from event id to the Set of contacts met there, for the first time or again. */
-export const selectMetContactIdsByEvent = createSelector(
+const selectMetContactIdsByEvent = createSelector(
   [selectContacts, selectInteractions],
   (contacts, interactions) => {
     const contactIdsByEvent = new Map();
@@ -76,7 +76,7 @@ export const selectPeopleMet = createSelector(
   (contactIds = [], contactsById, followUpsByContact, interactionsById, eventId) => {
     const people = [...contactIds].map((contactId) => {
       const contact = contactsById[contactId];
-      const isFollowedUp = (followUpsByContact[contactId] ?? []).some(
+      const isFollowedUp = (followUpsByContact.get(contactId) ?? []).some(
         ({ status, interactionId }) =>
           // Any mail follows up a first meeting; a later meeting needs its own.
           status === 'sent' &&
