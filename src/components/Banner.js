@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useErrorMessage } from '../hooks/useErrorMessage';
+import { useIsTextLarge } from '../hooks/useTextScale';
 import { selectIsOffline } from '../store/sync/syncSelectors';
 import { useTheme } from '../theme/ThemeProvider';
 import { RADIUS, SPACING, TONES, TOUCH_TARGET } from '../theme/tokens';
@@ -15,6 +16,7 @@ import { Touchable } from './Touchable';
 export function Banner({ message, icon = 'information-outline', tone = 'neutral', action, style }) {
   const { colors } = useTheme();
   const { color, tint } = TONES[tone];
+  const isTextLarge = useIsTextLarge();
   useAnnouncement(tone !== 'neutral' && message);
 
   return (
@@ -23,7 +25,11 @@ export function Banner({ message, icon = 'information-outline', tone = 'neutral'
       style={[styles.banner, { backgroundColor: colors[tint] }, style]}
     >
       <Icon name={icon} size={22} color={color} />
-      <Text variant="label" color={color} style={styles.message}>
+      <Text
+        variant="label"
+        color={color}
+        style={[styles.message, isTextLarge && styles.fullWidthMessage]}
+      >
         {message}
       </Text>
       {action && (
@@ -80,6 +86,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.field,
   },
   message: { flexGrow: 1, flexBasis: '55%', paddingVertical: SPACING.md },
+  fullWidthMessage: { flexBasis: '80%' },
   action: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -44,7 +44,7 @@ export function Button({
         variant={isLink ? 'label' : 'section'}
         weight={700}
         color={color}
-        align="center"
+        align={isLink && icon ? 'start' : 'center'}
         style={styles.label}
       >
         {label}

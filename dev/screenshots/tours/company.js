@@ -1,5 +1,6 @@
 import { createDemoRecords } from '../../demo/createDemoRecords.js';
 import { seedRecords } from '../../demo/seedRecords.js';
+import { SERVER_ERROR_RESPONSE } from '../captureRequestStates.js';
 
 const CONTACT_FIELDS = [
   { fullName: 'Amara Okafor' },
@@ -29,8 +30,7 @@ export const tours = [
     account: 'empty',
     seed: seedContacts,
     async run({ page, t, press, capture }) {
-      async function captureContact(fullName, text, imageName) {
-        await press(fullName);
+      async function captureCard(text, imageName) {
         await page
           .getByText(text)
           .evaluate((element) => element.scrollIntoView({ block: 'center' }));
@@ -39,10 +39,17 @@ export const tours = [
         if (await backButton.isVisible()) await backButton.click();
       }
 
-      await captureContact('Amara Okafor', 'Grid-scale battery storage', 'found');
-      await captureContact('Tomas Berg', t('company:status.unreachable'), 'unreachable');
+      await press('Amara Okafor');
+      await captureCard('Grid-scale battery storage', 'found');
+      await press('Tomas Berg');
+      await captureCard(t('company:status.unreachable'), 'unreachable');
+      await page.route(/lookUpCompan/, (route) => route.fulfill(SERVER_ERROR_RESPONSE));
+      await press('Tomas Berg');
+      await press(t('actions.retry'));
+      await captureCard(t('company:status.failed'), 'error');
       await page.context().setOffline(true);
-      await captureContact('Marta Ruiz', t('company:status.offline'), 'offline');
+      await press('Marta Ruiz');
+      await captureCard(t('company:status.offline'), 'offline');
     },
   },
 ];

@@ -1,4 +1,5 @@
 import { seedRecords } from '../../demo/seedRecords.js';
+import { SERVER_ERROR_RESPONSE } from '../captureRequestStates.js';
 
 const ATTENDEES_CSV = `Energy Week attendees
 
@@ -56,14 +57,7 @@ export const tours = [
     // An account without any record finishes its first download without a query.
     seed: ({ dependencies, user }) =>
       seedRecords(dependencies, user, { usage: [{ id: '2026-01-01', scanIds: [] }] }),
-    preparePage: (page) =>
-      page.route(QUERY_URL, (route) =>
-        route.fulfill({
-          status: 500,
-          headers: { 'access-control-allow-origin': '*' },
-          json: { error: { status: 'INTERNAL' } },
-        }),
-      ),
+    preparePage: (page) => page.route(QUERY_URL, (route) => route.fulfill(SERVER_ERROR_RESPONSE)),
     async run(controls) {
       const { page, t, press, waitForText, openPath, capture } = controls;
       await captureFirstDownload(controls);

@@ -32,13 +32,13 @@ function DeliveryErrorBanner({ followUpId, onMarkSent }) {
 
 /**
  * Edits, sends or skips one draft, then calls `onFinished({ message, action? })`, where `action`
- * undoes a skip. `notice` is shown above the buttons. Other props go to `Screen`.
+ * undoes a skip. `notice` tells of the previous draft. Other props go to `Screen`.
  */
 export function DraftEditor({ followUp, notice, onFinished, ...screenProps }) {
   const { t } = useTranslation('followUps');
   const dispatch = useDispatch();
   const { haptics } = useAdapters();
-  const hasFixedFooter = !useIsShortLayout();
+  const isShortLayout = useIsShortLayout();
   const { draft, saveError, editText, saveDraft } = useDraft(followUp);
   const rewriting = useDraftRewriting({ draft, saveDraft });
   const contacts = useRecipients(draft);
@@ -68,7 +68,7 @@ export function DraftEditor({ followUp, notice, onFinished, ...screenProps }) {
   const skipButton = <Button variant="link" label={t('editor.skip')} onPress={skip.run} />;
   const sendActions = (
     <>
-      {notice}
+      {!isShortLayout && notice}
       <SendActions
         draft={draft}
         contacts={contacts}
@@ -80,16 +80,22 @@ export function DraftEditor({ followUp, notice, onFinished, ...screenProps }) {
   );
 
   return (
-    <Screen maxWidth={FORM_MAX_WIDTH} footer={hasFixedFooter && sendActions} {...screenProps}>
+    <Screen maxWidth={FORM_MAX_WIDTH} footer={!isShortLayout && sendActions} {...screenProps}>
+      {isShortLayout && notice}
       <DeliveryErrorBanner followUpId={draft.id} onMarkSent={markSent.run} />
       <ErrorBanner error={saveError} onRetry={retrySave.run} />
       {contacts.map((contact, index) => (
-        <RecipientRow key={contact.id} contact={contact} trailing={index === 0 && skipButton} />
+        <RecipientRow
+          key={contact.id}
+          contact={contact}
+          trailing={index === 0 && !isShortLayout && skipButton}
+        />
       ))}
       <DraftSettings draft={draft} onChange={rewriting.changeSettings} />
       <DraftTools draft={draft} contact={contacts[0]} meeting={meeting} rewriting={rewriting} />
       <DraftFields draft={draft} isReadOnly={rewriting.isRewriting} onEdit={editText} />
-      {!hasFixedFooter && sendActions}
+      {isShortLayout && sendActions}
+      {isShortLayout && skipButton}
     </Screen>
   );
 }

@@ -4,13 +4,15 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
 import { isolateLeftToRight } from '../../components/Text';
+import { useIsTextLarge } from '../../hooks/useTextScale';
 
 export function RecipientRow({ contact, trailing }) {
   const { t } = useTranslation('followUps');
+  const isTextLarge = useIsTextLarge();
   const [email] = contact.emails;
   return (
     <ListRow
-      leading={<Avatar name={contact.fullName} />}
+      leading={!isTextLarge && <Avatar name={contact.fullName} />}
       title={contact.fullName}
       subtitle={email ? isolateLeftToRight(email) : t('editor.noEmail')}
       trailing={trailing}

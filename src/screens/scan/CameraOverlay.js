@@ -32,13 +32,14 @@ function Hint({ capture, isScriptSupported }) {
 
 /** What is drawn over the preview. A `problem` takes the place of the hint. */
 export function CameraOverlay({ capture, problem, isScriptSupported, children }) {
+  const isShortLayout = useIsShortLayout();
   return (
     <View style={styles.overlay}>
       <View style={styles.top}>{children}</View>
       <View style={styles.center}>
         <EdgeGuide />
       </View>
-      <OfflineBanner />
+      {!isShortLayout && <OfflineBanner />}
       {problem && !capture.isReading ? (
         <Banner tone="error" icon="alert-circle-outline" message={problem} />
       ) : (

@@ -11,6 +11,7 @@ import { Button } from '../../components/Button';
 import { ChipRow } from '../../components/Chip';
 import { Screen } from '../../components/Screen';
 import { useAdapters } from '../../hooks/useAdapters';
+import { useIsTextLarge } from '../../hooks/useTextScale';
 import { useToday } from '../../hooks/useToday';
 import { selectEvent } from '../../store/events/eventCache';
 import { selectScanEvent } from '../../store/scans/scanSettings';
@@ -67,6 +68,17 @@ export function ScanReviewScreen({ navigation, route }) {
   const { submit, error, duplicatePrompt } = useReviewSubmission(form, capture);
   const unusedUrls = scan.urls.filter((url) => url !== scan.contact.website);
 
+  // With large text, two buttons above the keyboard would cover the form.
+  const isSaveInContent = useIsTextLarge() && canScanNext;
+  const saveButton = (
+    <Button
+      variant={canScanNext ? 'outline' : 'accent'}
+      label={t('actions.save')}
+      onPress={() => submit({ shouldScanNext: false })}
+      style={!isSaveInContent && styles.button}
+    />
+  );
+
   return (
     <Screen
       title={isScan ? t('review.title') : t('review.manualTitle')}
@@ -76,12 +88,7 @@ export function ScanReviewScreen({ navigation, route }) {
         <>
           <ErrorBanner error={error} />
           <View style={styles.buttons}>
-            <Button
-              variant={canScanNext ? 'outline' : 'accent'}
-              label={t('actions.save')}
-              onPress={() => submit({ shouldScanNext: false })}
-              style={styles.button}
-            />
+            {!isSaveInContent && saveButton}
             {canScanNext && (
               <Button
                 label={t('review.saveAndScanNext')}
@@ -110,6 +117,7 @@ export function ScanReviewScreen({ navigation, route }) {
       </View>
       <MeetingFields control={form.control} />
       <FilingChips control={form.control} />
+      {isSaveInContent && saveButton}
       {duplicatePrompt && <DuplicateSheet {...duplicatePrompt} />}
     </Screen>
   );
