@@ -1,4 +1,4 @@
-const SERVER_ERROR_RESPONSE = {
+export const SERVER_ERROR_RESPONSE = {
   status: 400,
   headers: { 'access-control-allow-origin': '*' },
   json: { error: { status: 'FAILED_PRECONDITION' } },

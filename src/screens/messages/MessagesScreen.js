@@ -22,7 +22,7 @@ const SEGMENTS = ['chats', 'communities', 'updates'];
 
 function ConversationPane({ peerId }) {
   const { t } = useTranslation('messages');
-  if (peerId) return <Conversation key={peerId} peerId={peerId} leading={null} />;
+  if (peerId) return <Conversation key={peerId} peerId={peerId} isBesideList />;
   return (
     <Screen leading={null}>
       <EmptyState

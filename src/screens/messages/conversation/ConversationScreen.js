@@ -28,8 +28,8 @@ function LockIndicator({ icon, label, onPress }) {
   );
 }
 
-/** A conversation with its header. `leading` is null where it sits beside the list. */
-export function Conversation({ peerId, leading }) {
+/** A conversation with its header. `isBesideList` omits what the list already provides. */
+export function Conversation({ peerId, isBesideList = false }) {
   const { t } = useTranslation('messages');
   const navigation = useNavigation();
   const peer = usePeer(peerId);
@@ -87,16 +87,18 @@ export function Conversation({ peerId, leading }) {
   return (
     <Screen
       title={peer.name}
-      leading={leading}
+      leading={isBesideList ? null : 'back'}
       actions={isTextLarge ? [lockAction, moreAction] : [moreAction]}
       isScrollable={false}
       footer={renderFooter()}
     >
       {!isTextLarge && <LockIndicator {...lockAction} />}
-      <OfflineBanner
-        message={isTextLarge ? t('states.offlineTitle') : t('chats.offline')}
-        style={styles.banner}
-      />
+      {!isBesideList && (
+        <OfflineBanner
+          message={isTextLarge ? t('states.offlineTitle') : t('chats.offline')}
+          style={styles.banner}
+        />
+      )}
       <Thread peer={peer} onCompareCodes={openFingerprint} />
       <ActionSheet
         isVisible={isMenuVisible}

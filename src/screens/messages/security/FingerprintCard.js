@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { Card } from '../../../components/Card';
+import { DIRECTION_STYLES } from '../../../components/directionStyles';
 import { Text } from '../../../components/Text';
 import { formatFingerprintCode } from '../../../domain/encryption/fingerprint';
 import { useIsTextLarge } from '../../../hooks/useTextScale';
@@ -53,7 +54,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
   },
   digits: {
-    direction: 'ltr',
+    ...DIRECTION_STYLES.ltr,
     flexDirection: 'row',
     flexWrap: 'wrap',
     rowGap: SPACING.xs,
