@@ -78,7 +78,7 @@ export const tours = [
       await press(t('communities:leave.action'));
       await capture('leave');
       await press(t('communities:leave.confirm'));
-      await waitForText(t('communities:list.introTitle'));
+      await waitForText(t('communities:list.discover'));
       await openPath('/communities/deleted');
       await waitForText(t('communities:errors.communityNotFound'));
       await capture('not-found');

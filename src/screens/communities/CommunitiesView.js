@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { useListCommunitiesInfiniteQuery } from '../../store/communities/communitiesApi';
 import { CommunityCard } from './CommunityCard';
 import { PagedList } from '../../components/PagedList';
@@ -15,7 +16,9 @@ import { QUERY_OPTIONS } from './queryOptions';
 
 function JoinedCommunities({ communities, limit, onOpen }) {
   const { t } = useTranslation('communities');
+  const isShortLayout = useIsShortLayout();
   if (communities.length === 0) {
+    if (isShortLayout) return null;
     return (
       <Card variant="hero">
         <Text variant="header" color="onHero">

@@ -59,6 +59,7 @@ export function CommunityFeed({ community, isModerator, onRefresh }) {
             icon="forum-outline"
             title={t('community.emptyTitle')}
             message={t('community.emptyMessage')}
+            style={styles.emptyState}
           />
         }
         skeletonHeight={140}
@@ -71,4 +72,7 @@ export function CommunityFeed({ community, isModerator, onRefresh }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { marginTop: SPACING.xs } });
+const styles = StyleSheet.create({
+  card: { marginTop: SPACING.xs },
+  emptyState: { marginTop: SPACING.xxl },
+});
