@@ -52,6 +52,10 @@ describe('name', () => {
     ['lan McGregor', 'Ian McGregor'],
     ['Ann Singer', 'Ann Singer'],
     ['Le Thi My', 'Le Thi My'],
+    ['Wong Kar Fai', 'Wong Kar Fai'],
+    ['M. Cagri AKIN', 'M. Cagri Akin'],
+    ['fay Janet Wilson', 'Janet Wilson'],
+    ['Janet Gonzalez Sel', 'Janet Gonzalez'],
     ['陳 大 文 博士', '陳大文'],
     ['م. خالد بن سعيد الغامدي', 'خالد بن سعيد الغامدي'],
   ])('%s is read as %s', (text, expected) => {
@@ -91,6 +95,10 @@ describe('name', () => {
     expect(parseCard(['Pawet Nowak', 'pawel.nowak@orbis.example']).fullName).toBe('Pawel Nowak');
   });
 
+  test.each(['Li C', 'Jai Shri Ram'])('prefers an unknown name to "%s"', (text) => {
+    expect(parseCard([text, 'Tel 415 555 0134', 'Kalpit Vadgama']).fullName).toBe('Kalpit Vadgama');
+  });
+
   test('a card without a person has no name', () => {
     const card = parseCard([['Harbor Grill', 80], 'Open 7 days', 'Tel 415 555 0134']);
     expect(card).toMatchObject({ fullName: '', company: 'Harbor Grill' });
@@ -101,6 +109,17 @@ describe('title', () => {
   test.each([
     [['Director of', 'Business Development'], 'Director of Business Development'],
     [['Senior Software', 'Engineer'], 'Senior Software Engineer'],
+    [['Chief Executive', 'Officer'], 'Chief Executive Officer'],
+    [['Executive Vice', 'President'], 'Executive Vice President'],
+    [['Director of Business', 'Development'], 'Director of Business Development'],
+    [['General Manager', '(Marketing)'], 'General Manager (Marketing)'],
+    [['General Manager', 'Overseas Sales Division'], 'General Manager'],
+    [['General Mana ger'], 'General Manager'],
+    [['R & D Manager'], 'R & D Manager'],
+    [['Manager R & D'], 'Manager R & D'],
+    [['Manager US Sales'], 'Manager US Sales'],
+    [['Senior 3D Artist'], 'Senior 3D Artist'],
+    [['Leiter Vertrieb'], 'Leiter Vertrieb'],
     [['Manager, R&D'], 'Manager, R&D'],
     [['C.E.O.'], 'C.E.O.'],
     [['Founder 8 CTO'], 'Founder & CTO'],
@@ -113,6 +132,9 @@ describe('title', () => {
     [['Chairman of Orbis Corporation'], 'Chairman'],
     [['海外 事業 部 主任'], '主任'],
     [['Head Office'], ''],
+    [['Student Health Center'], ''],
+    [['Your partner in print'], ''],
+    [['Manchester'], ''],
     [['Quality you can trust'], ''],
   ])('%j is read as "%s"', (texts, expected) => {
     expect(parseCard([['Janet Wilson', 44], ...texts]).title).toBe(expected);
@@ -124,9 +146,25 @@ test('a second person on the card marks the name', () => {
   expect(card.lowConfidenceFields).toContain('fullName');
 });
 
-test('unknown text under the name marks the missing title', () => {
+test('unknown text under the name is a low-confidence title', () => {
   const card = parseCard([['Janet Wilson', 44], 'Prif Weithredwr', 'janet@orbis.example']);
+  expect(card.title).toBe('Prif Weithredwr');
   expect(card.lowConfidenceFields).toContain('title');
+});
+
+test('unused text under the name marks the missing title', () => {
+  const card = parseCard([['Janet Wilson', 44], 'Night Shift', 'janet@orbis.example']);
+  expect(card.title).toBe('');
+  expect(card.lowConfidenceFields).toContain('title');
+});
+
+test.each([
+  [['Janet Wilson 3rd Floor, Tower B', 'Owner Toronto, ON M5V 2T6']],
+  [['Janet Wilson Hauptstrasse 14', 'Owner D-80333 München']],
+  [['500 Oak Avenue Janet Wilson', 'Boston, MA 02110 Owner']],
+  [['Owner: Janet Wilson']],
+])('separates the name and the title from the other fields in %j', (texts) => {
+  expect(parseCard(texts)).toMatchObject({ fullName: 'Janet Wilson', title: 'Owner' });
 });
 
 describe('company', () => {

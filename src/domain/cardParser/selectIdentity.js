@@ -5,6 +5,7 @@ import { selectCompany } from './company/selectCompany.js';
 import { findLabelledField } from './findLabelledField.js';
 import { selectName } from './name/selectName.js';
 import { addParts, removeUsedText } from './text/segments.js';
+import { inferTitleFromLayout } from './title/inferTitleFromLayout.js';
 import { selectTitle } from './title/selectTitle.js';
 
 /** An address can share its line with another field, but then the line has a sign of that field. */
@@ -30,9 +31,11 @@ export function selectIdentity(allSegments, evidence) {
   const company =
     findLabelledField(afterTitle, 'company') ??
     selectCompany(afterTitle, evidence, { name, title });
+  const afterCompany = removeUsedText(afterTitle, company);
+  const inferredTitle = title ? null : inferTitleFromLayout(afterCompany, name);
 
-  const unusedSegments = [...removeUsedText(afterTitle, company), ...addresses].sort(
+  const unusedSegments = [...removeUsedText(afterCompany, inferredTitle), ...addresses].sort(
     (first, second) => first.line.index - second.line.index,
   );
-  return { name, title, company, unusedSegments };
+  return { name, title: title ?? inferredTitle, company, unusedSegments };
 }

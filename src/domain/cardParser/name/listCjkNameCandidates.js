@@ -20,6 +20,7 @@ const WEIGHTS = {
   familyName: 4.5,
   lacksFamilyName: -1,
   isWholeSegment: 1.5,
+  isBesideRole: 2,
   isWordFragment: -2,
   hasNonNameWord: -5,
   isInCompanyName: -5,
@@ -61,10 +62,11 @@ function listPossibleNames(segmentText) {
 }
 
 /** Lists the candidates for a Chinese, Japanese or Korean name. */
-export function listCjkNameCandidates(segment, { roleSegments }) {
+export function listCjkNameCandidates(segment, { roleSegments, countries }) {
   return listPossibleNames(segment.text).flatMap(({ text, isWordFragment }) => {
     const name = text.replace(' ', '');
-    if (!NAME_SHAPE.test(name)) return [];
+    // Most Japanese names are longer than a fragment.
+    if (!NAME_SHAPE.test(name) || (isWordFragment && countries[0] === 'JP')) return [];
     const sources = [{ segment, text }];
     const isDepartment = CJK_DEPARTMENT.test(name) && !LONG_FAMILY_NAMES.has(name);
     const familyName = measureFamilyName(name);
@@ -73,6 +75,8 @@ export function listCjkNameCandidates(segment, { roleSegments }) {
       lacksFamilyName: familyName === 0,
       isWordFragment,
       isWholeSegment: segment.key.replace(/[a-z]/g, '') === name || segment.hasRole,
+      isBesideRole:
+        name.length === 3 && segment.hasRole && segment.key.replace(CJK_ROLE, '') === name,
       hasNonNameWord: NON_NAME_WORD.test(name) || isDepartment || CJK_ORGANIZATION.test(name),
       isInCompanyName:
         !segment.hasRole && (segment.hasOrganizationType || findLegalName(segment) !== null),

@@ -6,7 +6,7 @@
 import groupBy from 'lodash/groupBy.js';
 
 import { getRowGap } from '../text/layout.js';
-import { createNameTokens, isFullWord } from './nameTokens.js';
+import { createNameTokens, isFullWord, isNoise } from './nameTokens.js';
 
 const MAX_NAME_TOKEN_COUNT = 6;
 const MAX_PART_TOKEN_COUNT = 12;
@@ -64,7 +64,7 @@ function joinSpans(first, second, sources = [...first.sources, ...second.sources
 
 function isNameHalf({ tokens, before, after, sources }) {
   const { parts, isAddress } = sources[0].segment;
-  const isWholePart = after.length === 0 && before.every((token) => token.isHonorific);
+  const isWholePart = after.every(isNoise) && before.every((token) => token.isHonorific);
   return isWholePart && tokens.length <= 2 && parts.length <= 2 && !isAddress;
 }
 

@@ -23,6 +23,8 @@ const ATTACHED_HONORIFIC = /^(Dr|Mr|Mrs|Ms|Prof|Er|Adv|Eng)\.(?=[A-Z])/i;
 const DETACHED_INITIAL_DOT = /\b([A-Z]) \./;
 const ATTACHED_INITIALS = /\b([A-Z]\.)(?=[A-Z][A-Za-z]{3})/;
 const ATTACHED_PARTICLE = /^(?:d['’]|de|di|du|la|le|van|[aeu][lrd]-)[A-Z]../;
+// "Ba", unlike the degree "BA".
+const SYLLABLE = /^[A-Za-z][a-z]$/;
 const UNPRONOUNCEABLE = /^[^aeiouy\u0370-\u1fff]+$|^[aeiou]+$|(.)\1\1/;
 
 function createToken(text) {
@@ -56,7 +58,11 @@ function createToken(text) {
     isBusinessWord:
       !isInitial && !isParticle && (isRole || isFunctionWord || words.some(isBusinessWord)),
     isHonorific: words.length > 0 && words.every((word) => HONORIFICS.has(word)),
-    isCredential: CREDENTIALS.has(key) && !isParticle && (casing !== 'title' || !isName),
+    isCredential:
+      CREDENTIALS.has(key) &&
+      !isParticle &&
+      !SYLLABLE.test(text) &&
+      (casing !== 'title' || !isName),
     isGenerationSuffix: GENERATION_SUFFIXES.has(key) && casing !== 'lower',
   };
 }

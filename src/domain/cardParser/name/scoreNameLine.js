@@ -1,6 +1,6 @@
 import { findLegalName } from '../company/findLegalName.js';
 import { sumWeights } from '../text/candidates.js';
-import { CREDENTIALS } from '../vocabularies/personNames.js';
+import { CREDENTIALS, INVOCATION } from '../vocabularies/personNames.js';
 import { isBareInitial, isFullWord, isNoise } from './nameTokens.js';
 
 const WEIGHTS = {
@@ -11,8 +11,16 @@ const WEIGHTS = {
   isInCompanyName: -3.5,
   isInAddress: -4,
   isInSentence: -1.5,
+  isInsideList: -3,
+  isInInvocation: -6,
   isInTitle: -3,
 };
+
+/** An unknown word may start a company ("Orbis Marine Ltd"), or be noise beside a complete name. */
+function isOtherText([neighbor, nextNeighbor], lastToken) {
+  const isComplete = lastToken.key.length > 4 && (lastToken.isFamilyName || !lastToken.isGivenName);
+  return Boolean(nextNeighbor?.isBusinessWord) || (isComplete && neighbor.key.length <= 3);
+}
 
 /** Decides whether the nearest of `neighbors` looks like one more word of the same name. */
 function isCutWord(neighbors, edgeToken, tokens) {
@@ -22,9 +30,14 @@ function isCutWord(neighbors, edgeToken, tokens) {
   if (neighbor.isInitial) return !isBareInitial(neighbor);
   if (isNoise(neighbor)) return false;
   const hasSameCasing = neighbor.casing === edgeToken.casing || edgeToken.isInitial;
-  if (!neighbor.isBusinessWord) return hasSameCasing || neighbor.isName;
+  const isSingleWord = tokens.filter(isFullWord).length < 2;
+  if (!neighbor.isBusinessWord) {
+    if (neighbor.isName) return hasSameCasing || neighbor.key.length > 3 || neighbor.isFamilyName;
+    if (isSingleWord) return hasSameCasing || neighbor.casing === 'upper';
+    return hasSameCasing && !isOtherText(neighbors, tokens.at(-1));
+  }
   // "Ann Singer" is one name, but "Ann Lee Singer" is a name and a title.
-  const isIncomplete = tokens.filter(isFullWord).length < 2 && tokens[0].isGivenName;
+  const isIncomplete = isSingleWord && tokens[0].isGivenName;
   return (
     hasSameCasing &&
     neighbors.length === 1 &&
@@ -64,7 +77,7 @@ export function scoreNameLine(span) {
   );
   const hasRoleBeside = otherTokens.some((token) => token.isRole);
   const precedesCredential = after[0]?.isCredential ?? CREDENTIALS.has(nextPart?.key);
-  const { isAddress } = sources[0].segment;
+  const { isAddress, hasRole } = sources[0].segment;
   return sumWeights(WEIGHTS, {
     hasHonorific:
       !isAddress && before.length > 0 && before[0].isHonorific && before.at(-1).isHonorific,
@@ -75,6 +88,8 @@ export function scoreNameLine(span) {
     isInCompanyName: !hasRoleBeside && !isOwnColumn(span) && isInCompanyName(span, otherTokens),
     isInAddress: part.isAddress ? 1 : 0.7 * isAddress,
     isInSentence: part.isSentence,
+    isInsideList: !hasRole && [part, nextPart].every((item) => item?.separator.startsWith(',')),
+    isInInvocation: INVOCATION.test(part.words.join(' ')),
     isInTitle: hasRoleBeside && !tokens.some((token) => token.isName),
   });
 }

@@ -4,6 +4,7 @@ import { MIN_LOGO_PROMINENCE } from '../text/layout.js';
 import { FIELD_GAP } from '../text/segments.js';
 import { isBusinessWord } from '../text/vocabularyMatches.js';
 import { TRADES } from '../vocabularies/organizations.js';
+import { COUNTRIES_BY_PLACE } from '../vocabularies/places.js';
 import { measureMailboxMatch } from './measureMailboxMatch.js';
 import { measureTitleProximity } from './measureTitleProximity.js';
 import { isBareInitial, isFullWord } from './nameTokens.js';
@@ -11,6 +12,8 @@ import { scoreNameLine } from './scoreNameLine.js';
 import { scoreNameWords } from './scoreNameWords.js';
 
 const BARE_INITIAL_COUNTRIES = ['IN', 'LK', 'PK'];
+// What a recognizer makes of a rule, a round icon and a map pin.
+const ICON_LETTER = /^[IOQ]$/;
 const MAX_NAME_PROMINENCE = 1.4;
 // Most spans score below this, and are rejected without a look at the rest of the card.
 const MIN_TEXT_SCORE = -4;
@@ -48,7 +51,7 @@ function measureUnsupportedEdge(tokens, { mailboxes, domainLabels }) {
   const isIn = (texts, { key }) => texts.some((text) => text.includes(key));
   const measureEdge = (token, mayBeFamilyName) => {
     if (isIn(mailboxes, token) || token.isName) return 0;
-    if (domainLabels.includes(token.key)) return 4;
+    if (domainLabels.includes(token.key) || COUNTRIES_BY_PLACE.has(token.key)) return 4;
     return Number(
       token.isCommonWord || (!mayBeFamilyName && fullWords.some((word) => word.isName)),
     );
@@ -62,8 +65,11 @@ function measureUnsupportedEdge(tokens, { mailboxes, domainLabels }) {
 /** A letter without a dot is an initial, and not noise, where that is the custom or the e-mail has it. */
 function hasConfirmedInitial(tokens, { mailboxes, countries }) {
   if (tokens.length < 2 || ![tokens[0], tokens.at(-1)].some(isBareInitial)) return false;
-  if (BARE_INITIAL_COUNTRIES.includes(countries[0]) && !tokens.some(({ text }) => text === 'I'))
-    return true;
+  const isCustomary =
+    BARE_INITIAL_COUNTRIES.includes(countries[0]) &&
+    tokens.filter(isFullWord).length <= 2 &&
+    !tokens.some(({ text }) => ICON_LETTER.test(text));
+  if (isCustomary) return true;
   const key = tokens.map((token) => token.key).join('');
   const start = tokens[0].key + tokens[1].key;
   return mailboxes.some(
@@ -94,14 +100,16 @@ function scoreCardEvidence(span, card) {
   // Freelancers and founders have their own name as the logo and the domain.
   const isPersonal =
     tokens.length > 1 && captionStrength < 1 && (mailboxMatch > 0.7 || tokens[0].isGivenName);
+  const maxProminence = tokens.every((token) => token.isCommonWord)
+    ? MIN_LOGO_PROMINENCE
+    : MAX_NAME_PROMINENCE;
   return sumWeights(WEIGHTS, {
     mailboxMatch,
     domainMatch: (isPersonal ? 0.3 : 1) * measureDomainMatch(words, domainLabels),
     titleProximity: measureTitleProximity(sources, roleSegments),
     prominence: Math.min(firstLine.prominence, lastLine.prominence, 1),
     captionStrength: (isPersonal ? 0.5 : 1) * captionStrength,
-    isLogoSized:
-      !isPersonal && roleSegments.length === 0 && firstLine.prominence > MAX_NAME_PROMINENCE,
+    isLogoSized: !isPersonal && roleSegments.length === 0 && firstLine.prominence > maxProminence,
     cutsMailboxWord: cutsMailboxWord(span, mailboxes),
     precedesDetails: [lastLine, lines[lastLine.belowIndex]].some((line) =>
       line?.text.includes(FIELD_GAP),

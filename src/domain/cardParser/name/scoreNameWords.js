@@ -2,7 +2,7 @@ import { sumWeights } from '../text/candidates.js';
 import { COUNTRIES_BY_PLACE } from '../vocabularies/places.js';
 import { isBareInitial, isFullWord, isNoise } from './nameTokens.js';
 
-const SCORES_BY_WORD_COUNT = [-9, -2, 1, 1, 0.3, -1, -2];
+const SCORES_BY_WORD_COUNT = [-9, -2, 1, 1, 0.3, -0.5, -1.5];
 const PATRONYMIC = /[ое]в(?:ич|на)$/;
 
 const WEIGHTS = {
@@ -19,7 +19,8 @@ const WEIGHTS = {
   noiseWordCount: -2.2,
   hasMixedCasing: -3,
   lacksFamilyName: -4.5,
-  isShort: -3,
+  shortness: -3,
+  strayEdgeCount: -2.5,
   isLowerCase: -0.8,
   hasDanglingEnd: -2.5,
   isPlace: -4,
@@ -57,6 +58,22 @@ function describeVocabulary(words) {
   };
 }
 
+/** Returns from 0 to 1 how likely noise is to spell `tokens` by chance, as it does "Li C". */
+function measureShortness(tokens) {
+  if (tokens.every(({ key }) => key.length <= 2)) return 1;
+  const isShort = tokens.every(({ key, casing }) => key.length <= 3 && casing !== 'none');
+  return isShort && !tokens.every((token) => token.isName) ? 0.6 : 0;
+}
+
+/** Counts the short outer words that no other word matches in casing: "fay Ann Lee". */
+function countStrayEdges(words) {
+  const isStray = (edge) =>
+    edge.key.length <= 3 &&
+    (edge.casing === 'lower' || !edge.isFamilyName) &&
+    words.every((word) => word === edge || word.casing !== edge.casing);
+  return countTokens([words[0], words.at(-1)], isStray);
+}
+
 function describeShape(tokens, words) {
   const [firstToken, lastToken] = [tokens[0], tokens.at(-1)];
   const isOuterLetter = (token) =>
@@ -67,7 +84,8 @@ function describeShape(tokens, words) {
     noiseWordCount: countTokens(words, isNoise) + (isBareInitial(firstToken) ? 0.4 : 0),
     hasMixedCasing:
       isPartly((token) => token.casing === 'lower') || isPartly((token) => /[a-z]/.test(token.key)),
-    isShort: tokens.length === 1 && firstToken.key.length <= 2,
+    shortness: measureShortness(tokens),
+    strayEdgeCount: words.length > 2 ? countStrayEdges(words) : 0,
     isLowerCase: firstToken.casing === 'lower',
     hasDanglingEnd:
       isBareInitial(lastToken) || (lastToken.isParticle && !words.includes(lastToken)),

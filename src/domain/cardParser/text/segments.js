@@ -1,21 +1,17 @@
 /** A segment is the text between the contact details of a line. Its parts lie between its separators. */
-import { ADDRESS_WORDS } from '../vocabularies/addresses.js';
+import { ROLES } from '../vocabularies/jobTitles.js';
 import { CJK_LABEL } from '../vocabularies/labels.js';
 import { createSegment } from './createSegment.js';
-import { isKnownName, isLabelWord, isRoleWord } from './vocabularyMatches.js';
-import { CJK_CHARACTER, getTextKey, splitWords } from './words.js';
+import { splitColumns } from './splitColumns.js';
+import { isDictionaryWord, isKnownName, isLabelWord, isRoleWord } from './vocabularyMatches.js';
+import { CJK_CHARACTER, getTextKey } from './words.js';
 
 /** Replaces the text that a field has used in a line. */
 export const FIELD_GAP = '\t';
 
 const TRAILING_LABEL =
   /\b(?:(?:e-?mail|tel|phone|mob|cell|fax|url)\b[ .:-]*|[a-z]{1,9}\.? ?-?: ?)$/i;
-// "14 Main St", "Suite 4"
-const STREET_START =
-  / (?:\d{2,5},? [A-Z][\w.]* [A-Z]|ul\. |P\.? ?O\.? Box|(?:Add|Suite|Plot|Phase|Sector|Shop)\b\D{1,6}\d)/;
-// "Reno, NV 89501"
-const CITY_AND_STATE =
-  / (?:(?:San|Santa|Los|Las|New|Palo|Fort|St\.) )?[A-Z][a-z]+(?: City| Park| View| Beach)?, [A-Z]{2} \d{5}/;
+const WORD_PAIR = /\b([A-Za-z]+) (?=([A-Za-z]+))/g;
 // "Ann B, Lee"
 const MISREAD_INITIAL = /^((?:[A-Z][A-Za-z.]+ ){1,2}[A-Z]), (?=[A-Z][A-Za-z]{2})/;
 // Punctuation, and "at" except in "Attorney at Law" and "Editor at Large".
@@ -32,28 +28,28 @@ export function isLabelOnly({ words }) {
 }
 
 function removeTrailingLabel(text) {
-  return text.replace(TRAILING_LABEL, (label) => (isKnownName(getTextKey(label)) ? label : ''));
+  return text.replace(TRAILING_LABEL, (label) => {
+    const key = getTextKey(label);
+    return isKnownName(key) || isRoleWord(key) ? label : '';
+  });
 }
 
-/** Separates an address from the name or title that the recognizer joined to it across columns. */
-function splitColumns(text) {
-  const street = STREET_START.exec(text);
-  const match = street ?? CITY_AND_STATE.exec(text);
-  if (!match) return text;
-  const head = text.slice(0, match.index);
-  const words = splitWords(head);
-  const isOtherColumn = street
-    ? words.length > 1 && !words.some((word) => ADDRESS_WORDS.has(word))
-    : words.some(isRoleWord);
-  return isOtherColumn && !/\d\d/.test(head) ? head + FIELD_GAP + text.slice(match.index) : text;
+/** Removes the space that a recognizer puts inside a role: "Mana ger". */
+function joinSplitRole(match, firstWord, secondWord) {
+  const words = [firstWord.toLowerCase(), secondWord.toLowerCase()];
+  const role = words.join('');
+  const isSplit = role.length > 5 && ROLES.has(role) && !words.some(isRoleWord);
+  return isSplit && !words.every(isDictionaryWord) ? firstWord : match;
 }
 
 /** Returns the segments between the field gaps of `text`, without those that are only a label. */
 export function splitSegments(text, line) {
-  return splitColumns(text)
+  return text
+    .replace(WORD_PAIR, joinSplitRole)
     .replace(MISREAD_INITIAL, '$1. ')
     .split(FIELD_GAP)
     .map((piece, index, pieces) => (index < pieces.length - 1 ? removeTrailingLabel(piece) : piece))
+    .flatMap(splitColumns)
     .filter((piece) => piece.trim().length > 1)
     .map((piece) => createSegment(piece, line))
     .filter((segment) => segment.hasRole || !isLabelOnly(segment));

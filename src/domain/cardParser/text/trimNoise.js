@@ -1,3 +1,4 @@
+import { ENGLISH_WORDS } from '../vocabularies/englishWords.js';
 import { TITLE_ABBREVIATIONS } from '../vocabularies/jobTitles.js';
 import {
   AMBIGUOUS_COMPANY_SUFFIXES,
@@ -48,11 +49,16 @@ function isNoiseToken(token, neighbor) {
   return casing === 'title' && key.length < MAX_NOISE_LENGTH && !isShortWord(key);
 }
 
-/** Titles have a small vocabulary, so any other token of one or two characters is noise. */
+/** Titles have a small vocabulary, so any other short token is noise, except an acronym such as "ERP". */
 function isTitleNoise(token, neighbor) {
-  if (!/^[A-Za-z\d]{1,2}$/.test(token)) return isNoiseToken(token, neighbor);
   const word = token.toLowerCase();
-  return !isRoleWord(word) && !isTitleWord(word) && !TITLE_ABBREVIATIONS.has(word);
+  if (isTitleWord(word) || TITLE_ABBREVIATIONS.has(word) || isRoleWord(word)) return false;
+  if (neighbor === '&' && /^[A-Z]+$/.test(token)) return false;
+  if (/^[A-Za-z\d]{1,2}$|^[a-z]{1,3}\)$/.test(token)) return true;
+  const isUnknownWord = /^[A-Za-z]{2}[a-z]$/.test(token) && !isDictionaryWord(word);
+  return (
+    (isUnknownWord && ENGLISH_WORDS.has(neighbor.toLowerCase())) || isNoiseToken(token, neighbor)
+  );
 }
 
 function trimTokens(text, isLeadingNoise, isTrailingNoise) {

@@ -69,16 +69,21 @@ export function isOrganizationCompound(word) {
   return word.length > 8 && !ENGLISH_WORDS.has(word) && ORGANIZATION_ENDING.test(word);
 }
 
-/** Also accepts compounds ("Vertriebsleiter") and one misread letter ("Manaqer"). */
-export function isRoleWord(word) {
-  // A model without "ü" reads it as "ii".
-  if (ROLES.has(word.includes('ii') ? word.replace(/ii/g, 'u') : word)) return true;
-  if (word.length < MIN_MISREAD_ROLE_LENGTH || isKnownName(word)) return false;
-  if (ROLE_ENDING.test(word)) return true;
-  if (isDictionaryWord(word) || word.endsWith('s')) return false;
+/** Decides whether `word` is no known word, and one edit from a role: "Manaqer". */
+export function isMisreadRole(word) {
+  if (word.length < MIN_MISREAD_ROLE_LENGTH || word.endsWith('s')) return false;
+  if (ROLES.has(word) || isKnownName(word) || isDictionaryWord(word)) return false;
   const isMisread = (role) =>
     Math.abs(role.length - word.length) <= 1 && distance(role, word) === 1;
   return [LONG_ROLES_BY_START.get(word.slice(0, 3)), LONG_ROLES_BY_END.get(word.slice(-3))].some(
     (roles) => roles?.some(isMisread),
   );
+}
+
+/** Also accepts compounds ("Vertriebsleiter") and misread roles. */
+export function isRoleWord(word) {
+  // A model without "ü" reads it as "ii".
+  if (ROLES.has(word.includes('ii') ? word.replace(/ii/g, 'u') : word)) return true;
+  if (word.length < MIN_MISREAD_ROLE_LENGTH || isKnownName(word)) return false;
+  return ROLE_ENDING.test(word) || isMisreadRole(word);
 }

@@ -10,12 +10,16 @@ import { CREDENTIALS } from '../vocabularies/personNames.js';
 const EMPLOYER_SEPARATOR = /^ (?:at|@|bei|chez) $/i;
 // A department, or a logo in Latin letters.
 const CJK_TITLE_PREFIX = /^.{2,}[部課课处處室팀] ?|^[A-Z][a-z]+ /;
+// "Assistant to the CEO", "Manager US Sales"
+const TITLE_CONTINUATION = /^(?:to|on|is|us|member)$/;
 const MISREAD_AMPERSAND = /([a-z]) 8 (?=[a-z]{2})/i;
 const LICENCE_NUMBER =
   /[ ,(]+(?:nr |no\.? )?(?:lic|code|id|nmls|dre|bre|calbre|reg|crm|creci|oab)[a-z]{0,5}\b\D{0,8}\d{3}.*$/i;
 
 const isTrade = (word) => TRADES.has(word) && !JOB_FUNCTIONS.has(word);
 const hasRoleWord = (token) => splitWords(token).some(isRoleWord);
+const isLogoToken = (token, titleToken) =>
+  token.length > 5 && getCasing(token) === 'upper' && getCasing(titleToken) === 'title';
 
 function isEmployer(part, domainLabels) {
   if (part.hasRole) return false;
@@ -58,9 +62,15 @@ function isForeignTail(head, tail, segment, domainLabels) {
   if (CONNECTORS.has(getTextKey(tail[0])) || /^[-&/|+]$/.test(tail[0])) return tail.length === 1;
   if (head.at(-1).endsWith(',')) return false;
   const isEnglish = splitWords(head.join(' ')).every(isDictionaryWord);
+  const followsIcon =
+    tail.length > 1 &&
+    tail[0].length === 1 &&
+    tail[1] !== '&' &&
+    !tailWords.slice(1).some(isDictionaryWord);
+  const startsSentence = SENTENCE_WORDS.has(tailWords[0]) && !TITLE_CONTINUATION.test(tailWords[0]);
   return (
-    (isEnglish && tail.length > 1 && tail[0].length === 1 && !tailWords.some(isDictionaryWord)) ||
-    (isEnglish && SENTENCE_WORDS.has(tailWords[0]) && !/^(?:to|on)$/.test(tailWords[0])) ||
+    (isEnglish && (followsIcon || startsSentence)) ||
+    (isLogoToken(tail[0], head.at(-1)) && isBrandWord(getTextKey(tail[0]))) ||
     measureDomainMatch(tailWords, domainLabels) >= DOMAIN_MATCH.complete
   );
 }
@@ -68,17 +78,15 @@ function isForeignTail(head, tail, segment, domainLabels) {
 /** Counts the leading tokens that belong to a logo or an address in the column beside the title. */
 function countForeignHead(tokens, domainLabels) {
   let start = tokens.findIndex(hasRoleWord);
-  const isLogoToken = (token) =>
-    token.length > 5 && getCasing(token) === 'upper' && getCasing(tokens[start]) === 'title';
   const isTitleToken = (token) =>
-    !isLogoToken(token) &&
+    !isLogoToken(token, tokens[start]) &&
     splitWords(token).every((word) => isDictionaryWord(word) || CONNECTORS.has(word));
   while (start > 0 && isTitleToken(tokens[start - 1])) start -= 1;
   if (start <= 0) return 0;
   const head = tokens.slice(0, start).join(' ');
   const isForeign =
-    (start > 1 ? /\d/ : /^\d+$/).test(head) ||
-    isLogoToken(head) ||
+    (start > 1 ? /\d\d|^\d/ : /^\d+$/).test(head) ||
+    isLogoToken(head, tokens[start]) ||
     measureDomainMatch(splitWords(head), domainLabels) >= DOMAIN_MATCH.complete;
   return isForeign ? start : 0;
 }

@@ -4,16 +4,18 @@ import { findLegalName } from '../company/findLegalName.js';
 import { DOMAIN_MATCH, measureDomainMatch } from '../company/measureDomainMatch.js';
 import { measureSegmentProximity, SAME_LINE_PROXIMITY } from '../name/measureTitleProximity.js';
 import { selectBestCandidate, sumWeights } from '../text/candidates.js';
-import { isDirectlyAbove } from '../text/layout.js';
+import { MIN_LOGO_PROMINENCE } from '../text/layout.js';
 import {
   isBrandWord,
   isDictionaryWord,
+  isMisreadRole,
   isRoleWord,
   isTitleWord,
 } from '../text/vocabularyMatches.js';
 import { splitWords } from '../text/words.js';
-import { AMBIGUOUS_ROLES, ROLE_MODIFIERS } from '../vocabularies/jobTitles.js';
+import { AMBIGUOUS_ROLES, ATTRIBUTIVE_ROLES } from '../vocabularies/jobTitles.js';
 import { CONNECTORS } from '../vocabularies/organizations.js';
+import { joinWrappedTitle } from './joinWrappedTitle.js';
 import { readTitleText } from './readTitleText.js';
 
 // A second title is usually a translation or another job, so it does not lower the confidence.
@@ -26,10 +28,14 @@ const WEIGHTS = {
   hasOccupationEnding: 1,
   nameProximity: 3,
   isCompany: -4,
+  isPlace: -2,
   hasOrganizationType: -1,
   isDepartment: -1.5,
   isAddress: -4,
   isSentence: -2,
+  isSlogan: -5,
+  hasDistantMisreadRole: -2,
+  startsWithBrand: -1.2,
   isLogoSized: -1,
   extraWordCount: -0.5,
 };
@@ -37,10 +43,35 @@ const WEIGHTS = {
 const OCCUPATION_ENDING =
   /.{3}(?:ist|ista|ician|eer|[a-z]er|[ts]or|eur|ant|[リニ]スト|[タナサダャ]ー)$/;
 
-const ADJECTIVE_ENDING = /(?:al|ic|ive|ate)$/;
+// Claims about the business that contain a role: "Your partner in print", "Orbis Gold Partner".
+const SLOGAN =
+  /^(?:your|our|we|all) |^(?:the|an?|world) (?:\w+ )?(?:leader|partner|member) (?:in|for|of)\b|(?:gold|platinum|certified|authori[sz]ed) partner$/;
 
 const hasAmbiguousRole = ({ words }) =>
   words.at(-1) !== 'office' && words.some((word) => AMBIGUOUS_ROLES.has(word));
+
+function measureJobFunctionShare(words) {
+  if (isTitleWord(words.join('_'))) return 1;
+  return words.filter(isTitleWord).length / (words.length || 1);
+}
+
+/** "Student Health Center", but not "Executive Customer Services". */
+function isOrganizationName({ words, hasOrganizationType, line }) {
+  const [firstWord, ...otherWords] = words;
+  return (
+    ATTRIBUTIVE_ROLES.has(firstWord) &&
+    otherWords.length > 0 &&
+    !otherWords.some((word) => isRoleWord(word) || isTitleWord(word) || CONNECTORS.has(word)) &&
+    (hasOrganizationType || line.prominence >= MIN_LOGO_PROMINENCE)
+  );
+}
+
+function isCompany(part, domainLabels) {
+  const matchesDomain =
+    !part.words.every((word) => isRoleWord(word) || CONNECTORS.has(word)) &&
+    measureDomainMatch(part.words, domainLabels) >= DOMAIN_MATCH.abbreviated;
+  return matchesDomain || findLegalName(part) !== null || isOrganizationName(part);
+}
 
 function createCandidate(segment, { domainLabels }, name) {
   const roleIndex = Math.max(
@@ -59,15 +90,12 @@ function createCandidate(segment, { domainLabels }, name) {
     hasRole: part.hasRole,
     hasAmbiguousRole:
       !part.hasRole && hasAmbiguousRole(part) && !(part.key === 'md' && nameProximity < 1),
-    jobFunctionShare: part.hasRole ? 0 : words.filter(isTitleWord).length / (words.length || 1),
+    jobFunctionShare: part.hasRole ? 0 : measureJobFunctionShare(words),
     hasOccupationEnding: !part.hasRole && OCCUPATION_ENDING.test(lastWord),
     // A title on the name's own line is as near as one under it.
     nameProximity: part.hasRole && nameProximity === SAME_LINE_PROXIMITY ? 1 : nameProximity,
-    isCompany:
-      isWholePart &&
-      (findLegalName(part) !== null ||
-        (!words.every(isRoleWord) &&
-          measureDomainMatch(part.words, domainLabels) >= DOMAIN_MATCH.abbreviated)),
+    isCompany: isWholePart && isCompany(part, domainLabels),
+    isPlace: part.places.includes(words.join('_')),
     hasOrganizationType:
       part.hasOrganizationType && !isRoleWord(lastWord) && !words.every(isTitleWord)
         ? 2 - part.hasRole
@@ -75,44 +103,15 @@ function createCandidate(segment, { domainLabels }, name) {
     isDepartment: !part.hasRole && part.isDepartment,
     isAddress: /\d{2}/.test(text) || (segment.isAddress && nameProximity === 0),
     isSentence: part.isSentence && !isRoleWord(lastWord),
+    isSlogan: SLOGAN.test(segment.words.join(' ')),
+    hasDistantMisreadRole:
+      nameProximity === 0 && words.some(isMisreadRole) && !words.some(isTitleWord),
+    startsWithBrand:
+      (!part.hasRole || nameProximity === 0) && isDictionaryWord(lastWord) && isBrandWord(words[0]),
     isLogoSized: segment.line.prominence > 0.7 && nameProximity !== SAME_LINE_PROXIMITY,
     extraWordCount: Math.max(0, words.length - 6),
   });
   return { value: text, score, sources: [{ segment, text }] };
-}
-
-/** Decides whether a title wraps from `upper` to `lower`: "Head of" / "Grid Storage". */
-function isWrapped(upper, lower) {
-  if (!isDirectlyAbove(upper.line, lower.line) || /\d{2}/.test(upper.text + lower.text))
-    return false;
-  if (upper.isCjk || findLegalName(lower) || findLegalName(upper)) return false;
-  const lastWord = upper.words.at(-1);
-  const isRolePrefix =
-    upper.words.every(isTitleWord) &&
-    (ROLE_MODIFIERS.has(upper.words[0]) || (lower.words.length === 1 && upper.words.length > 1));
-  return (
-    (CONNECTORS.has(lastWord) && lastWord.length > 1) ||
-    (/[&,/-]$/.test(upper.line.text) && (lower.hasRole || lower.words.some(isTitleWord))) ||
-    /^(?:of|and|for|de|für|ds\.?) /i.test(lower.text) ||
-    (lower.line.text.startsWith('& ') && (lower.hasRole || lower.words.some(isTitleWord))) ||
-    (upper.words.includes('of') && ADJECTIVE_ENDING.test(lastWord) && lower.isDepartment) ||
-    (isRolePrefix && !upper.hasRole && lower.hasRole)
-  );
-}
-
-function joinWrappedLines(title, segments) {
-  const [{ segment }] = title.sources;
-  const upper = segments.find((other) => isWrapped(other, segment));
-  const lower = segments.find((other) => isWrapped(segment, other));
-  if (!upper && !lower) return title;
-  const wrappedSegments = [upper, segment, lower].filter(Boolean);
-  const texts = wrappedSegments.map(({ text, line }, index) => {
-    const prefix = index > 0 && line.text.startsWith('& ') ? '& ' : '';
-    const suffix = index < wrappedSegments.length - 1 ? / ?[&,/-]$/.exec(line.text)?.[0] : '';
-    return prefix + text + (suffix ?? '');
-  });
-  const sources = wrappedSegments.map((wrapped) => ({ segment: wrapped, text: wrapped.text }));
-  return { ...title, value: texts.join(' '), sources };
 }
 
 /** In an English title, an unknown word is a misreading, a logo or the employer. */
@@ -127,5 +126,5 @@ export function selectTitle(segments, evidence, name) {
   const title = selectBestCandidate(candidates, THRESHOLDS);
   if (!title) return null;
   const isConfident = title.isConfident && !hasUnexpectedWord(title.value);
-  return { ...joinWrappedLines(title, segments), isConfident };
+  return { ...joinWrappedTitle(title, segments), isConfident };
 }

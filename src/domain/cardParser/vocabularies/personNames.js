@@ -10,6 +10,7 @@ const ADDITIONAL_GIVEN_NAMES = `
   russ sam stan steph steve stu sue ted tim todd tom tony trish vic vince walt will zach zack
   amber angel april art chase clay cliff crystal dale dawn dean earl faith frank gene grace grant guy
   harry hope hunter iris jack john joy june lance mark max may miles norm penny robin rose ruby sandy wade
+  autumn buck hang kit melody rusty skip sterling sunny won
   abdul abdullah abdulaziz abdulrahman adel adnan ahmad ahmed aisha akram ali amal amir amjad anwar
   arif arshad asad ashraf asif atif ayesha ayman aziz bassam bilal fahad faisal farah farhan farooq
   fatima ghulam habib hamad hamid hamza hani hasan hassan hisham huda hussein ibrahim imran iqbal
@@ -61,6 +62,16 @@ const ADDITIONAL_FAMILY_NAMES = `
   verma yadav abbas ahmad ahmed akhtar ali ansari baig bhatti butt haddad hossain hussain islam khalil
   khan khoury mahmood malik mirza qureshi rahman raza rehman saleh shaikh sheikh siddiqui cohen
   best church more fox love power street friedman katz levi levy mizrahi peretz shapiro
+  abbasi awan baek bukhari byun cha cheema chia foo fung heo hur khoo koo kwak kwok loh lui mak
+  naqvi niazi noh ooi poon rizvi ryu sim tay teh tham toh tsang tse tseng wee yap yeung yip zaidi
+  ball banks bass beard bell bird bishop black bond bridges bright burns bush case cash cope cross
+  day farmer fields flowers french gates glass gold golden gray holder hope hunt key keys knight
+  lake lane long lord low manning masters moon noble page parks pope porter powers read rich
+  rivers rush sharp short singer small snow stone strong sweet wall walls weeks wise woods acharya
+  aggarwal bajaj bhandari bhardwaj bhat bose chakraborty chawla choudhary dave dhillon dixit dubey
+  dutta garg gill gowda hegde jadhav jha kamath khandelwal maheshwari mathur mittal modi mondal
+  nayak panchal parekh parikh pathak pawar prajapati rastogi rathore saini sandhu sarkar sethi
+  shinde singhal solanki soni thakkar thakur tripathi trivedi tyagi vora vyas
 `;
 
 export const GIVEN_NAMES = createVocabulary(`${GIVEN_NAME_LIST} ${ADDITIONAL_GIVEN_NAMES}`);
@@ -100,6 +111,12 @@ export const CREDENTIALS = createVocabulary(`
   ea pe peng ceng eit se aia riba asid leed ap pmp csm cissp cisa cism ccna ccie mcse itil phr sphr
   shrm cp lcsw licsw msw lmft mft lpc lmhc lmt cmt lac cpt crs gri abr sres ccim mrics frics cmp cae
   obe mbe cbe qc kc jp sh mh mm mt st skom ssi msi
+  acma aicp aams cams cdfa cgma chfp cima cpim crpc cscp dacbsp dippfs faia fasla fcis fcma fciob
+  frcog fracp fracs lrcp macp mcim mciob mcipd mcips mieee miet mimeche mistructe mrcgp mrcs mrcvs
+  ncarb ncidq ricp bams bhms bpharm dgo dnb pgdm
 `);
+
+/** The blessing at the top of many Indian cards, which consists of personal names. */
+export const INVOCATION = / namaha?$|^(?:jai|jay|om) (?:shri|shree|sri|sai|mata|maa|jinendra)\b/;
 
 export const GENERATION_SUFFIXES = createVocabulary('jr sr ii iii iv filho neto junior');
