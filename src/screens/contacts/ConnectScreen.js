@@ -83,5 +83,5 @@ export function ConnectScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   segments: { padding: SPACING.lg, paddingBottom: SPACING.md },
-  wideSegments: { maxWidth: LIST_PANE_MAX_WIDTH },
+  wideSegments: { width: '50%', maxWidth: LIST_PANE_MAX_WIDTH },
 });

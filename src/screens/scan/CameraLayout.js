@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { Header } from '../../components/Header';
@@ -10,9 +10,10 @@ import { OptionSheet } from '../../components/OptionSheet';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useCameraPermission } from '../../hooks/useCameraPermission';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { scriptChosen } from '../../store/scans/scanSettings';
 import { ThemeProvider } from '../../theme/ThemeProvider';
-import { DARK_COLORS, SPACING } from '../../theme/tokens';
+import { DARK_COLORS, FORM_MAX_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
 import { CameraControls } from './CameraControls';
 import { CameraOverlay } from './CameraOverlay';
 import { CameraUnavailable } from './CameraUnavailable';
@@ -39,6 +40,7 @@ export function CameraLayout({
   const dispatch = useDispatch();
   const { camera } = useAdapters();
   const isFocused = useIsFocused();
+  const isWideLayout = useIsWideLayout();
   const bottomInset = useBottomInset();
   const previewRef = useRef(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -49,6 +51,7 @@ export function CameraLayout({
   const capture = useCardCapture({ previewRef, script: recognizerScript, onRecognized });
 
   const isCameraOn = permission === 'granted' && !hasCameraFailed;
+  const isWebcam = Platform.OS === 'web' && isWideLayout;
   const isUnavailableShown = permission !== null && !isCameraOn && !capture.isReading && !problem;
   const scriptAction = {
     icon: 'translate',
@@ -73,9 +76,9 @@ export function CameraLayout({
         <Header
           title={title}
           leading="close"
-          actions={isCameraOn ? [scriptAction, torchAction] : [scriptAction]}
+          actions={isCameraOn && !isWebcam ? [scriptAction, torchAction] : [scriptAction]}
         />
-        <View style={styles.viewfinder}>
+        <View style={[styles.viewfinder, isWideLayout && styles.wideViewfinder]}>
           {isCameraOn && isFocused && (
             <camera.Preview
               ref={previewRef}
@@ -113,6 +116,7 @@ export function CameraLayout({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: DARK_COLORS.background },
   viewfinder: { flex: 1, overflow: 'hidden', backgroundColor: DARK_COLORS.surface },
+  wideViewfinder: { width: FORM_MAX_WIDTH, alignSelf: 'center', borderRadius: RADIUS.panel },
   controls: {
     alignItems: 'center',
     gap: SPACING.md,
