@@ -74,6 +74,6 @@ const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: SPACING.sm,
+    columnGap: SPACING.xs,
   },
 }));
