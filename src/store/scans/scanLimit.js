@@ -54,12 +54,10 @@ export const saveUnsavedScans =
   (operations) =>
   async (dispatch, getState, { adapters, session }) => {
     const candidates = operations ?? selectDistinctUnsavedScans(getState());
-    const saved = candidates
-      .slice(0, dispatch(getRemainingScanCount()))
-      .map((operation) => ({
-        ...replaceScanDay(operation, getToday(adapters)),
-        blockedReason: null,
-      }));
+    const saved = candidates.slice(0, dispatch(getRemainingScanCount())).map((operation) => ({
+      ...replaceScanDay(operation, getToday(adapters)),
+      blockedReason: null,
+    }));
     await session.syncEngine.writeOperations({ saved });
     return candidates.length - saved.length;
   };
