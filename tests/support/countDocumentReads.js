@@ -1,3 +1,5 @@
+import { mock } from 'node:test';
+
 import { Firestore, Query, Transaction } from 'firebase-admin/firestore';
 import sumBy from 'lodash/sumBy.js';
 
@@ -5,16 +7,16 @@ import sumBy from 'lodash/sumBy.js';
 export async function countDocumentReads(operation) {
   // DocumentReference.get calls Firestore.getAll.
   const spies = [
-    jest.spyOn(Firestore.prototype, 'getAll'),
-    jest.spyOn(Query.prototype, 'get'),
-    jest.spyOn(Transaction.prototype, 'get'),
-    jest.spyOn(Transaction.prototype, 'getAll'),
+    mock.method(Firestore.prototype, 'getAll'),
+    mock.method(Query.prototype, 'get'),
+    mock.method(Transaction.prototype, 'get'),
+    mock.method(Transaction.prototype, 'getAll'),
   ];
   try {
     await operation();
-    const results = spies.flatMap(({ mock }) => mock.results.map(({ value }) => value));
+    const results = spies.flatMap((spy) => spy.mock.calls.map(({ result }) => result));
     return sumBy((await Promise.all(results)).flat(), (snapshot) => snapshot.size ?? 1);
   } finally {
-    for (const spy of spies) spy.mockRestore();
+    mock.reset();
   }
 }
