@@ -32,9 +32,9 @@ test("an introduction names both contacts and omits either one's topic", () => {
 
 describe.each(LANGUAGES)('%s', (locale) => {
   test('has every request that chooseAsk can return', () => {
-    // Only the English grammar reports the outcomes that lead to these two.
+    // Only the English grammar reports the outcomes that lead to these.
     const expectedAsks = Object.keys(PHRASEBOOKS.en.ask).filter(
-      (ask) => !['anticipate', 'plan'].includes(ask),
+      (ask) => !['anticipate', 'opinion', 'plan'].includes(ask),
     );
 
     expect(Object.keys(PHRASEBOOKS[locale].ask)).toEqual(expect.arrayContaining(expectedAsks));

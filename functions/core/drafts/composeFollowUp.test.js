@@ -142,12 +142,18 @@ test.each([
   expect(JSON.stringify(composeMail(overrides))).not.toMatch(/junior|budget/);
 });
 
-test.each(['n/a', 'no action', 'find out who signs'])(
+test.each(['n/a', 'no action', 'find out who signs', 'Nothing, just swapped cards'])(
   'the next step "%s" is omitted',
   (nextStep) => {
     expect(composeMail({ meeting: { nextStep } })).toEqual(composeMail());
   },
 );
+
+test('the numbers of a list on one line are not quoted', () => {
+  const { body } = composeMail({ meeting: { nextStep: '1. send the deck 2. book a demo' } });
+
+  expect(body).toMatch(/send the deck\. .*book a demo/);
+});
 
 test('the subject keeps the case of the event name', () => {
   const subjects = [0, 1].map(

@@ -4,10 +4,11 @@ import { createArticleRewrites, createRuleGrammar } from './createRuleGrammar.js
 const DETERMINER = 'die, das, den, ein, eine, einen, mein(?:en?)?, unser(?:en?)?, Ihr(?:en?)?';
 const OWN_VERB =
   joinAlternatives(`(?:zu)?schicken, (?:zu)?senden, mailen, teilen, erstellen, vorbereiten,
-  vorstellen, anrufen, prüfen, klären, weiterleiten, nachreichen, herstellen, einladen`);
+  vorstellen, anrufen, prüfen, klären, weiterleiten, nachreichen, herstellen, einladen,
+  (?<=mich .*)melden, (?<!termin |Termin )machen, besorgen, ausarbeiten, zusammenstellen, (?:nach)?fragen, zukommen lassen`);
 const JOINT_VERB =
   joinAlternatives(`vereinbaren, ausmachen, planen, organisieren, ansetzen, abstimmen,
-  einrichten, zeigen, telefonieren, besuchen`);
+  einrichten, zeigen, telefonieren, besuchen, \\S*[Tt]ermin machen`);
 const CLAUSE_START =
   joinAlternatives(`${DETERMINER}, Ihnen, Sie, mich, mit, bis, im, am, nach, intern,
   nächste, morgen, heute`);

@@ -7,7 +7,8 @@ import {
 
 const DETERMINER = 'el, la, los, las, un, una, unos, unas, mis?, sus?, nuestr[oa]s?, más';
 const OWN_VERB = `${joinAlternatives(`enviar, mandar, pasar, compartir, preparar, presentar, llamar,
-  escribir, revisar, confirmar, consultar, invitar, poner, dar, responder, contactar, cotizar`)}(?:les?|l[oa])?`;
+  escribir, revisar, confirmar, consultar, invitar, poner, dar, responder, contactar, cotizar,
+  hacer, mostrar, enseñar, conseguir, averiguar, comprobar, estudiar, facilitar, llevar`)}(?:les?|l[oa])?`;
 const JOINT_VERB = joinAlternatives(`agendar, programar, organizar, concertar, coordinar, fijar,
   reunirnos, vernos, tomar, visitar, quedar`);
 const CONTACT_VERB =

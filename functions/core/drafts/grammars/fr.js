@@ -9,10 +9,10 @@ const DETERMINER = `le, la, les, l'\\S+, un, une, des, du, mon, ma, mes, notre, 
   cette, ces, quelques`;
 const OWN_VERB = `(?:(?:vous|lui|leur) )?${joinAlternatives(`envoyer, transmettre, partager, préparer,
   présenter, appeler, rappeler, recontacter, écrire, vérifier, confirmer, inviter, mettre, revenir,
-  faire (?:parvenir|suivre)`)}`;
+  faire(?: parvenir| suivre)?, donner, montrer, fournir, répondre, étudier, chiffrer, demander, regarder`)}`;
 const JOINT_VERB = joinAlternatives(`organiser, planifier, programmer, fixer, prévoir, caler,
   prendre, visiter`);
-const COMPLEMENT = `(?:$| (?:${joinAlternatives(`${DETERMINER}, à, au, avec, en, vers, demain`)}(?: |$)|\\d))`;
+const COMPLEMENT = `(?:$| (?:${joinAlternatives(`${DETERMINER}, à, au, avec, en, vers, demain, (?:lun|mar|mercre|jeu|vendre)di`)}(?: |$)|\\d))`;
 const POLITE_VERBS = {
   cherchez: 'cherche, cherchent',
   recherchez: 'recherche, recherchent',
@@ -59,6 +59,8 @@ export const fr = createRuleGrammar({
       /(?<=^|je |vais |dois )(?:lui |leur (?=\S+(?:er|re|ai) )|l[ae] (?=rappeler|recontacter|mettre|présenter)|l'(?=appeler|inviter))/,
       'vous ',
     ],
+    // A regular verb, whose stem is the same in every person.
+    [/^(?:il|elle)s? ([a-zéêç]{3,})(?<!nn|ll|tt|uv|[ao]i|oiv|sav|dis)e(?:nt)? /i, 'vous $1ez '],
     [/^cherche(?:nt)? /i, 'vous cherchez '],
     [/^veu(?:t|lent) /i, 'vous voulez '],
     [/(?<=^| )(?<!\b(?:et|le|du) )(?:son|sa|leur) /g, 'votre '],
@@ -80,6 +82,7 @@ export const fr = createRuleGrammar({
   step: {
     rewrites: [
       [createPrefixPattern("je vais, je dois, il faut, (?:j'ai )?promis de"), ''],
+      [/^(?:l[ae] )?relancer\b/i, 'revenir vers vous'],
       [/^(?=(?:r?appeler|recontacter)(?:$| en | demain))/, 'vous '],
       ...createArticleRewrites(`(?:${OWN_VERB}|${JOINT_VERB}) `, {
         'la ': 'présentation, documentation, doc, plaquette, brochure, fiche, grille',

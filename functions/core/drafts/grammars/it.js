@@ -7,7 +7,8 @@ import {
 
 const DETERMINER = "il, lo, la, i, gli, le, un, uno, una, l'\\S+, un'\\S+";
 const OWN_VERB = `${joinAlternatives(`inviar, mandar, spedir, condivider, preparar, presentar, chiamar,
-  richiamar, scriver, verificar, confermar, invitar, metter, girar, ricontattar, inoltrar`)}(?:e|gli|l[eoa])`;
+  richiamar, scriver, verificar, confermar, invitar, metter, girar, ricontattar, inoltrar,
+  far, dar, mostrar, portar, risponder, valutar, controllar`)}(?:e|gli|l[eoa])(?: avere| sapere)?`;
 const JOINT_VERB = joinAlternatives(`fissare, organizzare, programmare, pianificare, prendere,
   visitare, vederci, sentirci, incontrarci`);
 const CONTACT_VERB =

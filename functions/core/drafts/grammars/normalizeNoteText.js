@@ -3,6 +3,7 @@ import { applyRewrites, createTermPattern, joinAlternatives } from '../patterns.
 const EMPTY_VALUE = new RegExp(
   `^${joinAlternatives(`[-–—?.x ]*, n/?a, no, nil, (?:nothing|none)(?: yet| much| specific| for now)?,
     tb[acd], todo, misc, general, various, stuff, small ?talk, (?:general|quick|just a) chat,
+    (?:just )?(?:swapped|exchanged) cards,
     no next steps?, no (?:further )?action(?: needed| required| yet)?,
     no follow.?up(?: needed)?, not sure, idk, (?:don't|can't) remember, nada,
     ninguno, rien, aucun, nichts, keine?r?, nenhum, niente, nessuno, 无, 没有, 暂无, (?:特に)?なし,
@@ -17,6 +18,7 @@ const PRIVATE_REMARK = createTermPattern(`seem(?:s|ed), no budget, (?:hot|warm|c
   pushy, rude, clueless, talks too much, nice (?:guy|lady), (?:don't|do not) mention, off the record,
   sucks?, flaky, useless, idiot, sketchy, creepy, drunk, (?:too|very|bit|quite) junior, weak (?:team|candidate|on),
   (?:not a|bad|poor|no) (?:good )?fit, pass for now, ^pass$, ^reject$, who signs, no authority, gatekeeper,
+  (?:wrong|not the right) (?:person|contact),
   just (?:browsing|collecting|looking$|wanted), (?:only|just) (?:here|there|came) for,
   (?:big|huge|low|no) potential, confidential(?:ly)?(?! computing), between us, note to self,
   没有?预算, 予算(?:なし|がない), 예산이? ?없, बजट नहीं, لا (?:توجد )?ميزانية, אין (?:להם )?תקציב, wirkt, unsympathisch,
@@ -25,11 +27,13 @@ const PRIVATE_REMARK = createTermPattern(`seem(?:s|ed), no budget, (?:hot|warm|c
 const FORMAT_REWRITES = [
   [/[’‘]/g, "'"],
   [/[\ud83c-\ud83e][\udc00-\udfff]|[\u2600-\u27bf\ufe0f]/g, ''],
+  [/(?<=^1\. .*) [2-9]\. /g, '\n'],
   [/^[ \t]*(?:[-*•>]+|\d[.)])\s+/gm, ''],
   [/(?<!\([^)]*) [2-9]\) /g, '\n'],
   [/ (?:lol|haha+|[:;]-?[)D])(?=$|[\s,.])/g, ''],
   [/[^\S\n]+/g, ' '],
   [/[ .,;]*\n\s*/g, '; '],
+  [/^(?:nothing|none|not much)(?: \w+| for now)?(?:[,;]| -) (?:just )?/i, ''],
 ];
 
 const OUTER_PUNCTUATION = /^[\s,;:，、；。،–—-]+|^\. |[\s.,;:!…。！、，；।،–—-]+$/g;

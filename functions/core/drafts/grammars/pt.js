@@ -7,12 +7,13 @@ import {
 
 const DETERMINER = 'os?, as?, um, uma, meus?, minhas?, seus?, suas?, noss[oa]s?, mais';
 const OWN_VERB = `${joinAlternatives(`enviar, mandar, passar, compartilhar, partilhar, preparar, ligar,
-  apresentar, escrever, revisar, confirmar, verificar, convidar, encaminhar, retornar, dar`)}(?:-lhes?)?`;
+  apresentar, escrever, revisar, confirmar, verificar, convidar, encaminhar, retornar, dar,
+  fazer, mostrar, montar, levar, indicar, responder, analisar, conferir`)}(?:-lhes?)?`;
 const JOINT_VERB = joinAlternatives('agendar, marcar, organizar, combinar, tomar, visitar');
 const CONTACT_VERB =
   joinAlternatives(`procuram?, buscam, precisam?, quer, querem, está, estão, t[eê]m,
   usam?, vai, vão, planejam?, trabalham?, gostou, gostaram`);
-const COMPLEMENT = `(?:$| (?:${joinAlternatives(`${DETERMINER}, para, com, em, n[oa], ao, amanhã, hoje`)}(?: |$)|\\d))`;
+const COMPLEMENT = `(?:$| (?:${joinAlternatives(`${DETERMINER}, pa?ra, com, em, n[oa], ao, amanhã, hoje`)}(?: |$)|\\d))`;
 // Pronouns, negations and finite verbs, which a noun phrase does not contain.
 const CLAUSE_WORD =
   createWordPattern(`não, já, muito, mas, demais, eu, me, é, são, foi, há, está, estão, t[eê]m, vai, vão, quer,

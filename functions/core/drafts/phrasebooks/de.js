@@ -60,7 +60,7 @@ export const de = {
     proposal: 'Wie besprochen würde ich gern {step}.',
     sentence: 'Wie besprochen {step}.',
     recipientAction: 'Wir sind so verblieben: {step}.',
-    note: 'Als nächsten Schritt habe ich mir notiert: {step}.',
+    note: 'Als nächsten Schritt habe ich mir notiert: „{step}“.',
     datedNote: 'An dem Tag hatte ich mir als nächsten Schritt notiert: „{step}“.',
   },
   ask: {

@@ -83,7 +83,7 @@ export const en = {
       warm: [
         'I really appreciated our conversation about {topic}.',
         'Thank you for the conversation about {topic}.',
-        'Thanks for taking the time to talk about {topic}.',
+        'Thanks for taking the time to discuss {topic}.',
       ],
       formal: [
         'I very much appreciated our conversation about {topic}.',
@@ -95,8 +95,8 @@ export const en = {
       ],
     },
     label: [
-      'I appreciated our conversation on the topic of {topic}.',
-      'Thank you for the discussion on the subject of {topic}.',
+      'One topic from our conversation stayed with me: {topic}.',
+      'I appreciated our conversation, and one topic in particular: {topic}.',
     ],
     recipientPhrase: {
       warm: ['I really appreciated hearing about {topic}.', 'Thanks for telling me about {topic}.'],
@@ -155,13 +155,14 @@ export const en = {
     sentence: '{step}.',
     question: '{step}?',
     note: ['Our next step, as I understood it: {step}.', 'To recap the next step: {step}.'],
+    idea: 'One idea for a next step: {step}.',
     status: 'Here is where we left things: {step}.',
     datedNote: 'At the time, I noted this as the next step: “{step}”.',
   },
   later: {
     topic: {
       phrase: 'We also touched on {topic}.',
-      label: 'We also touched on the topic of {topic}.',
+      label: 'We also touched on another topic: {topic}.',
       recipientPhrase: 'We also touched on {topic}.',
       recipientStatement: 'I also noted that {topic}.',
       note: 'I also noted: {topic}.',

@@ -12,6 +12,7 @@ export const ask = {
     warm: ['Does that still work for you?', 'Just let me know if that still suits you.'],
     formal: 'Please let me know whether that is still convenient for you.',
   },
+  opinion: { warm: 'What do you think?', formal: 'I would be glad to hear your view.' },
   anticipate: { warm: "I'm looking forward to it.", formal: 'I look forward to it.' },
   plan: {
     warm: 'Shall we set up a short call to work out the details?',

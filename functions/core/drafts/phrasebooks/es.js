@@ -53,14 +53,14 @@ export const es = {
     ],
     recipientStatement: 'Me comentó que {topic}.',
     question: 'Sigo pensando en la pregunta que surgió: ¿{topic}?',
-    note: 'De nuestra conversación me quedo con esto: {topic}.',
+    note: 'De nuestra conversación me quedo con esto: «{topic}».',
   },
   step: {
     promise: ['Tal como quedamos, voy a {step}.', 'Como le prometí, me encargaré de {step}.'],
     proposal: 'Tal como hablamos, me gustaría {step}.',
     sentence: 'Tal como quedamos, {step}.',
     recipientAction: 'Según me indicó, {step}.',
-    note: 'Como próximo paso, tengo anotado: {step}.',
+    note: 'Como próximo paso, tengo anotado: «{step}».',
     datedNote: 'Aquel día anoté como próximo paso: «{step}».',
   },
   ask: {

@@ -53,14 +53,14 @@ export const fr = {
     ],
     recipientStatement: "J'ai bien noté que {topic}.",
     question: 'Je repense à la question que nous avons abordée : {topic} ?',
-    note: 'Je retiens ce point de notre échange : {topic}.',
+    note: 'Je retiens ce point de notre échange : « {topic} ».',
   },
   step: {
     promise: ['Comme convenu, je vais {step}.', 'Comme promis, je vais {step}.'],
     proposal: "Comme évoqué, j'aimerais {step}.",
     sentence: 'Comme convenu, {step}.',
     recipientAction: "Pour la suite, j'ai retenu que {step}.",
-    note: "Pour la suite, j'ai noté : {step}.",
+    note: "Pour la suite, j'ai noté : « {step} ».",
     datedNote: "Lors de notre échange, j'avais noté pour la suite : « {step} ».",
   },
   ask: {

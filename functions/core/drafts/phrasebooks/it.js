@@ -53,14 +53,14 @@ export const it = {
     ],
     recipientStatement: 'Mi accennava che {topic}.',
     question: 'Continuo a pensare alla domanda che è emersa: {topic}?',
-    note: 'Della nostra conversazione mi è rimasto questo punto: {topic}.',
+    note: 'Della nostra conversazione mi è rimasto questo punto: «{topic}».',
   },
   step: {
     promise: ["Come d'accordo, sarà mia cura {step}.", 'Come promesso, mi occuperò di {step}.'],
     proposal: 'Come dicevamo, mi farebbe piacere {step}.',
     sentence: "Come d'accordo, {step}.",
     recipientAction: 'Come mi diceva, {step}.',
-    note: 'Come prossimo passo ho annotato: {step}.',
+    note: 'Come prossimo passo ho annotato: «{step}».',
     datedNote: "In quell'occasione avevo annotato come prossimo passo: «{step}».",
   },
   ask: {

@@ -53,14 +53,14 @@ export const pt = {
     ],
     recipientStatement: 'Lembro que comentou que {topic}.',
     question: 'Continuo pensando na pergunta que surgiu: {topic}?',
-    note: 'Da nossa conversa, guardei este ponto: {topic}.',
+    note: 'Da nossa conversa, guardei este ponto: “{topic}”.',
   },
   step: {
     promise: ['Conforme combinamos, vou {step}.', 'Como prometi, vou {step}.'],
     proposal: 'Como conversamos, gostaria de {step}.',
     sentence: 'Conforme combinamos, {step}.',
     recipientAction: 'Pelo que conversamos, {step}.',
-    note: 'Como próximo passo, anotei: {step}.',
+    note: 'Como próximo passo, anotei: “{step}”.',
     datedNote: 'Na ocasião, anotei como próximo passo: “{step}”.',
   },
   ask: {

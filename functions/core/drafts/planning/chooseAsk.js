@@ -59,7 +59,7 @@ function chooseNoteAsk({ noteIntent }, audienceAsk) {
 function chooseStepAsk({ steps, stepIntent }, { noteAsk, remark }) {
   const hasOutcome = (outcome) => steps.some((step) => step.outcome === outcome);
   if (hasOutcome('complete')) return null;
-  const meetingAsk = ['confirm', 'schedule', 'anticipate', 'plan'].find(hasOutcome);
+  const meetingAsk = ['confirm', 'schedule', 'opinion', 'anticipate', 'plan'].find(hasOutcome);
   if (meetingAsk) return meetingAsk;
   if (noteAsk && ![stepIntent, 'stayInTouch'].includes(noteAsk)) return noteAsk;
   if (hasOutcome('review')) return 'review';

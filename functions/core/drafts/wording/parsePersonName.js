@@ -79,6 +79,10 @@ function findGivenName(words) {
   if (CJK_SCRIPT.test(fullName) || LEADING_FAMILY_NAMES.has(words[0]) || isKoreanOrder) {
     return fullName;
   }
+  // "Mei Ling Tan" has a given name of two syllables.
+  if (LEADING_FAMILY_NAMES.has(words[2]) && /^\w{2,4} \w{2,4} \w+$/.test(fullName)) {
+    return words.slice(0, 2).join(' ');
+  }
   const compoundName = fullName.match(COMPOUND_GIVEN_NAME)?.[0].trim();
   return (
     compoundName ??

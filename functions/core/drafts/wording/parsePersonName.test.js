@@ -15,6 +15,7 @@ test.each([
   ['J. van der Berg', { givenName: 'J. van der Berg', familyName: 'van der Berg' }],
   ['Juan Carlos Ruiz', { givenName: 'Juan Carlos' }],
   ['Tanaka Hiroshi', { givenName: 'Tanaka Hiroshi' }],
+  ['Mei Ling Tan', { givenName: 'Mei Ling' }],
   ['Wang Wei', { givenName: 'Wang Wei' }],
   ['田中 健二', { givenName: '田中 健二', familyName: '田中' }],
   ['amara@nordwind.example', { fullName: '' }],

@@ -17,14 +17,14 @@ const IRREGULAR_VERBS = {
 
 const ADVERB = joinAlternatives('also, still, just, already, never, always, now, often, \\w+ly');
 const OBJECT_FOLLOWER = joinAlternatives(`${DETERMINER}, ${PREPOSITION}, ${TIME_WORD}, and, or, if,
-  know, back, up, out, posted, updated, informed, how, what, whether, where, there, access, \\d+`);
+  know, back, up, out, posted, updated, informed, how, what, whether, where, there, access, \\d\\d?\\d?`);
 
 const EARLIER_CLAUSES = new RegExp(`.*(?:[.;]|(?<!s) and ${VERB}) `);
 // A pronoun after one of these refers to somebody else: "ask Tom for his slides".
 const THIRD_PERSON = /\b(?:ask|tell|get|remind|with|to|call|ping) (?:[A-Z][a-z]+|(?:my|our) \w+)\b/;
 // "heat pumps and their maintenance", "how banks manage their risk".
 const THIRD_PARTY_PLURAL =
-  /[a-z][^s\W]s,? (?:and|in|on) (?:how |why |what )?$|\b(?:how|why|what|whether|help|helping|get|getting) (?:\w+ )?(?:\w+[^s\W]s|people) /;
+  /[a-z][^s\W]s,? (?:and|(?:and|in|on) (?:how|why|what)) $|\b(?:how|why|what|whether|help|helping|get|getting) (?:\w+ )?(?:\w+[^s\W]s|people) /;
 
 /** Converts a third-person singular verb to the form that follows "you". */
 export function conjugateForYou(verb) {

@@ -1,12 +1,8 @@
 import { joinAlternatives } from '../../patterns.js';
-import { AUXILIARY, DETERMINER, PREPOSITION, UNAMBIGUOUS_VERB } from './lexicon.js';
+import { AUXILIARY, DETERMINER, IRREGULAR_PAST, PREPOSITION, UNAMBIGUOUS_VERB } from './lexicon.js';
 
 const CONNECTIVE = joinAlternatives(`${PREPOSITION}, and, or, like, near, against, among, beyond,
   including, outside, inside, towards?, up, out, off, down, all, both, \\w+ing`);
-const IRREGULAR_PAST =
-  joinAlternatives(`became, began, bought, broke, brought, came, chose, fell, felt,
-  found, gave, got, grew, knew, left, lost, made, met, quit, ran, rose, said, saw, sent, sold, spent, spoke,
-  thought, told, took, went, won, wrote`);
 // Words that end in "s" and commonly modify a noun: "sales team".
 const S_MODIFIER =
   joinAlternatives(`\\w+(?:ss|us|is|ics), sales, parts, operations, ops, devops, systems,

@@ -9,10 +9,10 @@ export const DELIVERY_VERB = joinAlternatives(`send over, send through, send acr
 export const UNAMBIGUOUS_VERB =
   joinAlternatives(`accept, acquire, add, adjust, agree, allow, analyze,
   announce, apologi[sz]e, apply, approve, arrive, ask, assess, attach, attend, become, begin, believe, bring,
-  buy, cancel, choose, clarify, close, collect, come, confirm, consider, continue, create, decide,
+  buy, cancel, choose, cite, clarify, close, collect, come, confirm, consider, continue, create, decide,
   define, deliver, depend, deploy, develop, enable, enjoy, enter, escalate, evaluate, expand, expect,
   expedite, expire, explain, explore, extend, fail, feel, find, get, give, grow, happen, hate, identify,
-  implement, improve, install, integrate, invest, join, keep, know, learn, lose, maintain, make,
+  implement, improve, install, integrate, invest, join, keep, know, learn, lend, lose, maintain, make,
   manage, migrate, negotiate, notify, operate, oversee, prefer, produce, publish, receive, reduce,
   rely, remove, renew, replace, require, reschedule, resolve, retire, rewrite, save, say, seek, sell, send, serve,
   solve, speak, suggest, tailor, take, teach, tell, think, understand, validate, want, write`);
@@ -21,12 +21,17 @@ export const VERB = joinAlternatives(`${DELIVERY_VERB}, ${UNAMBIGUOUS_VERB},
   answer, arrange, book, build, calculate, call, catch, chase, chat, check, circle, co-\\w+,
   collaborate, compare, complete, connect, contact, coordinate, demo, dig, discuss, do,
   double-check, drop, estimate, figure, fill, finali[sz]e, finish, fix, follow, go, grab, have,
-  help, hop, host, intro, introduce, investigate, invite, jump, kick, let, line, look, loop, meet,
-  message, nominate, offer, order, organi[sz]e, outline, pass, phone, pick, ping, pitch, plan,
+  help, hold, hop, host, intro, introduce, investigate, invite, jump, kick, let, line, look, loop, meet,
+  message, mock, nominate, offer, order, organi[sz]e, outline, pass, phone, pick, ping, pitch, plan, play,
   point, post, present, propose, pull, put, quote, raise, reach, read, recommend, reconnect,
   refer, register, remind, reply, reserve, respond, return, review, revisit, revise, ring, run,
-  schedule, scope, see, set, show, sign, sketch, sort, start, stay, stop, submit, sync, talk,
+  schedule, scope, see, set, show, sign, sketch, sort, start, stay, stop, submit, swap, sync, talk,
   test, text, touch, try, update, upload, verify, visit, walk, work`);
+
+export const IRREGULAR_PAST =
+  joinAlternatives(`became, began, bought, broke, brought, came, chose, fell, felt,
+  found, gave, got, grew, knew, left, lost, made, met, quit, ran, rose, said, saw, sent, sold, spent, spoke,
+  thought, told, took, went, won, wrote`);
 
 export const MEETING_NOUN = joinAlternatives(`call, meeting, demo, demonstration, coffee, lunch,
   dinner, breakfast, drinks?, beers?, chat, visit, tour, workshop, interview, walk-?through,
@@ -34,7 +39,7 @@ export const MEETING_NOUN = joinAlternatives(`call, meeting, demo, demonstration
   briefing, conversation, discussion, consultation, training, tasting`);
 
 export const PERSONAL_DOCUMENT = joinAlternatives(
-  'CV, r[eé]sum[eé], portfolio, application, transcript, cover letter, availability',
+  'CV, r[eé]sum[eé], portfolio, application, transcript, cover letter, availability, bio',
 );
 
 /** Things that do not exist until someone makes them, so they take "a". */
@@ -67,11 +72,33 @@ export const DEFINITE_NOUN = joinAlternatives(`${EXISTING_DOCUMENT}, team, manag
   library, range, acquisition, review, QBR, C[EFIMOT]O, CISO, recruiter, founder, listing,
   dissertation, protocol, poster, showroom, clinic, restaurant, launch date, start date`);
 
-export const MASS_NOUN = joinAlternatives(`data, feedback, info, information, documentation, advice,
-  research, content, equipment, software, stock, support, work, time, availability, approval, capacity,
-  material, literature, legal, finance, procurement, management, leadership, production, compliance, security,
-  coffee, lunch, dinner, breakfast, person, detail, scope, delivery, progress, interest, review, signature,
-  reference, evaluation, installation, payment, industry, product, budget, base`);
+/** Further count nouns, which get "the" only at the start of a topic: "the price increase". */
+export const TOPIC_NOUN = joinAlternatives(`
+  application, approach, attack, backlog, ban, bid, bill, bottleneck, branch, breach, bug,
+  business case, campus, center, centre, challenge, claim, closure, community, company, concept,
+  crisis, delay, depot, dispute, experience, footprint, fund, gap, goal, hospital, hotel, hub,
+  idea, incident, increase, initiative, issue, lawsuit, lease, loan, move, network, opportunity,
+  outlook, package, problem, question, refresh, release, retrofit, route, rule, seat, setup,
+  situation, stack, startup, survey, switch, target, tool, trip, venue, workflow`);
+
+export const MASS_NOUN = joinAlternatives(`
+  access, advice, aerospace, aid, air, alcohol, aluminium, aluminum, ammonia, approval, art,
+  autism, availability, base, basketball, beef, behavior, behaviour, bias, biomass, biotech,
+  blockchain, bread, breakfast, broadband, budget, burnout, cancer, capacity, capex, capital,
+  carbon, care, cargo, cash, cement, cheese, childcare, chocolate, churn, climate, coal, cocoa,
+  coffee, commerce, compliance, concrete, consent, content, control, copper, copyright, cotton,
+  credit, cricket, crypto, data, debt, defence, defense, delivery, demand, detail, diesel, dinner,
+  documentation, downtime, dust, ecommerce, equipment, evaluation, fashion, fatigue, feedback,
+  fertiliser, fertilizer, fiber, fibre, finance, fintech, flour, food, football, footwear, fraud,
+  freight, fuel, furniture, gear, gold, golf, healthcare, heat, hydrogen, hygiene, industry, info,
+  information, infrastructure, installation, interest, labor, labour, law, leadership, leather,
+  legal, life, literature, lithium, lunch, malware, management, material, meat, media, medicine,
+  money, music, noise, oil, opex, outreach, overtime, payment, payroll, person, pharma, plastic,
+  power, procurement, product, production, progress, rail, ransomware, reference, research, resin,
+  retail, review, rice, risk, rubber, rugby, scope, seafood, security, signature, silicon,
+  skincare, sleep, soccer, software, solar, spend, sport, staff, steel, stock, sugar, support,
+  talent, tax, tea, tech, theft, timber, time, trade, traffic, transport, travel, trust, turnover,
+  uptime, waste, wastewater, water, wear, weather, wheat, wind, wine, wood, wool, work, yoga`);
 
 export const DETERMINER =
   joinAlternatives(`the, an?, my, our, your, his, her, their, its, this, that,
@@ -79,7 +106,7 @@ export const DETERMINER =
   four, five, next, last`);
 
 export const PREPOSITION = joinAlternatives(`about, across, after, ahead of, around, as, at, before,
-  between, by, during, for, from, in, into, of, on, once, over, per, regarding, through, to, under,
+  between, by, during, for, from, in, into, of, on, once, over, per, regarding, since, through, to, under,
   until, versus, vs, via, when, with, within, without`);
 
 export const WEEKDAY = '(?:Sun|Mon|Tues|Wednes|Thurs|Fri|Satur)day';
@@ -89,7 +116,8 @@ export const MONTH = joinAlternatives(`January, February, March, April, May, Jun
 
 export const TIME_WORD =
   joinAlternatives(`${WEEKDAY}, ${MONTH}, today, tonight, tomorrow, next, this,
-  soon, sometime, later, early, late, mid, shortly, again, first thing`);
+  soon, sometime, later, early, late, mid, shortly, again, first thing,
+  last(?= (?:week|month|quarter|year)\\b)`);
 
 export const AUXILIARY = joinAlternatives(`am, is, are, was, were, has, have, had, do, does, did,
   will, would, can, could, should, shall, might, must, won't, can't, cannot,

@@ -9,6 +9,7 @@ import { AUXILIARY, DETERMINER, PREPOSITION, STATE_VERB, VERB, WEEKDAY } from '.
 // Up to four letters, unless they end as English words do ("HULL"), or any word with a digit.
 const ACRONYM =
   /^(?![A-Z]{1,2}[AEIOU](?:LL|L[KTD]|N[DGK]|CK|S[HS]|MP|R[KN]|[AEIOU][LMPRT]|[^AEIOU\W]E)\b)[A-Z&]{1,4}\W*$|\d/;
+const VERB_BEFORE_OBJECT = /^(?!Slack)[A-Z][a-z]+ (?:the|an?|my|our|your?|some)(?: |$)/;
 const NAME_PREPOSITION = /^(?:IN|INTO|AT|TO|FROM|WITH)$/;
 
 /** Matches whole tokens only, so that URLs and mail addresses stay unchanged. */
@@ -52,6 +53,7 @@ const SHORTHAND_REWRITES = [
   [/ (?:by )?(?:eod|end of day)\b/gi, ' by the end of the day'],
   [/ (?:by )?(?:eow|end of week)\b/gi, ' by the end of the week'],
   [/ (?:by )?(?:eom|end of month)\b/gi, ' by the end of the month'],
+  [/lunch (?:&|and) learn(?: session)?/gi, 'lunch-and-learn session'],
   [/ \+ | & (?=[a-z])/g, ' and '],
   [/^setup(?= )/i, 'set up'],
   [
@@ -95,6 +97,7 @@ export function expandShorthand(text) {
 /** Removes the capital that a phone keyboard adds to the first word, unless it may be a name. */
 export function removeInitialCapital(text) {
   const [, firstWord, nextLetter] = text.match(/^([A-Z][a-z]*)(?:$|[-',:;/]| (.[a-z]?))/) ?? [];
+  if (VERB_BEFORE_OBJECT.test(text)) return lowerFirst(text);
   if (!firstWord || !isCommonWord(firstWord.toLowerCase()) || /^A[/-]/.test(text)) return text;
 
   const startsCompoundName = /^[A-Z][a-z]/.test(nextLetter ?? '') && !FUNCTION_WORD.test(text);

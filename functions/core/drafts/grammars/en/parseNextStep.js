@@ -16,11 +16,18 @@ const CLAUSE_START = `(?:(?!(?:quote|offer|estimate|update|plan|draft|test|pitch
 const CLAUSE_SEPARATOR = new RegExp(
   `(?:; |(?<=\\w{3}|\\d)(?<!Prof)[.!] |(?<=\\?) | ?(?:->|→) ?|,? (?:and )?then )(?:then )?|(?:,? and|,| [-–—]) (?=${CLAUSE_START})`,
 );
+// In "she will review it and get back to me", both verbs share the subject.
+const SHARED_SUBJECT = new RegExp(
+  `^(?:you|we|let's)\\b(?!.*(?:[;.] |\\b(?:I|we|then)\\b|, ${VERB} (?!.* and )))`,
+  'i',
+);
+const SHARED_OBJECT = new RegExp(`^${VERB} and `, 'i');
 
 // "Will send the deck" is the sender's promise, also when the contact is called Will.
 const LEADING_WILL = new RegExp(`^Will (?=${VERB} )`);
 const FIRST_PERSON_LEAD_IN = createPrefixPattern(`next(?: steps?)?:, to.?do:?, action:, me:,
   (?:I )?(?:said|told you|promised(?: you)?)(?: that)? I(?:'d| would|'ll| will), (?:I )?(?:promised|agreed|offered) to, I(?:'ll| will|'d| would)(?! like| love),
+  (?:I(?:'d be| would be|'m| am) )?(?:happy|glad) to,
   ill, (?:I'm |I am )?going to, (?:I )?(?:need|have|want|plan) to, (?:I )?(?:should|must),
   remember to, don't forget to, me to, will,
   (?:I(?! (?:have|think|know|believe|feel|do|expect|prefer|understand)\\b)|to)(?= ${VERB}\\b), please, pls, maybe, perhaps, possibly, also,
@@ -57,11 +64,19 @@ const IDIOM_REWRITES = [
   [/^(?:ping|nudge)(?: you)?(?= (?:in|after|next|on|about|again) )/, 'check in with you'],
   [/^give you a (?:call|ring)/, 'call you'],
   [new RegExp(`^(?:have|get) ([A-Z]\\w+) (?:to )?(?=${VERB} )`), 'ask $1 to '],
-  [/^(zoom|teams)(?! call| meeting)\b/i, (product) => `${capitalize(product)} call`],
+  [
+    new RegExp(`^(?:have|get) (?!an? |you )((?:\\w+ ){1,3}?)(?:to )?(?=${VERB} you\\b)`),
+    'ask $1to ',
+  ],
+  [
+    /^(zoom|teams)\b( call| meeting| demo)?/i,
+    (match, product, noun) => `${capitalize(product)}${noun ?? ' call'}`,
+  ],
+  [/^we'd (?!like|love)/, "we'll "],
   // Only the contact can "call me" or "get back to me".
   [new RegExp(`^(?=${VERB}(?: back to)? me\\b)`), 'you will '],
   [
-    /(?<=^|(?:'ll|will|to) )(review|share|forward|discuss)(?= (?:with|to|at) | internally| and get)/,
+    /(?<=^|(?:'ll|will|to) )(review|send|share|forward|discuss)(?= (?:with|to|at|by) | internally| and get)/,
     '$1 it',
   ],
   [new RegExp(`(?<=${MEETING_NOUN}) (?=\\d+/\\d|${MONTH} \\d|\\d+ ${MONTH})`), ' on '],
@@ -73,6 +88,7 @@ const IDIOM_REWRITES = [
   [new RegExp(`^follow-up(?= (?:with|on|in|about|after|next|by) )`), 'follow up'],
   [/^(?:get )?(?:an )?intro(?:duction)? (?=to your )/, 'ask for an introduction '],
   [/^(?:an )?intro(?:duction|duce)? (?:to|with) (?=our |my )|^introduce to /, 'introduce you to '],
+  [/^intro(?:duce)? (?=[A-Z]\w+(?: [A-Z]\w+)?$)/, 'introduce you to '],
   [/^(?:an )?intro (?=to |with )/, 'an introduction '],
   [/\bintro (?=you|me|us)/, 'introduce '],
   [/(?<=^you(?:'ll| will| to) )intro(?:duce)? to /, 'introduce me to '],
@@ -99,8 +115,9 @@ function normalizeClause(clause, recency) {
   return updateRelativeTimes(applyRewrites(isQuestion ? text : action, IDIOM_REWRITES), recency);
 }
 
-function canMergeSteps(...steps) {
-  const forms = steps.map(({ form }) => (form === 'action' ? 'promise' : form));
+function canMergeSteps(previous, step) {
+  if (previous.form === 'proposal' && step.form === 'action') return true;
+  const forms = [previous, step].map(({ form }) => (form === 'action' ? 'promise' : form));
   return forms[0] === forms[1] && !['sentence', 'question'].includes(forms[0]);
 }
 
@@ -125,10 +142,8 @@ function mergeSteps(steps) {
 }
 
 function splitClauses(text) {
-  // In "she will review it and get back to me", both verbs share the subject.
-  const hasSharedSubject = /^(?:you|we|let's)\b(?!.*(?:[;.] |\b(?:I|we|then)\b))/i.test(text);
-  const hasSharedObject = new RegExp(`^${VERB} and `, 'i').test(text);
-  return hasSharedSubject || hasSharedObject ? [text] : text.split(CLAUSE_SEPARATOR);
+  const isOneClause = SHARED_SUBJECT.test(text) || SHARED_OBJECT.test(text);
+  return isOneClause ? [text] : text.split(CLAUSE_SEPARATOR);
 }
 
 function isForRecipient(clause) {

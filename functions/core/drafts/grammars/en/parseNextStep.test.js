@@ -13,6 +13,15 @@ test.each([
   ['Send deck', 'promise', 'send the deck'],
   ['send her the case study by fri', 'promise', 'send you the case study by Friday'],
   ['read her paper', 'action', 'read your paper'],
+  ['read her 2025 paper', 'action', 'read your 2025 paper'],
+  ['run the numbers on their fleet', 'action', 'run the numbers on your fleet'],
+  ['have support call him', 'action', 'ask support to call you'],
+  ['Courier her the keys', 'action', 'courier you the keys'],
+  ["I'd be happy to review her CV", 'action', 'review your CV'],
+  ['Intro Felipe', 'action', 'introduce you to Felipe'],
+  ['Co-write a blog post?', 'idea', 'co-write a blog post'],
+  ['Teams call Friday', 'appointment', 'a Teams call on Friday'],
+  ['visit the college and give a talk', 'proposal', 'visit the college and give a talk'],
   ['ask Tom for his slides', 'action', 'ask Tom for his slides'],
   ["I'll send the deck", 'promise', 'send the deck'],
   ["told him I'd send the deck", 'promise', 'send the deck'],
@@ -89,6 +98,13 @@ test.each([
   ['a sequence of fragments', 'NDA first then specs'],
 ])('a step with %s is quoted whole', (description, text) => {
   expect(parseStep(text)).toMatchObject([{ form: expect.stringMatching(/note|status/), text }]);
+});
+
+test("a verb after a comma does not continue the contact's request", () => {
+  expect(parseStep('He wants 5 years, ask my boss')).toMatchObject([
+    { text: 'I understand that you would like 5 years' },
+    { form: 'action', text: 'ask my boss' },
+  ]);
 });
 
 test('only a document is offered for review', () => {

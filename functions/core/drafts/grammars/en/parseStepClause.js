@@ -17,6 +17,10 @@ const MEETING_MENTION = new RegExp(`\\b(?:${MEETING_NOUN}|meet|talk|speak|catch 
 // Each rule is a pattern and a parser of its captured groups. The first match wins.
 const CLAUSE_RULES = [
   [
+    /^congratulate you(.*)/,
+    (rest) => createSentence(`congratulations again${addArticles(rest)}`, 'pending'),
+  ],
+  [
     /^(?:say )?thanks?(?: you)? for (.+)/,
     (object) => createSentence(`thank you again for ${addArticles(object)}`, 'pending'),
   ],
@@ -157,5 +161,7 @@ export function parseStepClause(clause) {
     const match = text.match(pattern);
     if (match) return parseGroups(...match.slice(1));
   }
-  return parseBarePhrase(text);
+  const step = parseBarePhrase(text);
+  // A question mark makes the step tentative, so it is neither a promise nor an agreement.
+  return clause.endsWith('?') ? { form: 'idea', text: step.text, outcome: 'opinion' } : step;
 }

@@ -2,7 +2,7 @@ import { applyRewrites, createPrefixPattern } from '../../patterns.js';
 import { addArticles, addObjectArticles, getLeadingPhrase, isBareSingular } from './addArticles.js';
 import { addressRecipient, conjugateForYou } from './addressRecipient.js';
 import { isNounPhrase } from './isNounPhrase.js';
-import { AUXILIARY, LEADING_GERUND, STATE_VERB } from './lexicon.js';
+import { AUXILIARY, LEADING_GERUND, STATE_VERB, TOPIC_NOUN } from './lexicon.js';
 import { expandShorthand, removeInitialCapital } from './normalizeSpelling.js';
 import { completeTopicFragment, PREDICATE } from './topicFragments.js';
 
@@ -29,6 +29,7 @@ const CIRCUMSTANCE =
   /^(?:we )?(?:met (?:at|in|on|over|through|via|during|while)|sat (?:at|together)) [^,;]+$/;
 const UNCERTAIN_CAPITAL = /^[A-Z][a-z-]+(?:$|,? [a-z])/;
 const ABSTRACT_NOUN = /(?:[st]ion|ment|age|[ae]nce|ship|ware|th|[^aeo]y)$/;
+const COUNT_HEAD = new RegExp(`^(?!\\w+ing \\S+ )(?:.* )?${TOPIC_NOUN}$`);
 const RECIPIENT_PHRASE =
   /^your (?!.*\b(?:talk|keynote|panel|session|presentation|questions?|our|my)\b)/;
 // An action during the meeting, or a further fragment, cannot follow "you mentioned that".
@@ -53,7 +54,7 @@ function joinListItems(text) {
 }
 
 function addTopicArticles(phrase) {
-  if (/ (?:vs|versus) /.test(phrase)) return phrase;
+  if (/ (?:vs|versus) /.test(phrase) || UNCERTAIN_CAPITAL.test(phrase)) return phrase;
   if (new RegExp(`^${LEADING_GERUND} `).test(phrase)) return addObjectArticles(phrase);
   return addArticles(phrase, { shouldSkipPlurals: true }).replace(
     /^(?=(?:future|state|impact|cost|use|lack|rise) of |need (?:for|to) |(?:best(?! practice)|biggest|latest|upcoming) )/,
@@ -69,11 +70,14 @@ function parseRecipientStatement(clause) {
   return { form, text, headline: object && isNounPhrase(object) ? object : undefined };
 }
 
-/** A `label` follows "on the topic of", which needs no article and, in quotes, allows a capital. */
+/** A `label` follows a colon, where neither a missing article nor a capital is an error. */
 function parseNounPhrase(text) {
   const headline = text.replace(/ \(.*?\)/g, '');
-  if (UNCERTAIN_CAPITAL.test(text)) return { form: 'label', text: `“${text}”`, headline };
+  if (UNCERTAIN_CAPITAL.test(text)) return { form: 'label', text, headline };
   const head = getLeadingPhrase(text);
+  if (isBareSingular(head) && COUNT_HEAD.test(head)) {
+    return { form: 'phrase', text: `the ${text}`, headline };
+  }
   if (isBareSingular(head) && !ABSTRACT_NOUN.test(head)) return { form: 'label', text, headline };
   return { form: RECIPIENT_PHRASE.test(text) ? 'recipientPhrase' : 'phrase', text, headline };
 }
@@ -82,7 +86,7 @@ function parseNounPhrase(text) {
 function findNoteHeadline(text) {
   const [label] = text.split(LABEL_END);
   const isPlainFact = !/\b(?:your?|I|we|me|it|too|not?)\b|[,;]/.test(text);
-  if (isNounPhrase(label) && (label.includes(' ') || !isPlainFact)) return label;
+  if (isNounPhrase(label) && label.includes(' ')) return label;
   return isPlainFact ? text : undefined;
 }
 

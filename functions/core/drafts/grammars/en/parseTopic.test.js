@@ -5,14 +5,18 @@ const context = { name: parsePersonName('Amara Okafor') };
 
 test.each([
   ['Battery storage for the Essen site', 'phrase', 'battery storage for the Essen site'],
-  ['Fryer warranty claim', 'label', '“Fryer warranty claim”'],
-  ['price increase', 'label', 'price increase'],
+  ['Fryer warranty claim', 'label', 'Fryer warranty claim'],
+  ['Tight deadline for audit', 'label', 'Tight deadline for audit'],
+  ['solar carport', 'label', 'solar carport'],
+  ['price increase', 'phrase', 'the price increase'],
+  ['Ransomware attack last year', 'phrase', 'the ransomware attack last year'],
+  ['Green hydrogen', 'phrase', 'green hydrogen'],
   ['spare parts contract', 'phrase', 'the spare parts contract'],
   ['Green Hydrogen Alliance in Chile', 'phrase', 'Green Hydrogen Alliance in Chile'],
   ['SOLAR PANEL RECYCLING', 'phrase', 'solar panel recycling'],
   ['We talked about pricing, onboarding, SSO', 'phrase', 'pricing, onboarding and SSO'],
   ['1:1 device rollout', 'phrase', 'the 1:1 device rollout'],
-  ['LAPTOP REFRESH IN POLAND', 'label', 'laptop refresh in Poland'],
+  ['LAPTOP REFRESH IN POLAND', 'phrase', 'the laptop refresh in Poland'],
   ['moving from academia to industry', 'phrase', 'moving from academia to industry'],
   ['HULL COATINGS AND GDPR', 'phrase', 'hull coatings and GDPR'],
   ['New route to Rotterdam', 'phrase', 'the new route to Rotterdam'],
@@ -71,6 +75,7 @@ test.each([
   ['cocoa prices have doubled', 'cocoa prices'],
   ['members keep cancelling', 'members keep cancelling'],
   ['too early for them', undefined],
+  ['kids, running, a bit about badges', undefined],
 ])('the headline of "%s" is %s', (typedText, expectedHeadline) => {
   expect(parseTopic(typedText, context)[0].headline).toBe(expectedHeadline);
 });

@@ -24,7 +24,7 @@ import {
 
 export const JOINT_VERB =
   joinAlternatives(`meet, catch up, discuss(?!.* (?:with (?!you)|internally|(?:at|in) .*meeting)), visit,
-  (?:talk|speak|chat|sync)(?! (?:to|with) (?!you)), continue, explore, grab, walk you, show you,
+  (?:talk|speak|chat|sync)(?! (?:to|with) (?!you)), continue, explore, grab, play, swap notes, walk you, show you,
   demo, find (?:a )?(?:time|date|slot), (?!put |pull |get you )\\w+ .*together`);
 const ARRANGING_VERB =
   joinAlternatives(`schedule, book, set up, arrange, organi[sz]e, plan, have, do,
@@ -65,7 +65,7 @@ const LEADING_NOUN = new RegExp(
   `^(?:(?:call|demo|chat|visit|sync|quote|estimate|offer|update|draft|outline)(?:$| (?:${PREPOSITION}|${TIME_WORD}|and|\\d+[/.:]\\d+|\\d+(?:st|nd|rd|th|[ap]m))\\b)|\\S+ (?:${AUXILIARY}|due|coming|expected|sent|booked|scheduled|confirmed)\\b|(?:intro|demo|phone|review|kick off|catch up) ${MEETING_NOUN}|pitch deck|book recommendation|test (?:results|plan|unit|order|account)|line (?!up)|order (?:form|confirmation)|offer letter|scope of|start date|work order|demo (?:link|video|account))`,
 );
 const LEADING_VERB = new RegExp(
-  `^(?:${VERB}(?: |$)|(?!(?:${PREPOSITION}|${AUXILIARY}|${DETERMINER}|${MEETING_NOUN}|if|not|\\w+(?:ed|ing|[^s]s)|sent|gave|told|met|saw|took|got|left) )[a-z-]+ (?:the|an?|my|our|your?|some)(?: |$))`,
+  `^(?:${VERB}(?: |$)|(?:WhatsApp|DM|Slack) you |(?!(?:${PREPOSITION}|${AUXILIARY}|${DETERMINER}|${MEETING_NOUN}|if|not|\\w+(?:ed|ing|[^s]s)|sent|gave|told|met|saw|took|got|left) )[a-z-]+ (?:the|an?|my|our|your?|some)(?: |$))`,
 );
 
 export function getMeetingOutcome(text) {

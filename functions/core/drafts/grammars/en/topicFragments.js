@@ -43,6 +43,8 @@ const FRAGMENT_REWRITES = [
     /(?<=^|with |replace )(?=current (?:supplier|vendor|provider|system|setup|tool|contract|[A-Z\d]{3})\b)/,
     'your ',
   ],
+  [/(?<=^(?!you[ ']).*\byour?\b.* (?:and|but) )(like|love|want|prefer|think)s(?= )/, 'you $1'],
+  [/(?<=\b(?:start|build|run|open)(?:ing|ning)? )(?=own )/, 'your '],
   [/^if /, 'whether '],
   [
     /^(?=(?:reduce|improve|cut|replace|expand|automate|migrate|find|get|grow|speed up) )/,
