@@ -18,6 +18,17 @@ export const AMARA = {
   createdAt: '2027-02-16T08:00:00.000Z',
 };
 
+export function createContacts(count) {
+  return Array.from({ length: count }, (unused, index) => ({
+    ...AMARA,
+    id: `contact${index}`,
+    fullName: `Lead Number${index}`,
+    company: `Company ${index % 40}`,
+    emails: index % 4 === 0 ? [] : [`lead${index}@company.example`],
+    phones: [],
+  }));
+}
+
 /** Creates a paid user who has connected a new account of the fake `crm`. */
 export async function createCrmUser(fixture, provider, crm) {
   const user = await fixture.createUser({ tier: 'professional' });

@@ -1,10 +1,12 @@
 import { CRM_PROVIDERS } from '@metwell/core/crm/providers';
+import seedrandom from 'seedrandom';
 
 import { createFakeCrm } from '../../../dev/services/crm/createFakeCrm.js';
-import { createCrmUser } from './createCrmUser.js';
+import { createContacts, createCrmUser } from './createCrmUser.js';
 import { createProviderFixture } from './createProviderFixture.js';
 
 const HOUR_MS = 3_600_000;
+const REQUEST_DURATION_MS = 100;
 const EMAIL = 'amara@nordwind.example';
 const EXISTING_PERSON_FIELDS = {
   salesforce: { FirstName: 'Amara N.', LastName: 'Okafor', Email: EMAIL },
@@ -240,5 +242,33 @@ describe.each(CRM_PROVIDERS)('%s', (provider) => {
 
     expect(crm.oauth.listGrants(crmUser.account.name)).toEqual([]);
     expect((await crmUser.readLink()).status).toBe('revoked');
+  });
+
+  test('500 contacts arrive exactly once through injected faults', async () => {
+    const random = seedrandom('crm-faults');
+    const faults = ['rateLimited', 'serverError', 'lostReply', 'expiredToken'];
+    const injectedFaults = new Set();
+    crmUser.account.selectFault = () => {
+      fixture.advanceTime(REQUEST_DURATION_MS);
+      const fault = faults[Math.floor(random() * 100)];
+      if (fault) injectedFaults.add(fault);
+      if (fault === 'expiredToken') crm.oauth.expireAccessTokens(crmUser.account.name);
+      return fault;
+    };
+    const contacts = createContacts(500);
+
+    await crmUser.enqueueContacts(contacts);
+    const jobCount = await crmUser.runJobs();
+
+    expect(injectedFaults).toEqual(new Set(faults));
+    expect(jobCount).toBeGreaterThan(1);
+    expect((await crmUser.readExports()).filter(({ state }) => state !== 'done')).toEqual([]);
+    expect(
+      crmUser
+        .listPeople()
+        .map(({ name, notes }) => [name, notes.length])
+        .sort(),
+    ).toEqual(contacts.map(({ fullName }) => [fullName, 1]).sort());
+    expect(crmUser.account.companies.list()).toHaveLength(provider === 'hubspot' ? 0 : 40);
   });
 });
