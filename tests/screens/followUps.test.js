@@ -5,7 +5,8 @@ import { backend, launchApp } from '../support/launchApp';
 import { buildContact, buildInteraction, buildRecord } from '../support/records';
 
 const TUESDAY = '2026-10-13T10:00:00.000Z';
-const clock = { getCurrentTime: () => new Date('2026-10-16T10:00:00.000Z') };
+const FRIDAY = '2026-10-16T10:00:00.000Z';
+const NEXT_THURSDAY = '2026-10-22T10:00:00.000Z';
 
 function buildDraftRecords(contactFields, createdAt = TUESDAY) {
   const contact = buildContact({ metAt: TUESDAY, ...contactFields });
@@ -28,6 +29,7 @@ async function openDrafts({ emails = [createEmailAddress()], otherRecords = {} }
   const user = await backend.createUser();
   await backend.seedRecords(user, buildDraftRecords({ emails }));
   await backend.seedRecords(user, otherRecords);
+  const clock = { getCurrentTime: () => new Date(FRIDAY) };
   const device = await launchApp({ user, adapters: { clock } });
   await device.press(/follow-ups? (is|are) ready/);
   await device.findByLabelText('Email text');
@@ -176,6 +178,24 @@ describe('the sending service', () => {
     ]);
   });
 
+  test.each([
+    ['an unedited mail gets current dates', null, 'last week'],
+    ['an edited mail is sent as confirmed', 'Good to meet you on Tuesday', 'on Tuesday'],
+  ])('after days offline, %s', async (description, editedBody, expectedText) => {
+    const { device, user, email } = await openDrafts();
+    device.goOffline();
+    if (editedBody) await device.fill('Email text', editedBody);
+    await sendWithService(device);
+    await device.findByText("You're all caught up.");
+
+    device.adapters.clock.getCurrentTime = () => new Date(NEXT_THURSDAY);
+    device.goOnline();
+
+    const body = expect.stringContaining(expectedText);
+    await waitForRecord(user, 'followUps', { status: 'sent', body });
+    expect(await readMail(email)).toMatchObject([{ text: body }]);
+  });
+
   test('a queued mail can be withdrawn from the contact', async () => {
     const { device } = await openDrafts();
     device.goOffline();
@@ -222,6 +242,15 @@ describe('a contact without an address', () => {
     expect(device.adapters.clipboard.copyText).toHaveBeenCalledWith(
       expect.stringMatching(/^Hi Amara/),
     );
+  });
+
+  test('a copied mail can be marked as sent', async () => {
+    const { device, user } = await openDrafts({ emails: [] });
+    await device.press('Copy text');
+
+    await device.press('Mark as sent');
+
+    await waitForRecord(user, 'interactions', { kind: 'email' });
   });
 
   test('Add email makes the draft sendable', async () => {

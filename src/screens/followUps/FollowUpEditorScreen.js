@@ -45,7 +45,6 @@ function ContactMail({ params }) {
 
   function handleFinished(outcome) {
     showToast(outcome);
-    // "Mark as sent" on a toast can be pressed after the user has left.
     if (navigation.isFocused()) navigation.goBack();
   }
 

@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACING } from '../../theme/tokens';
 
-/** What happened to the previous draft. A toast would cover the next draft's recipient. */
+/** The result of the last action. A toast would cover the recipient and expire too early. */
 export function OutcomeNotice({ message, action }) {
   useAnnouncement(message);
   return (

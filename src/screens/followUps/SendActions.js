@@ -14,6 +14,7 @@ import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { queueMail } from '../../store/followUps/sendThunks';
 import { selectIsOffline } from '../../store/sync/syncSelectors';
 import { AddEmailSheet } from './AddEmailSheet';
+import { OutcomeNotice } from './OutcomeNotice';
 import { SendSheet } from './SendSheet';
 
 /** The ways to send `draft`. Each one stores the text first, so the record holds what was sent. */
@@ -26,6 +27,7 @@ export function SendActions({ draft, contacts, saveDraft, onSent, onQueued }) {
   const isOffline = useSelector(selectIsOffline);
   const isKeyboardVisible = useIsKeyboardVisible();
   const [openSheet, setOpenSheet] = useState(null);
+  const [isCopied, setIsCopied] = useState(false);
   const closeSheet = () => setOpenSheet(null);
 
   const { subject, body } = draft;
@@ -52,10 +54,7 @@ export function SendActions({ draft, contacts, saveDraft, onSent, onQueued }) {
   const copyText = useAsyncAction(async () => {
     await clipboard.copyText(body);
     await saveDraft();
-    showToast({
-      message: t('states.copied'),
-      action: { label: t('send.markSent'), onPress: onSent },
-    });
+    setIsCopied(true);
   });
 
   async function sendWithService({ shouldCopySender }) {
@@ -74,6 +73,12 @@ export function SendActions({ draft, contacts, saveDraft, onSent, onQueued }) {
     }
     return contactWithoutEmail ? (
       <>
+        {isCopied && (
+          <OutcomeNotice
+            message={t('states.copied')}
+            action={{ label: t('send.markSent'), onPress: onSent }}
+          />
+        )}
         <Button
           icon="email-plus-outline"
           label={t('send.addEmail')}
@@ -111,7 +116,12 @@ export function SendActions({ draft, contacts, saveDraft, onSent, onQueued }) {
         <AddEmailSheet contact={contactWithoutEmail} onClose={closeSheet} />
       )}
       {openSheet === 'send' && !contactWithoutEmail && (
-        <SendSheet recipients={recipients} onSend={sendWithService} onClose={closeSheet} />
+        <SendSheet
+          recipients={recipients}
+          isEdited={draft.isEdited}
+          onSend={sendWithService}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

@@ -19,7 +19,7 @@ import {
 import { selectUser } from '../../store/session/sessionSlice';
 
 /** The confirmation before the sending service takes a mail. */
-export function SendSheet({ recipients, onSend, onClose }) {
+export function SendSheet({ recipients, isEdited, onSend, onClose }) {
   const { t } = useTranslation('followUps');
   const currentTime = useCurrentTime();
   const { email } = useSelector(selectUser);
@@ -76,7 +76,7 @@ export function SendSheet({ recipients, onSend, onClose }) {
           <Text aria-hidden variant="caption" color="textSecondary">
             {allowanceText}
           </Text>
-          <OfflineBanner message={t('send.offline')} />
+          <OfflineBanner message={isEdited ? t('send.offline') : t('status.queuedOffline')} />
         </>
       )}
     </Sheet>

@@ -72,11 +72,11 @@ export const prepareFollowUp =
     });
   };
 
-/** Returns `{ subject, body }` for `followUp` as of now. */
+/** Returns `{ subject, body }` for `followUp` as of now, or of `overrides.currentTime`. */
 export const composeContent =
-  (followUp) =>
+  (followUp, overrides) =>
   (dispatch, getState, { adapters }) =>
-    composeDraft(getDraftInput(getState(), adapters, followUp));
+    composeDraft({ ...getDraftInput(getState(), adapters, followUp), ...overrides });
 
 /** As `composeContent`, through the server's composer, which can be newer than the installed app's. */
 export const requestContent =

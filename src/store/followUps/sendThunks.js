@@ -1,4 +1,5 @@
 import { INTERACTION_LIMITS } from '@metwell/core/contactSchema';
+import isMatch from 'lodash/isMatch';
 
 import { callFunction } from '../../services/callFunction';
 import { updateRecord } from '../../sync/changes';
@@ -7,6 +8,7 @@ import { removeLocalRecords, saveLocalRecords, selectLocalRecords } from '../loc
 import { selectContact, selectRecord } from '../recordSelectors';
 import { selectIsOffline } from '../sync/syncSelectors';
 import { saveChanges, synchronize } from '../sync/syncThunks';
+import { composeContent, saveFollowUp } from './draftThunks';
 import { MAIL_OUTBOX, selectOutboxEntry, selectQueuedEntries } from './followUpSelectors';
 
 // Repeating the call is safe: the function sends each follow-up at most once.
@@ -60,13 +62,34 @@ export const queueMail =
 
 function isStillDraft(state, followUpId) {
   const followUp = selectRecord(state, 'followUps', followUpId);
-  return followUp?.status === 'draft' && Boolean(selectContact(state, followUp.contactId));
+  return (
+    followUp?.status === 'draft' &&
+    [followUp.contactId, followUp.otherContactId].every((id) => !id || selectContact(state, id))
+  );
 }
 
+/**
+ * Returns the entry's `mail` with "today" and other relative times updated. That requires the
+ * composer to reproduce the confirmed text for `queuedAt`, so edited mails stay as they are.
+ */
+const updateMailTimes =
+  ({ id, mail, queuedAt, isAttempted }) =>
+  async (dispatch, getState) => {
+    const followUp = selectRecord(getState(), 'followUps', id);
+    const confirmedContent = dispatch(composeContent(followUp, { currentTime: queuedAt }));
+    const content = dispatch(composeContent(followUp));
+    if (isAttempted || !isMatch(mail, confirmedContent) || isMatch(mail, content)) return mail;
+
+    await dispatch(saveFollowUp(followUp, content));
+    return { ...mail, ...content };
+  };
+
 const sendOutboxEntry =
-  (entry) =>
+  (queuedEntry) =>
   async (dispatch, getState, { firebase }) => {
-    await dispatch(saveLocalRecords(MAIL_OUTBOX, [{ ...entry, isAttempted: true }]));
+    const mail = await dispatch(updateMailTimes(queuedEntry));
+    const entry = { ...queuedEntry, mail, isAttempted: true };
+    await dispatch(saveLocalRecords(MAIL_OUTBOX, [entry]));
     let result;
     try {
       result = await callFunction(firebase, 'sendFollowUp', entry.mail);
