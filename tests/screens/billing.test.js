@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { createFakeBilling } from '../../dev/fakes/createFakeBilling';
 import { billing as desktopBilling } from '../../src/adapters/billing.web';
@@ -68,6 +69,16 @@ test('a pending purchase starts the plan when the store approves it', async () =
 
   expect(await device.findByRole('heading', { name: 'Professional' })).toBeOnTheScreen();
   expect(device.queryByText(/waiting for approval/)).toBeNull();
+});
+
+test('a purchase made in the background is verified in the foreground', async () => {
+  AppState.addEventListener.mockClear();
+  const device = await openFromMe('Plan');
+  await device.adapters.billing.purchase({ productId: 'metwell_syndicate_monthly' });
+
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+
+  expect(await device.findByRole('heading', { name: 'Syndicate' })).toBeOnTheScreen();
 });
 
 test('a payment that could not be verified is verified at the next start', async () => {
