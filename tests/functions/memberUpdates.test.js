@@ -86,6 +86,14 @@ describe('roles', () => {
     ]);
   });
 
+  test('the profile questions after a provider sign-in publish nothing', async () => {
+    const user = await server.createUser({ title: '', company: '', region: null });
+
+    await updateUser(server, user, { title: 'Partner', region: 'SE' });
+
+    expect(await readUpdates(user)).toEqual([]);
+  });
+
   test('another profile change publishes nothing', async () => {
     await updateUser(server, jonas, { name: 'Jonas L.' });
 
@@ -99,6 +107,14 @@ describe('plans', () => {
   test('a plan is an update and counts as a known attendee', async () => {
     expect(await readUpdates(lena)).toMatchObject([{ kind: 'attendance', event: EVENT }]);
     expect(await findAttendees(lena)).toEqual({ [EVENT.id]: [`contact-${jonas.id}`] });
+  });
+
+  test('a later write of the same plan keeps the time of its update', async () => {
+    currentTime = new Date('2027-01-20T09:00:00Z');
+
+    await setAttendance('planned');
+
+    expect(await readUpdates(lena)).toMatchObject([{ createdAt: START_TIME.toISOString() }]);
   });
 
   test('a member who is held twice counts once', async () => {

@@ -39,5 +39,8 @@ export async function applyUserChange(dependencies, { userId, before, after }) {
   if (isDiscoverableMember(user) && getDiscoverableEmail(before) !== getDiscoverableEmail(after)) {
     await linkHeldCards(dependencies, user);
   }
-  if (user && before?.name && hasChanged(ROLE_FIELDS)) await publishRoleUpdate(dependencies, user);
+  // The profile questions set `region` with the first title and company, which are no new role.
+  if (user && before?.region && hasChanged(ROLE_FIELDS)) {
+    await publishRoleUpdate(dependencies, user);
+  }
 }

@@ -1,30 +1,14 @@
 import groupBy from 'lodash/groupBy.js';
 
-import { readDocuments } from '../documents.js';
-import { getRecordCollection, readRecords } from '../records.js';
+import { readRecords } from '../records.js';
 import { readUsers } from '../users.js';
+import { excludeBlockedMembers } from './excludeBlockedMembers.js';
 
 /** Returns `{ holderId, contactId }` for every user's contact that matches the filter. */
 export async function findHeldContacts({ firestore }, field, operator, value) {
   const query = firestore.collectionGroup('contacts').where(field, operator, value).select();
   const { docs } = await query.get();
   return docs.map(({ ref }) => ({ holderId: ref.parent.parent.id, contactId: ref.id }));
-}
-
-async function excludeBlockedMembers(dependencies, userId, memberIds) {
-  const getBlockReference = (blockerId, blockedId) =>
-    getRecordCollection(dependencies, blockerId, 'blockedUsers').doc(blockedId);
-  const [outgoingBlocks, incomingBlocks] = await Promise.all([
-    readDocuments(
-      dependencies.firestore,
-      memberIds.map((memberId) => getBlockReference(userId, memberId)),
-    ),
-    readDocuments(
-      dependencies.firestore,
-      memberIds.map((memberId) => getBlockReference(memberId, userId)),
-    ),
-  ]);
-  return memberIds.filter((_memberId, index) => !outgoingBlocks[index] && !incomingBlocks[index]);
 }
 
 /**

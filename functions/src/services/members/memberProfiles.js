@@ -3,7 +3,7 @@ export function getMemberProfile({ name, title, company }) {
   return { name, title, company };
 }
 
-/** A user has no name until onboarding is finished. */
+/** A new user has no `name` until the profile questions or a sign-in provider supply it. */
 export function isDiscoverableMember(user) {
   return Boolean(user?.isDiscoverable && user.name);
 }

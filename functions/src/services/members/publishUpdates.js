@@ -41,6 +41,8 @@ export async function publishAttendanceUpdate(dependencies, { userId, eventId })
   const isPlanned = attendance?.status === 'planned';
   const [event] = isPlanned ? await readEvents(dependencies.firestore, [eventId]) : [];
   if (!event) return deleteUpdate(dependencies, userId, key);
+  // Marking a contact as going also writes the attendance record.
+  if ((await getUpdateReference(dependencies, userId, key).get()).exists) return;
   return writeUpdate(dependencies, userId, key, {
     kind: 'attendance',
     event: pick(event, EVENT_FIELDS),
