@@ -100,6 +100,22 @@ describe('the editor', () => {
     await waitForPublicCard(user, { company: 'Solvia', color: 'teal' });
   });
 
+  test("keeps another device's changes to other fields", async () => {
+    const { user, device } = await openMyCard();
+    device.goOffline();
+    await device.press('Edit my card');
+    await device.press('Teal');
+    await device.press('Save');
+    await device.findByText('Your card is saved.');
+    await backend.firestore
+      .doc(`users/${user.id}`)
+      .update({ title: 'Founder', 'card.publishedFields': [] });
+
+    device.goOnline();
+
+    await waitForPublicCard(user, { color: 'teal', title: 'Founder', email: '' });
+  });
+
   test('refuses a link that is not a web address', async () => {
     const { device } = await openMyCard();
     await device.press('Edit my card');

@@ -2,6 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { cardSchema, PUBLISHABLE_FIELDS } from '@metwell/core/card/cardSchema';
 import { getPublishedCard } from '@metwell/core/card/publishedCard';
 import { formatPhoneNumber, normalizePhoneNumber } from '@metwell/core/phoneNumbers';
+import isEqual from 'lodash/isEqual';
+import omitBy from 'lodash/omitBy';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -68,9 +70,12 @@ export function CardEditorScreen({ navigation }) {
   const allowLeaving = useDiscardPrompt(formState.isDirty);
 
   const save = useAsyncAction(
-    handleSubmit(async ({ name, title, company, ...card }) => {
-      const phone = normalizePhoneNumber(card.phone, owner.region);
-      await dispatch(saveCardEdit({ profile: { name, title, company }, card: { ...card, phone } }));
+    handleSubmit(async (values) => {
+      const changes = omitBy(values, (value, field) =>
+        isEqual(value, formState.defaultValues[field]),
+      );
+      if (changes.phone) changes.phone = normalizePhoneNumber(changes.phone, owner.region);
+      await dispatch(saveCardEdit(changes));
       haptics.signalSuccess();
       showToast({ message: t('editor.saved') });
       allowLeaving();

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { OfflineBanner } from '../../components/Banner';
 import { Card } from '../../components/Card';
@@ -8,12 +8,14 @@ import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { exportAccountData } from '../../store/account/exportAccountData';
+import { selectIsCardPublished } from '../../store/account/ownCard';
 import { FORM_MAX_WIDTH } from '../../theme/tokens';
 import { UserSwitchRow } from './UserSwitchRow';
 
 export function PrivacyScreen({ navigation }) {
   const { t } = useTranslation('account');
   const dispatch = useDispatch();
+  const isCardPublished = useSelector(selectIsCardPublished);
   const exportData = useAsyncAction(() => dispatch(exportAccountData()));
 
   return (
@@ -39,6 +41,13 @@ export function PrivacyScreen({ navigation }) {
           title={t('messages:devices.title')}
           onPress={() => navigation.navigate('Devices')}
         />
+        {isCardPublished && (
+          <ListRow
+            icon="web"
+            title={t('sharing.title')}
+            onPress={() => navigation.navigate('CardSharing')}
+          />
+        )}
         <ListRow
           icon="link-variant"
           title={t('privacy.sharedLinks')}

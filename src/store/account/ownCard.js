@@ -1,10 +1,15 @@
 /** The user's own card. Edits are stored on the device first, so the card works without a connection. */
 import { getPublishedCard } from '@metwell/core/card/publishedCard';
 import { createSelector } from '@reduxjs/toolkit';
+import mapKeys from 'lodash/mapKeys';
+import omit from 'lodash/omit';
+import pick from 'lodash/pick';
 
+import { writeUserFields } from '../../services/userService';
 import { removeLocalRecords, saveLocalRecords, selectLocalRecord } from '../localRecords';
-import { selectUser } from '../session/sessionSlice';
-import { updateUser } from '../session/sessionThunks';
+import { selectUser, userChanged } from '../session/sessionSlice';
+
+const PROFILE_FIELDS = ['name', 'title', 'company'];
 
 export const selectPendingCardEdit = (state) => selectLocalRecord(state, 'ownCard', 'pendingEdit');
 
@@ -24,31 +29,33 @@ export const selectPublishedCard = createSelector([selectCardOwner], getPublishe
 export const selectIsCardPublished = (state) =>
   selectCardOwner(state).card.publishedFields !== null;
 
-/** @param {{ profile?: object, card?: object }} edit The changed fields of the user and of `user.card`. */
-export const saveCardEdit =
-  ({ profile, card }) =>
-  (dispatch, getState) => {
-    const pendingEdit = selectPendingCardEdit(getState());
-    const mergedEdit = {
-      id: 'pendingEdit',
-      profile: { ...pendingEdit?.profile, ...profile },
-      card: { ...pendingEdit?.card, ...card },
-    };
-    return dispatch(saveLocalRecords('ownCard', [mergedEdit]));
+/** `changes` holds changed fields of the profile and of `user.card`. */
+export const saveCardEdit = (changes) => (dispatch, getState) => {
+  const pendingEdit = selectPendingCardEdit(getState());
+  const mergedEdit = {
+    id: 'pendingEdit',
+    profile: { ...pendingEdit?.profile, ...pick(changes, PROFILE_FIELDS) },
+    card: { ...pendingEdit?.card, ...omit(changes, PROFILE_FIELDS) },
   };
-
-export const uploadCardEdit = () => async (dispatch, getState) => {
-  const edit = selectPendingCardEdit(getState());
-  if (!edit) return;
-  await dispatch(updateUser({ ...edit.profile, card: selectCardOwner(getState()).card }));
-  if (selectPendingCardEdit(getState()) === edit) {
-    await dispatch(removeLocalRecords('ownCard', [edit.id]));
-  }
+  return dispatch(saveLocalRecords('ownCard', [mergedEdit]));
 };
+
+/** Writes only the changed fields, so that another device's edits to other fields remain. */
+export const uploadCardEdit =
+  () =>
+  async (dispatch, getState, { firebase }) => {
+    const edit = selectPendingCardEdit(getState());
+    if (!edit) return;
+    const cardFields = mapKeys(edit.card, (value, field) => `card.${field}`);
+    await writeUserFields(firebase, selectUser(getState()), { ...edit.profile, ...cardFields });
+    if (selectPendingCardEdit(getState()) !== edit) return;
+    dispatch(userChanged(selectCardOwner(getState())));
+    await dispatch(removeLocalRecords('ownCard', [edit.id]));
+  };
 
 /** A card without an address of its own publishes the sign-in address. */
 export const publishCardFields = (publishedFields) => (dispatch, getState) => {
   const { email, card } = selectCardOwner(getState());
   const needsEmail = publishedFields.includes('email') && !card.email;
-  return dispatch(saveCardEdit({ card: { publishedFields, ...(needsEmail && { email }) } }));
+  return dispatch(saveCardEdit({ publishedFields, ...(needsEmail && { email }) }));
 };
