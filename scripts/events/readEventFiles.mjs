@@ -1,8 +1,10 @@
 import { readFile, readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 
-import Papa from 'papaparse';
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { detect } from 'chardet';
 
+import { parseCsvRows } from './parseCsvRows.mjs';
 import { parseEventRow } from './parseEventRow.mjs';
 
 const EVENT_FILE_PATTERN = /\.(json|csv)$/i;
@@ -16,28 +18,22 @@ async function listEventFiles(inputPath) {
   return eventFilePaths.sort();
 }
 
-function parseCsv(text) {
-  const { data, errors } = Papa.parse(text, {
-    header: true,
-    skipEmptyLines: 'greedy',
-    transformHeader: (header) => header.trim(),
-    transform: (value) => value.trim(),
-  });
-  const errorsByRow = new Map(errors.map(({ row, message }) => [row, { error: message }]));
-  return data.map((row, index) => errorsByRow.get(index) ?? parseEventRow(row));
-}
-
-function parseJson(text) {
+function parseJsonRows(text) {
   const rows = JSON.parse(text);
   if (!Array.isArray(rows)) throw new Error('expected an array of events');
-  return rows.map(parseEventRow);
+  return rows.map((row, index) => ({ rowNumber: index + 1, row }));
 }
 
 async function parseEventFile(filePath) {
   try {
-    const text = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(filePath));
-    const results = /\.csv$/i.test(filePath) ? parseCsv(text) : parseJson(text);
-    return results.map((result, index) => ({ ...result, source: `${filePath}, row ${index + 1}` }));
+    const bytes = await readFile(filePath);
+    const rows = /\.csv$/i.test(filePath)
+      ? parseCsvRows(legacyHookDecode(bytes, detect(bytes)))
+      : parseJsonRows(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+    return rows.map(({ rowNumber, row, error }) => ({
+      source: `${filePath}, row ${rowNumber}`,
+      ...(error ? { error } : parseEventRow(row)),
+    }));
   } catch (error) {
     return [{ source: filePath, error: error.message }];
   }
