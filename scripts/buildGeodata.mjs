@@ -1,10 +1,11 @@
-/** Regenerates the committed globe outline, world outline and city list from their packages. */
+/** Regenerates the committed globe outline, world map and city list from their packages. */
 import { writeFile } from 'node:fs/promises';
 
 import { format, resolveConfig } from 'prettier';
 
 import { buildCityRows } from './geodata/buildCityRows.mjs';
-import { buildLandRings, buildWorldOutline } from './geodata/buildOutlines.mjs';
+import { buildLandRings } from './geodata/buildLandRings.mjs';
+import { buildWorldMap } from './geodata/buildWorldMap.mjs';
 
 const COARSE_POINT_FRACTION = 0.33;
 
@@ -26,4 +27,4 @@ await writeModule('functions/core/globe/landRings.js', 'Natural Earth (public do
 await writeModule('functions/core/regions/cityRows.js', 'GeoNames (CC BY 4.0)', {
   CITY_ROWS: buildCityRows().join(';'),
 });
-await writeFile('assets/maps/world.mapdata', JSON.stringify(buildWorldOutline()));
+await writeFile('assets/maps/world.mapdata', JSON.stringify(buildWorldMap()));

@@ -231,6 +231,19 @@ describe('Globe', () => {
     );
   });
 
+  test.each([
+    ['Story', /My year in events 1 event 1 country 1 person met SMM Hamburg 2026/],
+    ['Live link', /My year in events 1 event 1 country Metwell$/],
+  ])('the preview of a %s has the text that it makes public', async (format, expected) => {
+    const contacts = [buildContact({ eventId: PAST_EVENT.id })];
+    const device = await openSegment('Globe', { ...ATTENDED, contacts });
+
+    await device.press('Share my globe');
+    await device.press(format);
+
+    expect(await device.findByLabelText(expected)).toBeOnTheScreen();
+  });
+
   test('a planned event is not selected for a live link', async () => {
     const device = await openSegment('Globe', PLANNED);
 

@@ -49,7 +49,7 @@ export const tours = [
       await fill(t('events:find.region'), 'Narnia');
       await press(t('actions.search'));
       await waitForText(t('events:errors.unknownRegion'));
-      await capture('find-error');
+      await capture('find-unknown-region');
       await fill(t('events:find.region'), 'Tuvalu');
       await press(t('actions.search'));
       await waitForText(t('events:find.emptyTitle'));
@@ -68,11 +68,10 @@ export const tours = [
     name: 'find',
     account: 'empty',
     seed: seedSchedule,
-    async run({ page, t, press, capture }) {
+    async run({ page, t, press, waitForText, capture }) {
       await press(t('tabs.events'));
       await press(t('actions.search'));
-      await capture('find-loading');
-      await waitForContent(page);
+      await waitForText(PLANNED_EVENT.name);
       await capture('find');
       await press(t('events:segments.schedule'));
       await capture('schedule');
@@ -121,6 +120,9 @@ export const tours = [
       await page.context().setOffline(true);
       await capture('find-offline');
       await page.context().setOffline(false);
+      await captureRequestStates(controls, 'find', /searchEvents/, () =>
+        press(t('actions.search')),
+      );
       await captureRequestStates(controls, 'detail', /getEventDetail/, () =>
         openPath('/events/removed'),
       );
@@ -139,13 +141,20 @@ export const tours = [
     name: 'globe',
     account: 'empty',
     seed: seedSchedule,
-    async run({ page, t, press, waitForText, capture }) {
+    async run(controls) {
+      const { page, t, press, waitForText, capture } = controls;
       await press(t('tabs.events'));
       await press(t('events:segments.globe'));
       await waitForText(t('events:globe.hint'));
       await capture('globe');
       await press(t('events:share.title'));
       await capture('share');
+      await press(t('events:share.formats.story'));
+      await capture('share-story');
+      await press(t('events:share.formats.video'));
+      await captureRequestStates(controls, 'share-video', /renderGlobe/, () =>
+        press(t('events:share.submit.video')),
+      );
       await press(t('events:share.formats.link'));
       await press(t('events:share.selectAll'));
       await capture('share-link');

@@ -3,6 +3,7 @@ import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 
+import { getCityName } from '../regions/nameKeys.js';
 import { addCalendarDays, getCalendarDate, getEventPhase } from './calendarDates.js';
 
 const PERIOD_DAYS = { week: 7, month: 30, year: 365 };
@@ -76,6 +77,13 @@ export function listGlobeEvents(entries, { fromDate, toDate }, currentTime) {
 export function isEventShared(globeEvent, { pickedEventIds, hiddenEventIds }) {
   if (hiddenEventIds.includes(globeEvent.id)) return false;
   return globeEvent.isPublicByDefault || pickedEventIds.includes(globeEvent.id);
+}
+
+export function translateCities(events, locale) {
+  return events.map((event) => ({
+    ...event,
+    city: getCityName(event.city, event.country, locale),
+  }));
 }
 
 export function summarizeGlobe(globeEvents) {

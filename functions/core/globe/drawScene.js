@@ -3,7 +3,6 @@ import { PATH_SCALE } from './projection.js';
 import {
   GLOBE_COLORS,
   GRATICULE_WIDTH,
-  LABEL_FONT_SIZE,
   MARKER_GLOW_WIDTH,
   MARKER_STROKE_WIDTH,
   ROUTE_DASH,
@@ -82,7 +81,7 @@ function drawLabel(context, { text, x, y }) {
 /** Draws `scene` around the origin of `context`. `Path2D` is that canvas implementation's class. */
 export function drawScene(context, scene, { Path2D, fontFamily }) {
   context.save();
-  context.font = `700 ${LABEL_FONT_SIZE}px ${fontFamily}`;
+  context.font = `700 ${scene.fontSize}px ${fontFamily}`;
   context.textAlign = 'center';
   context.lineJoin = 'round';
   drawOcean(context, scene);

@@ -26,9 +26,14 @@ function createArc(start, end) {
 
 /** The latest great-circle legs between the attended `events`, which are in date order. */
 export function createRoute(events) {
-  const stops = events
-    .filter((event) => event.isAttended !== false)
-    .slice(-(MAX_ROUTE_LEGS + 1))
-    .map(toVector);
-  return stops.slice(1).map((stop, index) => createArc(stops[index], stop));
+  const stops = events.filter((event) => event.isAttended !== false).slice(-(MAX_ROUTE_LEGS + 1));
+  const legs = stops.slice(1).map((stop, index) => [stops[index], stop]);
+  // A leg that is travelled twice is drawn once, or its dashes would merge into a solid line.
+  const getLegKey = (leg) =>
+    leg
+      .map(({ lat, lng }) => [lat, lng].map(Math.round).join())
+      .sort()
+      .join();
+  const legsByKey = new Map(legs.map((leg) => [getLegKey(leg), leg]));
+  return [...legsByKey.values()].map((leg) => createArc(...leg.map(toVector)));
 }

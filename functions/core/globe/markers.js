@@ -1,34 +1,36 @@
+import { estimateTextWidth } from './estimateTextWidth.js';
 import { getDotProduct, toVector } from './projection.js';
-import { GLOBE_COLORS, LABEL_FONT_SIZE } from './style.js';
+import { GLOBE_COLORS } from './style.js';
 
 const CLUSTER_DISTANCE = 26;
 const COUNT_MARKER_RADIUS = 10;
 const DOT_MARKER_RADIUS = 4;
 const TOUCH_RADIUS = 24;
 const MIN_MARKER_DEPTH = 0.12;
-const LABEL_GAP = 11;
-const CHARACTER_WIDTH = LABEL_FONT_SIZE * 0.64;
+const LABEL_GAP = 5;
 
-function describeCluster({ vector, events }) {
+function describeCluster({ vector, events }, textScale) {
+  const [city, ...otherCities] = new Set(events.map((event) => event.city));
   const peopleCount = events.reduce((sum, event) => sum + (event.peopleCount ?? 0), 0);
   const isHollow = peopleCount === 0 && events.every((event) => event.isAttended === false);
   return {
     id: events[0].id,
-    city: events[0].city,
+    label: otherCities.length > 0 ? `${city} +${otherCities.length}` : city,
     vector,
     events,
     peopleCount,
-    radius: peopleCount > 0 ? COUNT_MARKER_RADIUS : DOT_MARKER_RADIUS,
+    radius: peopleCount > 0 ? COUNT_MARKER_RADIUS * textScale : DOT_MARKER_RADIUS,
     fill: isHollow ? GLOBE_COLORS.background : GLOBE_COLORS.marker,
   };
 }
 
 /**
  * Groups the events whose markers would overlap on a globe of `globeRadius` pixels. A cluster has
- * the position and city of `focusedEvent`, else of its event with the highest `peopleCount`.
+ * the position and city of `focusedEvent`, else of its event with the highest `peopleCount`. Its
+ * label counts the other cities: "Essen +2".
  */
-export function clusterEvents(events, globeRadius, focusedEvent) {
-  const minCosine = Math.cos(CLUSTER_DISTANCE / globeRadius);
+export function clusterEvents(events, globeRadius, { focusedEvent, textScale }) {
+  const minCosine = Math.cos((CLUSTER_DISTANCE * textScale) / globeRadius);
   const clusters = [];
   const getRank = (event) => (event === focusedEvent ? Infinity : (event.peopleCount ?? 0));
   const rankedEvents = [...events].sort((a, b) => getRank(b) - getRank(a));
@@ -38,7 +40,7 @@ export function clusterEvents(events, globeRadius, focusedEvent) {
     if (cluster) cluster.events.push(event);
     else clusters.push({ vector, events: [event] });
   }
-  return clusters.map(describeCluster);
+  return clusters.map((cluster) => describeCluster(cluster, textScale));
 }
 
 /** Returns `{ cluster, x, y }` for each cluster inside the disc, in pixels from its centre. */
@@ -65,15 +67,15 @@ function hasOverlap(box, boxes) {
   );
 }
 
-/** Positions each city name beside its marker, and omits a name that has no free position. */
-export function layOutLabels(markers, discRadius) {
+/** Positions each label beside its marker, and omits one that has no free position. */
+export function layOutLabels(markers, { discRadius, fontSize }) {
   const boxes = markers.map(({ x, y, cluster }) => createBox(x, y, cluster.radius, cluster.radius));
   return markers.flatMap(({ cluster, x, y }) => {
-    if (!cluster.city) return [];
-    const halfWidth = (cluster.city.length * CHARACTER_WIDTH) / 2;
-    const halfHeight = LABEL_FONT_SIZE * 0.6;
-    const offsetX = cluster.radius + LABEL_GAP / 2 + halfWidth;
-    const offsetY = cluster.radius + LABEL_GAP;
+    if (!cluster.label) return [];
+    const halfWidth = estimateTextWidth(cluster.label, fontSize) / 2;
+    const halfHeight = fontSize * 0.6;
+    const offsetX = cluster.radius + LABEL_GAP + halfWidth;
+    const offsetY = cluster.radius + LABEL_GAP + halfHeight;
     const position = [
       { x, y: y + offsetY },
       { x, y: y - offsetY },
@@ -86,7 +88,7 @@ export function layOutLabels(markers, discRadius) {
     );
     if (!position) return [];
     boxes.push(createBox(position.x, position.y, halfWidth, halfHeight));
-    return [{ id: cluster.id, text: cluster.city, ...position }];
+    return [{ id: cluster.id, text: cluster.label, ...position }];
   });
 }
 

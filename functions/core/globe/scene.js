@@ -3,6 +3,7 @@ import { createGraticule, createRoute } from './lines.js';
 import { clusterEvents, layOutLabels, projectMarkers } from './markers.js';
 import { formatLinesPath, formatRingsPath } from './paths.js';
 import { PATH_SCALE, createRotation, toVector } from './projection.js';
+import { LABEL_FONT_SIZE } from './style.js';
 import { getDiscRadius } from './view.js';
 
 const CLUSTER_STEPS_PER_ZOOM = 2;
@@ -30,18 +31,18 @@ function getGraticule() {
  * for a square of `size` pixels. Positions are relative to the centre of the square: paths in
  * `PATH_SCALE` units per pixel, everything else in pixels. `isMoving` selects the coarse outline.
  */
-export function createSceneBuilder(events, size, { focusedEvent } = {}) {
+export function createSceneBuilder(events, size, { focusedEvent, textScale = 1 } = {}) {
+  const fontSize = LABEL_FONT_SIZE * textScale;
   const discRadius = getDiscRadius(size);
   const route = createRoute(events);
   const clustersByZoom = {};
 
   function getClusters(zoom) {
     const zoomStep = Math.floor(zoom * CLUSTER_STEPS_PER_ZOOM) / CLUSTER_STEPS_PER_ZOOM;
-    return (clustersByZoom[zoomStep] ??= clusterEvents(
-      events,
-      discRadius * zoomStep,
+    return (clustersByZoom[zoomStep] ??= clusterEvents(events, discRadius * zoomStep, {
       focusedEvent,
-    ));
+      textScale,
+    }));
   }
 
   return function buildScene(view, { isMoving = false } = {}) {
@@ -53,11 +54,12 @@ export function createSceneBuilder(events, size, { focusedEvent } = {}) {
     return {
       size,
       discRadius,
+      fontSize,
       landPath: formatRingsPath(rotateLines(getLandRings(isMoving)), pathRadius),
       graticulePath: formatLinesPath(rotateLines(getGraticule()), pathRadius),
       routePath: formatLinesPath(rotateLines(route), pathRadius),
       markers,
-      labels: layOutLabels(markers, discRadius),
+      labels: layOutLabels(markers, { discRadius, fontSize }),
     };
   };
 }

@@ -4,10 +4,11 @@ import fc from 'fast-check';
 import { feature } from 'topojson-client';
 import landTopology from 'world-atlas/land-110m.json';
 
+import { createRoute } from './lines.js';
 import { findMarkerAt } from './markers.js';
 import { PATH_SCALE } from './projection.js';
 import { createSceneBuilder } from './scene.js';
-import { dragView, getDiscRadius, getInitialView, zoomView } from './view.js';
+import { dragView, getDiscRadius, getFittedView, getInitialView, zoomView } from './view.js';
 
 const SIZE = 300;
 const essen = { id: 'essen', city: 'Essen', lat: 51.43, lng: 6.99, peopleCount: 24 };
@@ -16,7 +17,7 @@ const berlin = { id: 'berlin', city: 'Berlin', lat: 52.5, lng: 13.27, peopleCoun
 const auckland = { id: 'auckland', city: 'Auckland', lat: -36.85, lng: 174.76, peopleCount: 1 };
 const ESSEN_VIEW = { lng: essen.lng, lat: essen.lat, zoom: 1 };
 
-const listCities = (scene) => scene.markers.map((marker) => marker.cluster.city);
+const listLabels = (scene) => scene.markers.map((marker) => marker.cluster.label);
 
 function rasterizePath(path, scale) {
   const context = createCanvas(SIZE, SIZE).getContext('2d');
@@ -64,23 +65,23 @@ test('land agrees with the orthographic projection of d3-geo from every directio
 });
 
 test('an event on the far side has no marker', () => {
-  expect(listCities(createSceneBuilder([essen, auckland], SIZE)(ESSEN_VIEW))).toEqual(['Essen']);
+  expect(listLabels(createSceneBuilder([essen, auckland], SIZE)(ESSEN_VIEW))).toEqual(['Essen']);
 });
 
 test('overlapping events share a marker that sums their people', () => {
   const { markers } = createSceneBuilder([dortmund, essen], SIZE)(ESSEN_VIEW);
-  expect(markers).toMatchObject([{ cluster: { city: 'Essen', peopleCount: 27 } }]);
+  expect(markers).toMatchObject([{ cluster: { label: 'Essen +1', peopleCount: 27 } }]);
 });
 
 test('a focused event names its cluster', () => {
   const buildScene = createSceneBuilder([dortmund, essen], SIZE, { focusedEvent: dortmund });
-  expect(listCities(buildScene(ESSEN_VIEW))).toEqual(['Dortmund']);
+  expect(listLabels(buildScene(ESSEN_VIEW))).toEqual(['Dortmund +1']);
 });
 
 test('zooming in separates a cluster', () => {
   const buildScene = createSceneBuilder([essen, berlin], SIZE);
-  expect(listCities(buildScene(ESSEN_VIEW))).toEqual(['Essen']);
-  expect(listCities(buildScene(zoomView(ESSEN_VIEW, 4)))).toEqual(['Essen', 'Berlin']);
+  expect(listLabels(buildScene(ESSEN_VIEW))).toEqual(['Essen +1']);
+  expect(listLabels(buildScene(zoomView(ESSEN_VIEW, 4)))).toEqual(['Essen', 'Berlin']);
 });
 
 test('a marker has a touch target of at least 44 points', () => {
@@ -95,6 +96,28 @@ test('the point at the centre follows a drag', () => {
     SIZE,
   )(dragView({ lng: 0, lat: 0, zoom: 1 }, { x: 10, y: -6 }, SIZE)).markers;
   expect([Math.round(marker.x), Math.round(marker.y)]).toEqual([10, -6]);
+});
+
+test('the fitted view separates the cities of one country', () => {
+  const events = [essen, berlin];
+  const scene = createSceneBuilder(events, SIZE)(getFittedView(events));
+  expect(listLabels(scene)).toEqual(['Essen', 'Berlin']);
+});
+
+test.each([
+  ['one city', [essen]],
+  ['two continents', [essen, auckland]],
+])('the fitted view of %s shows the whole globe', (_, events) => {
+  expect(getFittedView(events).zoom).toBe(1);
+});
+
+test('a return trip is drawn as one leg', () => {
+  expect(createRoute([essen, berlin, essen])).toHaveLength(1);
+});
+
+test('a marker and its text follow the text scale', () => {
+  const scene = createSceneBuilder([essen], SIZE, { textScale: 2 })(ESSEN_VIEW);
+  expect(scene).toMatchObject({ fontSize: 22, markers: [{ cluster: { radius: 20 } }] });
 });
 
 test('the initial view faces the largest group of events', () => {

@@ -2,10 +2,10 @@ import once from 'lodash/once.js';
 
 import { CITY_ROWS } from './cityRows.js';
 
-/** Capitals and large cities as `{ name, country, lat, lng }`, largest first. */
+/** Capitals and large cities as regions, largest first. */
 export const listCities = once(() =>
   CITY_ROWS.split(';').map((row) => {
     const [name, country, lat, lng] = row.split('|');
-    return { name, country, lat: Number(lat), lng: Number(lng) };
+    return { kind: 'city', name, country, lat: Number(lat), lng: Number(lng) };
   }),
 );

@@ -1,8 +1,8 @@
 const EARTH_CIRCUMFERENCE_METERS = 40075017;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
-/** The side of the square in which the bundled world outline is drawn. */
-export const WORLD_OUTLINE_SIZE = 40000;
+/** The side of the square in which the bundled world map is drawn. */
+export const WORLD_MAP_SIZE = 40000;
 
 /** Web Mercator coordinates from 0 to 1, with the origin in the north-west. */
 export function projectMercator({ lng, lat }) {

@@ -1,7 +1,8 @@
-import once from 'lodash/once.js';
+import memoize from 'lodash/memoize.js';
 
+import { resolveLanguage } from '../languages.js';
 import { foldText } from '../text/foldText.js';
-import { CITY_ALIASES } from './cityAliases.js';
+import { CITY_NAMES } from './cityNames.js';
 
 const SEPARATORS = /[\s.,'"׳״()&+/:!|·–—_-]+/g;
 
@@ -10,19 +11,31 @@ export function toNameKey(name) {
   return foldText(name).replace(SEPARATORS, '');
 }
 
-const getAliasIndex = once(() => {
-  const entries = Object.entries(CITY_ALIASES).flatMap(([country, cities]) =>
-    cities.flatMap((city) => {
-      const names = city.split('|');
-      return names.map((name) => [`${country}:${toNameKey(name)}`, names]);
-    }),
-  );
-  return new Map(entries);
+function parseCityName(text) {
+  const [name, languages = ''] = text.split(':').reverse();
+  return { name, languages: languages.split(',') };
+}
+
+/** Maps the key of each city name in `country` to all `{ name, languages }` of that city. */
+const getCityNameIndex = memoize((country) => {
+  const cities = (CITY_NAMES[country] ?? []).map((entry) => entry.split('|').map(parseCityName));
+  return new Map(cities.flatMap((names) => names.map(({ name }) => [toNameKey(name), names])));
 });
+
+const findCityNames = (name, country) => getCityNameIndex(country).get(toNameKey(name));
 
 /** All known names of the city that is called `name` in `country`, the English name first. */
 export function listCityNames(name, country) {
-  return getAliasIndex().get(`${country}:${toNameKey(name)}`) ?? [name];
+  return findCityNames(name, country)?.map((cityName) => cityName.name) ?? [name];
+}
+
+/** The city's name in the language of `locale`, or `name` if no translation is known. */
+export function getCityName(name, country, locale) {
+  const language = resolveLanguage(locale);
+  const translation = findCityNames(name, country)?.find(({ languages }) =>
+    languages.includes(language),
+  );
+  return translation?.name ?? name;
 }
 
 /** A key that is equal for all names of one city: München and Munich are both `munich`. */

@@ -1,8 +1,6 @@
-/**
- * Every known name of every region, as `{ key, region }` entries. A region is
- * `{ kind: 'continent' | 'country', code }` or `{ kind: 'city', name, country, lat, lng }`.
- */
+/** A region is `{ kind: 'continent' | 'country', code }` or `{ kind: 'city', name, country, lat, lng }`. */
 import { countries } from 'countries-list';
+import memoize from 'lodash/memoize.js';
 import once from 'lodash/once.js';
 
 import { COUNTRY_CODES, getCountryName } from '../countries.js';
@@ -11,43 +9,36 @@ import { listCities } from './cities.js';
 import { CONTINENT_NAMES } from './continentNames.js';
 import { listCityNames, toNameKey } from './nameKeys.js';
 
+const CONTINENT_ALIASES = {
+  EU: ['EU', '欧州'],
+  NA: ['Norteamérica', 'America del Nord', '北美', '北米', '北アメリカ', '북미'],
+  SA: ['América del Sur', 'Suramérica', '南美', '南米', '남미'],
+};
 const COUNTRY_ALIASES = {
   AE: ['VAE', 'EAU', 'الإمارات', '阿联酋'],
   GB: ['England', 'Scotland', 'Wales', 'Northern Ireland', 'Großbritannien', 'بريطانيا'],
   KR: ['Korea', '한국'],
-  SA: ['KSA', 'السعودية'],
+  SA: ['KSA', 'Saudi', 'السعودية'],
   US: ['EE. UU.', 'EUA', 'アメリカ', 'أمريكا', 'अमेरिका', 'ארה״ב'],
 };
 
-function createEntries(region, names) {
-  return [...new Set(names)].filter(Boolean).map((name) => ({ key: toNameKey(name), region }));
+export const CONTINENTS = Object.keys(CONTINENT_NAMES.en).map((code) => ({
+  kind: 'continent',
+  code,
+}));
+export const COUNTRIES = COUNTRY_CODES.map((code) => ({ kind: 'country', code }));
+export const listRegions = once(() => [...CONTINENTS, ...COUNTRIES, ...listCities()]);
+
+function listNames({ kind, code, name, country }) {
+  if (kind === 'city') return listCityNames(name, country);
+  if (kind === 'continent') {
+    const names = LANGUAGES.map((language) => CONTINENT_NAMES[language][code]);
+    return [...names, ...(CONTINENT_ALIASES[code] ?? [])];
+  }
+  const { name: englishName, native, alias = [] } = countries[code] ?? {};
+  const names = LANGUAGES.map((language) => getCountryName(code, language));
+  return [...names, ...(COUNTRY_ALIASES[code] ?? []), ...alias, englishName, native, code];
 }
 
-export const getContinentEntries = once(() =>
-  Object.keys(CONTINENT_NAMES.en).flatMap((code) =>
-    createEntries(
-      { kind: 'continent', code },
-      LANGUAGES.map((language) => CONTINENT_NAMES[language][code]),
-    ),
-  ),
-);
-
-export const getCountryEntries = once(() =>
-  COUNTRY_CODES.flatMap((code) => {
-    const { name, native, alias = [] } = countries[code] ?? {};
-    return createEntries({ kind: 'country', code }, [
-      ...LANGUAGES.map((language) => getCountryName(code, language)),
-      ...(COUNTRY_ALIASES[code] ?? []),
-      ...alias,
-      name,
-      native,
-      code,
-    ]);
-  }),
-);
-
-export const getCityEntries = once(() =>
-  listCities().flatMap((city) =>
-    createEntries({ kind: 'city', ...city }, listCityNames(city.name, city.country)),
-  ),
-);
+/** The keys of all known names of `region`. */
+export const getNameKeys = memoize((region) => listNames(region).filter(Boolean).map(toNameKey));

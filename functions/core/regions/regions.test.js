@@ -2,13 +2,19 @@ import fc from 'fast-check';
 
 import { COUNTRY_CODES } from '../countries.js';
 import { LANGUAGES } from '../languages.js';
-import { CITY_ALIASES } from './cityAliases.js';
+import { listCities } from './cities.js';
+import { CITY_NAMES } from './cityNames.js';
+import { formatCity, formatRegion } from './formatRegion.js';
+import { listCityNames } from './nameKeys.js';
+import { listRegions } from './regionIndex.js';
 import { listRegionKeys, resolveRegion } from './resolveRegion.js';
-import { formatRegion, suggestCities, suggestRegions } from './suggestRegions.js';
+import { suggestRegions } from './suggestRegions.js';
 
 const isMatch = (text, event) => listRegionKeys(event).includes(resolveRegion(text).regionKey);
 const listSuggestions = (text, locale = 'en') =>
-  suggestRegions(text, { locale, limit: 5 }).map((region) => formatRegion(region, locale));
+  suggestRegions(listRegions(), text, { locale, limit: 5 }).map((region) =>
+    formatRegion(region, locale),
+  );
 
 test.each([
   'Germany',
@@ -26,6 +32,10 @@ test.each([
   'Munich, Germany',
   'München, DE',
   'Munich, Bavaria',
+  'Munich Germany',
+  'München (Deutschland)',
+  'Germany, Munich',
+  'ドイツ ミュンヘン',
 ])('"%s" matches an event in Munich', (text) =>
   expect(isMatch(text, { city: 'Munich', country: 'DE' })).toBe(true),
 );
@@ -41,12 +51,19 @@ test.each([
   ['Europe', 'Istanbul', 'TR'],
   ['Asia', 'Dubai', 'AE'],
   ['Husum', 'Husum', 'DE'],
+  ['Husum, Germany', 'Husum', 'DE'],
+  ['las vegas nv', 'Las Vegas', 'US'],
+  ['北米', 'Las Vegas', 'US'],
 ])('"%s" matches an event in %s', (text, city, country) => {
   expect(isMatch(text, { city, country })).toBe(true);
 });
 
-test('a country after a city excludes cities of that name elsewhere', () => {
-  expect(isMatch('London, Canada', { city: 'London', country: 'GB' })).toBe(false);
+test.each([
+  ['London, Canada', 'London'],
+  ['London ON', 'London'],
+  ['Birmingham, AL', 'Birmingham'],
+])('"%s" excludes the %s in Britain', (text, city) => {
+  expect(isMatch(text, { city, country: 'GB' })).toBe(false);
 });
 
 test('a name that is not bundled is reported as unknown', () => {
@@ -63,14 +80,29 @@ test('every country name in every language reads back as that country', () => {
   expect(misreadNames).toEqual([]);
 });
 
-test('every city alias finds its city', () => {
-  const misreadNames = Object.entries(CITY_ALIASES).flatMap(([country, cities]) =>
+test('every name of a city finds it', () => {
+  const misreadNames = Object.entries(CITY_NAMES).flatMap(([country, cities]) =>
     cities.flatMap((entry) => {
-      const names = entry.split('|');
+      const names = listCityNames(entry.split('|')[0], country);
       return names.filter((name) => !isMatch(name, { city: names[0], country }));
     }),
   );
   expect(misreadNames).toEqual([]);
+});
+
+test.each([
+  ['Munich', 'de-AT', 'München, Deutschland'],
+  ['München', 'ja', 'ミュンヘン、ドイツ'],
+  ['Frankfurt am Main', 'ar', 'فرانكفورت، ألمانيا'],
+  ['Frankfurt am Main', 'de', 'Frankfurt am Main, Deutschland'],
+  ['Husum', 'fr', 'Husum, Allemagne'],
+])('%s in %s is "%s"', (city, locale, expected) => {
+  expect(formatCity({ city, country: 'DE' }, locale)).toBe(expected);
+});
+
+test.each(LANGUAGES)('a suggested city in %s reads back with its country', (locale) => {
+  const text = formatCity({ city: 'London', country: 'GB' }, locale);
+  expect(resolveRegion(text).regionKey).toBe('city:london:GB');
 });
 
 test('any text resolves to a region key', () => {
@@ -84,6 +116,7 @@ test.each([
   ['ger', 'en', 'Germany'],
   ['deutschl', 'en', 'Germany'],
   ['münc', 'en', 'Munich, Germany'],
+  ['munic', 'de', 'München, Deutschland'],
   ['eur', 'de', 'Europa'],
   ['usa', 'fr', 'États-Unis'],
 ])('the first suggestion for "%s" in %s is %s', (text, locale, expected) => {
@@ -91,7 +124,7 @@ test.each([
 });
 
 test('a city suggestion has coordinates', () => {
-  expect(suggestCities('Lisboa', { locale: 'en', limit: 1 })).toMatchObject([
+  expect(suggestRegions(listCities(), 'Lisboa', { locale: 'en', limit: 1 })).toMatchObject([
     { name: 'Lisbon', lat: 38.72, lng: -9.13 },
   ]);
 });

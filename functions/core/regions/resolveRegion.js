@@ -1,20 +1,24 @@
 /** Region keys join what a user types to the `regionKeys` that the catalogue stores per event. */
 import { countries } from 'countries-list';
 
+import { listCities } from './cities.js';
+import { COMMA_PATTERN } from './formatRegion.js';
 import { toCityKey, toNameKey } from './nameKeys.js';
-import { getCityEntries, getContinentEntries, getCountryEntries } from './regionIndex.js';
+import { CONTINENTS, COUNTRIES, getNameKeys } from './regionIndex.js';
 
 // Countries whose event cities people look for under two continents.
 const CONTINENT_OVERRIDES = { CY: ['AS', 'EU'], RU: ['AS', 'EU'], TR: ['AS', 'EU'] };
+const WORD_PATTERN = /[^\s,،、，()/]+/g;
+const STATE_CODE_PATTERN = /^[a-z]{2}$/i;
 
-function findRegions(entries, name) {
+function findRegions(regions, name) {
   const key = toNameKey(name);
-  return entries.filter((entry) => entry.key === key).map((entry) => entry.region);
+  return regions.filter((region) => getNameKeys(region).includes(key));
 }
 
 /** The ISO code for a country's code, name or common alias in any supported language. */
 export function findCountryCode(name) {
-  return findRegions(getCountryEntries(), name.replace(/^\s*the\s+/i, ''))[0]?.code;
+  return findRegions(COUNTRIES, name.replace(/^\s*the\s+/i, ''))[0]?.code;
 }
 
 export function listRegionKeys({ city, country }) {
@@ -28,29 +32,44 @@ export function listRegionKeys({ city, country }) {
   ];
 }
 
-function resolveCity(text) {
-  const [name, ...qualifiers] = text.split(/[,،，、]/);
-  const country = qualifiers.length > 0 ? findCountryCode(qualifiers.at(-1)) : undefined;
-  const cities = findRegions(getCityEntries(), name);
-  const cityInCountry = cities.find((city) => city.country === country);
-  const cityKey = toNameKey((cityInCountry ?? cities[0])?.name ?? name);
+function findCity(name, country) {
+  return country && findRegions(listCities(), name).find((city) => city.country === country);
+}
 
-  // A two-letter qualifier can also be a state, as in "San Diego, CA".
-  const isQualified =
-    Boolean(cityInCountry) || (country && toNameKey(qualifiers.at(-1)).length > 2);
+/** The bundled city of "Munich Germany", "Germany, Munich" or "Austin TX". */
+function findQualifiedCity(text) {
+  const words = text.match(WORD_PATTERN) ?? [];
+  for (let index = 1; index < words.length; index += 1) {
+    const prefix = words.slice(0, index).join(' ');
+    const suffix = words.slice(index).join(' ');
+    const city =
+      findCity(prefix, findCountryCode(suffix)) ??
+      findCity(suffix, findCountryCode(prefix)) ??
+      (STATE_CODE_PATTERN.test(suffix) && (findCity(prefix, 'US') ?? findCity(prefix, 'CA')));
+    if (city) return city;
+  }
+  return undefined;
+}
+
+function resolveCity(text) {
+  const qualifiedCity = findQualifiedCity(text);
+  const [name, ...qualifiers] = text.split(COMMA_PATTERN).map((part) => part.trim());
+  const city = qualifiedCity ?? findRegions(listCities(), name)[0];
+  const countryName = qualifiers.filter((part) => !STATE_CODE_PATTERN.test(part)).at(-1);
+  const country = qualifiedCity?.country ?? findCountryCode(countryName ?? '');
   return {
-    regionKey: isQualified ? `city:${cityKey}:${country}` : `city:${cityKey}`,
-    isKnown: cities.length > 0,
+    regionKey: `city:${toNameKey(city?.name ?? name)}${country ? `:${country}` : ''}`,
+    isKnown: Boolean(city),
   };
 }
 
 /**
- * Reads `text` as a continent, a country or "city[, country]". `isKnown` is false for a name that
- * is not bundled; it can still be a small town in the catalogue.
+ * Reads `text` as a continent, a country, or a city with or without its country. `isKnown` is false
+ * for a name that is not bundled; it can still be a small town in the catalogue.
  * @returns {{ regionKey: string, isKnown: boolean }}
  */
 export function resolveRegion(text) {
-  const [continent] = findRegions(getContinentEntries(), text);
+  const [continent] = findRegions(CONTINENTS, text);
   if (continent) return { regionKey: `continent:${continent.code}`, isKnown: true };
   const country = findCountryCode(text);
   return country ? { regionKey: `country:${country}`, isKnown: true } : resolveCity(text);

@@ -1,38 +1,20 @@
-import { getCountryName } from '../countries.js';
-import { resolveLanguage } from '../languages.js';
-import { CONTINENT_NAMES } from './continentNames.js';
+import { COMMA_PATTERN, formatRegion } from './formatRegion.js';
 import { toNameKey } from './nameKeys.js';
-import { getCityEntries, getContinentEntries, getCountryEntries } from './regionIndex.js';
+import { getNameKeys } from './regionIndex.js';
 
-/** The text that shows `region` to a user. `resolveRegion` reads it back as the same region. */
-export function formatRegion(region, locale) {
-  if (region.kind === 'continent') return CONTINENT_NAMES[resolveLanguage(locale)][region.code];
-  if (region.kind === 'country') return getCountryName(region.code, locale);
-  return `${region.name}, ${getCountryName(region.country, locale)}`;
-}
-
-/** Exact names come first, then prefixes of the displayed name, then prefixes of other names. */
-function findMatches(entrySources, text, { locale, limit }) {
-  const prefix = toNameKey(text.split(',')[0]);
+/**
+ * The `regions` that `text` could mean: exact names first, then prefixes of the displayed name,
+ * then prefixes of other names.
+ */
+export function suggestRegions(regions, text, { locale, limit }) {
+  const prefix = toNameKey(text.split(COMMA_PATTERN)[0]);
   if (prefix === '') return [];
-  const matches = entrySources.flatMap((getEntries) =>
-    getEntries().filter(({ key }) => key.startsWith(prefix)),
-  );
+  const hasPrefix = (key) => key.startsWith(prefix);
+  const matches = regions.filter((region) => getNameKeys(region).some(hasPrefix));
   const rankedMatches = [
-    ...matches.filter(({ key }) => key === prefix),
-    ...matches.filter(({ region }) =>
-      toNameKey(region.name ?? formatRegion(region, locale)).startsWith(prefix),
-    ),
+    ...matches.filter((region) => getNameKeys(region).includes(prefix)),
+    ...matches.filter((region) => hasPrefix(toNameKey(formatRegion(region, locale)))),
     ...matches,
   ];
-  return [...new Set(rankedMatches.map((entry) => entry.region))].slice(0, limit);
-}
-
-/** @param {{ locale: string, limit: number }} options */
-export function suggestRegions(text, options) {
-  return findMatches([getContinentEntries, getCountryEntries, getCityEntries], text, options);
-}
-
-export function suggestCities(text, options) {
-  return findMatches([getCityEntries], text, options);
+  return [...new Set(rankedMatches)].slice(0, limit);
 }

@@ -1,6 +1,7 @@
+import { estimateTextWidth } from '@metwell/core/globe/estimateTextWidth';
+
 export const MAP_LABEL_FONT_SIZE = 10;
 
-const CHARACTER_WIDTH = MAP_LABEL_FONT_SIZE * 0.62;
 const CELL_SIZE = 12;
 const MAX_SEGMENT_OVERHANG = 1.4;
 const NEIGHBOR_OFFSETS = [-1, 0, 1];
@@ -24,9 +25,11 @@ function listCells({ x, y, angle, width }) {
 
 /**
  * The labels, in priority order, that fit their street and overlap neither each other nor the pin
- * at `scale` pixels per map unit. A label without `length` names a point.
+ * at `scale` pixels per map unit, in text of `MAP_LABEL_FONT_SIZE` times `textScale`.
+ * A label without `length` names a point; `offsetEm` moves its text down.
  */
-export function selectMapLabels(labels, scale) {
+export function selectMapLabels(labels, scale, textScale = 1) {
+  const gridScale = scale / textScale;
   const reservedCells = new Set();
   function reserveCells(cells) {
     for (const [column, row] of cells) {
@@ -37,10 +40,15 @@ export function selectMapLabels(labels, scale) {
   }
 
   reserveCells(PIN_FOOTPRINTS.flatMap(listCells));
-  return labels.filter(({ text, x, y, angle = 0, length = Infinity }) => {
-    const width = text.length * CHARACTER_WIDTH;
-    if (width > length * scale * MAX_SEGMENT_OVERHANG) return false;
-    const cells = listCells({ x: x * scale, y: y * scale, angle, width });
+  return labels.filter(({ text, x, y, offsetEm = 0, angle = 0, length = Infinity }) => {
+    const width = estimateTextWidth(text, MAP_LABEL_FONT_SIZE);
+    if (width > length * gridScale * MAX_SEGMENT_OVERHANG) return false;
+    const cells = listCells({
+      x: x * gridScale,
+      y: y * gridScale + offsetEm * MAP_LABEL_FONT_SIZE,
+      angle,
+      width,
+    });
     if (cells.some((cell) => reservedCells.has(cell.join()))) return false;
     reserveCells(cells);
     return true;
@@ -48,11 +56,10 @@ export function selectMapLabels(labels, scale) {
 }
 
 /** Whether all of a label, positioned in points from the centre of a viewport, is inside it. */
-export function isLabelInside({ text, x, y, angle = 0 }, { width, height }) {
+export function isLabelInside({ text, fontSize, x, y, angle = 0 }, { width, height }) {
   const radians = (angle * Math.PI) / 180;
-  const halfLength = (text.length * CHARACTER_WIDTH) / 2;
-  const getExtent = (projection) =>
-    Math.max(Math.abs(projection) * halfLength, MAP_LABEL_FONT_SIZE);
+  const halfLength = estimateTextWidth(text, fontSize) / 2;
+  const getExtent = (projection) => Math.max(Math.abs(projection) * halfLength, fontSize);
   return (
     Math.abs(x) + getExtent(Math.cos(radians)) < width / 2 &&
     Math.abs(y) + getExtent(Math.sin(radians)) < height / 2

@@ -13,6 +13,11 @@ test('a name appears once the zoom makes its street long enough', () => {
   expect([selectMapLabels([lane], 0.5), selectMapLabels([lane], 2)]).toEqual([[], [lane]]);
 });
 
+test('larger text leaves room for fewer labels', () => {
+  const labels = [avenue, { ...avenue, y: 225 }];
+  expect([selectMapLabels(labels, 1), selectMapLabels(labels, 1, 2)]).toEqual([labels, [avenue]]);
+});
+
 test('no label covers the pin', () => {
   expect(selectMapLabels([{ ...avenue, x: 0, y: -10 }], 1)).toEqual([]);
 });

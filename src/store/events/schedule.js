@@ -1,6 +1,5 @@
 import { normalizeCustomEvent } from '@metwell/core/events/globeEvents';
 import { createSelector } from '@reduxjs/toolkit';
-import sortBy from 'lodash/sortBy';
 
 import { createRecord, deleteRecord, updateRecord } from '../../sync/changes';
 import {
@@ -64,7 +63,7 @@ export const saveAttendance = (eventId, values) => (dispatch, getState) => {
   return dispatch(saveChanges([change]));
 };
 
-/** The contacts met at `eventId` as `{ contact, isFollowedUp }`, those still waiting first. */
+/** The `contacts` met at `eventId`, and the Set of `followedUpIds` among them. */
 export const selectPeopleMet = createSelector(
   [
     (state, eventId) => selectMetContactIdsByEvent(state).get(eventId),
@@ -74,17 +73,17 @@ export const selectPeopleMet = createSelector(
     (state, eventId) => eventId,
   ],
   (contactIds = [], contactsById, followUpsByContact, interactionsById, eventId) => {
-    const people = [...contactIds].map((contactId) => {
-      const contact = contactsById[contactId];
-      const isFollowedUp = (followUpsByContact.get(contactId) ?? []).some(
-        ({ status, interactionId }) =>
-          // Any mail follows up a first meeting; a later meeting needs its own.
-          status === 'sent' &&
-          (contact.eventId === eventId || interactionsById[interactionId]?.eventId === eventId),
-      );
-      return { contact, isFollowedUp };
-    });
-    return sortBy(people, 'isFollowedUp', 'contact.fullName');
+    const contacts = [...contactIds].map((id) => contactsById[id]);
+    // Any mail follows up a first meeting; a later meeting needs its own.
+    const isFollowedUp = (contact) =>
+      followUpsByContact
+        .get(contact.id)
+        ?.some(
+          ({ status, interactionId }) =>
+            status === 'sent' &&
+            (contact.eventId === eventId || interactionsById[interactionId]?.eventId === eventId),
+        );
+    return { contacts, followedUpIds: new Set(contacts.filter(isFollowedUp).map(({ id }) => id)) };
   },
 );
 

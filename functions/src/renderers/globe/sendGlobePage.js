@@ -1,9 +1,10 @@
+import { describeGlobe } from '@metwell/core/events/sharing/describeGlobe';
 import { GLOBE_COLORS } from '@metwell/core/globe/style';
 import pick from 'lodash/pick.js';
 
 import { compileTemplate } from '../pages/compileTemplate.js';
 import { sendPage } from '../pages/sendPage.js';
-import { describeGlobe } from './describeGlobe.js';
+import { createDateFormatter } from './createDateFormatter.js';
 
 /** The page's script, relative to `functions/`. */
 export const PAGE_MODULE_PATH = 'src/renderers/globe/globePageScript.js';
@@ -61,7 +62,10 @@ const renderBody = compileTemplate(`
 {{/if}}`);
 
 export function sendGlobePage(response, publicGlobe, language) {
-  const globe = describeGlobe(publicGlobe, language);
+  const globe = describeGlobe(publicGlobe, {
+    language,
+    formatDates: createDateFormatter(language),
+  });
   const markerJson = JSON.stringify(globe.events.map((event) => pick(event, MARKER_FIELDS)));
   sendPage(response, {
     language,

@@ -1,7 +1,6 @@
-import { foldText } from '@metwell/core/text/foldText';
-import sortBy from 'lodash/sortBy';
+import partition from 'lodash/partition';
 import xor from 'lodash/xor';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -13,24 +12,19 @@ import { Text } from '../../../components/Text';
 import { VirtualList } from '../../../components/VirtualList';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { saveAttendance, selectAttendance } from '../../../store/events/schedule';
-import { selectContactsById } from '../../../store/recordSelectors';
+import { selectContacts, selectContactsById } from '../../../store/recordSelectors';
 import { useContactSearch } from '../../contacts/list/useContactSearch';
 import { PersonRow } from './PersonRow';
+import { useSortedContacts } from './useSortedContacts';
 
 /** The contacts that match `query`; without one, all contacts with `firstIds` at the top. */
 function useMatchingContacts(query, firstIds) {
   const contactsById = useSelector(selectContactsById);
   const matchingIds = useContactSearch(query);
-  const sortedContacts = useMemo(
-    () =>
-      sortBy(
-        contactsById,
-        ({ id }) => !firstIds.includes(id),
-        ({ fullName }) => foldText(fullName),
-      ),
-    [contactsById, firstIds],
-  );
-  return matchingIds?.map((id) => contactsById[id]) ?? sortedContacts;
+  const contacts = useSortedContacts(useSelector(selectContacts));
+  return matchingIds
+    ? matchingIds.map((id) => contactsById[id])
+    : partition(contacts, ({ id }) => firstIds.includes(id)).flat();
 }
 
 export function AttendeeSheet({ eventId, onClose }) {

@@ -8,11 +8,14 @@ import { Text } from '../../../components/Text';
 import { selectKnownAttendees } from '../../../store/events/knownAttendees';
 import { AttendeeSheet } from './AttendeeSheet';
 import { PeopleList } from './PeopleList';
+import { useSortedContacts } from './useSortedContacts';
 
 export function KnownAttendees({ event }) {
   const { t } = useTranslation('events');
   const [isEditing, setIsEditing] = useState(false);
-  const attendees = useSelector((state) => selectKnownAttendees(state, event.id));
+  const attendees = useSortedContacts(
+    useSelector((state) => selectKnownAttendees(state, event.id)),
+  );
   const title =
     attendees.length > 0 ? t('attendees.count', { count: attendees.length }) : t('attendees.title');
 

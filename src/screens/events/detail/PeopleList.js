@@ -12,8 +12,8 @@ export function PeopleList({ title, contacts, getRowProps }) {
   const openContacts = useOpenContacts();
   return (
     <>
-      {contacts.slice(0, VISIBLE_ROW_COUNT).map((contact, index) => (
-        <PersonRow key={contact.id} contact={contact} {...getRowProps?.(index)} />
+      {contacts.slice(0, VISIBLE_ROW_COUNT).map((contact) => (
+        <PersonRow key={contact.id} contact={contact} {...getRowProps?.(contact)} />
       ))}
       {contacts.length > VISIBLE_ROW_COUNT && (
         <Button

@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -13,20 +14,22 @@ import { selectPeopleMet } from '../../../store/events/schedule';
 import { SPACING } from '../../../theme/tokens';
 import { useSendToCrm } from '../../crm/useSendToCrm';
 import { PeopleList } from './PeopleList';
+import { useSortedContacts } from './useSortedContacts';
 
 export function PeopleMet({ event }) {
   const { t } = useTranslation('events');
   const isTextLarge = useIsTextLarge();
   const sendToCrm = useSendToCrm();
   const people = useSelector((state) => selectPeopleMet(state, event.id));
-  if (people.length === 0) return null;
+  const isFollowedUp = (contact) => people.followedUpIds.has(contact.id);
+  const [followedUp, waiting] = partition(useSortedContacts(people.contacts), isFollowedUp);
+  const contacts = [...waiting, ...followedUp];
+  if (contacts.length === 0) return null;
 
-  const contacts = people.map(({ contact }) => contact);
-  const sentCount = people.filter(({ isFollowedUp }) => isFollowedUp).length;
-  const progress = t('peopleMet.progress', { sent: sentCount, total: people.length });
+  const progress = t('peopleMet.progress', { sent: followedUp.length, total: contacts.length });
 
-  function getStatusProps(index) {
-    const badge = people[index].isFollowedUp
+  function getStatusProps(contact) {
+    const badge = isFollowedUp(contact)
       ? { icon: 'check', tone: 'success', label: t('peopleMet.sent') }
       : { icon: 'pencil', tone: 'accent', label: t('peopleMet.waiting') };
     return isTextLarge
@@ -39,7 +42,7 @@ export function PeopleMet({ event }) {
       <View>
         <SectionHeader title={t('peopleMet.title')} detail={progress} />
         <ProgressBar
-          fraction={sentCount / people.length}
+          fraction={followedUp.length / contacts.length}
           label={progress}
           color="success"
           style={styles.progress}
@@ -49,7 +52,7 @@ export function PeopleMet({ event }) {
       <Card variant="list">
         <ListRow
           icon="cloud-upload-outline"
-          title={t('peopleMet.sendToCrm', { count: people.length })}
+          title={t('peopleMet.sendToCrm', { count: contacts.length })}
           onPress={() => sendToCrm(contacts.map(({ id }) => id))}
         />
       </Card>

@@ -84,7 +84,9 @@ export function FindView({ selectedEventId, onOpenEvent, onAddEvent }) {
       )}
       ListHeaderComponent={
         <View style={styles.header}>
-          <OfflineBanner message={t('find.offline')} />
+          <OfflineBanner
+            message={t(results.length > 0 ? 'find.offline' : 'find.offlineWithoutResults')}
+          />
           <SearchForm error={search.error} isPending={search.isPending} onSearch={search.run} />
           <ResultsHeader count={events.length} hasMore={hasMore} />
         </View>

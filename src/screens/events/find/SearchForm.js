@@ -1,6 +1,6 @@
 import { getCountryName } from '@metwell/core/countries';
 import { regionTextSchema } from '@metwell/core/events/eventSchema';
-import { suggestRegions } from '@metwell/core/regions/suggestRegions';
+import { listRegions } from '@metwell/core/regions/regionIndex';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -12,8 +12,8 @@ import { IconButton } from '../../../components/IconButton';
 import { SelectField } from '../../../components/SelectField';
 import { TextField } from '../../../components/TextField';
 import { useSectorOptions } from '../../../hooks/useFieldOptions';
-import { useIsTextLarge } from '../../../hooks/useTextScale';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { useIsTextLarge } from '../../../hooks/useTextScale';
 import { selectLatestSearch } from '../../../store/events/eventSearch';
 import { selectUser } from '../../../store/session/sessionSlice';
 import { createStyles } from '../../../theme/ThemeProvider';
@@ -51,10 +51,10 @@ export function SearchForm({ error, isPending, onSearch }) {
     onSearch(query, () => onSearch(query));
   }
 
-  const suggestions = region.isEditing && (
+  const suggestions = (
     <RegionSuggestions
-      text={region.text}
-      suggest={suggestRegions}
+      text={region.isEditing ? region.text : ''}
+      listRegions={listRegions}
       onSelect={(_, text) => setRegion({ text })}
       style={styles.fullRow}
     />

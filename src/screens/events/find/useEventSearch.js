@@ -1,10 +1,10 @@
 import { useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { useActiveTier } from '../../../hooks/useActiveTier';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { searchEvents, selectLatestSearch } from '../../../store/events/eventSearch';
 import { createId } from '../../../sync/changes';
-import { useActiveTier } from '../../../hooks/useActiveTier';
 import { useUpgradeSheet } from '../../billing/useUpgradeSheet';
 
 /**

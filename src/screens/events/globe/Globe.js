@@ -1,3 +1,4 @@
+import { translateCities } from '@metwell/core/events/globeEvents';
 import { findMarkerAt } from '@metwell/core/globe/markers';
 import { createSceneBuilder } from '@metwell/core/globe/scene';
 import { getInitialView } from '@metwell/core/globe/view';
@@ -7,6 +8,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useIsMotionReduced } from '../../../hooks/useIsMotionReduced';
+import { useLabelScale } from '../useLabelScale';
 import { ClusterSheet } from './ClusterSheet';
 import { GlobeScene } from './GlobeScene';
 import { useGlobeMotion } from './useGlobeMotion';
@@ -25,7 +27,8 @@ export function Globe({
   onLongPress,
   onInteraction,
 }) {
-  const { t } = useTranslation('events');
+  const { t, i18n } = useTranslation('events');
+  const textScale = useLabelScale();
   const isMotionReduced = useIsMotionReduced();
   const [clusterEvents, setClusterEvents] = useState(null);
   const [initialView] = useState(() => getInitialView(events));
@@ -36,7 +39,10 @@ export function Globe({
     hasInertia: !isMotionReduced,
     onInteraction,
   });
-  const buildScene = useMemo(() => createSceneBuilder(events, size), [events, size]);
+  const buildScene = useMemo(
+    () => createSceneBuilder(translateCities(events, i18n.language), size, { textScale }),
+    [events, i18n.language, size, textScale],
+  );
   const scene = useMemo(() => buildScene(view, { isMoving }), [buildScene, isMoving, view]);
   const label = useMemo(() => t('globe.label', { count: events.length }), [events.length, t]);
   useImperativeHandle(ref, () => ({ zoomBy: (zoomFactor) => moveView({ zoomFactor }) }), [

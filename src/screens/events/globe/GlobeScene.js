@@ -2,7 +2,6 @@ import { PATH_SCALE } from '@metwell/core/globe/projection';
 import {
   GLOBE_COLORS,
   GRATICULE_WIDTH,
-  LABEL_FONT_SIZE,
   MARKER_GLOW_WIDTH,
   MARKER_STROKE_WIDTH,
   ROUTE_DASH,
@@ -42,12 +41,15 @@ const Ocean = memo(function Ocean({ size, discRadius }) {
   );
 });
 
-const MarkerShape = memo(function MarkerShape({ cluster: { radius, fill, peopleCount } }) {
+const MarkerShape = memo(function MarkerShape({
+  cluster: { radius, fill, peopleCount },
+  fontSize,
+}) {
   const diameter = 2 * radius + MARKER_STROKE_WIDTH;
   return (
     <View style={[styles.marker, { minWidth: diameter, height: diameter, backgroundColor: fill }]}>
       {peopleCount > 0 && (
-        <Text allowFontScaling={false} style={styles.count}>
+        <Text allowFontScaling={false} style={[styles.count, { fontSize }]}>
           {peopleCount}
         </Text>
       )}
@@ -57,7 +59,7 @@ const MarkerShape = memo(function MarkerShape({ cluster: { radius, fill, peopleC
 
 /** Draws one frame from `createSceneBuilder`. */
 export function GlobeScene({ scene }) {
-  const { size, discRadius } = scene;
+  const { size, discRadius, fontSize } = scene;
   return (
     <View aria-hidden style={[styles.square, { width: size, height: size }]}>
       <Ocean size={size} discRadius={discRadius} />
@@ -84,14 +86,14 @@ export function GlobeScene({ scene }) {
           key={cluster.id}
           style={[styles.glow, { transform: [{ translateX: x }, { translateY: y }] }]}
         >
-          <MarkerShape cluster={cluster} />
+          <MarkerShape cluster={cluster} fontSize={fontSize} />
         </View>
       ))}
       {scene.labels.map(({ id, ...label }) => (
         <MapLabel
           key={id}
           {...label}
-          fontSize={LABEL_FONT_SIZE}
+          fontSize={fontSize}
           color={GLOBE_COLORS.label}
           shadowColor={GLOBE_COLORS.background}
         />
@@ -116,5 +118,5 @@ const styles = StyleSheet.create({
     borderWidth: MARKER_STROKE_WIDTH,
     borderColor: GLOBE_COLORS.marker,
   },
-  count: { ...getFontStyle(700), fontSize: LABEL_FONT_SIZE, color: GLOBE_COLORS.background },
+  count: { ...getFontStyle(700), color: GLOBE_COLORS.background },
 });

@@ -5,18 +5,18 @@ import { Circle, Path, Svg } from 'react-native-svg';
 import { MAP_LABEL_FONT_SIZE, isLabelInside, selectMapLabels } from '../../../domain/maps/labels';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { MapLabel } from '../MapLabel';
+import { useLabelScale } from '../useLabelScale';
 import { LAYER_STYLES, MAP_COLORS } from './mapStyle';
 
 const CITY_DOT_RADIUS = 2.2;
-const CITY_LABEL_OFFSET = -10;
 
-function MapLayer({ path, layer: { fill, stroke, meters, points }, colors, scale }) {
+function MapLayer({ path, layer: { fill, stroke, units, points }, colors, scale }) {
   return (
     <Path
       d={path}
       fill={colors[fill] ?? 'none'}
       stroke={colors[stroke]}
-      strokeWidth={points ? points / scale : meters}
+      strokeWidth={points ? points / scale : units}
       strokeLinecap="round"
       strokeLinejoin="round"
     />
@@ -34,15 +34,17 @@ export const MapCanvas = memo(function MapCanvas({
   hasLabels = true,
 }) {
   const colors = MAP_COLORS[useTheme().isDark ? 'dark' : 'light'];
+  const textScale = useLabelScale();
+  const fontSize = MAP_LABEL_FONT_SIZE * textScale;
   const labels = useMemo(
-    () => (hasLabels ? selectMapLabels(map.labels, scale) : []),
-    [hasLabels, map, scale],
+    () => (hasLabels ? selectMapLabels(map.labels, scale, textScale) : []),
+    [hasLabels, map, scale, textScale],
   );
-  const labelOffset = map.isRegional ? CITY_LABEL_OFFSET : 0;
   const projectLabel = (label) => ({
     ...label,
+    fontSize,
     x: (label.x - x) * scale,
-    y: (label.y - y) * scale + labelOffset,
+    y: (label.y - y) * scale + (label.offsetEm ?? 0) * fontSize,
   });
   const visibleLabels = labels.filter((label) =>
     isLabelInside(projectLabel(label), { width, height }),
@@ -62,8 +64,9 @@ export const MapCanvas = memo(function MapCanvas({
             scale={scale}
           />
         ))}
-        {map.isRegional &&
-          visibleLabels.map((city, index) => (
+        {visibleLabels
+          .filter((label) => label.kind === 'city')
+          .map((city, index) => (
             <Circle
               key={index}
               cx={city.x}
@@ -77,8 +80,8 @@ export const MapCanvas = memo(function MapCanvas({
         <MapLabel
           key={index}
           {...projectLabel(label)}
-          fontSize={MAP_LABEL_FONT_SIZE}
-          color={colors.label}
+          weight={label.kind === 'country' ? 500 : 700}
+          color={label.kind === 'country' ? colors.countryLabel : colors.label}
           shadowColor={colors.ground}
         />
       ))}

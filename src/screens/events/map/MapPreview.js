@@ -8,6 +8,7 @@ import { Touchable } from '../../../components/Touchable';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { createStyles } from '../../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../../theme/tokens';
+import { useEventText } from '../useEventText';
 import { MapAttribution } from './MapAttribution';
 import { MapCanvas } from './MapCanvas';
 import { useVenueMap } from './useVenueMap';
@@ -19,6 +20,7 @@ export function MapPreview({ event }) {
   const { t } = useTranslation('events');
   const styles = useStyles();
   const navigation = useNavigation();
+  const { formatCityName } = useEventText();
   const [size, handleLayout] = useLayoutSize();
   const { map, error, retryLoading } = useVenueMap(event);
   if (error) return <ErrorBanner error={error} onRetry={retryLoading} />;
@@ -33,7 +35,7 @@ export function MapPreview({ event }) {
               {...size}
               scale={size.width / (2 * map.radius * VISIBLE_MAP_FRACTION)}
             />
-            <VenuePin label={map.isRegional && event.city} />
+            <VenuePin label={map.isRegional && formatCityName(event)} />
           </>
         )}
         <Touchable

@@ -28,7 +28,7 @@ function listNearestNames({ labels }) {
 
 function MapArea({ event, map }) {
   const { t } = useTranslation('events');
-  const { formatVenue } = useEventText();
+  const { formatCityName, formatVenue } = useEventText();
   const [size, handleLayout] = useLayoutSize();
   const nearby = map && listNearestNames(map).join(', ');
 
@@ -43,7 +43,7 @@ function MapArea({ event, map }) {
             venue: formatVenue(event),
             nearby,
           })}
-          pinLabel={map.isRegional && event.city}
+          pinLabel={map.isRegional && formatCityName(event)}
         />
       ) : (
         <Skeleton style={styles.map}>

@@ -1,4 +1,4 @@
-import { suggestCities } from '@metwell/core/regions/suggestRegions';
+import { listCities } from '@metwell/core/regions/cities';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import { useEventText } from '../useEventText';
 /** Any text is accepted as the city; only a chosen suggestion has coordinates. */
 export function CityField({ form: { control, setValue } }) {
   const { t } = useTranslation('events');
-  const { formatCity } = useEventText();
+  const { formatCity, formatCityName } = useEventText();
   const [isEditing, setIsEditing] = useState(false);
   const [city, country, lat] = useWatch({ control, name: ['city', 'country', 'lat'] });
 
@@ -19,6 +19,10 @@ export function CityField({ form: { control, setValue } }) {
       setValue(field, value, { shouldDirty: true }),
     );
     setIsEditing(location.lat === null);
+  }
+
+  function selectCity({ kind, name, ...position }) {
+    setLocation({ ...position, city: formatCityName({ ...position, city: name }) });
   }
 
   return (
@@ -35,13 +39,11 @@ export function CityField({ form: { control, setValue } }) {
         }
         onChangeText={(text) => setLocation({ city: text, country: '', lat: null, lng: null })}
       />
-      {isEditing && (
-        <RegionSuggestions
-          text={city}
-          suggest={suggestCities}
-          onSelect={({ kind, name, ...position }) => setLocation({ ...position, city: name })}
-        />
-      )}
+      <RegionSuggestions
+        text={isEditing ? city : ''}
+        listRegions={listCities}
+        onSelect={selectCity}
+      />
     </>
   );
 }

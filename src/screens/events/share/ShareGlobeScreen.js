@@ -1,4 +1,5 @@
 import { DEFAULT_LINK_EXPIRY_DAYS } from '@metwell/core/events/globeEvents';
+import { MAX_VIDEO_STOPS } from '@metwell/core/events/sharing/videoTimeline';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -74,6 +75,11 @@ export function ShareGlobeScreen({ navigation, route }) {
       <Text variant="caption" color="textSecondary">
         {t(isLink ? 'share.linkPrivacy' : 'share.filePrivacy')}
       </Text>
+      {format === 'video' && selection.sharedEvents.length > MAX_VIDEO_STOPS && (
+        <Text variant="caption" color="textSecondary">
+          {t('share.videoLimit', { total: MAX_VIDEO_STOPS })}
+        </Text>
+      )}
       {isLink && (
         <SelectField
           label={t('links.expiry')}

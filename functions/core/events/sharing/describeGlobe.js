@@ -1,8 +1,7 @@
-import { getCountryName } from '@metwell/core/countries';
-import { summarizeGlobe } from '@metwell/core/events/globeEvents';
 import compact from 'lodash/compact.js';
-import uniq from 'lodash/uniq.js';
 
+import { formatCity } from '../../regions/formatRegion.js';
+import { summarizeGlobe, translateCities } from '../globeEvents.js';
 import { GLOBE_STRINGS } from './globeStrings.js';
 
 function listStatistics(events, language) {
@@ -20,14 +19,11 @@ function listStatistics(events, language) {
   ]);
 }
 
-/** Adds the text that every format shows: a title, statistics, and each event's dates and location. */
-export function describeGlobe({ ownerName, period, events }, language) {
-  const dateFormat = new Intl.DateTimeFormat(language, {
-    timeZone: 'UTC',
-    year: 'numeric',
-    month: 'short',
-    day: 'numeric',
-  });
+/**
+ * Adds the text that every format shows: a title, statistics, and each event's dates and location.
+ * @param {{ language: string, formatDates: (event: object) => string }} options
+ */
+export function describeGlobe({ ownerName, period, events }, { language, formatDates }) {
   const strings = GLOBE_STRINGS[language];
   return {
     language,
@@ -35,10 +31,10 @@ export function describeGlobe({ ownerName, period, events }, language) {
     ownerName,
     title: strings.titles[period],
     statistics: listStatistics(events, language),
-    events: events.map((event) => ({
+    events: translateCities(events, language).map((event) => ({
       ...event,
-      dates: dateFormat.formatRange(new Date(event.startDate), new Date(event.endDate)),
-      location: uniq(compact([event.city, getCountryName(event.country, language)])).join(', '),
+      dates: formatDates(event),
+      location: formatCity(event, language),
       status: event.isAttended ? '' : strings.planned,
     })),
   };
