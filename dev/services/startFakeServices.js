@@ -33,6 +33,8 @@ export async function startFakeServices({ listenHost, servicesUrl, siteUrl, onMa
   }
 
   const server = app.listen(new URL(servicesUrl).port, listenHost);
+  // Closing an idle socket can race with a busy client's next request on it.
+  server.keepAliveTimeout = 0;
   await once(server, 'listening');
   return {
     config,

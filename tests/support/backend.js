@@ -1,5 +1,6 @@
 /** Administrator access to the emulators that `npm test` started. */
 import { randomUUID } from 'node:crypto';
+import { Agent } from 'node:http';
 
 import { initializeApp } from 'firebase-admin/app';
 
@@ -36,7 +37,9 @@ export async function readMail(address) {
  * emulator use, which all test files share. `overrides` replace single dependencies.
  */
 export function connectBackend({ projectId = appProjectId, ...overrides } = {}) {
-  const app = initializeApp({ projectId }, randomUUID());
+  // A busy test process can reuse a keep-alive socket that the emulator has closed meanwhile.
+  const httpAgent = new Agent({ keepAlive: false });
+  const app = initializeApp({ projectId, httpAgent }, randomUUID());
   const dependencies = { ...createDevDependencies({ app }), ...overrides };
   return {
     dependencies,

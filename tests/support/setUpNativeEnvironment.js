@@ -11,7 +11,9 @@ global.fetch = async (url, options) => {
   if (!String(url).startsWith('http://127.0.0.1:')) {
     throw new TypeError(`Tests may fetch only loopback URLs, not ${url}`);
   }
-  const response = await nodeFetch(String(url), options);
+  // A busy test process can reuse a keep-alive socket that the emulator has closed meanwhile.
+  const headers = { ...options?.headers, connection: 'close' };
+  const response = await nodeFetch(String(url), { ...options, headers });
   // Parsed here, because Firestore does not recognise an array from outside Jest's sandbox.
   response.json = async () => JSON.parse(await response.text());
   return response;
