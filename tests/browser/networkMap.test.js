@@ -18,14 +18,17 @@ async function openMap(contextOptions) {
   const customToken = await backend.dependencies.auth.createCustomToken(user.id);
   const { page, press } = await openWebApp(browser, { customToken, ...contextOptions });
   await press('Map');
-  return { page, press };
+  return { page };
 }
 
 test('a zoomed map follows a vertical drag', async () => {
-  const { page, press } = await openMap();
-  await press('Zoom in');
-  const centerLabel = page.getByTestId('network-map').getByText('You', { exact: true });
+  const { page } = await openMap();
   await page.getByTestId('network-map').hover();
+  await page.keyboard.down('Control');
+  await page.mouse.wheel(0, -100);
+  await page.keyboard.up('Control');
+  await page.getByRole('button', { name: 'Show the whole map' }).waitFor();
+  const centerLabel = page.getByTestId('network-map').getByText('You', { exact: true });
   const { x, y } = await centerLabel.boundingBox();
 
   await page.mouse.down();

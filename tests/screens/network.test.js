@@ -50,7 +50,7 @@ describe('Map', () => {
     await device.findByText('Finance · 2');
     device.goOffline();
 
-    await device.press('Sector');
+    await device.press('Cluster by company');
 
     expect(await device.findByText('Fjord Capital · 3')).toBeOnTheScreen();
   });

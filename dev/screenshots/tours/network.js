@@ -6,6 +6,11 @@ async function scrollDown(page, distance) {
   await page.mouse.wheel(0, distance);
 }
 
+/** The map's texts take no pointer events, so the press reaches the map beneath. */
+function pressMapText(page, text) {
+  return page.getByTestId('network-map').getByText(text).first().click({ force: true });
+}
+
 async function dragMap(page, distance) {
   const { x, y, width, height } = await page.getByTestId('network-map').boundingBox();
   await page.mouse.move(x + width / 2, y + height / 2);
@@ -23,10 +28,11 @@ export const tours = [
       await page.getByTestId('network-map').waitFor();
       await capture('map');
       await page.getByRole('radio').nth(1).click();
-      await press(t('fields.sector'));
+      await press(t('network:map.clusterBy.company'));
       await capture('map-introduce');
       await page.getByRole('radio').nth(2).click();
-      await press(t('network:map.zoomIn'));
+      await press(t('network:map.clusterBy.sector'));
+      await pressMapText(page, t('sectors.energy'));
       await capture('map-bridges');
       await press(t('network:map.showList'));
       await capture('map-list');
@@ -61,6 +67,8 @@ export const tours = [
       await Promise.all([page.waitForEvent('download'), press(t('reports:preview.download'))]);
       await press(t('actions.back'));
       await capture('reports');
+      await scrollDown(page, 2000);
+      await capture('reports-history');
       await page.context().setOffline(true);
       await press(t('reports:create'));
       await waitForText(t('errors.unreachable'));
@@ -73,7 +81,12 @@ export const tours = [
   {
     name: 'first-contacts',
     account: 'empty',
-    async run({ page, t, press, waitForText, capture, dependencies, user }) {
+    async run({ page, t, press, openPath, waitForText, capture, dependencies, user }) {
+      await waitForText(t('contacts:segments.insights'));
+      await openPath('/reports');
+      await waitForText(t('reports:emptyTitle'));
+      await capture('reports-empty');
+      await press(t('actions.back'));
       await press(t('contacts:segments.insights'));
       await waitForText(t('network:insights.emptyTitle'));
       await capture('insights-empty');
@@ -85,6 +98,11 @@ export const tours = [
       await capture('map-small');
       await press(t('contacts:segments.insights'));
       await capture('insights-small');
+      await seedNetworkRecords(dependencies, user, 150);
+      await waitForText(t('network:insights.seeAll'));
+      await press(t('contacts:segments.map'));
+      await page.getByTestId('network-map').waitFor();
+      await capture('map-medium');
     },
   },
   {
@@ -111,13 +129,9 @@ export const tours = [
     seed: ({ dependencies, user }) => seedNetworkRecords(dependencies, user, 800),
     async run({ page, t, press, capture }) {
       await press(t('contacts:segments.map'));
-      const map = page.getByTestId('network-map');
-      await map.waitFor();
+      await page.getByTestId('network-map').waitFor();
       await capture('map-large');
-      await map
-        .getByText(/^\p{N}+$/u)
-        .first()
-        .click({ force: true });
+      await pressMapText(page, /^\p{N}+$/u);
       await capture('map-large-cluster');
       await press(t('network:map.zoomIn'));
       await press(t('network:map.zoomIn'));

@@ -1,10 +1,9 @@
 import countBy from 'lodash/countBy.js';
 import maxBy from 'lodash/maxBy.js';
-import uniq from 'lodash/uniq.js';
 
 /**
- * Adds `bridges: { node, linkedClusters }[]` to a map layout. A bridge is linked to the clusters,
- * other than its own, that hold most of the contacts on each of its sides.
+ * Adds `bridges: { node, linkedCluster? }[]` to a map layout. `linkedCluster` is a cluster other than
+ * the bridge's own that holds most of the contacts on one of its sides, the smaller if possible.
  */
 export function addBridgesToLayout(layout, bridges) {
   if (bridges.length === 0) return layout;
@@ -20,11 +19,11 @@ export function addBridgesToLayout(layout, bridges) {
     ...layout,
     bridges: bridges.map(({ contactId, sides }) => {
       const node = nodesByContactId.get(contactId);
-      const clusters = uniq(sides.map(findMainCluster));
-      return {
-        node,
-        linkedClusters: clusters.filter((cluster) => cluster && cluster.key !== node.clusterKey),
-      };
+      const linkedCluster = sides
+        .map(findMainCluster)
+        .reverse()
+        .find((cluster) => cluster && cluster.key !== node.clusterKey);
+      return { node, linkedCluster };
     }),
   };
 }

@@ -1,20 +1,21 @@
 import clamp from 'lodash/clamp.js';
 
+import { buildMapLines } from './buildMapLines.js';
 import { listLabelCandidates } from './listLabelCandidates.js';
-import { positionLabels } from './positionLabels.js';
-import { CONTACT_SCALE } from './viewport.js';
+import { doesBoxOverlapCircle, positionLabels } from './positionLabels.js';
+import { CONTACT_SCALE, NAME_SCALE } from './viewport.js';
 
 /** Clusters, contacts and initials. With labels, lines and rings a scene stays within 300 elements. */
 const MAX_MARKS = 232;
 const MAX_LABELS = 36;
-const MAX_SPOKES = 12;
+const MAX_BADGES = 24;
 const MIN_SCALE_FOR_DOTS = 4;
-const MIN_SCALE_FOR_INITIALS = 30;
-const RING_FRACTIONS = [0.36, 0.66, 0.96];
 const CENTER_RADIUS = 22;
 const MIN_CLUSTER_RADIUS = 3;
 const MAX_NODE_RADIUS = 20;
-const MIN_BRIDGE_RADIUS = 8;
+const MIN_BRIDGE_RADIUS = 5;
+const MIN_BADGE_RADIUS = 7;
+const MAX_BADGE_RADIUS = 22;
 
 function createProjection({ viewport: { x, y, scale }, frame, overscan = 0 }) {
   const projectPoint = (point) => ({
@@ -35,28 +36,19 @@ function createProjection({ viewport: { x, y, scale }, frame, overscan = 0 }) {
   };
 }
 
-/** A line from `start` to the edge of the circle `end`. */
-function createLine(key, start, end) {
-  const length = Math.hypot(end.x - start.x, end.y - start.y);
-  const fraction = Math.max(0, 1 - end.radius / length);
-  const x2 = start.x + (end.x - start.x) * fraction;
-  const y2 = start.y + (end.y - start.y) * fraction;
-  return { key, x1: start.x, y1: start.y, x2, y2, colorIndex: end.colorIndex };
-}
-
 /** The contacts and bridges to draw within `markBudget`; none when the map is too far away. */
 function selectContacts({ nodes, bridges = [] }, projection, scale, markBudget) {
-  const { projectPoint, projectCluster, isVisible } = projection;
+  const { projectPoint, isVisible } = projection;
   const visibleNodes = nodes.filter(isVisible);
   const minScale = visibleNodes.length <= markBudget ? MIN_SCALE_FOR_DOTS : CONTACT_SCALE;
   if (scale < minScale || markBudget <= bridges.length) {
-    return { isCollapsed: true, hasInitials: false, nodes: [], bridgeLines: [] };
+    return { isCollapsed: true, hasInitials: false, nodes: [] };
   }
 
-  const hasInitials = scale >= MIN_SCALE_FOR_INITIALS && 2 * visibleNodes.length <= markBudget;
+  const hasInitials = scale >= NAME_SCALE && 2 * visibleNodes.length <= markBudget;
   const getRadius = ({ strength }) =>
     Math.min(MAX_NODE_RADIUS, scale * (hasInitials ? 0.44 : 0.3 + 0.16 * strength));
-  const bridgeRadius = clamp(0.55 * scale, MIN_BRIDGE_RADIUS, 1.3 * MAX_NODE_RADIUS);
+  const bridgeRadius = clamp(0.58 * scale, MIN_BRIDGE_RADIUS, 1.3 * MAX_NODE_RADIUS);
   const bridgeNodes = bridges.map(({ node }) => node).filter(isVisible);
   const otherNodes = visibleNodes
     .filter((node) => !bridgeNodes.includes(node))
@@ -78,15 +70,30 @@ function selectContacts({ nodes, bridges = [] }, projection, scale, markBudget) 
         isBridge: true,
       })),
     ],
-    bridgeLines: bridges.flatMap(({ node, linkedClusters }) =>
-      linkedClusters.map((cluster) =>
-        createLine(
-          `${node.contact.id}:${cluster.key}`,
-          projectPoint(node),
-          projectCluster(cluster),
-        ),
+  };
+}
+
+/** A badge is the middle of a collapsed cluster, which shows its icon and contact count. */
+function listBadges(clusters) {
+  return clusters
+    .slice(0, MAX_BADGES)
+    .map((mark) => ({ ...mark, radius: Math.min(MAX_BADGE_RADIUS, 0.65 * mark.radius) }))
+    .filter(({ radius }) => radius >= MIN_BADGE_RADIUS);
+}
+
+/** Omits the clusters that lie under the label of another cluster, and their contacts. */
+function omitCoveredMarks({ clusters, nodes }, labels) {
+  const coveringLabels = labels.filter(({ isCovering }) => isCovering);
+  const visibleClusters = clusters.filter(
+    (mark) =>
+      !coveringLabels.some(
+        (label) => label.cluster !== mark.cluster && doesBoxOverlapCircle(label, mark),
       ),
-    ),
+  );
+  const visibleKeys = new Set(visibleClusters.map(({ cluster }) => cluster.key));
+  return {
+    clusters: visibleClusters,
+    nodes: nodes.filter(({ clusterKey }) => visibleKeys.has(clusterKey)),
   };
 }
 
@@ -108,15 +115,18 @@ export function buildMapScene(layout, { maxMarks = MAX_MARKS, ...options }) {
     .slice(0, maxMarks)
     .map(projection.projectCluster);
   const center = { ...projection.projectPoint({ x: 0, y: 0 }), radius: CENTER_RADIUS };
-  const outerRadius = scale * Math.min(layout.halfWidth, layout.halfHeight);
+  const contacts = selectContacts(layout, projection, scale, maxMarks - clusters.length);
+  const badges = contacts.isCollapsed ? listBadges(clusters) : [];
+  const marks = { center, clusters, badges, ...contacts };
+  const labels = positionLabels(listLabelCandidates(marks, options), {
+    ...options,
+    maxCount: MAX_LABELS,
+  });
 
-  const scene = {
-    center,
-    clusters,
-    ringRadii: RING_FRACTIONS.map((fraction) => fraction * outerRadius),
-    spokes: clusters.slice(0, MAX_SPOKES).map((mark) => createLine(mark.cluster.key, center, mark)),
-    ...selectContacts(layout, projection, scale, maxMarks - clusters.length),
+  return {
+    ...marks,
+    ...omitCoveredMarks(marks, labels),
+    ...buildMapLines(layout, marks, { scale, projectPoint: projection.projectPoint }),
+    labels,
   };
-  const candidates = listLabelCandidates(scene, options);
-  return { ...scene, labels: positionLabels(candidates, { ...options, maxCount: MAX_LABELS }) };
 }

@@ -7,7 +7,7 @@ import { addBridgesToLayout } from './addBridgesToLayout.js';
 import { buildMapScene } from './buildMapScene.js';
 import { computeMapLayout } from './computeMapLayout.js';
 import { findTapTarget } from './findTapTarget.js';
-import { doBoxesOverlap } from './positionLabels.js';
+import { doBoxesOverlap, doesBoxOverlapCircle } from './positionLabels.js';
 import { getClusterViewport, getFittedViewport, MAX_SCALE } from './viewport.js';
 
 const currentTime = '2027-01-01T00:00:00.000Z';
@@ -28,9 +28,14 @@ function createScene(layout, viewport = getFittedViewport(layout, frame), fontSi
 
 const getNodeViewport = ({ x, y }, scale) => ({ x: -x * scale, y: -y * scale, scale });
 
-function countElements({ ringRadii, spokes, bridgeLines, clusters, nodes, labels, hasInitials }) {
-  return [ringRadii, spokes, bridgeLines, clusters, nodes, hasInitials ? nodes : [], labels].flat()
+function countElements({ ringRadii, spokes, bridgeLines, clusters, badges, nodes, ...scene }) {
+  const initials = scene.hasInitials ? nodes : [];
+  return [ringRadii, spokes, bridgeLines, clusters, badges, nodes, initials, scene.labels].flat()
     .length;
+}
+
+function listCoveredNodes({ nodes, labels }) {
+  return nodes.filter((node) => labels.some((label) => doesBoxOverlapCircle(label, node)));
 }
 
 describe.each(['sector', 'company'])('5,000 contacts by %s', (clusterBy) => {
@@ -64,6 +69,10 @@ describe.each(['sector', 'company'])('5,000 contacts by %s', (clusterBy) => {
     });
   });
 
+  test('no label covers a contact at any scale or text size', () => {
+    checkRandomScenes((scene) => expect(listCoveredNodes(scene)).toHaveLength(0));
+  });
+
   test('the whole map shows labelled clusters and no contacts', () => {
     const { nodes, labels } = createScene(layout);
 
@@ -87,6 +96,21 @@ describe.each(['sector', 'company'])('5,000 contacts by %s', (clusterBy) => {
 test('three contacts are all named without zooming', async () => {
   const { labels } = createScene(await createLayout(3));
   expect(labels.filter(({ kind }) => kind === 'name')).toHaveLength(3);
+});
+
+describe('150 contacts by sector, without zooming', () => {
+  let scene;
+  beforeAll(async () => {
+    scene = createScene(await createLayout(150));
+  });
+
+  test('every contact is drawn', () => {
+    expect(scene.nodes).toHaveLength(150);
+  });
+
+  test('every cluster is named', () => {
+    expect(scene.labels.filter(({ cluster }) => cluster)).toHaveLength(scene.clusters.length);
+  });
 });
 
 test('marks the bridges', async () => {

@@ -6,5 +6,7 @@ const CLUSTER_COLORS = {
 
 export function getClusterColor(colorIndex, colorScheme = 'light') {
   const colors = CLUSTER_COLORS[colorScheme];
-  return colors[colorIndex % colors.length];
+  // Indexes 8 apart are neighbors on the map, so each pass through the palette has another offset.
+  const offset = 3 * Math.floor(colorIndex / colors.length);
+  return colors[(colorIndex + offset) % colors.length];
 }

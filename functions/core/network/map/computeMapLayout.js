@@ -4,31 +4,19 @@ import meanBy from 'lodash/meanBy.js';
 
 import { compareText } from '../../text/compareText.js';
 import { appendToList } from '../appendToList.js';
-import { GOLDEN_ANGLE, positionClusters } from './positionClusters.js';
+import { positionClusters } from './positionClusters.js';
 
+const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 const SPIRAL_SCALE = 0.6;
 const CLUSTER_PADDING = 0.75;
-const CLUSTER_MARGIN = 0.35;
-const MIN_CAPACITY = 4;
-const CAPACITY_GROWTH = 1.5;
+/** A cluster's margin grows with it, which leaves space for labels at any size of the map. */
+const MARGIN_RATIO = 1.2;
+/** Most companies stay within this number of contacts, so their growth needs no more space. */
+const MIN_CAPACITY = 3;
 
 const CLUSTER_FIELDS = { sector: 'sector', company: 'companyKey' };
 
-/** Rounds a count up in steps. Space is reserved by capacity, so most additions move nothing. */
-function getCapacity(count) {
-  let capacity = MIN_CAPACITY;
-  while (capacity < count) capacity = Math.ceil(capacity * CAPACITY_GROWTH);
-  return capacity;
-}
-
-function getReservedRadius(count) {
-  return SPIRAL_SCALE * Math.sqrt(getCapacity(count)) + CLUSTER_PADDING + CLUSTER_MARGIN;
-}
-
-/** Free space for the user's node, which keeps its size on screen however large the map is. */
-function getInnerRadius(reservedRadii) {
-  return Math.max(0.55 * max(reservedRadii), 0.45 * Math.sqrt(getCapacity(reservedRadii.length)));
-}
+const getSpiralRadius = (count) => SPIRAL_SCALE * Math.sqrt(count) + CLUSTER_PADDING;
 
 function compareByCreation(first, second) {
   return compareText(first.createdAt, second.createdAt) || compareText(first.id, second.id);
@@ -63,13 +51,17 @@ function createCluster(key, contacts, center, colorIndex) {
  * Lays out a `buildNetwork` result. Contacts without a sector or company form the cluster `''`.
  *
  * @param {'sector' | 'company'} clusterBy
- * @returns {{ clusters: object[], nodes: object[], halfWidth: number, halfHeight: number }}
- *   `clusters` are ordered largest first and `nodes` strongest relationship first.
+ * @returns {{ clusters: object[], nodes: object[], orbitRadius: number, radius: number,
+ *   halfHeight: number }} `clusters` are ordered largest first and `nodes` strongest first.
  */
 export function computeMapLayout(network, clusterBy) {
   const groups = groupContacts(network, CLUSTER_FIELDS[clusterBy]);
-  const reservedRadii = groups.map(({ contacts }) => getReservedRadius(contacts.length));
-  const centers = positionClusters(reservedRadii, getInnerRadius(reservedRadii));
+  const counts = groups.map(({ contacts }) => contacts.length);
+  const { centers, orbitRadius } = positionClusters(
+    counts.map((count) => MARGIN_RATIO * getSpiralRadius(Math.max(MIN_CAPACITY, count))),
+  );
+  const getExtent = (getDistance) =>
+    max(centers.map((center, index) => getDistance(center) + getSpiralRadius(counts[index]))) ?? 1;
   const clusters = groups
     .map(({ key, contacts }, index) => createCluster(key, contacts, centers[index], index))
     .sort((first, second) => second.nodes.length - first.nodes.length);
@@ -79,7 +71,8 @@ export function computeMapLayout(network, clusterBy) {
     nodes: clusters
       .flatMap(({ nodes }) => nodes)
       .sort((first, second) => second.contact.strength - first.contact.strength),
-    halfWidth: max(clusters.map(({ x, radius }) => Math.abs(x) + radius)) ?? 1,
-    halfHeight: max(clusters.map(({ y, radius }) => Math.abs(y) + radius)) ?? 1,
+    orbitRadius,
+    radius: getExtent(({ x, y }) => Math.hypot(x, y)),
+    halfHeight: getExtent(({ y }) => Math.abs(y)),
   };
 }

@@ -1,8 +1,13 @@
+import keyBy from 'lodash/keyBy.js';
+import max from 'lodash/max.js';
+import range from 'lodash/range.js';
+import sortBy from 'lodash/sortBy.js';
 import times from 'lodash/times.js';
 
 import { generateNetworkRecords } from '../../../../dev/demo/generateNetworkRecords.js';
 import { buildNetwork } from '../buildNetwork.js';
 import { computeMapLayout } from './computeMapLayout.js';
+import { getFittedViewport } from './viewport.js';
 
 const currentTime = '2027-01-01T00:00:00.000Z';
 const network = buildNetwork({
@@ -19,9 +24,19 @@ const createContacts = (sector, count) =>
   }));
 const createNewContact = (sector) => ({ id: 'added', sector, strength: 1, createdAt: currentTime });
 
+/** Positions by contact id, in points, when the whole map is shown on a phone. */
 function getPositions(contacts) {
-  const { nodes } = computeMapLayout(contacts, 'sector');
-  return Object.fromEntries(nodes.map(({ contact, x, y }) => [contact.id, { x, y }]));
+  const layout = computeMapLayout(contacts, 'sector');
+  const { scale } = getFittedViewport(layout, { width: 390, height: 354 });
+  return Object.fromEntries(
+    layout.nodes.map(({ contact, x, y }) => [contact.id, { x: x * scale, y: y * scale }]),
+  );
+}
+
+function getMaxDisplacement(before, after) {
+  return max(
+    Object.entries(before).map(([id, { x, y }]) => Math.hypot(after[id].x - x, after[id].y - y)),
+  );
 }
 
 describe.each(['sector', 'company'])('clustered by %s', (clusterBy) => {
@@ -51,19 +66,36 @@ test('positions do not depend on the order of the input', () => {
   expect(getPositions([...network].reverse())).toEqual(getPositions(network));
 });
 
-test.each(['energy', 'aerospace'])('adding a contact in %s moves nobody', (sector) => {
+test.each(['finance', 'aerospace'])('adding a contact in %s moves nobody', (sector) => {
   const contacts = [...createContacts('energy', 40), ...createContacts('finance', 25)];
   expect(getPositions([createNewContact(sector), ...contacts])).toMatchObject(
     getPositions(contacts),
   );
 });
 
-test('a cluster that outgrows its capacity keeps its direction', () => {
-  const contacts = [...createContacts('energy', 48), ...createContacts('finance', 25)];
-  const listAngles = (members) =>
-    computeMapLayout(members, 'sector').clusters.map(({ x, y }) => Math.atan2(y, x));
-
-  expect(listAngles([...contacts, createNewContact('energy')])).toEqual(
-    listAngles(contacts).map((angle) => expect.closeTo(angle, 1)),
+test('each contact added to the largest cluster moves the others by under 2 points', () => {
+  const others = ['finance', 'food', 'legal', 'media', 'retail'].flatMap((sector) =>
+    createContacts(sector, 15),
   );
+
+  const displacements = range(15, 200).map((count) => {
+    const contacts = [...createContacts('energy', count), ...others];
+    const grownContacts = [...contacts, createNewContact('energy')];
+    return getMaxDisplacement(getPositions(contacts), getPositions(grownContacts));
+  });
+
+  expect(max(displacements)).toBeLessThan(2);
+});
+
+test('among hundreds of companies, an added contact moves nobody by a whole unit', () => {
+  const contacts = sortBy(network, ['createdAt', 'id']);
+
+  const steps = range(500, 560).map((count) =>
+    keyBy(computeMapLayout(contacts.slice(0, count), 'company').nodes, 'contact.id'),
+  );
+
+  const displacements = steps
+    .slice(1)
+    .map((after, index) => getMaxDisplacement(steps[index], after));
+  expect(max(displacements)).toBeLessThan(1);
 });

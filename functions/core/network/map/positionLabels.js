@@ -1,10 +1,9 @@
 import clamp from 'lodash/clamp.js';
-import minBy from 'lodash/minBy.js';
 import sumBy from 'lodash/sumBy.js';
 
 export const LABEL_LINE_HEIGHT_EM = 1.4;
 
-const PADDING_EM = 0.9;
+const PADDING_EM = 0.7;
 const MAX_WIDTH_EM = 14;
 const ANCHOR_GAP = 2;
 const WIDE_CHARACTER = /[\u1100-\u11ff\u2e80-\ud7ff\uf900-\uffefMWmw]/;
@@ -18,35 +17,21 @@ function estimateCharacterWidth(character) {
 }
 
 /** The box that a label is drawn in. Text is truncated to it, so an estimate is safe. */
-function measureLabel(text, fontSize, frame) {
-  const lineWidths = text.split('\n').map((line) => sumBy([...line], estimateCharacterWidth));
-  const widthEm = Math.min(MAX_WIDTH_EM, Math.max(...lineWidths) + PADDING_EM);
+function measureLabel({ text, fontSize }, frame) {
+  const widthEm = Math.min(MAX_WIDTH_EM, sumBy([...text], estimateCharacterWidth) + PADDING_EM);
   return {
     width: Math.min(frame.width, widthEm * fontSize),
-    height: lineWidths.length * LABEL_LINE_HEIGHT_EM * fontSize,
+    height: LABEL_LINE_HEIGHT_EM * fontSize,
   };
 }
 
-function getLabelBox(anchor, side, { width, height }, frame) {
-  const offset = anchor.radius + ANCHOR_GAP;
-  const centeredX = clamp(anchor.x - width / 2, 0, frame.width - width);
-  const centeredY = anchor.y - height / 2;
-  switch (side) {
-    case 'top':
-      return { x: centeredX, y: anchor.y - offset - height, width, height };
-    case 'bottom':
-      return { x: centeredX, y: anchor.y + offset, width, height };
-    case 'topEdge':
-      return { x: centeredX, y: centeredY - anchor.radius, width, height };
-    case 'bottomEdge':
-      return { x: centeredX, y: centeredY + anchor.radius, width, height };
-    case 'left':
-      return { x: anchor.x - offset - width, y: centeredY, width, height };
-    case 'right':
-      return { x: anchor.x + offset, y: centeredY, width, height };
-    default:
-      return { x: anchor.x - width / 2, y: centeredY, width, height };
-  }
+/** The box that touches the circle `anchor` at `bearing`, in degrees clockwise from the top. */
+function getLabelBox(anchor, bearing, { width, height }, frame) {
+  const getOffset = (direction, size) =>
+    direction * (anchor.radius + ANCHOR_GAP) + ((clamp(2 * direction, -1, 1) - 1) * size) / 2;
+  const angle = (bearing * Math.PI) / 180;
+  const x = clamp(anchor.x + getOffset(Math.sin(angle), width), 0, frame.width - width);
+  return { x, y: anchor.y + getOffset(-Math.cos(angle), height), width, height };
 }
 
 export function doBoxesOverlap(first, second) {
@@ -58,14 +43,10 @@ export function doBoxesOverlap(first, second) {
   );
 }
 
-function doesBoxOverlapCircle(box, { x, y, radius }) {
+export function doesBoxOverlapCircle(box, { x, y, radius }) {
   const distanceX = Math.max(box.x - x, 0, x - box.x - box.width);
   const distanceY = Math.max(box.y - y, 0, y - box.y - box.height);
   return distanceX * distanceX + distanceY * distanceY < radius * radius;
-}
-
-function isClearOfCircles(box, circles) {
-  return !circles.some((circle) => doesBoxOverlapCircle(box, circle));
 }
 
 function isInsideFrame({ x, y, width = 0, height = 0 }, frame) {
@@ -73,33 +54,29 @@ function isInsideFrame({ x, y, width = 0, height = 0 }, frame) {
 }
 
 /**
- * Gives each candidate, in order of priority, the first of its `sides` that is inside the frame and
- * clear of earlier labels, of `reservedBoxes` and of its `obstacles` (circles). Omits the rest.
- * `softObstacles` are avoided where a side allows it. Candidates with one `key` are alternatives.
+ * Gives each candidate, in order of priority, the first of its `bearings` that is inside the frame
+ * and clear of earlier labels, of `reservedBoxes` and of its `obstacles` (circles). Omits the rest.
+ * Candidates with one `key` are alternatives.
  *
- * @param {{ text: string, anchor: object, sides: string[], obstacles: object[] }[]} candidates
+ * @param {object[]} candidates each with `key`, `text`, `fontSize`, `anchor`, `bearings`, `obstacles`
  * @returns {object[]} the candidates' other fields with `x`, `y`, `width` and `height`
  */
-export function positionLabels(candidates, { frame, fontSize, maxCount, reservedBoxes = [] }) {
+export function positionLabels(candidates, { frame, maxCount, reservedBoxes = [] }) {
   const labels = [];
   const occupiedBoxes = [...reservedBoxes];
 
-  for (const { anchor, sides, obstacles, softObstacles = [], ...label } of candidates) {
+  for (const { anchor, bearings, obstacles, ...label } of candidates) {
     if (labels.length === maxCount) break;
     if (!isInsideFrame(anchor, frame) || labels.some(({ key }) => key === label.key)) continue;
-    const size = measureLabel(label.text, fontSize, frame);
-    const freeBoxes = sides
-      .map((side) => getLabelBox(anchor, side, size, frame))
-      .filter(
+    const size = measureLabel(label, frame);
+    const freeBox = bearings
+      .map((bearing) => getLabelBox(anchor, bearing, size, frame))
+      .find(
         (box) =>
           isInsideFrame(box, frame) &&
           !occupiedBoxes.some((occupiedBox) => doBoxesOverlap(box, occupiedBox)) &&
-          isClearOfCircles(box, obstacles),
+          !obstacles.some((circle) => doesBoxOverlapCircle(box, circle)),
       );
-    const freeBox = minBy(
-      freeBoxes,
-      (box) => softObstacles.filter((circle) => doesBoxOverlapCircle(box, circle)).length,
-    );
     if (!freeBox) continue;
     occupiedBoxes.push(freeBox);
     labels.push({ ...label, ...freeBox });

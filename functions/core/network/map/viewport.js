@@ -4,9 +4,11 @@ import clamp from 'lodash/clamp.js';
 export const MAX_SCALE = 140;
 /** From this scale on, contacts are drawn even when only the strongest of them fit. */
 export const CONTACT_SCALE = 12;
+/** From this scale on, contacts have initials and names. */
+export const NAME_SCALE = 30;
 
 const MAX_FITTED_SCALE = 46;
-const FRAME_MARGIN = { horizontal: 10, vertical: 22 };
+const FRAME_MARGIN = { horizontal: 22, vertical: 28 };
 
 function getFittedScale(halfWidth, halfHeight, { width, height }) {
   return Math.min(
@@ -15,12 +17,12 @@ function getFittedScale(halfWidth, halfHeight, { width, height }) {
   );
 }
 
-/** Shows the whole map, with the user in the middle. */
-export function getFittedViewport({ halfWidth, halfHeight }, frame) {
+/** Shows the whole map with the user in the middle. Fitting its radius keeps the corners free. */
+export function getFittedViewport({ radius, halfHeight }, frame) {
   return {
     x: 0,
     y: 0,
-    scale: Math.min(MAX_FITTED_SCALE, getFittedScale(halfWidth, halfHeight, frame)),
+    scale: Math.min(MAX_FITTED_SCALE, getFittedScale(radius, halfHeight, frame)),
   };
 }
 

@@ -10,8 +10,6 @@ import { COLORS } from './reportTheme.js';
 const PIXEL_RATIO = 3;
 const JPEG_QUALITY = 92;
 
-const createLine = ({ x1, y1, x2, y2 }) => new Path2D(`M${x1} ${y1}L${x2} ${y2}`);
-
 function drawNode(context, node) {
   const color = getClusterColor(node.colorIndex);
   if (node.isBridge) {
@@ -34,23 +32,26 @@ function drawAuthor(context, { x, y, radius }) {
   paintPath(context, createArc({ x, y: y + 11, radius: 10 }, Math.PI), { fill: COLORS.white });
 }
 
-function drawLabel(context, { x, y, width, height, text, kind }, { fontSize, locale }) {
-  const background = new Path2D();
-  background.roundRect(x, y, width, height, height / 2);
-  if (kind !== 'inner') paintPath(context, background, { fill: COLORS.white, opacity: 0.85 });
+function drawText(context, text, { x, y, maxWidth }, font) {
   Object.assign(context, {
-    font: getCanvasFont({ size: fontSize, isBold: kind !== 'name', locale }),
+    font: getCanvasFont(font),
     fillStyle: COLORS.text,
     textAlign: 'center',
     textBaseline: 'middle',
   });
-  text.split('\n').forEach((line, index, lines) => {
-    context.fillText(line, x + width / 2, y + (height * (index + 0.5)) / lines.length, width);
-  });
+  context.fillText(text, x, y, maxWidth);
+}
+
+function drawLabel(context, { x, y, width, height, text, kind, fontSize }, locale) {
+  const background = new Path2D();
+  background.roundRect(x, y, width, height, height / 2);
+  if (kind === 'cluster') paintPath(context, background, { fill: COLORS.white, opacity: 0.85 });
+  const position = { x: x + width / 2, y: y + height / 2, maxWidth: width };
+  drawText(context, text, position, { size: fontSize, isBold: kind !== 'name', locale });
 }
 
 /** Draws a scene from `buildMapScene` as a JPEG. */
-export function renderOrbitImage(scene, { frame, fontSize, locale }) {
+export function renderOrbitImage(scene, { frame, locale }) {
   const canvas = createCanvas(frame.width * PIXEL_RATIO, frame.height * PIXEL_RATIO);
   const context = canvas.getContext('2d');
   context.scale(PIXEL_RATIO, PIXEL_RATIO);
@@ -65,22 +66,25 @@ export function renderOrbitImage(scene, { frame, fontSize, locale }) {
     });
   }
   for (const spoke of scene.spokes) {
-    paintPath(context, createLine(spoke), {
+    paintPath(context, new Path2D(spoke.path), {
       stroke: getClusterColor(spoke.colorIndex),
       opacity: 0.25,
     });
   }
-  for (const cluster of scene.clusters) {
-    paintPath(context, createArc(cluster), {
-      fill: getClusterColor(cluster.colorIndex),
-      opacity: scene.isCollapsed ? 0.22 : 0.1,
-    });
+  for (const { path } of scene.bridgeLines) {
+    paintPath(context, new Path2D(path), { stroke: COLORS.primary, opacity: 0.55 });
   }
-  scene.bridgeLines.forEach((line) =>
-    paintPath(context, createLine(line), { stroke: COLORS.primary, opacity: 0.6 }),
-  );
+  for (const cluster of scene.clusters) {
+    const arc = createArc(cluster);
+    paintPath(context, arc, { fill: COLORS.white });
+    paintPath(context, arc, { fill: getClusterColor(cluster.colorIndex), opacity: 0.12 });
+  }
+  for (const { x, y, radius, cluster } of scene.badges) {
+    const count = cluster.nodes.length.toLocaleString(locale);
+    drawText(context, count, { x, y, maxWidth: 3 * radius }, { size: 0.85 * radius, locale });
+  }
   scene.nodes.forEach((node) => drawNode(context, node));
   drawAuthor(context, scene.center);
-  scene.labels.forEach((label) => drawLabel(context, label, { fontSize, locale }));
+  scene.labels.forEach((label) => drawLabel(context, label, locale));
   return canvas.toBuffer('image/jpeg', JPEG_QUALITY);
 }

@@ -12,7 +12,7 @@ import { SPACING } from '../../../theme/tokens';
 import { useOpenContacts } from '../../contacts/useOpenContacts';
 
 /** The map's legend and its text equivalent. */
-export function ClusterSheet({ clusters, getClusterName, onClose }) {
+export function ClusterSheet({ clusters, getClusterName, getClusterIcon, onClose }) {
   const { t } = useTranslation('network');
   const colorScheme = useTheme().isDark ? 'dark' : 'light';
   const openContacts = useOpenContacts();
@@ -39,8 +39,7 @@ export function ClusterSheet({ clusters, getClusterName, onClose }) {
           <ListRow
             leading={
               <Icon
-                name="circle"
-                size={16}
+                name={getClusterIcon(cluster) ?? 'circle-medium'}
                 color={getClusterColor(cluster.colorIndex, colorScheme)}
               />
             }

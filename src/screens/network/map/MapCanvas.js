@@ -12,7 +12,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useTextScale } from '../../../hooks/useTextScale';
 import { useWheelZoom } from '../../../hooks/useWheelZoom';
 import { TEXT_VARIANTS } from '../../../theme/tokens';
-import { getControlBoxes, MapControls } from './MapControls';
+import { MapControls, useControlLayout } from './MapControls';
 import { MapLabels } from './MapLabels';
 import { MapShapes } from './MapShapes';
 import { OVERSCAN, useMapCamera } from './useMapCamera';
@@ -47,22 +47,27 @@ function createMoveGesture({ applyGesture, rebuildScene }, { width, height }, al
 }
 
 /** With `isInScrollView`, a vertical drag scrolls the page until the map has been moved or zoomed. */
-export function MapCanvas({ layout, frame, getClusterName, isInScrollView, ...controlProps }) {
+export function MapCanvas({
+  layout,
+  frame,
+  getClusterName,
+  getClusterIcon,
+  isInScrollView,
+  ...controlProps
+}) {
   const { t } = useTranslation('network');
   const navigation = useNavigation();
   const { formatNumber: formatCount } = useFormatters();
   const fontSize = TEXT_VARIANTS.small.fontSize * useTextScale();
   const camera = useMapCamera(layout, frame);
   const { viewport } = camera;
+  const allowsScrolling = isInScrollView && camera.isHome;
+  const controlLayout = useControlLayout(frame, camera.isHome);
+  const { reservedBoxes } = controlLayout;
   const scene = useMemo(() => {
-    const labelOptions = {
-      fontSize,
-      getClusterName,
-      formatCount,
-      reservedBoxes: getControlBoxes(frame),
-    };
+    const labelOptions = { fontSize, getClusterName, formatCount, reservedBoxes };
     return buildMapScene(layout, { viewport, frame, overscan: OVERSCAN, ...labelOptions });
-  }, [fontSize, formatCount, frame, getClusterName, layout, viewport]);
+  }, [fontSize, formatCount, frame, getClusterName, layout, reservedBoxes, viewport]);
 
   function handleTap({ x, y }, isRecognized) {
     const target = isRecognized && findTapTarget(scene, { x, y });
@@ -81,7 +86,6 @@ export function MapCanvas({ layout, frame, getClusterName, isInScrollView, ...co
   }
 
   const wheelRef = useWheelZoom(handleWheelZoom, { isInScrollView });
-  const allowsScrolling = isInScrollView && camera.isHome;
   const tap = Gesture.Tap()
     .withTestId('network-map-tap')
     .maxDistance(DRAG_THRESHOLD)
@@ -104,12 +108,12 @@ export function MapCanvas({ layout, frame, getClusterName, isInScrollView, ...co
           <Animated.View style={[styles.layer, camera.liveStyle]}>
             <View style={[styles.layer, camera.sceneStyle]}>
               <MapShapes scene={scene} frame={frame} />
-              <MapLabels scene={scene} fontSize={fontSize} />
+              <MapLabels scene={scene} getClusterIcon={getClusterIcon} />
             </View>
           </Animated.View>
         </View>
       </GestureDetector>
-      <MapControls camera={camera} {...controlProps} />
+      <MapControls camera={camera} controlLayout={controlLayout} {...controlProps} />
     </View>
   );
 }

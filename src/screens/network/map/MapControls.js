@@ -1,5 +1,7 @@
+import compact from 'lodash/compact';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
 import { MapButton } from '../../../components/MapButton';
@@ -7,35 +9,51 @@ import { useIsTextLarge } from '../../../hooks/useTextScale';
 import { SPACING, TOUCH_TARGET } from '../../../theme/tokens';
 
 const CORNER_WIDTH = TOUCH_TARGET + SPACING.md;
-const CHIP_WIDTH = 124;
+const CHIP_WIDTH = 240;
+/** A frame that is smaller on both sides has no free space around the clusters. */
+const MIN_LARGE_FRAME_SIZE = 560;
+const CLUSTER_BY_ICONS = { sector: 'shape-outline', company: 'office-building-outline' };
 
-/** The corners that the controls cover, which labels avoid. */
-export function getControlBoxes({ width, height }) {
-  const size = { width: CORNER_WIDTH, height: TOUCH_TARGET };
-  return [
-    { ...size, x: 0, y: 0, width: CHIP_WIDTH },
-    { ...size, x: width - CORNER_WIDTH, y: 0 },
-    { ...size, x: 0, y: height - TOUCH_TARGET },
-    { ...size, x: width - CORNER_WIDTH, y: height - 2 * TOUCH_TARGET, height: 2 * TOUCH_TARGET },
-  ];
+/**
+ * Which controls a map of size `frame` shows, and the `reservedBoxes` that they cover. A small map
+ * has no zoom buttons while `isHome`, when a pinch or a tap on a cluster's name zooms in.
+ */
+export function useControlLayout({ width, height }, isHome) {
+  const isLarge = Math.max(width, height) >= MIN_LARGE_FRAME_SIZE;
+  const hasChip = !useIsTextLarge() && isLarge;
+  const hasZoomButtons = isLarge || !isHome;
+
+  return useMemo(() => {
+    const size = { width: CORNER_WIDTH, height: TOUCH_TARGET };
+    const right = width - CORNER_WIDTH;
+    const reservedBoxes = compact([
+      { ...size, x: 0, y: 0, width: hasChip ? CHIP_WIDTH : CORNER_WIDTH },
+      { ...size, x: right, y: 0 },
+      !isHome && { ...size, x: 0, y: height - TOUCH_TARGET },
+      hasZoomButtons && {
+        ...size,
+        x: right,
+        y: height - 2 * TOUCH_TARGET,
+        height: 2 * TOUCH_TARGET,
+      },
+    ]);
+    return { hasChip, hasZoomButtons, reservedBoxes };
+  }, [hasChip, hasZoomButtons, height, isHome, width]);
 }
 
-export function MapControls({ camera, clusterBy, onClusterByChange, onShowList }) {
+export function MapControls({ camera, controlLayout, clusterBy, onClusterByChange, onShowList }) {
   const { t } = useTranslation('network');
-  const { width } = useWindowDimensions();
-  const isCompact = useIsTextLarge() || width < 3 * CHIP_WIDTH;
   const otherClusterBy = clusterBy === 'sector' ? 'company' : 'sector';
-  const switchProps = {
-    icon: 'swap-horizontal',
-    label: t(`fields.${clusterBy}`),
-    accessibilityHint: t(`map.clusterBy.${otherClusterBy}`),
-    onPress: () => onClusterByChange(otherClusterBy),
-  };
+  const ClusterByButton = controlLayout.hasChip ? Chip : MapButton;
 
   return (
     <>
       <View style={styles.clusterBy}>
-        {isCompact ? <MapButton {...switchProps} /> : <Chip {...switchProps} />}
+        <ClusterByButton
+          icon={CLUSTER_BY_ICONS[otherClusterBy]}
+          label={t(`map.clusterBy.${otherClusterBy}`)}
+          onPress={() => onClusterByChange(otherClusterBy)}
+        />
       </View>
       <MapButton
         icon="format-list-bulleted"
@@ -43,20 +61,24 @@ export function MapControls({ camera, clusterBy, onClusterByChange, onShowList }
         onPress={onShowList}
         style={styles.list}
       />
-      <MapButton
-        icon="plus"
-        label={t('map.zoomIn')}
-        isDisabled={!camera.canZoomIn}
-        onPress={() => camera.zoomBy(2)}
-        style={styles.zoomIn}
-      />
-      <MapButton
-        icon="minus"
-        label={t('map.zoomOut')}
-        isDisabled={camera.isHome}
-        onPress={() => camera.zoomBy(0.5)}
-        style={styles.zoomOut}
-      />
+      {controlLayout.hasZoomButtons && (
+        <>
+          <MapButton
+            icon="plus"
+            label={t('map.zoomIn')}
+            isDisabled={!camera.canZoomIn}
+            onPress={() => camera.zoomBy(2)}
+            style={styles.zoomIn}
+          />
+          <MapButton
+            icon="minus"
+            label={t('map.zoomOut')}
+            isDisabled={camera.isHome}
+            onPress={() => camera.zoomBy(0.5)}
+            style={styles.zoomOut}
+          />
+        </>
+      )}
       {!camera.isHome && (
         <MapButton
           icon="image-filter-center-focus"
@@ -71,7 +93,7 @@ export function MapControls({ camera, clusterBy, onClusterByChange, onShowList }
 
 // The map is never mirrored, so its corners are left and right.
 const styles = StyleSheet.create({
-  clusterBy: { position: 'absolute', left: SPACING.lg, top: 0 },
+  clusterBy: { position: 'absolute', left: SPACING.md, top: 0 },
   list: { position: 'absolute', right: SPACING.md, top: 0 },
   zoomIn: { position: 'absolute', right: SPACING.md, bottom: TOUCH_TARGET },
   zoomOut: { position: 'absolute', right: SPACING.md, bottom: 0 },

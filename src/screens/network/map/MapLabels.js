@@ -1,24 +1,28 @@
+import { getClusterColor } from '@metwell/core/network/map/clusterColors';
 import { LABEL_LINE_HEIGHT_EM } from '@metwell/core/network/map/positionLabels';
 import { getInitials } from '@metwell/core/text/getInitials';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { createStyles } from '../../../theme/ThemeProvider';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { createStyles, useTheme } from '../../../theme/ThemeProvider';
 import { RADIUS } from '../../../theme/tokens';
 
 const BACKGROUND_ALPHA = 'D9';
+const MIN_COUNT_FONT_SIZE = 10;
+const FONT_WEIGHTS = { cluster: 700, badge: 600, name: 500 };
 
 /** `fontSize` already includes the system's text size, because the label's box was sized for it. */
-function MapText({ fontSize, ...props }) {
-  const style = { fontSize, lineHeight: fontSize * LABEL_LINE_HEIGHT_EM };
+function MapText({ fontSize, lineHeight = fontSize * LABEL_LINE_HEIGHT_EM, ...props }) {
   return (
     <Text
       allowFontScaling={false}
       numberOfLines={1}
       align="center"
       weight={700}
-      style={style}
+      style={{ fontSize, lineHeight }}
       {...props}
     />
   );
@@ -33,27 +37,37 @@ function CircleLabel({ circle: { x, y, radius }, ...textProps }) {
   );
 }
 
-function Label({ label: { x, y, width, height, text, kind }, fontSize }) {
+/** The box is larger than the badge, so that a long count is not truncated. */
+function ClusterBadge({ badge: { x, y, radius, colorIndex, cluster }, icon }) {
   const styles = useStyles();
+  const { formatNumber } = useFormatters();
+  const color = getClusterColor(colorIndex, useTheme().isDark ? 'dark' : 'light');
+  const fontSize = Math.max(MIN_COUNT_FONT_SIZE, 0.68 * radius);
+  const box = { left: x - 3 * radius, top: y - 2 * radius, width: 6 * radius, height: 4 * radius };
   return (
-    <View
-      style={[
-        styles.box,
-        kind !== 'inner' && styles.background,
-        { left: x, top: y, width, height },
-      ]}
-    >
-      {text.split('\n').map((line, index) => (
-        <MapText key={index} fontSize={fontSize} weight={kind === 'name' || index > 0 ? 500 : 700}>
-          {line}
-        </MapText>
-      ))}
+    <View style={[styles.box, styles.badge, box]}>
+      {icon && <Icon name={icon} size={1.15 * radius} color={color} />}
+      <MapText fontSize={fontSize} lineHeight={1.2 * fontSize}>
+        {formatNumber(cluster.nodes.length)}
+      </MapText>
+    </View>
+  );
+}
+
+function Label({ label: { x, y, width, height, text, kind, fontSize } }) {
+  const styles = useStyles();
+  const box = { left: x, top: y, width, height };
+  return (
+    <View style={[styles.box, kind === 'cluster' && styles.background, box]}>
+      <MapText fontSize={fontSize} weight={FONT_WEIGHTS[kind]}>
+        {text}
+      </MapText>
     </View>
   );
 }
 
 /** Native text, since SVG text does not shape Arabic or Devanagari on every platform. */
-export function MapLabels({ scene, fontSize }) {
+export function MapLabels({ scene, getClusterIcon }) {
   const { t } = useTranslation('network');
   return (
     <>
@@ -68,11 +82,14 @@ export function MapLabels({ scene, fontSize }) {
             {getInitials(node.contact.fullName)}
           </CircleLabel>
         ))}
+      {scene.badges.map((badge) => (
+        <ClusterBadge key={badge.cluster.key} badge={badge} icon={getClusterIcon(badge.cluster)} />
+      ))}
       <CircleLabel circle={scene.center} fontSize={13} color="onPrimary">
         {t('map.you')}
       </CircleLabel>
       {scene.labels.map((label) => (
-        <Label key={label.key} label={label} fontSize={fontSize} />
+        <Label key={label.key} label={label} />
       ))}
     </>
   );

@@ -2,7 +2,7 @@ import { getClusterColor } from '@metwell/core/network/map/clusterColors';
 import { getDiamondPath } from '@metwell/core/network/map/getDiamondPath';
 import { StyleSheet } from 'react-native';
 import { interpolateColor } from 'react-native-reanimated';
-import Svg, { Circle, Line, Path } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 
 import { useTheme } from '../../../theme/ThemeProvider';
 import { OVERSCAN } from './useMapCamera';
@@ -13,24 +13,12 @@ const SMALL_CLUSTER_RADIUS = 10;
 
 const getCircleProps = ({ x, y, radius }) => ({ cx: x, cy: y, r: radius });
 
-function getTintStrength({ radius }, isCollapsed) {
-  if (!isCollapsed) return 0.1;
-  return radius < SMALL_CLUSTER_RADIUS ? 0.6 : 0.14;
-}
-
-/** The tint is opaque, so that rings and spokes pass behind the cluster. */
+/** The tint is opaque, so that lines pass behind the cluster. A small empty one is darker. */
 function ClusterShape({ mark, color, isCollapsed }) {
   const { colors } = useTheme();
-  const strength = getTintStrength(mark, isCollapsed);
+  const strength = isCollapsed && mark.radius < SMALL_CLUSTER_RADIUS ? 0.5 : 0.12;
   const tint = interpolateColor(strength, [0, 1], [colors.surface, color], 'RGB', { gamma: 1 });
-  return (
-    <Circle
-      {...getCircleProps(mark)}
-      fill={tint}
-      stroke={isCollapsed ? color : 'none'}
-      strokeOpacity={0.45}
-    />
-  );
+  return <Circle {...getCircleProps(mark)} fill={tint} />;
 }
 
 function NodeShape({ node, color }) {
@@ -82,8 +70,11 @@ export function MapShapes({ scene, frame }) {
             strokeDasharray="3 5"
           />
         ))}
-      {scene.spokes.map(({ key, colorIndex, ...line }) => (
-        <Line key={key} {...line} stroke={getColor(colorIndex)} strokeOpacity={0.2} />
+      {scene.spokes.map(({ key, path, colorIndex }) => (
+        <Path key={key} d={path} stroke={getColor(colorIndex)} strokeOpacity={0.2} />
+      ))}
+      {scene.bridgeLines.map(({ key, path }) => (
+        <Path key={key} d={path} fill="none" stroke={colors.primary} strokeOpacity={0.55} />
       ))}
       {scene.clusters.map((mark) => (
         <ClusterShape
@@ -92,9 +83,6 @@ export function MapShapes({ scene, frame }) {
           color={getColor(mark.colorIndex)}
           isCollapsed={scene.isCollapsed}
         />
-      ))}
-      {scene.bridgeLines.map(({ key, colorIndex, ...line }) => (
-        <Line key={key} {...line} stroke={colors.primary} strokeOpacity={0.6} />
       ))}
       {scene.nodes.map((node) => (
         <NodeShape key={node.contact.id} node={node} color={getColor(node.colorIndex)} />

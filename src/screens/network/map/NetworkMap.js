@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DIRECTION_STYLES } from '../../../components/directionStyles';
+import { SECTOR_ICONS } from '../../../domain/sectorIcons';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { ClusterSheet } from './ClusterSheet';
 import { MapCanvas } from './MapCanvas';
@@ -31,6 +32,7 @@ export function NetworkMap({ network, bridges, height }) {
     },
     [clusterBy, t],
   );
+  const getClusterIcon = ({ key }) => (clusterBy === 'sector' ? SECTOR_ICONS[key] : undefined);
 
   return (
     <View dir="ltr" onLayout={handleLayout} style={[styles.map, height ? { height } : styles.fill]}>
@@ -39,6 +41,7 @@ export function NetworkMap({ network, bridges, height }) {
         layout={layout}
         frame={frame}
         getClusterName={getClusterName}
+        getClusterIcon={getClusterIcon}
         isInScrollView={Boolean(height)}
         clusterBy={clusterBy}
         onClusterByChange={setClusterBy}
@@ -48,6 +51,7 @@ export function NetworkMap({ network, bridges, height }) {
         <ClusterSheet
           clusters={layout.clusters}
           getClusterName={getClusterName}
+          getClusterIcon={getClusterIcon}
           onClose={() => setIsListVisible(false)}
         />
       )}

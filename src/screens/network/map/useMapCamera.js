@@ -47,7 +47,7 @@ export function useMapCamera(layout, frame) {
   const fittedScale = getFittedViewport(layout, frame).scale;
   const bounds = {
     maxZoom: MAX_SCALE / fittedScale,
-    halfWidth: layout.halfWidth * fittedScale,
+    halfWidth: layout.radius * fittedScale,
     halfHeight: layout.halfHeight * fittedScale,
   };
 

@@ -19,7 +19,7 @@ export function buildOrbit({ network, bridges, locale, formatter }) {
     getClusterName: ({ key }) => getSectorName(key) || t('labels.noSector'),
     formatCount: formatNumber,
   });
-  const image = renderOrbitImage(scene, { frame: FRAME, fontSize: FONT_SIZE, locale });
+  const image = renderOrbitImage(scene, { frame: FRAME, locale });
   return {
     title: t('orbit.title'),
     caption: scene.isCollapsed ? t('charts.bySector') : t('orbit.caption'),
