@@ -145,7 +145,7 @@ export const tours = [
       await chooseFile(controls, 'attendees.xlsx', 'PK\x03\x04');
       await waitForText(t('contacts:errors.spreadsheetFile'));
       await capture('import-error');
-      await press(t('actions.back'));
+      await press(t('actions.retry'));
       await chooseFile(controls, 'attendees.csv', ATTENDEES_CSV);
       await waitForText('Ingrid Solberg');
       await capture('import-preview');

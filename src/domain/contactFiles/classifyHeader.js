@@ -8,6 +8,7 @@ import {
   METADATA_HEADER,
   PHONE_HEADER,
   PRIMARY_HEADERS,
+  QUALIFIER_PREFIX,
   QUALIFIER_WORDS,
   SECONDARY_HEADERS,
 } from './headerNames.js';
@@ -66,7 +67,9 @@ export function classifyHeader(header) {
   const text = words.join(' ');
   if (METADATA_HEADER.test(text)) return { field: 'ignored', rank: 0 };
   if (BUYER_PREFIX.test(text)) return findBuyerHeader(text);
-  const unqualifiedWords = words.filter((word) => !qualifierWords.has(word));
+  const unqualifiedWords = words
+    .filter((word) => !qualifierWords.has(word))
+    .map((word) => word.replace(QUALIFIER_PREFIX, ''));
   return (
     findListedHeader(words, 0) ??
     findListedHeader(unqualifiedWords, 1) ??

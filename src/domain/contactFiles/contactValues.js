@@ -4,7 +4,8 @@ import { foldText } from '@metwell/core/text/foldText';
 import { isValidPhoneNumber } from 'libphonenumber-js';
 
 const EMAIL_SEPARATORS = /[\s,;:<>()[\]"|]+/;
-const PHONE_SEPARATORS = /:::|[\n,;|/]| or /;
+const PHONE_SEPARATORS = /:::|[\n,;|/]| or |(?<=\d) (?=\+)|(?<=\d \([A-Za-z]{1,10}\)) /;
+const FAX_NUMBER = /^\s*f(ax)?\b|\(fax\)/i;
 const PHONE_CHARACTERS = /^'?\+?[\d\s()./-]+$/;
 const SCIENTIFIC_NOTATION = /^(\d)(?:[.,](\d+))?e\+?(\d+)$/i;
 const MIN_PHONE_DIGITS = 3;
@@ -34,7 +35,7 @@ function restorePhoneDigits(text) {
 }
 
 /** A separator can also be part of one number, as in `030/1234567` or `5550134;ext=2`. */
-function splitPhoneList(text) {
+export function splitPhoneList(text) {
   const parts = text.split(PHONE_SEPARATORS).filter((part) => part.trim());
   const isList =
     parts.length > 1 && parts.every((part) => countDigits(part) >= MIN_FULL_NUMBER_DIGITS);
@@ -62,6 +63,10 @@ export function extractPhones(text, defaultCountry) {
     .map((part) => restorePhoneDigits(part.trim().replace(/^'|^tel: ?/i, '')))
     .filter((phone) => countDigits(phone) >= MIN_PHONE_DIGITS)
     .map((phone) => normalizeStoredPhone(phone, defaultCountry));
+}
+
+export function isLabelledFax(text) {
+  return FAX_NUMBER.test(text);
 }
 
 /** Puts `callingCode`, such as "+44" or "44", before `phone` if that makes a valid number. */

@@ -1,7 +1,8 @@
+import partition from 'lodash/partition.js';
 import uniq from 'lodash/uniq.js';
 
 import { cleanLine, cleanText } from './cleanText.js';
-import { extractEmails, extractPhones } from './contactValues.js';
+import { extractEmails, extractPhones, isLabelledFax, splitPhoneList } from './contactValues.js';
 
 function readValues(texts, kind, extractValues) {
   const values = [];
@@ -30,7 +31,8 @@ export function createFileContact(texts, { defaultCountry }) {
   const company = readFirstValue(texts.companies, 'company');
   const website = readFirstValue(texts.websites, 'website');
   const emails = readValues(texts.emails, 'email', extractEmails);
-  const phones = readValues(texts.phones, 'phone', (text) => extractPhones(text, defaultCountry));
+  const [faxTexts, phoneTexts] = partition(texts.phones.flatMap(splitPhoneList), isLabelledFax);
+  const phones = readValues(phoneTexts, 'phone', (text) => extractPhones(text, defaultCountry));
 
   return {
     fullName: cleanLine(texts.fullName),
@@ -43,6 +45,7 @@ export function createFileContact(texts, { defaultCountry }) {
     unmappedValues: [
       ...emails.invalidValues,
       ...phones.invalidValues,
+      ...faxTexts.map((text) => ({ kind: 'fax', value: cleanLine(text) })),
       ...title.unmappedValues,
       ...company.unmappedValues,
       ...website.unmappedValues,

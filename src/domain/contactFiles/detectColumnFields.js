@@ -53,17 +53,23 @@ function isMostly(values, predicate) {
 /** Rejects a field that the values contradict, as with "Title" for Mr. or "Email opt-in". */
 function fitsValues({ field, rank }, values) {
   if (values.length === 0) return true;
-  if (field === 'email') return values.some((value) => /@|\.[a-z]{2}/i.test(value));
+  if (field === 'email') return values.some((value) => /[@＠]/.test(value));
   if (field === 'phone') return values.some((value) => /\p{Nd}{2}/u.test(value));
   if (field === 'title' && rank > 0)
     return !isMostly(values, (value) => HONORIFIC.test(value.split(' ').pop()));
-  if (field === 'event') return !isMostly(values, parseDateCell);
+  if (field === 'event')
+    return isMostly(values, (value) => /\p{L}/u.test(value) && !parseDateCell(value));
   return true;
+}
+
+function classifyNumberColumn(header, values) {
+  const isPhoneColumn = NUMBER_HEADER.test(foldText(header)) && inferField(values) === 'phone';
+  return isPhoneColumn ? { field: 'phone', rank: 0 } : undefined;
 }
 
 function createColumn(header, index, rows) {
   const values = sampleValues(rows, index);
-  const match = classifyHeader(header);
+  const match = classifyNumberColumn(header, values) ?? classifyHeader(header);
   const field = match && fitsValues(match, values) ? match.field : 'unmapped';
   return { header, index, values, field, rank: match?.rank };
 }
@@ -126,10 +132,9 @@ function holdsEmails({ values }) {
   return isMostly(values, isEmailLike);
 }
 
-/** Digits alone could be a ticket number, so a plus sign or the header has to agree. */
+/** Digits alone could be a ticket number, so they need a plus sign. */
 function holdsPhones({ header, values }) {
-  const isIndicated = NUMBER_HEADER.test(foldText(header)) || values[0]?.startsWith('+');
-  return isIndicated && !FAX_LABEL.test(header) && inferField(values) === 'phone';
+  return values[0]?.startsWith('+') && !FAX_LABEL.test(header) && inferField(values) === 'phone';
 }
 
 /** If no header names `field`, gives it to the first unmapped column that `holdsField`. */

@@ -5,6 +5,7 @@
 export const PRIMARY_HEADERS = {
   fullName: `name, names, full name, display name, formatted name, complete name, fn,
     first and last name, first last name, first name last name, name and surname, name surname,
+    last name first name, last first, surname name, nachname vorname,
     nombre, nombre completo, nombre y apellido, nombre y apellidos, nombres y apellidos,
     apellidos y nombre, nombre para mostrar, nombre mostrado, nom, nom complet, nom et prénom,
     prénom et nom, nom prénom, prénom nom, nom à afficher, vollständiger name, anzeigename,
@@ -26,17 +27,17 @@ export const PRIMARY_HEADERS = {
     efternavn, etternavn, nazwisko, фамилия`,
   title: `job title, position, position title, job position, designation, organization title,
     work title, business title, cargo, puesto, puesto de trabajo, fonction, poste, intitulé du poste,
-    titre du poste, funktion, jobtitel, arbeitstitel, berufsbezeichnung,
-    stellenbezeichnung, função, posizione,
-    qualifica, mansione, 职位, 职务, 職位, 職稱, 役職, 役職名, 직함, 직책, 직위, पद, पदनाम,
+    intitulé de poste, titre du poste, funktion, jobtitel, arbeitstitel, berufsbezeichnung,
+    stellenbezeichnung, função, posizione, qualifica, mansione,
+    职位, 职务, 職位, 職稱, 役職, 役職名, 직함, 직책, 직위, पद, पदनाम,
     المسمى الوظيفي, المنصب, الوظيفة, תפקיד, functie, stanowisko, должность`,
   company: `company, company name, organization, organisation, organization name,
     organisation name, org, employer, firm, associated company, account name, business name,
     name company, name organization, name organisation, firm name, employer name, org name,
-    empresa, compañía, organización, nombre de la empresa, société, entreprise,
+    empresa, compañía, organización, nombre de la empresa, nombre de empresa, société, entreprise,
     nom de l'entreprise, nom de la société, firma, firmenname, unternehmen, unternehmensname,
     organização, nome da empresa, azienda, società, organizzazione, nome azienda, ragione sociale,
-    公司, 公司名称, 公司名稱, 单位, 单位名称, 工作单位, 会社, 会社名, 企業名, 勤務先, 회사, 회사명, 회사 이름,
+    公司, 公司名称, 公司名稱, 企业名称, 单位, 单位名称, 工作单位, 会社, 会社名, 企業名, 勤務先, 회사, 회사명, 회사 이름,
     कंपनी, कम्पनी, कंपनी का नाम, संगठन, الشركة, شركة, اسم الشركة, المؤسسة, جهة العمل, חברה, שם החברה,
     שם חברה, ארגון, bedrijf, företag, компания, организация`,
   website: `website, web site, web page, web, homepage, website url, web address, www,
@@ -51,7 +52,8 @@ export const PRIMARY_HEADERS = {
     イベント, イベント名, 행사, कार्यक्रम, الفعالية, אירוע`,
   group: `group, grupo, groupe, gruppe, gruppo, 分组, グループ, 그룹, समूह, المجموعة, קבוצה`,
   metOn: `date met, met on, meeting date, connected on, scan date, scan time, scan date time,
-    scanned at, scanned on, date scanned, capture date, captured at, scandatum, 名刺交換日`,
+    scanned at, scanned on, date scanned, capture date, captured at, scandatum, 名刺交換日,
+    명함 등록일`,
 };
 
 /** Headers that stand for a field only in a file that has no primary header for it. */
@@ -62,9 +64,11 @@ export const SECONDARY_HEADERS = {
     contatto, referente, 联系人, 名称, 担当者, 担当者名, 담당자, جهة الاتصال, איש קשר`,
   title: `title, job, role, job role, function, job function, occupation, profession, headline,
     título, profesión, titre, titel, beruf, rolle, profissão, titolo, ruolo, 头衔, 职称, 肩書, 肩書き,
-    직급, المهنة`,
+    岗位, 직급, tätigkeit, المهنة, المسمى, תואר`,
   company: `account, affiliation, institution, business, agency, exhibitor, razón social,
-    raison sociale, organisme, arbeitgeber, ditta, 组织, 机构, 所属, 組織, 소속, 직장, संस्था`,
+    entidad, institución, raison sociale, organisme, structure, établissement, arbeitgeber,
+    instituição, ditta, ente, 组织, 机构, 企业, 所属, 組織, 社名, 貴社名, 소속, 직장, संस्था, संस्थान,
+    الجهة, מקום עבודה`,
   website: 'url, link, internet, company url, domain, company domain, الموقع',
   notes: `comments, comment, remarks, remark, memo, description, comentarios, observaciones,
     commentaires, commentaire, remarques, bemerkung, bemerkungen, anmerkungen, kommentar,
@@ -76,7 +80,13 @@ export const SECONDARY_HEADERS = {
 export const QUALIFIER_WORDS = `contact, attendee, participant, visitor, delegate, guest, speaker,
   lead, customer, client, member, candidate, registrant, person, badge, your, primary, current,
   employee, student, staff, recipient, recruiter, prospect, value, of, the, de, del, du, do,
-  contacto, contato, kontakt, ticket, holder, user, author, what, which, is, s, you, work, for`;
+  contacto, contato, kontakt, ticket, holder, user, author, what, which, is, s, you, work, for,
+  asistente, participante, visitante, cliente, actual, atual, visiteur, votre, des, teilnehmer,
+  teilnehmers, ihr, ihre, partecipante, contatto, प्रतिभागी, का, المشارك, العميل, الزائر, המשתתף`;
+
+/** The same, where a header is one compound word, as in "Teilnehmername" or "客户姓名". */
+export const QUALIFIER_PREFIX =
+  /^(teilnehmer|besucher|kunden|kontakt|客户|嘉宾|参会人员?|参加者|来場者|お客様|ご|참가자|참석자|고객)/;
 
 // The patterns below are tested on the folded header, with single spaces between its words.
 
@@ -87,15 +97,16 @@ export const PHONE_HEADER =
   /phone(?!ti)|\b(tel|telf|tlf|ph|mob|cell|gsm|fon)\b|telefoo?n|mobi[el]|movil|movel|cell?ular|portable|handy|festnetz|rufnummer|whats ?app|pager|contact (no|number)|电话|電話|手机|手機|携帯|전화|휴대폰|핸드폰|연락처|फोन|मोबाइल|दूरभाष|هاتف|جوال|موبايل|محمول|טלפון|נייד|телефон/;
 
 /** Names a phone column only if its values are phone numbers. */
-export const NUMBER_HEADER = /^(contacts?|contacto|contato|kontakt|numbers?|numero|nummer)\b/;
+export const NUMBER_HEADER =
+  /^(contacts?|contact (info|details)|(numero de )?contac?to|kontakt|numbers?|numero|nummer|work|home|office|direct( line| dial)?|landline|ufficio|abitazione|联系方式|संपर्क( नंबर)?|رقم التواصل)[\s\d#]*$/;
 
 export const CALLING_CODE_HEADER = /(country|calling|dial(l?ing)?|isd).?code/i;
 
-export const FAX_LABEL = /fax|传真|傳真|ファッ?クス|팩스|फैक्स|فاكس|פקס|факс/i;
+export const FAX_LABEL = /fax|t[ée]l[ée]copie|传真|傳真|ファッ?クス|팩스|फैक्स|فاكس|פקס|факс/i;
 
 /** Another person's details, or data about an address or number rather than the value itself. */
 export const INDIRECT_HEADER =
-  /assist|asistente|secreta|manager|owner|spouse|emergency|\border\b|\bby\b|^(?!.*\b(with|incl)).*\b(date|time|ext|extension|code|count)$|秘書|助理|비서/;
+  /assist|asistente|ayudante|secreta|manager|owner|spouse|emergency|\b(asst|b?cc|order|by)\b|^(?!.*\b(with|incl)).*\b(date|time|ext|extension|code|count)$|秘書|助理|비서/;
 
 /** Ticket shops list who paid beside who attends. Those columns count only if there are no others. */
 export const BUYER_PREFIX = /^(buyer|purchaser|billing) /;
@@ -105,4 +116,4 @@ export const METADATA_HEADER =
   /^(e mail|email|phone|address|website|im|organization|relation|event) (\d+ (label|type)|(\d+ )?display name)$|^(e mail type|photo|initials|private|sensitivity|file as)$/;
 
 export const HONORIFIC =
-  /^(mr|mrs|ms|mx|miss|dr|prof|sir|herr|frau|ing|dipl|mag|m|mme|mlle|monsieur|madame|sr|sra|srta|dra|sig|dott|様|さん)(\.|$)/i;
+  /^(mr|mrs|ms|mx|miss|dr|prof|sir|rev|capt|hon|herr|frau|ing|dipl|mag|m|mme|mlle|monsieur|madame|sr|sra|srta|dra|sig|dott|様|さん)(\.|$)/i;

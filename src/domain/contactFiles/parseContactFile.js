@@ -1,11 +1,13 @@
 import { mapInSlices } from '../scheduling/mapInSlices.js';
 import { assertContactCount, assertFileSize, MAX_IMPORT_CONTACTS } from './ContactFileError.js';
-import { decodeContactFile } from './decodeContactFile.js';
+import { decodeText } from './decodeText.js';
 import { detectColumnFields } from './detectColumnFields.js';
+import { assertSupportedSignature, assertSupportedText } from './fileFormats.js';
 import { skipNamelessContacts } from './parseContactEntries.js';
 import { readVcardContacts } from './parseVcardText.js';
 import { readCsvTable } from './readCsvTable.js';
 import { readTableContacts } from './readTableContacts.js';
+import { unfoldSplitCharacters } from './unfoldSplitCharacters.js';
 
 const CARD_START = /^[ \t\ufeff]*BEGIN ?: ?VCARD[ \t]*$/gim;
 // Leaves room for skipped rows, while a far larger file is refused before its contacts are read.
@@ -39,20 +41,23 @@ async function parseCsvFile(text, options) {
 /**
  * Parses the bytes of a vCard or CSV file. Rejects with `ContactFileError` if none of it can be used.
  *
- * @param {Uint8Array | ArrayBuffer} bytes
+ * @param {Uint8Array | ArrayBuffer} content
  * @param {{ defaultCountry?: string, yieldControl?: Function, encoding?: string,
  *   columnFields?: string[], isDayFirst?: boolean }} options The last three override what is detected.
  * @returns `contacts` (see `createFileContact`; a CSV may add `eventName`, `groupName` and `metOn`)
- *   and `skippedRows`, each `{ rowNumber, reason, text }`, with `isLegacyEncoding`. For a CSV also
- *   `table`, `columnFields` and `dateOrder`.
+ *   and `skippedRows`, each `{ rowNumber, reason, text }`. For a CSV also `table`, `columnFields`
+ *   and `dateOrder`.
  */
-export async function parseContactFile(bytes, options = {}) {
-  assertFileSize(bytes.byteLength);
-  const { text, isLegacyEncoding } = decodeContactFile(new Uint8Array(bytes), options.encoding);
+export async function parseContactFile(content, options = {}) {
+  assertFileSize(content.byteLength);
+  const bytes = new Uint8Array(content);
+  assertSupportedSignature(bytes);
+  const text = decodeText(unfoldSplitCharacters(bytes), options.encoding);
+  assertSupportedText(text);
   await options.yieldControl?.();
   const cardCount = countCards(text);
   assertRowCount(cardCount);
   const result = await (cardCount > 0 ? parseVcardFile : parseCsvFile)(text, options);
   assertContactCount(result.contacts.length);
-  return { ...result, isLegacyEncoding };
+  return result;
 }

@@ -1,7 +1,9 @@
+import compact from 'lodash/compact.js';
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 
 import { cleanLine } from './cleanText.js';
+import { isEmailLike } from './contactValues.js';
 import { createFileContact } from './createFileContact.js';
 import { joinNameParts } from './joinNameParts.js';
 import {
@@ -29,7 +31,7 @@ function joinComponents(components) {
 }
 
 function listValues(properties = []) {
-  return properties.map(({ value }) => unescapeValue(value)).filter((value) => value.trim());
+  return properties.map(({ value }) => unescapeValue(value).trim()).filter(Boolean);
 }
 
 /** Orders by `PREF=n` (vCard 4.0) or the `PREF` type (2.1 and 3.0), then by position. */
@@ -45,14 +47,16 @@ function isFaxNumber({ group, parameters }, card) {
   return /fax/i.test(`${parameters} ${label}`);
 }
 
+/** Mail programs write the address as the formatted name, which then gives way to the name's parts. */
 function getFullName(card) {
   const [familyName, givenName, middleNames = ''] = splitComponents(card.N?.[0].value ?? '');
   const middleName = middleNames.replace(/, ?/g, ' ');
-  return (
-    listValues(card.FN)[0] ||
-    joinNameParts({ givenName, middleName, familyName }) ||
-    (listValues(card.NICKNAME)[0] ?? '')
-  );
+  const names = compact([
+    listValues(card.FN)[0],
+    joinNameParts({ givenName, middleName, familyName }),
+    listValues(card.NICKNAME)[0],
+  ]);
+  return names.find((name) => !isEmailLike(name)) ?? names[0] ?? '';
 }
 
 function listUnmappedValues(card) {

@@ -1,6 +1,7 @@
-import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
+import { normalizeEncoding } from '@exodus/bytes/encoding.js';
 
 import { normalizeLineEndings } from './cleanText.js';
+import { decodeText } from './decodeText.js';
 
 const CONTENT_LINE = /^(?:([\w-]+)\.)?([\w-]+) *((?:;(?:"[^"]*"|[^":;])*)*):(.*)$/s;
 const CARD_BOUNDARY = /^\s*(BEGIN|END) ?: ?VCARD\s*$/i;
@@ -62,13 +63,12 @@ function unfoldLines(lines) {
   return contentLines.filter((parts) => !BINARY_LINE.test(parts[0])).map((parts) => parts.join(''));
 }
 
-function decodeQuotedPrintable(value, charset = 'utf-8') {
-  const encoding = normalizeEncoding(charset) ?? 'utf-8';
+function decodeQuotedPrintable(value, charset = '') {
   return value.replace(/[\t -~]+/g, (asciiText) => {
     const bytes = asciiText
       .match(/=[\da-f]{2}|./gi)
       .map((token) => (token.length === 3 ? parseInt(token.slice(1), 16) : token.charCodeAt(0)));
-    return legacyHookDecode(Uint8Array.from(bytes), encoding);
+    return decodeText(Uint8Array.from(bytes), normalizeEncoding(charset));
   });
 }
 

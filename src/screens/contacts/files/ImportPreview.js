@@ -19,7 +19,7 @@ import { useImportAnalysis } from './useImportAnalysis';
 const MERGE_ALL = { all: 'merge' };
 const SKELETON = <ListSkeleton rowCount={4} cardHeight={96} />;
 
-function PreviewContent({ analysis, choices, onChoose, onParseOptionsChange }) {
+function PreviewContent({ analysis, choices, encodingField, onChoose, onParseOptionsChange }) {
   const { t } = useTranslation('contacts');
   const { contacts, table, columnFields, dateOrder } = analysis;
   const hasContacts = contacts.length > 0;
@@ -55,6 +55,7 @@ function PreviewContent({ analysis, choices, onChoose, onParseOptionsChange }) {
         />
       )}
       <NewContactsSection candidates={analysis.newCandidates} />
+      {encodingField}
       <DuplicatesSection
         duplicates={analysis.duplicates}
         resolutions={choices.resolutions}
@@ -94,7 +95,6 @@ export function ImportPreview({ source, onConfirm, onCancel }) {
     setChoices({ ...choices, resolutions: { all: resolutions.all } });
   }
 
-  // Detection often misreads a legacy encoding, so for such a file this field comes first.
   const encodingField = source.bytes && (
     <EncodingField
       encoding={parseOptions.encoding}
@@ -118,20 +118,18 @@ export function ImportPreview({ source, onConfirm, onCancel }) {
       footer={footer}
     >
       <OfflineBanner message={t('offlineEditing')} />
-      {error && <ErrorState error={error} />}
-      {error && <Button variant="outline" label={t('actions.back')} onPress={onCancel} />}
+      {error && <ErrorState error={error} onRetry={onCancel} />}
       {!error && !analysis && <DownloadGate skeleton={SKELETON}>{SKELETON}</DownloadGate>}
       {analysis && <ImportSummary sourceName={source.sourceName} analysis={analysis} />}
-      {analysis?.isLegacyEncoding && encodingField}
       {analysis && (
         <PreviewContent
           analysis={analysis}
           choices={choices}
+          encodingField={encodingField}
           onChoose={(values) => setChoices({ ...choices, ...values })}
           onParseOptionsChange={(values) => replaceParseOptions({ ...parseOptions, ...values })}
         />
       )}
-      {analysis && !analysis.isLegacyEncoding && encodingField}
     </Screen>
   );
 }
