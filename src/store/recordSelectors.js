@@ -4,6 +4,9 @@ import { groupByContact } from '@metwell/core/network/groupByContact';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import memoize from 'lodash/memoize';
 
+import { hasSameItems } from '../domain/caching/hasSameItems';
+import { listRecords } from './updateCollections';
+
 const NO_RECORDS = [];
 
 /** `{ [id]: record }`. It can still hold children of a deleted contact; `selectRecords` does not. */
@@ -13,11 +16,8 @@ export const selectRecord = (state, collection, id) => state.records[collection]
 export const selectContactsById = (state) => state.records.contacts;
 export const selectContact = (state, contactId) => state.records.contacts[contactId];
 
-const hasSameItems = (first, second) =>
-  first.length === second.length && first.every((item, index) => item === second[index]);
-
 const getListSelector = memoize((collection) => {
-  const selectList = createSelector([(state) => state.records[collection]], Object.values);
+  const selectList = (state) => listRecords(state.records[collection]);
   if (!CONTACT_CHILD_COLLECTIONS.includes(collection)) return selectList;
   return createSelector(
     [selectList, selectContactsById],

@@ -1,79 +1,98 @@
 import { appendToList } from '@metwell/core/network/appendToList';
 import { compareText } from '@metwell/core/text/compareText';
 import { foldText } from '@metwell/core/text/foldText';
-import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
+
+import { hasSameItems } from '../caching/hasSameItems.js';
+import { memoizeByObject } from '../caching/memoizeByObject.js';
 
 export const GROUPINGS = ['event', 'group', 'name'];
 
 const LETTER = /^\p{L}/u;
 
-/** Cached per contact object, which an edit replaces. */
-const getRow = memoize(({ id, fullName, metAt }) => ({
-  id,
-  nameKey: foldText(fullName),
-  at: metAt ?? '',
-}));
-getRow.cache = new WeakMap();
+const getNameKey = memoizeByObject(({ fullName }) => foldText(fullName));
 
 const compareByName = (first, second) => compareText(first.nameKey, second.nameKey);
 const compareNewestFirst = (first, second) =>
-  first.at === second.at
-    ? compareText(first.nameKey, second.nameKey)
-    : compareText(second.at, first.at);
+  compareText(second.at, first.at) || compareText(first.nameKey, second.nameKey);
 
-function createSection(kind, id, rows, latestAt = '') {
-  const contactIds = rows.map((row) => row.id);
-  return { key: `${kind}/${id}`, kind, id, contactIds, latestAt };
+function createSection(kind, id, rows) {
+  const isByDate = kind === 'event' || kind === 'noEvent';
+  const sortedRows = rows
+    .map((row) => ({ id: row.id, nameKey: getNameKey(row), at: row.metAt ?? '' }))
+    .sort(isByDate ? compareNewestFirst : compareByName);
+  const contactIds = sortedRows.map((row) => row.id);
+  return { key: `${kind}/${id}`, kind, id, contactIds, latestAt: isByDate ? sortedRows[0].at : '' };
 }
 
+const cachedSectionsByFirstRow = new WeakMap();
+
+/** Reuses a section whose rows are unchanged, so that saving a contact sorts only its own. */
+function getSection(kind, id, rows) {
+  const { section, rows: cachedRows } = cachedSectionsByFirstRow.get(rows[0]) ?? {};
+  if (section?.kind === kind && section.id === id && hasSameItems(cachedRows, rows)) return section;
+  const newSection = createSection(kind, id, rows);
+  cachedSectionsByFirstRow.set(rows[0], { section: newSection, rows });
+  return newSection;
+}
+
+/** The row of a contact under the event of a later meeting. */
+const getMeetingRow = memoizeByObject(({ contactId, at }) => ({
+  id: contactId,
+  fullName: '',
+  metAt: at,
+}));
+
 function groupByEvent(contacts, { interactionsByContact, eventsById }) {
-  const rowsByEventId = new Map();
+  const rowsByEventId = new Map(Object.keys(eventsById).map((eventId) => [eventId, []]));
+  const noEventRows = [];
   const importedRows = [];
-  for (const contact of contacts) {
-    const row = getRow(contact);
-    let hasEvent = Boolean(eventsById[contact.eventId]);
-    if (hasEvent) appendToList(rowsByEventId, contact.eventId, row);
-    interactionsByContact.get(row.id)?.forEach(({ eventId, at }) => {
-      const isListed =
-        eventId === contact.eventId || rowsByEventId.get(eventId)?.at(-1).id === row.id;
-      if (isListed || !eventsById[eventId]) return;
-      appendToList(rowsByEventId, eventId, { ...row, at });
+  contacts.forEach((contact) => {
+    const firstEventRows = rowsByEventId.get(contact.eventId);
+    firstEventRows?.push(contact);
+    let hasEvent = Boolean(firstEventRows);
+    interactionsByContact.get(contact.id)?.forEach((interaction) => {
+      const rows =
+        interaction.eventId !== contact.eventId && rowsByEventId.get(interaction.eventId);
+      if (!rows || rows.at(-1)?.id === contact.id) return;
+      rows.push(getMeetingRow(interaction));
       hasEvent = true;
     });
-    if (hasEvent) continue;
-    if (contact.source === 'import') importedRows.push(row);
-    else appendToList(rowsByEventId, null, row);
-  }
-
-  const sections = Array.from(rowsByEventId, ([eventId, rows]) => {
-    rows.sort(compareNewestFirst);
-    return createSection(eventId ? 'event' : 'noEvent', eventId, rows, rows[0].at);
+    if (!hasEvent) (contact.source === 'import' ? importedRows : noEventRows).push(contact);
   });
-  return [
-    ...sections.sort((first, second) => compareText(second.latestAt, first.latestAt)),
-    createSection('imported', null, importedRows.sort(compareByName)),
-  ];
+
+  const datedSections = [...rowsByEventId, [null, noEventRows]]
+    .filter(([, rows]) => rows.length > 0)
+    .map(([eventId, rows]) => getSection(eventId ? 'event' : 'noEvent', eventId, rows))
+    .sort((first, second) => compareText(second.latestAt, first.latestAt));
+  if (importedRows.length === 0) return datedSections;
+  return [...datedSections, getSection('imported', null, importedRows)];
 }
 
 function groupByGroup(contacts, { groupsById }) {
   const rowsByGroupId = new Map();
   for (const contact of contacts) {
-    const groupId = groupsById[contact.groupId] ? contact.groupId : null;
-    appendToList(rowsByGroupId, groupId, getRow(contact));
+    appendToList(rowsByGroupId, groupsById[contact.groupId] ? contact.groupId : null, contact);
   }
   const sections = Array.from(rowsByGroupId, ([groupId, rows]) =>
-    createSection(groupId ? 'group' : 'noGroup', groupId, rows.sort(compareByName)),
+    getSection(groupId ? 'group' : 'noGroup', groupId, rows),
   );
   return sortBy(sections, ({ id }) => id && foldText(groupsById[id].name));
 }
 
 function groupByInitial(contacts) {
   const rowsByInitial = new Map();
-  for (const row of contacts.map(getRow).sort(compareByName)) {
-    appendToList(rowsByInitial, LETTER.exec(row.nameKey)?.[0].toUpperCase() ?? '#', row);
+  for (const contact of contacts) {
+    appendToList(
+      rowsByInitial,
+      LETTER.exec(getNameKey(contact))?.[0].toUpperCase() ?? '#',
+      contact,
+    );
   }
-  return Array.from(rowsByInitial, ([initial, rows]) => createSection('initial', initial, rows));
+  const sections = Array.from(rowsByInitial, ([initial, rows]) =>
+    getSection('initial', initial, rows),
+  );
+  return sortBy(sections, 'id');
 }
 
 const GROUP_FUNCTIONS = { event: groupByEvent, group: groupByGroup, name: groupByInitial };
@@ -92,18 +111,22 @@ export function createRowItems(contactIds, keyPrefix = '') {
   return contactIds.map((contactId) => ({ key: `${keyPrefix}/${contactId}`, contactId }));
 }
 
+function createSectionItems(section) {
+  const { key, contactIds } = section;
+  return contactIds.length > 0 ? [{ key, section }].concat(createRowItems(contactIds, key)) : [];
+}
+
+const getSectionItems = memoizeByObject(createSectionItems);
+
 /**
  * Returns a `{ key, section }` for each section that has rows, then a `{ key, contactId }` for each
  * of its rows. A Set of `visibleIds` limits the rows.
  */
 export function buildListItems(sections, visibleIds) {
   const itemLists = sections.map((section) => {
-    const contactIds = visibleIds
-      ? section.contactIds.filter((id) => visibleIds.has(id))
-      : section.contactIds;
-    if (contactIds.length === 0) return [];
-    const header = { key: section.key, section: { ...section, contactIds } };
-    return [header].concat(createRowItems(contactIds, section.key));
+    if (!visibleIds) return getSectionItems(section);
+    const contactIds = section.contactIds.filter((id) => visibleIds.has(id));
+    return createSectionItems({ ...section, contactIds });
   });
   return [].concat(...itemLists);
 }

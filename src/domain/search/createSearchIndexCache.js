@@ -1,28 +1,60 @@
-import memoize from 'lodash/memoize.js';
+import chunk from 'lodash/chunk.js';
 
 import { createTimeSlicer } from '../scheduling/createTimeSlicer.js';
-import { mapInSlices } from '../scheduling/mapInSlices.js';
-import { createIndexBuilder, createSearchIndex } from './createSearchIndex.js';
-import { tokenizeText } from './searchTokens.js';
+import {
+  addContacts,
+  createSearchIndex,
+  isContactIndexed,
+  removeContact,
+} from './createSearchIndex.js';
+
+const CONTACTS_PER_STEP = 25;
 
 /**
- * Keeps a search index per `contacts` array. `prepareIndex` builds it ahead in time slices;
- * `getIndex` builds a missing one at once. Both tokenize only texts that they have not seen.
+ * Keeps one search index in step with a changing list of contacts, and indexes only the changed ones.
+ * `prepareIndex` does that work ahead, in time slices; `getIndex` does what is left at once.
  */
 export function createSearchIndexCache() {
-  const tokenize = memoize(tokenizeText);
-  const indexes = new WeakMap();
+  const searchIndex = createSearchIndex([]);
+  let latestContacts = null;
+  let indexedContacts = null;
+
+  function addChangedContacts(contacts) {
+    addContacts(
+      searchIndex,
+      contacts.filter((contact) => !isContactIndexed(searchIndex, contact)),
+    );
+  }
+
+  function removeDeletedContacts(contacts) {
+    if (searchIndex.contactIndexesById.size === contacts.length) return;
+    const ids = new Set(contacts.map(({ id }) => id));
+    for (const id of searchIndex.contactIndexesById.keys()) {
+      if (!ids.has(id)) removeContact(searchIndex, id);
+    }
+  }
 
   function getIndex(contacts) {
-    if (!indexes.has(contacts)) indexes.set(contacts, createSearchIndex(contacts, { tokenize }));
-    return indexes.get(contacts);
+    if (contacts === indexedContacts) return searchIndex;
+    latestContacts = contacts;
+    addChangedContacts(contacts);
+    removeDeletedContacts(contacts);
+    indexedContacts = contacts;
+    return searchIndex;
   }
 
   async function prepareIndex(contacts) {
-    if (indexes.has(contacts)) return;
-    const builder = createIndexBuilder(tokenize);
-    await mapInSlices(contacts, builder.addContact, createTimeSlicer());
-    if (!indexes.has(contacts)) indexes.set(contacts, builder.buildIndex());
+    if (contacts === latestContacts) return;
+    latestContacts = contacts;
+    indexedContacts = null;
+    const yieldControl = createTimeSlicer();
+    for (const stepContacts of chunk(contacts, CONTACTS_PER_STEP)) {
+      await yieldControl();
+      if (contacts !== latestContacts) return;
+      addChangedContacts(stepContacts);
+    }
+    removeDeletedContacts(contacts);
+    indexedContacts = contacts;
   }
 
   return { getIndex, prepareIndex };

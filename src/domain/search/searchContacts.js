@@ -18,7 +18,7 @@ function scoreTokens(searchIndex, scores, tokenIds, quality) {
 }
 
 function scoreTerm(searchIndex, term) {
-  const scores = new Uint8Array(searchIndex.contactIds.length);
+  const scores = new Uint8Array(searchIndex.contacts.length);
   const tokenIds = findExactTokens(searchIndex.vocabulary, term);
   scoreTokens(searchIndex, scores, tokenIds, MATCH_QUALITY.prefix);
   return scoreTokens(
@@ -30,17 +30,17 @@ function scoreTerm(searchIndex, term) {
 }
 
 /** Returns the ids that score on every term. Scores are small integers, hence a bucket sort. */
-function rankContacts({ contactIds }, scoresByTerm) {
+function rankContacts({ contacts }, scoresByTerm) {
   const idsByScore = [];
-  for (let contactIndex = 0; contactIndex < contactIds.length; contactIndex += 1) {
+  for (let contactIndex = 0; contactIndex < contacts.length; contactIndex += 1) {
     let totalScore = 0;
     let termIndex = 0;
     while (termIndex < scoresByTerm.length && scoresByTerm[termIndex][contactIndex] > 0) {
       totalScore += scoresByTerm[termIndex][contactIndex];
       termIndex += 1;
     }
-    if (termIndex === scoresByTerm.length)
-      (idsByScore[totalScore] ??= []).push(contactIds[contactIndex]);
+    if (termIndex === scoresByTerm.length && contacts[contactIndex])
+      (idsByScore[totalScore] ??= []).push(contacts[contactIndex].id);
   }
   return idsByScore.reduceRight((ids, bucket) => ids.concat(bucket), []);
 }
@@ -52,7 +52,7 @@ function rankContacts({ contactIds }, scoresByTerm) {
 export function searchContacts(searchIndex, query) {
   const boundedQuery = (query ?? '').trim().slice(0, MAX_QUERY_LENGTH);
   const terms = splitQuery(joinDigitGroups(boundedQuery));
-  if (terms.length === 0) return boundedQuery ? [] : [...searchIndex.contactIds];
+  if (terms.length === 0) return boundedQuery ? [] : [...searchIndex.contactIndexesById.keys()];
 
   const scoresByTerm = terms.map((term) => scoreTerm(searchIndex, term));
   const exactIds = rankContacts(searchIndex, scoresByTerm);

@@ -6,13 +6,12 @@ import { contactSchema } from '@metwell/core/contactSchema';
 import { createSelector } from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy';
 
-import { findDuplicateContacts } from '../../domain/duplicates/findDuplicateContacts';
+import { flagDuplicateScans } from '../../domain/scans/flagDuplicateScans';
 import { removeLocalRecords, saveLocalRecords, selectLocalRecords } from '../localRecords';
 import { selectContacts } from '../recordSelectors';
 import { saveMeeting } from './saveMeeting';
 
 const COLLECTION = 'batchScans';
-const NO_SCANS = [];
 
 export const saveBatchScan = (batchScan) => saveLocalRecords(COLLECTION, [batchScan]);
 export const removeBatchScan = (id) => removeLocalRecords(COLLECTION, [id]);
@@ -23,9 +22,7 @@ export const selectBatchScans = createSelector(
   (batchScans) => sortBy(batchScans, 'metAt'),
 );
 
-function getStatus({ contact, lowConfidenceFields }, contactLists) {
-  if (contactLists.some((contacts) => findDuplicateContacts(contact, contacts).length > 0))
-    return 'duplicate';
+function getConfidenceStatus({ contact, lowConfidenceFields }) {
   const isValid = contactSchema.partial().safeParse(contact).success;
   return isValid && lowConfidenceFields.length === 0 ? 'confident' : 'lowConfidence';
 }
@@ -34,11 +31,11 @@ function getStatus({ contact, lowConfidenceFields }, contactLists) {
 export const selectAssessedBatchScans = createSelector(
   [selectBatchScans, selectContacts],
   (batchScans, contacts) => {
-    if (batchScans.length === 0) return NO_SCANS;
-    const scannedContacts = batchScans.map(({ id, scan }) => ({ ...scan.contact, id }));
+    const scannedContacts = batchScans.map(({ scan }) => scan.contact);
+    const duplicateFlags = flagDuplicateScans(scannedContacts, contacts);
     return batchScans.map((batchScan, index) => ({
       ...batchScan,
-      status: getStatus(batchScan.scan, [contacts, scannedContacts.slice(0, index)]),
+      status: duplicateFlags[index] ? 'duplicate' : getConfidenceStatus(batchScan.scan),
     }));
   },
 );

@@ -3,7 +3,7 @@ import { getTierLimits } from '@metwell/core/tiers';
 import { createSelector } from '@reduxjs/toolkit';
 import difference from 'lodash/difference';
 
-import { findDuplicateContacts } from '../../domain/duplicates/findDuplicateContacts';
+import { flagDuplicateScans } from '../../domain/scans/flagDuplicateScans';
 import { findScanCreation, replaceScanDay } from '../../sync/scanOperations';
 import { selectContacts, selectRecord } from '../recordSelectors';
 import { selectUser } from '../session/sessionSlice';
@@ -34,12 +34,9 @@ export const getRemainingScanCount =
 export const selectDuplicateUnsavedScans = createSelector(
   [selectUnsavedScans, selectContacts],
   (operations, contacts) => {
-    const scans = operations.map(findScanCreation).map(({ id, fields }) => ({ ...fields, id }));
-    return operations.filter((operation, index) =>
-      [contacts, scans.slice(0, index)].some(
-        (list) => findDuplicateContacts(scans[index], list).length > 0,
-      ),
-    );
+    const scannedContacts = operations.map((operation) => findScanCreation(operation).fields);
+    const duplicateFlags = flagDuplicateScans(scannedContacts, contacts);
+    return operations.filter((operation, index) => duplicateFlags[index]);
   },
 );
 
