@@ -11,6 +11,7 @@ import { DEMO_EVENTS } from './demoEvents.js';
 
 const WAITING_DRAFT_COUNT = 3;
 const DAYS_AGO_WITHOUT_EVENT = 60;
+const MAX_FOLLOW_UP_DELAY_DAYS = 14;
 
 const { data: PEOPLE } = Papa.parse(readFileSync(new URL('people.csv', import.meta.url), 'utf8'), {
   header: true,
@@ -93,7 +94,8 @@ function createPersonRecords(person, index, { user, events, now }) {
   });
   if (index < WAITING_DRAFT_COUNT) return { contact, interactions: [meeting], followUps: [draft] };
 
-  const sentAt = metAt.plus({ minutes: 45 }).toISO();
+  const delayDays = Math.min(index % MAX_FOLLOW_UP_DELAY_DAYS, daysAgo - 1);
+  const sentAt = metAt.plus({ days: delayDays, minutes: 45 }).toISO();
   const email = {
     ...meeting,
     id: `demo-email-${index}`,
