@@ -42,7 +42,7 @@ const watchPurchases =
     );
     const unsubscribe = billing.subscribeToPurchases(enqueuePurchase);
     return () => {
-      appStateSubscription.remove();
+      appStateSubscription?.remove();
       unsubscribe();
       worker.stop();
     };
