@@ -40,6 +40,9 @@ const adapters = {
   siteUrl: `http://${address.host}:${address.ports.functions}/${address.projectId}/us-central1/site`,
 };
 
+// Screenshots set `nextOutcome` and `store` of the fake.
+automation.billing = adapters.billing;
+
 const firebase = createEmulatorClient(address, { storage: adapters.storage });
 if (automation.customToken) signInWithToken(firebase, automation.customToken);
 

@@ -1,5 +1,14 @@
 import { captureRequestStates } from '../captureRequestStates.js';
 
+async function capturePurchaseOutcomes({ page, t, press, waitForText, capture }, purchaseLabel) {
+  for (const outcome of ['cancelled', 'failed', 'pending']) {
+    await page.evaluate(`metwellAutomation.billing.nextOutcome = '${outcome}'`);
+    await press(purchaseLabel);
+    await waitForText(t(`billing:outcomes.${outcome}`));
+    await capture(`purchase-${outcome}`);
+  }
+}
+
 export const tours = [
   {
     name: 'purchase',
@@ -9,6 +18,7 @@ export const tours = [
       const purchaseLabel = t('billing:purchase.continue', { plan: t('tiers.professional') });
       await press(t('tabs.me'));
       await press(t('account:me.integrations'));
+      await capture('integrations-free');
       await press('HubSpot');
       await waitForText(purchaseLabel);
       await capture('upgrade-sheet');
@@ -17,6 +27,7 @@ export const tours = [
       await waitForText(t('errors.unreachable'));
       await capture('upgrade-sheet-offline');
       await page.context().setOffline(false);
+      await capturePurchaseOutcomes(controls, purchaseLabel);
       await press(t('actions.notNow'));
       await press(t('actions.back'));
       await captureRequestStates(controls, 'plan', /getSubscription/, () =>
@@ -35,6 +46,11 @@ export const tours = [
       await page.bringToFront();
       await waitForText(t('billing:subscription.onHold'));
       await capture('plan-on-hold');
+      await press(t('actions.back'));
+      await page.evaluate('metwellAutomation.billing.store = null');
+      await press(t('account:me.integrations'));
+      await press('HubSpot');
+      await capture('upgrade-sheet-without-store');
     },
   },
 ];

@@ -1,4 +1,6 @@
+import { failPendingExports } from '../../../functions/src/services/crm/exportQueue.js';
 import { readRecords, writeRecords } from '../../../functions/src/services/records.js';
+import { captureRequestStates } from '../captureRequestStates.js';
 
 const CONTACT_COUNT = 9;
 
@@ -36,7 +38,8 @@ async function seedMixedResults(dependencies, user) {
   await writeRecords(dependencies, user.id, writes);
 }
 
-function seedExpiredLink(dependencies, user) {
+async function seedExpiredLink(dependencies, user) {
+  await failPendingExports(dependencies, { userId: user.id, provider: 'hubspot' }, 'revoked');
   const connectedLink = { provider: 'zoho', status: 'connected', lastExportAt: null };
   return writeRecords(dependencies, user.id, [
     { type: 'update', collection: 'crmLinks', id: 'hubspot', fields: { status: 'expired' } },
@@ -49,7 +52,8 @@ export const tours = [
     name: 'export',
     account: 'empty',
     seed: seedPaidAccount,
-    async run({ page, t, press, waitForText, capture, dependencies, user }) {
+    async run(controls) {
+      const { page, t, press, waitForText, capture, dependencies, user } = controls;
       const sendLabel = t('crm:export.send', { crm: 'HubSpot' });
       await press(t('contacts:list.sections.noEvent'));
       await press(t('contacts:list.sendToCrm'));
@@ -58,6 +62,7 @@ export const tours = [
       await consentPage.getByRole('button', { name: 'Allow' }).click({ noWaitAfter: true });
       await waitForText(sendLabel);
       await capture('ready');
+      await captureRequestStates(controls, 'send', /exportToCrm/, () => press(sendLabel));
       await press(sendLabel);
       await waitForText(t('crm:progressHints.complete'));
       await capture('complete');
@@ -75,9 +80,9 @@ export const tours = [
       await press(t('tabs.me'));
       await press(t('account:me.integrations'));
       await capture('integrations');
-      const { host, ports } = JSON.parse(process.env.METWELL_BACKEND);
-      await page.goto(`http://${host}:${ports.services}/crm`);
-      await capture('fake-crm-page');
+      await page.context().setOffline(true);
+      await waitForText(t('crm:integrations.offline'));
+      await capture('integrations-offline');
     },
   },
 ];

@@ -1,5 +1,6 @@
 import { createDemoRecords } from '../../demo/createDemoRecords.js';
 import { seedRecords } from '../../demo/seedRecords.js';
+import { SERVER_ERROR_RESPONSE } from '../captureRequestStates.js';
 
 function createRecords({ dependencies, user }) {
   const records = createDemoRecords({
@@ -13,7 +14,7 @@ function createRecords({ dependencies, user }) {
 
 const seed = (context) => seedRecords(context.dependencies, context.user, createRecords(context));
 
-async function captureSingleMails({ t, waitForText, openPath, capture, ...context }) {
+async function captureSingleMails({ page, t, waitForText, openPath, capture, ...context }) {
   const [first, , third, followedUp] = createRecords(context).contacts;
   await openPath(`/follow-ups/${first.id}/introduction/${third.id}`);
   await waitForText(t('followUps:editor.reword'));
@@ -24,8 +25,23 @@ async function captureSingleMails({ t, waitForText, openPath, capture, ...contex
   await openPath(`/follow-ups/${first.id}`);
   await waitForText(t('followUps:status.queuedOffline'));
   await capture('queued');
+  await page.route(/sendFollowUp/, (route) => route.fulfill(SERVER_ERROR_RESPONSE));
+  await page.context().setOffline(false);
+  await waitForText(t('errors.unexpected'));
+  await capture('send-error');
   await openPath('/follow-ups/deleted');
   await capture('missing-contact');
+}
+
+async function captureEditingDialogs({ page, t, press, capture }) {
+  await press(t('followUps:meeting.title'));
+  await capture('meeting');
+  await press(t('actions.close'));
+  await page.getByLabel(t('followUps:editor.subject')).fill('');
+  await capture('editor-invalid');
+  await press(t('followUps:editor.reword'));
+  await capture('replace-edits');
+  await press(t('followUps:replaceEdits.confirm'));
 }
 
 export const tours = [
@@ -37,15 +53,18 @@ export const tours = [
       const { page, t, press, waitForText, capture } = controls;
       await press(t('followUps:banner.ready', { count: 3 }));
       await capture('editor');
-      await press(t('followUps:meeting.title'));
-      await capture('meeting');
-      await press(t('actions.close'));
+      await captureEditingDialogs(controls);
       await page.context().setOffline(true);
       await press(t('followUps:send.withService'));
       await capture('send-offline');
       await press(t('followUps:send.confirm'));
       await waitForText(t('followUps:editor.noEmail'));
       await capture('no-email');
+      await press(t('followUps:send.copyText'));
+      await capture('copied');
+      await press(t('followUps:send.addEmail'));
+      await capture('add-email');
+      await press(t('actions.close'));
       await press(t('followUps:editor.skip'));
       await waitForText(t('followUps:titles.position', { position: 3, total: 3 }));
       await press(t('followUps:editor.next'));

@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { saveFollowUp } from '../../store/followUps/draftThunks';
 import { selectOutboxEntry } from '../../store/followUps/followUpSelectors';
@@ -24,7 +25,12 @@ import { useRecipients } from './useRecipients';
 function DeliveryErrorBanner({ followUpId, onMarkSent }) {
   const { t } = useTranslation('followUps');
   const error = useSelector((state) => selectOutboxEntry(state, followUpId)?.error);
-  if (error?.reason !== 'deliveryUnknown') return <ErrorBanner error={error} />;
+  const getErrorMessage = useErrorMessage();
+  if (!error) return null;
+  if (error.reason !== 'deliveryUnknown') {
+    const message = `${t('status.failed')}\n${getErrorMessage(error)}`;
+    return <Banner tone="error" icon="email-alert-outline" message={message} />;
+  }
 
   const action = { label: t('send.markSent'), onPress: onMarkSent };
   return <Banner tone="warning" message={t('errors.deliveryUnknown')} action={action} />;
@@ -67,16 +73,14 @@ export function DraftEditor({ followUp, notice, onFinished, ...screenProps }) {
 
   const skipButton = <Button variant="link" label={t('editor.skip')} onPress={skip.run} />;
   const sendActions = (
-    <>
-      {!isShortLayout && notice}
-      <SendActions
-        draft={draft}
-        contacts={contacts}
-        saveDraft={saveDraft}
-        onSent={markSent.run}
-        onQueued={finishSending}
-      />
-    </>
+    <SendActions
+      draft={draft}
+      contacts={contacts}
+      notice={!isShortLayout && notice}
+      saveDraft={saveDraft}
+      onSent={markSent.run}
+      onQueued={finishSending}
+    />
   );
 
   return (

@@ -10,10 +10,11 @@ import { MeetingSheet } from './MeetingSheet';
 export function DraftTools({ draft, contact, meeting, rewriting }) {
   const { t } = useTranslation('followUps');
   const [isMeetingOpen, setIsMeetingOpen] = useState(false);
+  const hasMeeting = draft.kind !== 'introduction';
 
   return (
-    <View style={styles.row}>
-      {draft.kind !== 'introduction' && (
+    <View style={[styles.row, !hasMeeting && styles.endAligned]}>
+      {hasMeeting && (
         <Button
           variant="link"
           icon="pencil-outline"
@@ -49,4 +50,5 @@ const styles = StyleSheet.create({
     marginTop: -SPACING.md,
     marginBottom: -SPACING.sm,
   },
+  endAligned: { justifyContent: 'flex-end' },
 });

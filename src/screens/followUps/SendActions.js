@@ -18,7 +18,7 @@ import { OutcomeNotice } from './OutcomeNotice';
 import { SendSheet } from './SendSheet';
 
 /** The ways to send `draft`. Each one stores the text first, so the record holds what was sent. */
-export function SendActions({ draft, contacts, saveDraft, onSent, onQueued }) {
+export function SendActions({ draft, contacts, notice, saveDraft, onSent, onQueued }) {
   const { t } = useTranslation('followUps');
   const dispatch = useDispatch();
   const confirm = useConfirm();
@@ -73,12 +73,6 @@ export function SendActions({ draft, contacts, saveDraft, onSent, onQueued }) {
     }
     return contactWithoutEmail ? (
       <>
-        {isCopied && (
-          <OutcomeNotice
-            message={t('states.copied')}
-            action={{ label: t('send.markSent'), onPress: onSent }}
-          />
-        )}
         <Button
           icon="email-plus-outline"
           label={t('send.addEmail')}
@@ -111,6 +105,14 @@ export function SendActions({ draft, contacts, saveDraft, onSent, onQueued }) {
 
   return (
     <>
+      {isCopied && contactWithoutEmail ? (
+        <OutcomeNotice
+          message={t('states.copied')}
+          action={{ label: t('send.markSent'), onPress: onSent }}
+        />
+      ) : (
+        notice
+      )}
       {renderButtons()}
       {openSheet === 'addEmail' && contactWithoutEmail && (
         <AddEmailSheet contact={contactWithoutEmail} onClose={closeSheet} />
