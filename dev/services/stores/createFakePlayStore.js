@@ -112,6 +112,8 @@ export function createFakePlayStore({ baseUrl, siteUrl, getCurrentMs = Date.now 
       `${PURCHASES_PATH}/subscriptions/:productId/tokens/:token\\:acknowledge`,
       loadSubscription,
       ({ subscription }, response) => {
+        if (subscription.isAcknowledged)
+          return sendError(response, 409, 'ABORTED', 'The purchase is already being updated.');
         subscription.isAcknowledged = true;
         response.sendStatus(204);
       },

@@ -251,6 +251,20 @@ describe('Play Store only', () => {
     expect((await createVerifiedPurchase('google')).storeRecord.isAcknowledged).toBe(true);
   });
 
+  test('concurrent verifications succeed although only one can acknowledge', async () => {
+    const purchase = await createPurchase('google');
+
+    const results = await Promise.all([verifyPurchase(purchase), verifyPurchase(purchase)]);
+
+    expect(results).toMatchObject(Array(2).fill({ subscription: { tier: 'professional' } }));
+  });
+
+  test('no second purchase starts while a subscription is on hold', async () => {
+    await applyEvent(await createVerifiedPurchase('google'), 'putOnHold');
+
+    await expect(createPurchase('google')).rejects.toEqual(matchRefusal('subscriptionOnHold'));
+  });
+
   test('a pending payment grants nothing and replaces nothing', async () => {
     const { receipt } = await createVerifiedPurchase('google');
     const upgrade = await createPurchase('google', { productId: SYNDICATE, linkedToken: receipt });

@@ -2,9 +2,12 @@ import { z } from 'zod';
 
 import { getOrCreateAccountToken } from '../../services/billing/accountTokens.js';
 import { getStoreConfig } from '../../services/billing/storeClients.js';
-import { claimPurchase, readSubscriptionSummary } from '../../services/billing/subscriptions.js';
+import {
+  assertCanPurchase,
+  claimPurchase,
+  readSubscriptionSummary,
+} from '../../services/billing/subscriptions.js';
 import { consumeRateLimit } from '../../services/rateLimits.js';
-import { ServiceError } from '../../services/ServiceError.js';
 import { defineCallable } from '../defineCallable.js';
 
 const VERIFICATION_LIMIT = { name: 'purchaseVerifications', maxCount: 120, windowSeconds: 3600 };
@@ -15,14 +18,7 @@ export const preparePurchase = defineCallable({
   schema: z.object({ store: storeSchema }),
   async handler(dependencies, { user, input }) {
     getStoreConfig(dependencies, input.store);
-    const subscription = await readSubscriptionSummary(dependencies, user.id);
-    if (subscription?.renewalTier && subscription.store !== input.store) {
-      throw new ServiceError(
-        'failed-precondition',
-        'subscribedInOtherStore',
-        `The caller renews in store ${subscription.store}`,
-      );
-    }
+    await assertCanPurchase(dependencies, user.id, input.store);
     return { accountToken: await getOrCreateAccountToken(dependencies, user.id) };
   },
 });

@@ -70,18 +70,25 @@ export function createPlayStoreClient(config) {
     return requestJson(`${purchasesUrl}${path}`, { ...options, authorization, parseError });
   }
 
-  return {
-    async readSubscription(purchaseToken) {
-      const purchase = await requestApi(
-        `/subscriptionsv2/tokens/${encodeURIComponent(purchaseToken)}`,
-      );
-      return parseSubscription(purchaseToken, purchase);
-    },
+  async function readSubscription(purchaseToken) {
+    const purchase = await requestApi(
+      `/subscriptionsv2/tokens/${encodeURIComponent(purchaseToken)}`,
+    );
+    return parseSubscription(purchaseToken, purchase);
+  }
 
-    /** Play refunds a purchase that is not acknowledged within three days. */
-    async acknowledgeSubscription({ productId, subscriptionId }) {
-      const path = `/subscriptions/${productId}/tokens/${encodeURIComponent(subscriptionId)}:acknowledge`;
+  /** Play refunds a purchase that is not acknowledged within three days. */
+  async function acknowledgeSubscription({ productId, subscriptionId }) {
+    const path = `/subscriptions/${productId}/tokens/${encodeURIComponent(subscriptionId)}:acknowledge`;
+    try {
       await requestApi(path, { method: 'POST', body: {} });
-    },
-  };
+    } catch (error) {
+      if (error.kind !== 'rejected') throw error;
+      // The app's request and Play's notification arrive together, and Play can refuse the second.
+      const { needsAcknowledgement } = await readSubscription(subscriptionId);
+      if (needsAcknowledgement) throw new ProviderError({ kind: 'unavailable' });
+    }
+  }
+
+  return { readSubscription, acknowledgeSubscription };
 }

@@ -65,3 +65,18 @@ export async function readSubscriptionSummary(dependencies, userId) {
   const { managementUrl } = getStoreConfig(dependencies, store);
   return { store, tier, renewalTier, state, endsAt, managementUrl };
 }
+
+/** Throws if a purchase in `store` would be billed beside a subscription that still renews. */
+export async function assertCanPurchase(dependencies, userId, store) {
+  const subscription = await readSubscriptionSummary(dependencies, userId);
+  if (!subscription?.renewalTier) return;
+  if (subscription.store !== store) {
+    const message = `The caller renews in store ${subscription.store}`;
+    throw new ServiceError('failed-precondition', 'subscribedInOtherStore', message);
+  }
+  // Play does not list a subscription on hold to the device, which therefore cannot replace it.
+  if (store === 'google' && subscription.state === 'onHold') {
+    const message = "The caller's subscription has state onHold";
+    throw new ServiceError('failed-precondition', 'subscriptionOnHold', message);
+  }
+}
