@@ -1,16 +1,24 @@
 import { createCanvas } from '@napi-rs/canvas';
 
-const CARD_LINES = [
-  { text: 'Nordwind Energie', font: 'bold 38px', color: '#0B7A69', y: -136 },
-  { text: 'Power for every hour', font: '28px', color: '#0B7A69', y: -94 },
-  { text: 'Ingrid Solberg', font: 'bold 50px', color: '#1F2437', y: -10 },
-  { text: 'Head of Procurement', font: '30px', color: '#1F2437', y: 38 },
-  { text: '+49 30 23125 142', font: '30px', color: '#1F2437', y: 116 },
-  { text: 'ingrid.solberg@nordwind.example', font: '30px', color: '#1F2437', y: 160 },
+const CARD_TEXTS = [
+  'Nordwind Energie',
+  'Power for every hour',
+  'Ingrid Solberg',
+  'Head of Procurement',
+  '+49 30 23125 142',
+  'ingrid.solberg@nordwind.example',
+];
+const LINE_STYLES = [
+  { font: 'bold 38px', color: '#0B7A69', y: -136 },
+  { font: '28px', color: '#0B7A69', y: -94 },
+  { font: 'bold 50px', color: '#1F2437', y: -10 },
+  { font: '30px', color: '#1F2437', y: 38 },
+  { font: '30px', color: '#1F2437', y: 116 },
+  { font: '30px', color: '#1F2437', y: 160 },
 ];
 
 /** A JPEG of an invented card on a table, for the browser's fake camera. */
-export function drawCameraImage() {
+export function drawCameraImage(texts = CARD_TEXTS) {
   const canvas = createCanvas(1000, 1300);
   const context = canvas.getContext('2d');
   context.fillStyle = '#3A3F55';
@@ -20,7 +28,8 @@ export function drawCameraImage() {
   context.rotate(-0.02);
   context.fillStyle = '#F8F6F0';
   context.fillRect(-350, -210, 700, 420);
-  for (const { text, font, color, y } of CARD_LINES) {
+  for (const [index, text] of texts.entries()) {
+    const { font, color, y } = LINE_STYLES[index];
     context.font = `${font} "Noto Sans", sans-serif`;
     context.fillStyle = color;
     context.fillText(text, -300, y);

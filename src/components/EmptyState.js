@@ -25,8 +25,12 @@ export function EmptyState({ icon, title, message, action, secondaryAction, styl
           {message}
         </Text>
       )}
-      {action && <Button {...action} />}
-      {secondaryAction && <Button variant="outline" {...secondaryAction} />}
+      {Boolean(action || secondaryAction) && (
+        <View style={isShortLayout ? styles.compactActions : styles.actions}>
+          {action && <Button {...action} />}
+          {secondaryAction && <Button variant="outline" {...secondaryAction} />}
+        </View>
+      )}
     </View>
   );
 }
@@ -37,9 +41,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     alignSelf: 'center',
     width: '100%',
-    maxWidth: 400,
+    maxWidth: 360,
     gap: SPACING.md,
     padding: SPACING.lg,
   },
   compact: { gap: SPACING.sm, paddingVertical: SPACING.sm },
+  actions: { gap: SPACING.md, marginTop: SPACING.sm },
+  compactActions: { gap: SPACING.sm },
 });

@@ -6,7 +6,7 @@ import { RADIUS, SPACING } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export const FIELD_PADDING = { paddingHorizontal: SPACING.md, paddingVertical: 6 };
+export const FIELD_PADDING = { paddingHorizontal: SPACING.md, paddingVertical: 5 };
 
 /** The outline of a field, with its error or hint below. */
 export function FieldFrame({ error, hint, isFocused, isBorderless, style, children }) {
@@ -46,7 +46,7 @@ const useStyles = createStyles((colors) => ({
   frame: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 52,
+    minHeight: 50,
     borderRadius: RADIUS.field,
     borderWidth: 1,
     borderColor: colors.inputBorder,

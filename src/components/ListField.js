@@ -31,6 +31,7 @@ export function ListField({ control, name, label, addLabel, trailing, ...inputPr
         key={index}
         {...getRowProps(index)}
         label={rowLabel}
+        autoFocus={items[index] === ''}
         trailing={
           <IconButton
             icon="minus"

@@ -24,6 +24,8 @@ export function TextField({
   hint,
   trailing,
   isBorderless,
+  multiline,
+  valueWeight = multiline ? 500 : 600,
   onFocus,
   onBlur,
   style,
@@ -64,9 +66,10 @@ export function TextField({
           aria-label={label}
           aria-invalid={Boolean(error)}
           accessibilityHint={error || hint}
-          weight={inputProps.multiline || !inputProps.value ? 500 : 600}
+          weight={inputProps.value ? valueWeight : 500}
           // iOS does not scroll a multi-line input above the keyboard while it can scroll by itself.
-          scrollEnabled={inputProps.multiline ? false : undefined}
+          scrollEnabled={multiline ? false : undefined}
+          multiline={multiline}
           onFocus={handleFocus}
           onBlur={handleBlur}
           style={inputStyle}

@@ -223,7 +223,7 @@ describe('detail', () => {
     await device.press('Met at Energy Week');
     await device.fill('We talked about', 'heat pumps');
     await device.press('Save');
-    await device.press('heat pumps');
+    await device.press('Heat pumps');
     await device.press('Delete entry');
 
     expect(await device.findByText(/notes will appear here/)).toBeOnTheScreen();

@@ -4,7 +4,7 @@ import { SERVER_ERROR_RESPONSE } from '../captureRequestStates.js';
 
 const CONTACT_FIELDS = [
   { fullName: 'Amara Okafor' },
-  { fullName: 'Tomas Berg', company: 'Kraftnet', website: 'kraftnet.test' },
+  { fullName: 'Tomas Berg', company: 'Kraftnet', website: 'kraftnet.test', emails: [] },
   { fullName: 'Marta Ruiz' },
 ];
 

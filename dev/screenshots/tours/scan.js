@@ -1,11 +1,14 @@
 import { setTimeout } from 'node:timers/promises';
 
-import { createCanvas } from '@napi-rs/canvas';
-
 import { createDemoRecords } from '../../demo/createDemoRecords.js';
 import { seedRecords } from '../../demo/seedRecords.js';
+import { drawCameraImage } from '../drawCameraImage.js';
 
 const CARD_NAME = 'Ingrid Solberg';
+const BATCH_CARD_TEXTS = [
+  ['Sol Andino', '', 'Mateo Ibarra', 'Sales Director', '', 'mateo.ibarra@solandino.example'],
+  ['Harbour Point', '', 'Priya Shah', 'Founder', '+49 30 23125 177', ''],
+];
 const POLL_INTERVAL_MS = 200;
 const UPLOAD_TIMEOUT_MS = 40_000;
 
@@ -19,6 +22,12 @@ function createUsage(scanCount) {
 async function pressShutter({ page, t, press }) {
   await page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
   await press(t('scan:camera.shutter'));
+}
+
+async function choosePhoto({ page, t, press }, buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await press(t('scan:camera.photos'));
+  await (await chooser).setFiles({ name: 'card.jpg', mimeType: 'image/jpeg', buffer });
 }
 
 async function scanCard(controls) {
@@ -39,18 +48,19 @@ async function captureCamera({ t, press, waitForText, capture }) {
 }
 
 async function captureReview(controls) {
-  const { page, t, press, fill, capture } = controls;
+  const { t, press, fill, capture } = controls;
   await scanCard(controls);
   await capture('review');
+  await press('Power for every hour');
+  await capture('unused-line');
+  await press(t('actions.close'));
   await press(t('scan:back.title'));
   await capture('back');
   await press(t('actions.close'));
   await fill(t('fields.topic'), 'battery storage for the Essen site');
   await fill(t('fields.nextStep'), 'send the pilot results');
-  await page.evaluate(() => document.activeElement.blur());
-  await capture('review-meeting');
   await press(t('fields.priority'));
-  await capture('review-chips');
+  await capture('review-meeting');
   await press(t('scan:review.saveAndScanNext'));
 }
 
@@ -59,11 +69,21 @@ async function captureBatch(controls) {
   await press(t('scan:modes.batch'));
   await pressShutter(controls);
   await waitForText(t('scan:batch.review', { total: 1 }));
+  for (const [index, texts] of BATCH_CARD_TEXTS.entries()) {
+    await choosePhoto(controls, drawCameraImage(texts));
+    await waitForText(t('scan:batch.review', { total: index + 2 }));
+  }
   await page.context().setOffline(true);
   await capture('batch-offline');
   await page.context().setOffline(false);
-  await press(t('scan:batch.review', { total: 1 }));
+  await press(t('scan:batch.review', { total: 3 }));
   await capture('batch-review');
+  await press(t('scan:batch.statuses.lowConfidence'));
+  await capture('review-check');
+  await press(t('actions.save'));
+  await press(t('actions.notNow'));
+  await press(t('scan:batch.saveConfident', { count: 1 }));
+  await press(t('actions.notNow'));
   await press(CARD_NAME);
   await press(t('actions.save'));
   await capture('duplicate');
@@ -125,15 +145,7 @@ export const tours = [
       await press(t('tabs.scan'));
       await waitForText(t('scan:camera.deniedTitle'));
       await capture('camera-denied');
-      const chooser = page.waitForEvent('filechooser');
-      await press(t('scan:camera.photos'));
-      await (
-        await chooser
-      ).setFiles({
-        name: 'blank.png',
-        mimeType: 'image/png',
-        buffer: createCanvas(64, 64).toBuffer('image/png'),
-      });
+      await choosePhoto({ page, t, press }, drawCameraImage([]));
       await waitForText(t('scan:camera.unreadable'));
       await capture('unreadable');
       await press(t('scan:camera.type'));

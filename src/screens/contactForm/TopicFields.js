@@ -13,6 +13,7 @@ export function TopicFields(fieldProps) {
       placeholder={t(`review.${name}Example`)}
       autoCapitalize="none"
       multiline
+      valueWeight={600}
       submitBehavior="blurAndSubmit"
       enterKeyHint="done"
       {...fieldProps}

@@ -2,14 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { OfflineBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { useToast } from '../../components/ToastProvider';
 import { Touchable } from '../../components/Touchable';
 import { useAdapters } from '../../hooks/useAdapters';
@@ -22,7 +20,7 @@ import {
   selectAssessedBatchScans,
 } from '../../store/scans/batchScans';
 import { FORM_MAX_WIDTH, SPACING } from '../../theme/tokens';
-import { describeContact } from '../contacts/describeContact';
+import { ContactRowContent } from '../contacts/ContactRowContent';
 import { useScanLimitSheet } from './useScanLimitSheet';
 
 const STATUS_BADGES = {
@@ -51,14 +49,10 @@ function BatchScanRow({ batchScan, onPress }) {
   return (
     <View style={styles.row}>
       <Touchable onPress={onPress} style={styles.person}>
-        <Avatar name={name} />
-        <View style={styles.texts}>
-          <Text variant="row">{name}</Text>
-          <Text variant="caption" color="textSecondary">
-            {describeContact(contact)}
-          </Text>
-          <Badge {...STATUS_BADGES[status]} label={t(`batch.statuses.${status}`)} />
-        </View>
+        <ContactRowContent
+          contact={{ ...contact, fullName: name, priority: batchScan.priority }}
+          badge={<Badge {...STATUS_BADGES[status]} label={t(`batch.statuses.${status}`)} />}
+        />
       </Touchable>
       <IconButton
         icon="trash-can-outline"
@@ -132,7 +126,7 @@ export function BatchReviewScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1, padding: SPACING.lg },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', marginEnd: -SPACING.sm },
   person: {
     flex: 1,
     flexDirection: 'row',
@@ -140,5 +134,4 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  texts: { flex: 1, alignItems: 'flex-start', gap: 2 },
 });

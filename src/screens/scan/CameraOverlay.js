@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner, OfflineBanner } from '../../components/Banner';
+import { Icon } from '../../components/Icon';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { useIsShortLayout } from '../../hooks/useIsShortLayout';
@@ -22,9 +23,12 @@ function Hint({ capture, isScriptSupported }) {
         <ProgressBar fraction={capture.progress} label={t('camera.reading')} color="accent" />
       )}
       {!isShortLayout && (
-        <Text variant="small" weight={500} color="primary" align="center">
-          {t('camera.privacy')}
-        </Text>
+        <View style={styles.privacy}>
+          <Icon name="lock" size={14} />
+          <Text variant="small" weight={500} color="primary" style={styles.privacyText}>
+            {t('camera.privacy')}
+          </Text>
+        </View>
       )}
     </View>
   );
@@ -63,8 +67,16 @@ const styles = StyleSheet.create({
   center: { flex: 1, justifyContent: 'center' },
   hint: {
     gap: SPACING.xs,
-    padding: SPACING.md,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.md,
     borderRadius: RADIUS.field,
     backgroundColor: DARK_COLORS.backdrop,
   },
+  privacy: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+  },
+  privacyText: { flexShrink: 1 },
 });

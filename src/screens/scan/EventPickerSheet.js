@@ -22,6 +22,7 @@ import {
   selectPosition,
   selectRankedEvents,
 } from '../../store/scans/scanSettings';
+import { useEventText } from '../events/useEventText';
 
 function LocationButton() {
   const { t } = useTranslation('scan');
@@ -49,22 +50,24 @@ function EventOptions({ value, onSelect }) {
   const { t } = useTranslation('scan');
   const dispatch = useDispatch();
   const { formatDate } = useFormatters();
+  const { formatCityName } = useEventText();
   const today = useToday();
   const events = useSelector((state) => selectRankedEvents(state, today));
   const [query, setQuery] = useState('');
 
   const name = query.trim();
   const matches = events.filter((event) =>
-    foldText(`${event.name} ${event.city}`).includes(foldText(name)),
+    foldText(`${event.name} ${event.city} ${formatCityName(event)}`).includes(foldText(name)),
   );
   const isNewName =
     name !== '' && !matches.some((event) => foldText(event.name) === foldText(name));
   const creation = useAsyncAction(async () => onSelect(await dispatch(createEventFromName(name))));
 
   function renderEvent({ item: event }) {
-    const description = compact([event.startDate && formatDate(event.startDate), event.city]).join(
-      ' · ',
-    );
+    const description = compact([
+      event.startDate && formatDate(event.startDate),
+      formatCityName(event),
+    ]).join(' · ');
     return (
       <OptionRow
         option={{ icon: 'calendar', label: event.name, description }}

@@ -6,10 +6,13 @@ import { useStore } from 'react-redux';
 import { Chip, ChipRow } from '../../components/Chip';
 import { selectRecord } from '../../store/recordSelectors';
 import { GroupPickerSheet } from '../contacts/groups/GroupPickerSheet';
+import { PriorityChip } from '../contacts/PriorityChip';
 import { ReminderChip } from '../contacts/reminders/ReminderChip';
+import { EventChip } from './EventChip';
 import { useSuggestedGroup } from './useSuggestedGroup';
 
-function GroupChips({ control }) {
+/** The first press accepts the suggested group, and later ones choose another. */
+function GroupChip({ control }) {
   const { t } = useTranslation('scan');
   const store = useStore();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -21,25 +24,28 @@ function GroupChips({ control }) {
     onChange(selectRecord(store.getState(), 'groups', groupId) ?? null);
   }
 
+  if (!group) {
+    return (
+      <Chip
+        icon="creation"
+        label={suggestedGroup.name}
+        aria-label={t('addToGroup', { name: suggestedGroup.name })}
+        onPress={() => onChange(suggestedGroup)}
+      />
+    );
+  }
   return (
     <>
-      {!group && (
-        <Chip
-          icon="creation"
-          label={t('addToGroup', { name: suggestedGroup.name })}
-          onPress={() => onChange(suggestedGroup)}
-        />
-      )}
       <Chip
         hasMenu
-        icon={group?.icon ?? 'tag-outline'}
-        label={group?.name ?? t('fields.group')}
-        isSelected={Boolean(group)}
+        isSelected
+        icon={group.icon}
+        label={group.name}
         onPress={() => setIsPickerOpen(true)}
       />
       <GroupPickerSheet
         isVisible={isPickerOpen}
-        value={group?.id ?? null}
+        value={group.id}
         onSelect={handleSelect}
         onClose={() => setIsPickerOpen(false)}
       />
@@ -47,28 +53,17 @@ function GroupChips({ control }) {
   );
 }
 
-/** The group, priority and reminder of the review form. */
+/** The event, group, priority and reminder of the review form. */
 export function FilingChips({ control }) {
-  const { t } = useTranslation('scan');
-  const { value: priority, onChange: setPriority } = useController({
-    control,
-    name: 'priority',
-  }).field;
-  const { value: remindAt, onChange: setRemindAt } = useController({
-    control,
-    name: 'remindAt',
-  }).field;
-
+  const { field: eventId } = useController({ control, name: 'eventId' });
+  const { field: priority } = useController({ control, name: 'priority' });
+  const { field: remindAt } = useController({ control, name: 'remindAt' });
   return (
     <ChipRow>
-      <GroupChips control={control} />
-      <Chip
-        icon={priority ? 'star' : 'star-outline'}
-        label={t('fields.priority')}
-        isSelected={priority}
-        onPress={() => setPriority(!priority)}
-      />
-      <ReminderChip value={remindAt} onChange={setRemindAt} />
+      <EventChip isHighlighted eventId={eventId.value} onChange={eventId.onChange} />
+      <GroupChip control={control} />
+      <PriorityChip value={priority.value} onChange={priority.onChange} />
+      <ReminderChip value={remindAt.value} onChange={remindAt.onChange} />
     </ChipRow>
   );
 }

@@ -12,7 +12,7 @@ export function MeetingFields({ control }) {
   const { t } = useTranslation('scan');
   return (
     <>
-      <SectionHeader title={t('review.whyItMattered')} />
+      <SectionHeader title={t('review.whyItMattered')} style={styles.header} />
       <Card variant="filled" style={styles.card}>
         <TopicFields control={control} isBorderless />
         <FormTextField
@@ -30,6 +30,7 @@ export function MeetingFields({ control }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.xs, gap: 0 },
+  header: { paddingTop: SPACING.xs },
+  card: { padding: 0, gap: 0 },
   lock: { marginEnd: SPACING.md },
 });

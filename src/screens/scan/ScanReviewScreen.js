@@ -1,6 +1,5 @@
 import { meetingSchema } from '@metwell/core/contactSchema';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -8,7 +7,6 @@ import { z } from 'zod';
 
 import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { ChipRow } from '../../components/Chip';
 import { Screen } from '../../components/Screen';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useIsTextLarge } from '../../hooks/useTextScale';
@@ -19,7 +17,6 @@ import { FORM_MAX_WIDTH, SPACING } from '../../theme/tokens';
 import { ContactFields } from '../contactForm/ContactFields';
 import { useContactForm } from '../contactForm/useContactForm';
 import { DuplicateSheet } from './DuplicateSheet';
-import { EventChip } from './EventChip';
 import { FilingChips } from './FilingChips';
 import { MeetingFields } from './MeetingFields';
 import { UnusedLines } from './UnusedLines';
@@ -64,9 +61,14 @@ export function ScanReviewScreen({ navigation, route }) {
       extraValues: { topic: '', nextStep: '', eventId, remindAt: null, group: null },
     },
   );
-  const { field: eventField } = useController({ control: form.control, name: 'eventId' });
   const { submit, error, duplicatePrompt } = useReviewSubmission(form, capture);
   const unusedUrls = scan.urls.filter((url) => url !== scan.contact.website);
+
+  const backSideAction = {
+    icon: 'camera-plus-outline',
+    label: t('back.title'),
+    onPress: () => navigation.navigate('ScanBack', { capture }),
+  };
 
   // With large text, two buttons above the keyboard would cover the form.
   const isSaveInContent = useIsTextLarge() && canScanNext;
@@ -83,6 +85,7 @@ export function ScanReviewScreen({ navigation, route }) {
     <Screen
       title={isScan ? t('review.title') : t('review.manualTitle')}
       leading="close"
+      actions={isScan && !capture.hasBack ? [backSideAction] : []}
       maxWidth={FORM_MAX_WIDTH}
       footer={
         <>
@@ -100,23 +103,12 @@ export function ScanReviewScreen({ navigation, route }) {
         </>
       }
     >
-      <View style={styles.cardDetails}>
-        <ChipRow style={styles.toolbar}>
-          <EventChip isHighlighted eventId={eventField.value} onChange={eventField.onChange} />
-          {isScan && !capture.hasBack && (
-            <Button
-              variant="link"
-              icon="camera-plus-outline"
-              label={t('back.title')}
-              onPress={() => navigation.navigate('ScanBack', { capture })}
-            />
-          )}
-        </ChipRow>
+      <View style={styles.sections}>
         <ContactFields form={form} lowConfidenceFields={scan.lowConfidenceFields} />
         <UnusedLines lines={[...scan.unusedLines, ...unusedUrls]} form={form} />
+        <MeetingFields control={form.control} />
+        <FilingChips control={form.control} />
       </View>
-      <MeetingFields control={form.control} />
-      <FilingChips control={form.control} />
       {isSaveInContent && saveButton}
       {duplicatePrompt && <DuplicateSheet {...duplicatePrompt} />}
     </Screen>
@@ -126,6 +118,5 @@ export function ScanReviewScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   button: { flexGrow: 1, maxWidth: '100%' },
-  cardDetails: { gap: SPACING.xs, marginTop: -SPACING.sm },
-  toolbar: { justifyContent: 'space-between' },
+  sections: { gap: SPACING.xs },
 });

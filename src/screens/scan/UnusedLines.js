@@ -3,12 +3,10 @@ import difference from 'lodash/difference';
 import union from 'lodash/union';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { ActionSheet } from '../../components/ActionSheet';
 import { Chip, ChipRow } from '../../components/Chip';
 import { Text } from '../../components/Text';
-import { SPACING } from '../../theme/tokens';
 
 const replaceText = (current, line) => line;
 const appendWords = (current, line) => `${current} ${line}`;
@@ -81,7 +79,7 @@ export function UnusedLines({ lines, form }) {
 
   if (visibleLines.length === 0) return null;
   return (
-    <ChipRow style={styles.chips}>
+    <ChipRow>
       <Text variant="caption" color="textSecondary">
         {t('review.alsoOnCard')}
       </Text>
@@ -98,5 +96,3 @@ export function UnusedLines({ lines, form }) {
     </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({ chips: { marginBottom: -SPACING.sm } });

@@ -7,6 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { capitalizeTopic } from '../../../domain/contactHistory/capitalizeTopic';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { selectEvent } from '../../../store/events/eventCache';
 import { selectContactInteractions } from '../../../store/recordSelectors';
@@ -25,7 +26,11 @@ function HistoryRow({ interaction, onEdit }) {
   const { formatDay } = useFormatters();
   const { kind, at, eventId, topic, nextStep, note } = interaction;
   const event = useSelector((state) => selectEvent(state, eventId)?.name);
-  const details = [topic, nextStep && t('detail.nextStep', { nextStep }), note].filter(Boolean);
+  const details = [
+    topic && capitalizeTopic(topic),
+    nextStep && t('detail.nextStep', { nextStep }),
+    note,
+  ].filter(Boolean);
 
   return (
     <Touchable

@@ -1,5 +1,4 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import upperFirst from 'lodash/upperFirst';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -7,6 +6,7 @@ import { useSelector } from 'react-redux';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { capitalizeTopic } from '../../../domain/contactHistory/capitalizeTopic';
 import { listMeetings } from '../../../domain/contactHistory/meetings';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -15,12 +15,6 @@ import { selectContactInteractions } from '../../../store/recordSelectors';
 import { SPACING } from '../../../theme/tokens';
 
 const DAY_KEYS = ['today', 'yesterday'];
-
-/** A topic is typed to follow "We talked about". A first word such as "iOS" keeps its case. */
-function capitalizeTopic(topic) {
-  const [firstWord] = topic.split(' ');
-  return firstWord === firstWord.toLowerCase() ? upperFirst(topic) : topic;
-}
 
 function useMeetingLabel({ at, eventId }) {
   const { t } = useTranslation('contacts');

@@ -1,55 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { Avatar } from '../../../components/Avatar';
 import { CheckMark } from '../../../components/CheckMark';
-import { Icon } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { useIsTextLarge } from '../../../hooks/useTextScale';
 import { selectContactStatus } from '../../../store/contacts/listSelectors';
 import { selectContact } from '../../../store/recordSelectors';
 import { createStyles } from '../../../theme/ThemeProvider';
 import { SPACING } from '../../../theme/tokens';
-import { describeContact } from '../describeContact';
+import { ContactRowContent } from '../ContactRowContent';
 import { StatusBadge } from '../StatusBadge';
 import { useDeleteContacts } from '../useDeleteContacts';
 import { SwipeableRow } from './SwipeableRow';
 
-function RowContent({ contact, isChecked }) {
-  const styles = useStyles();
-  const isTextLarge = useIsTextLarge();
+function ContactStatusBadge({ contactId }) {
   const currentTime = useCurrentTime();
-  const status = useSelector((state) => selectContactStatus(state, contact.id, currentTime));
-  const description = describeContact(contact);
-  const lineCount = isTextLarge ? undefined : 2;
-
-  return (
-    <>
-      {isChecked !== undefined && <CheckMark isChecked={isChecked} />}
-      <Avatar name={contact.fullName} />
-      <View style={styles.texts}>
-        <View style={styles.firstLine}>
-          <View style={styles.nameLine}>
-            <Text variant="row" numberOfLines={lineCount} style={styles.name}>
-              {contact.fullName}
-            </Text>
-            {contact.priority && <Icon name="star" size={15} color="warning" />}
-          </View>
-          <StatusBadge status={status} />
-        </View>
-        {description !== '' && (
-          <Text variant="caption" color="textSecondary" numberOfLines={lineCount}>
-            {description}
-          </Text>
-        )}
-      </View>
-    </>
-  );
+  const status = useSelector((state) => selectContactStatus(state, contactId, currentTime));
+  return <StatusBadge status={status} />;
 }
 
 /**
@@ -111,7 +80,8 @@ export const ContactRow = memo(function ContactRow({
       onLongPress={toggleContact}
       style={[styles.row, (isChecked || isActive) && styles.highlighted]}
     >
-      <RowContent contact={contact} isChecked={isChecked} />
+      {isSelecting && <CheckMark isChecked={isChecked} />}
+      <ContactRowContent contact={contact} badge={<ContactStatusBadge contactId={contactId} />} />
     </SwipeableRow>
   );
 });
@@ -125,16 +95,4 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: SPACING.sm,
   },
   highlighted: { backgroundColor: colors.fill },
-  texts: { flex: 1, gap: 1 },
-  // The badge moves below a name that leaves it no room.
-  firstLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-    minHeight: 23,
-  },
-  nameLine: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  name: { flexShrink: 1 },
 }));
