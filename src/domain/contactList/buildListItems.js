@@ -80,7 +80,8 @@ function groupByGroup(contacts, { groupsById }) {
   return sortBy(sections, ({ id }) => id && foldText(groupsById[id].name));
 }
 
-function groupByInitial(contacts) {
+/** Only the initials follow the locale's order: a collator is too slow for thousands of names. */
+function groupByInitial(contacts, { locale }) {
   const rowsByInitial = new Map();
   for (const contact of contacts) {
     appendToList(
@@ -92,7 +93,8 @@ function groupByInitial(contacts) {
   const sections = Array.from(rowsByInitial, ([initial, rows]) =>
     getSection('initial', initial, rows),
   );
-  return sortBy(sections, 'id');
+  const collator = new Intl.Collator(locale);
+  return sections.sort((first, second) => collator.compare(first.id, second.id));
 }
 
 const GROUP_FUNCTIONS = { event: groupByEvent, group: groupByGroup, name: groupByInitial };
@@ -101,7 +103,8 @@ const GROUP_FUNCTIONS = { event: groupByEvent, group: groupByGroup, name: groupB
  * Returns the sections of the list in order, each `{ key, kind, id, contactIds, latestAt }`.
  * By event, a contact is listed under every event where they were met.
  *
- * @param {{ grouping: string, interactionsByContact: Map, eventsById: object, groupsById: object }} context
+ * @param {{ grouping: string, locale: string, interactionsByContact: Map, eventsById: object,
+ *   groupsById: object }} context
  */
 export function buildListSections(contacts, context) {
   return GROUP_FUNCTIONS[context.grouping](contacts, context);

@@ -36,6 +36,23 @@ test('a filter removes rows and the sections that it empties', () => {
   expect(listEntries('name', [], new Set(['olga', 'zoe']))).toBe('[O] olga [Z] zoe');
 });
 
+test('by name, Chinese family names are in pinyin order', () => {
+  const contacts = ['张伟', '李娜', '陈静'].map((fullName) => ({ id: fullName, fullName }));
+  const sections = buildListSections(contacts, { grouping: 'name', locale: 'zh' });
+  expect(sections.map(({ id }) => id)).toEqual(['陈', '李', '张']);
+});
+
+test('adding a contact rebuilds only its own section', () => {
+  const context = { grouping: 'name' };
+  const sections = buildListSections(CONTACTS, context);
+
+  const nextSections = buildListSections([...CONTACTS, { id: 'omar', fullName: 'Omar' }], context);
+
+  expect(nextSections.filter((section) => !sections.includes(section))).toMatchObject([
+    { contactIds: ['olga', 'omar', 'oskar'] },
+  ]);
+});
+
 test('by group, a deleted group counts as none', () => {
   expect(listEntries('group')).toBe('[press] zoe [noGroup] ann olga oskar');
 });

@@ -6,6 +6,7 @@ import { buildListItems, buildListSections } from '../../domain/contactList/buil
 import { filterContacts, hasActiveFilter } from '../../domain/contactList/filterContacts';
 import { getContactStatus } from '../../domain/contactList/getContactStatus';
 import { selectExportedContactIds } from '../crm/selectors';
+import { selectLanguage } from '../deviceSlice';
 import { selectEventsById } from '../events/eventCache';
 import { saveLocalRecords, selectLocalRecord } from '../localRecords';
 import {
@@ -79,12 +80,19 @@ const selectListSections = createSelector(
   [
     selectListedContacts,
     selectGrouping,
+    selectLanguage,
     selectInteractionsByContact,
     selectEventsById,
     selectGroupsById,
   ],
-  (contacts, grouping, interactionsByContact, eventsById, groupsById) =>
-    buildListSections(contacts, { grouping, interactionsByContact, eventsById, groupsById }),
+  (contacts, grouping, locale, interactionsByContact, eventsById, groupsById) =>
+    buildListSections(contacts, {
+      grouping,
+      locale,
+      interactionsByContact,
+      eventsById,
+      groupsById,
+    }),
 );
 
 /** Takes `(state, filteredIds)`. See `buildListItems`. */
