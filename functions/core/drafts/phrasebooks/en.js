@@ -96,7 +96,7 @@ export const en = {
     },
     label: [
       'One topic from our conversation stayed with me: {topic}.',
-      'I appreciated our conversation, and one topic in particular: {topic}.',
+      'I was glad we could talk through one topic in particular: {topic}.',
     ],
     recipientPhrase: {
       warm: ['I really appreciated hearing about {topic}.', 'Thanks for telling me about {topic}.'],

@@ -36,6 +36,8 @@ const POST_NOMINALS = new RegExp(
   'g',
 );
 const INITIALS = /^(?:[A-Z]\.-?)+$|^[A-Z]$/;
+// An initial, an unlisted honorific or a shortened name, none of which can stand in a greeting.
+const ABBREVIATION = /\.$|^[A-Z]$/;
 const NAME_PARTICLE = /^(?:van|von|de|del|della|der|den|di|da|dos|du|la|le|al|el|bin|ben|ter|zu)$/i;
 const CJK_SCRIPT = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/;
 const COMPOUND_GIVEN_NAME =
@@ -88,7 +90,9 @@ function findGivenName(words) {
     compoundName ??
     words
       .slice(0, -1)
-      .find((word, index) => !INITIALS.test(word) && !(index > 0 && NAME_PARTICLE.test(word))) ??
+      .find(
+        (word, index) => !ABBREVIATION.test(word) && !(index > 0 && NAME_PARTICLE.test(word)),
+      ) ??
     fullName
   );
 }

@@ -16,6 +16,7 @@ test.each([
   ['Juan Carlos Ruiz', { givenName: 'Juan Carlos' }],
   ['Tanaka Hiroshi', { givenName: 'Tanaka Hiroshi' }],
   ['Mei Ling Tan', { givenName: 'Mei Ling' }],
+  ['Fr. Michael Byrne', { givenName: 'Michael' }],
   ['Wang Wei', { givenName: 'Wang Wei' }],
   ['田中 健二', { givenName: '田中 健二', familyName: '田中' }],
   ['amara@nordwind.example', { fullName: '' }],

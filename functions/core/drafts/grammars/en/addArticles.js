@@ -23,7 +23,7 @@ const DEFINITE_HEAD = createHeadPattern(DEFINITE_NOUN);
 const INDEFINITE_HEAD = createHeadPattern(
   joinAlternatives(`${NEW_DOCUMENT}, ${MEETING_NOUN}, intro, introduction, referral, trial, POC, date,
     slot, follow-up, partnership, collaboration, joint venture, supplier, vendor, distributor,
-    partner, deal, decision, discount, unit`),
+    partner, deal, decision, discount, unit, (?<![a-z] )price`),
 );
 const MEAL_HEAD = createHeadPattern('(?:coffee|lunch|dinner|breakfast|drinks|beers?)');
 // A last word that is complete without an article: a plural, a mass noun, an adverb or a name.
@@ -39,10 +39,10 @@ const NAME_HEAD = /(?:^| )[A-Z]\S*$/;
 const TENTATIVE_PHRASE =
   /^(?:possible|potential|joint|paid|free|quick|short|second|third|\d+[ -](?:day|week|month|year)) .*[^s]$/;
 const DETERMINED_PHRASE = new RegExp(
-  `(?:^| )(?:${DETERMINER}|${AUXILIARY}|you|me|us|it|I|we|how|what|why|whether|if)(?: |$)|'s |^\\d+ .*s$`,
+  `(?:^| )(?:${DETERMINER}|${AUXILIARY}|you|me|us|it|I|we|how|what|who|why|whether|if)(?: |$)|'s |^\\d+ .*s$`,
 );
 const PHRASE_BOUNDARY = new RegExp(
-  `((?:^| )(?:${PREPOSITION}|${TIME_WORD}|and|or|that|so|if|I|we|you|online|internally)(?= |$|,)| \\d+[/:]\\d+|[,;:](?= )| \\(| [-–—](?= ))`,
+  `((?:^| )(?:${PREPOSITION}|${TIME_WORD}|and|or|that|so|if|I|we|you|online(?=$|,| (?:${PREPOSITION}|${TIME_WORD}|and)\\b)|internally)(?= |$|,)| \\d+[/:]\\d+|[,;:](?= )| \\(| [-–—](?= ))`,
 );
 const VERB_GROUP = new RegExp(
   `^(?:(?:also|just|then|\\w+(?<!app|rep|supp)ly) )?\\S+(?: and ${VERB}(?= ))?(?: (?:you|me|us)(?= |$))?(?: (?:up|out|over|back|together|through|along|across|off)(?= |$))?`,
@@ -51,6 +51,7 @@ const VERB_GROUP = new RegExp(
 const REVISING_VERB =
   /^(?:revise|review|update|sign|confirm|check|approve|finali[sz]e|adjust|cancel|extend|renew|resend|reschedule|read|test|discuss|negotiate)\b/;
 const INFINITIVE = new RegExp(`^ (?!(?:demo|test|pitch) (?!you|it|the))${VERB} `);
+const LONE_VERB = new RegExp(`^ (?!demo$)${VERB}$`);
 
 /** Tells whether the noun `phrase` may need an article that it lacks. */
 export function isBareSingular(phrase) {
@@ -76,7 +77,8 @@ function chooseArticle(phrase, { possessive = '', isIndefinite = false }) {
   if (INDEFINITE_HEAD.test(phrase) || /^(?:possible|potential) .*(?<!s|ing)$/.test(phrase)) {
     return indefiniteArticle;
   }
-  return phrase.startsWith('new ') && isBareSingular(phrase) ? 'the' : '';
+  if (!phrase.startsWith('new ') || !isBareSingular(phrase)) return '';
+  return isIndefinite ? 'a' : 'the';
 }
 
 function addArticle(segment, options) {
@@ -89,9 +91,17 @@ function addArticle(segment, options) {
   return article ? segment.replace(/^ ?/, (space) => `${space}${article} `) : segment;
 }
 
+/** Splits `text` at prepositions, conjunctions and times, which it omits. */
+export function splitPhrases(text) {
+  return text
+    .split(PHRASE_BOUNDARY)
+    .filter((segment, index) => index % 2 === 0)
+    .map((segment) => segment.trim());
+}
+
 /** Returns the first noun phrase of `text`: "the deck" for "the deck by Friday". */
 export function getLeadingPhrase(text) {
-  return text.split(PHRASE_BOUNDARY)[0].trim();
+  return splitPhrases(text)[0];
 }
 
 /**
@@ -110,7 +120,8 @@ export function addArticles(text, options = {}) {
         boundary,
       );
       const sharesDeterminer = boundary === 'and' && DETERMINED_PHRASE.test(segments[index - 2]);
-      const isInfinitive = boundary === 'to' && segments[index + 1] === ' you';
+      const isInfinitive =
+        boundary === 'to' && (segments[index + 1] === ' you' || LONE_VERB.test(segment));
       if (isBoundary || isModified || sharesDeterminer || isInfinitive) return segment;
 
       const verb = boundary === 'to' ? (segment.match(INFINITIVE)?.[0] ?? '') : '';
@@ -142,7 +153,7 @@ export function hasBareSingular(verbPhrase) {
     (segment, index) =>
       index % 2 === 0 &&
       !NO_ARTICLE_BOUNDARY.test(segments[index - 1]) &&
-      !(segments[index - 1] === ' to' && new RegExp(`^ ${VERB}$`).test(segment)) &&
+      !(segments[index - 1] === ' to' && LONE_VERB.test(segment)) &&
       isBareSingular(segment.trim()),
   );
 }

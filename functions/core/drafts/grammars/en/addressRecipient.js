@@ -20,8 +20,10 @@ const OBJECT_FOLLOWER = joinAlternatives(`${DETERMINER}, ${PREPOSITION}, ${TIME_
   know, back, up, out, posted, updated, informed, how, what, whether, where, there, access, \\d\\d?\\d?`);
 
 const EARLIER_CLAUSES = new RegExp(`.*(?:[.;]|(?<!s) and ${VERB}) `);
-// A pronoun after one of these refers to somebody else: "ask Tom for his slides".
-const THIRD_PERSON = /\b(?:ask|tell|get|remind|with|to|call|ping) (?:[A-Z][a-z]+|(?:my|our) \w+)\b/;
+// A pronoun after one of these refers to somebody else ("ask Tom for his slides"), unless it is the
+// object of that person's action ("ask Tom to call her").
+const THIRD_PERSON =
+  /\b(?:ask|tell|get|remind|with|to|call|ping) (?:[A-Z][a-z]+|(?:my|our) \w+)\b(?!.* to (?:call|ring|e-?mail|contact|visit|meet|help) $)/;
 // "heat pumps and their maintenance", "how banks manage their risk".
 const THIRD_PARTY_PLURAL =
   /[a-z][^s\W]s,? (?:and|(?:and|in|on) (?:how|why|what)) $|\b(?:how|why|what|whether|help|helping|get|getting) (?:\w+ )?(?:\w+[^s\W]s|people) /;

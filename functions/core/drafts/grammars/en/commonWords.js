@@ -5,6 +5,7 @@ import {
   DETERMINER,
   DOCUMENT_NOUN,
   IRREGULAR_PAST,
+  LEADING_GERUND,
   MASS_NOUN,
   MEETING_NOUN,
   PREPOSITION,
@@ -105,7 +106,7 @@ const COMMON_WORDS = new Set(
 );
 
 const LEXICON_WORD = new RegExp(
-  `^(?:${[AUXILIARY, DEFINITE_NOUN, DETERMINER, DOCUMENT_NOUN, IRREGULAR_PAST, MASS_NOUN, MEETING_NOUN, PREPOSITION, STATE_VERB, TOPIC_NOUN, VERB].join('|')})$`,
+  `^(?:${[AUXILIARY, DEFINITE_NOUN, DETERMINER, DOCUMENT_NOUN, IRREGULAR_PAST, LEADING_GERUND, MASS_NOUN, MEETING_NOUN, PREPOSITION, STATE_VERB, TOPIC_NOUN, VERB].join('|')})$`,
 );
 const COMMON_SUFFIX =
   /...(?:ing|[st]ion|ment|ity|ness|ship|[ae]nc[ey]|ics?|ogy|egy|omy|ive|[ai]ble|ous|ful|less|ture|[cinrtu]al|ed|ly|[ao]ry|ism)$/;

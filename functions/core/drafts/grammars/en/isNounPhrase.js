@@ -29,6 +29,10 @@ const CLAUSE_SIGNALS = [
   new RegExp(
     `(?:^| )(?!${S_MODIFIER} )[a-z]+s (?!(?:${CONNECTIVE}|next|this|last|abroad)\\b)[\\w$€£]`,
   ),
+  // A measurement without its verb: "lead time 8 weeks".
+  new RegExp(
+    `(?:^| )(?!(?:${CONNECTIVE}|${DETERMINER}|first) )[a-z]+ \\d+(?:%| (?:day|week|month|year)s)`,
+  ),
   // Only a verb takes an object without a preposition: "open a new plant".
   new RegExp(`(?:^| )(?!${CONNECTIVE} )[\\w-]+ (?:an?|the|our|my|your) `),
   // A remark after a comma, as opposed to a list item.

@@ -98,7 +98,7 @@ export const MASS_NOUN = joinAlternatives(`
   retail, review, rice, risk, rubber, rugby, scope, seafood, security, signature, silicon,
   skincare, sleep, soccer, software, solar, spend, sport, staff, steel, stock, sugar, support,
   talent, tax, tea, tech, theft, timber, time, trade, traffic, transport, travel, trust, turnover,
-  uptime, waste, wastewater, water, wear, weather, wheat, wind, wine, wood, wool, work, yoga`);
+  uptime, use, waste, wastewater, water, wear, weather, wheat, wind, wine, wood, wool, work, yoga`);
 
 export const DETERMINER =
   joinAlternatives(`the, an?, my, our, your, his, her, their, its, this, that,

@@ -2,7 +2,7 @@ import capitalize from 'lodash/capitalize.js';
 
 import { applyRewrites, createPrefixPattern } from '../../patterns.js';
 import { addressRecipient } from './addressRecipient.js';
-import { MEETING_NOUN, MONTH, VERB, WEEKDAY } from './lexicon.js';
+import { MEETING_NOUN, MONTH, STATE_VERB, VERB, WEEKDAY } from './lexicon.js';
 import { expandShorthand, removeInitialCapital } from './normalizeSpelling.js';
 import { parseStepClause } from './parseStepClause.js';
 import { updateRelativeTimes } from './updateRelativeTimes.js';
@@ -25,12 +25,13 @@ const SHARED_OBJECT = new RegExp(`^${VERB} and `, 'i');
 
 // "Will send the deck" is the sender's promise, also when the contact is called Will.
 const LEADING_WILL = new RegExp(`^Will (?=${VERB} )`);
+const TENTATIVE_CLAUSE = /^(?:maybe|perhaps|possibly) (.+?)\??$/i;
 const FIRST_PERSON_LEAD_IN = createPrefixPattern(`next(?: steps?)?:, to.?do:?, action:, me:,
   (?:I )?(?:said|told you|promised(?: you)?)(?: that)? I(?:'d| would|'ll| will), (?:I )?(?:promised|agreed|offered) to, I(?:'ll| will|'d| would)(?! like| love),
   (?:I(?:'d be| would be|'m| am) )?(?:happy|glad) to,
   ill, (?:I'm |I am )?going to, (?:I )?(?:need|have|want|plan) to, (?:I )?(?:should|must),
   remember to, don't forget to, me to, will,
-  (?:I(?! (?:have|think|know|believe|feel|do|expect|prefer|understand)\\b)|to)(?= ${VERB}\\b), please, pls, maybe, perhaps, possibly, also,
+  (?:I(?! (?:have|think|know|believe|feel|do|expect|prefer|understand)\\b)|to)(?= ${VERB}\\b), please, pls, also,
   (?:I )?(?:promised|owe)(?: you)?`);
 
 // The mail itself is this step.
@@ -72,11 +73,12 @@ const IDIOM_REWRITES = [
     /^(zoom|teams)\b( call| meeting| demo)?/i,
     (match, product, noun) => `${capitalize(product)}${noun ?? ' call'}`,
   ],
-  [/^we'd (?!like|love)/, "we'll "],
+  [new RegExp(`^we(?:'d (?!like|love)| (?!${STATE_VERB} |have |do )(?=${VERB} ))`), "we'll "],
+  [/^call (?=with (?:an? )?(?:price|pricing|quote|answer|update)s?\b)/, 'call you '],
   // Only the contact can "call me" or "get back to me".
   [new RegExp(`^(?=${VERB}(?: back to)? me\\b)`), 'you will '],
   [
-    /(?<=^|(?:'ll|will|to) )(review|send|share|forward|discuss)(?= (?:with|to|at|by) | internally| and get)/,
+    /(?<=^|(?:'ll|will|to) )(review|send|share|forward|discuss)(?=$| (?:with|to|at|by) | internally| and get)/,
     '$1 it',
   ],
   [new RegExp(`(?<=${MEETING_NOUN}) (?=\\d+/\\d|${MONTH} \\d|\\d+ ${MONTH})`), ' on '],
@@ -109,7 +111,7 @@ const IDIOM_REWRITES = [
 ];
 
 function normalizeClause(clause, recency) {
-  const text = removeInitialCapital(clause);
+  const text = removeInitialCapital(clause.replace(TENTATIVE_CLAUSE, '$1?'));
   const action = removeInitialCapital(text.replace(FIRST_PERSON_LEAD_IN, ''));
   const isQuestion = /^(?:should|will) (?:I|we|you) /.test(text);
   return updateRelativeTimes(applyRewrites(isQuestion ? text : action, IDIOM_REWRITES), recency);

@@ -1,5 +1,5 @@
 import { applyRewrites, createPrefixPattern } from '../../patterns.js';
-import { addArticles, addObjectArticles, getLeadingPhrase, isBareSingular } from './addArticles.js';
+import { addArticles, addObjectArticles, isBareSingular, splitPhrases } from './addArticles.js';
 import { addressRecipient, conjugateForYou } from './addressRecipient.js';
 import { isNounPhrase } from './isNounPhrase.js';
 import { AUXILIARY, LEADING_GERUND, STATE_VERB, TOPIC_NOUN } from './lexicon.js';
@@ -70,15 +70,22 @@ function parseRecipientStatement(clause) {
   return { form, text, headline: object && isNounPhrase(object) ? object : undefined };
 }
 
+const mayLackArticle = (phrase) => isBareSingular(phrase) && !ABSTRACT_NOUN.test(phrase);
+
 /** A `label` follows a colon, where neither a missing article nor a capital is an error. */
 function parseNounPhrase(text) {
   const headline = text.replace(/ \(.*?\)/g, '');
-  if (UNCERTAIN_CAPITAL.test(text)) return { form: 'label', text, headline };
-  const head = getLeadingPhrase(text);
+  const label = { form: 'label', text, headline };
+  const [head, ...modifiers] = splitPhrases(text);
+  // One word after a preposition often needs no article: "from academia".
+  const hasBareModifier = modifiers.some(
+    (phrase) => phrase.includes(' ') && mayLackArticle(phrase),
+  );
+  if (UNCERTAIN_CAPITAL.test(text) || hasBareModifier) return label;
   if (isBareSingular(head) && COUNT_HEAD.test(head)) {
     return { form: 'phrase', text: `the ${text}`, headline };
   }
-  if (isBareSingular(head) && !ABSTRACT_NOUN.test(head)) return { form: 'label', text, headline };
+  if (mayLackArticle(head)) return label;
   return { form: RECIPIENT_PHRASE.test(text) ? 'recipientPhrase' : 'phrase', text, headline };
 }
 

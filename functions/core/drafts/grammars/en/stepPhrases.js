@@ -42,7 +42,7 @@ const DELIVERY = new RegExp(`^${DELIVERY_VERB} (?:you )?(?:over )?`);
 const FRAGMENT = /, (?!.*\b(?:and|or) )|: | [-–—] /;
 // "get the deck" does not say from whom, and "order 5" may be the customer's action.
 const UNKNOWN_ACTOR =
-  /^get (?!you|back|in touch)(?!.* (?:from|to) )|^(?:order|buy|decide|approve|accept|renew|invest) /;
+  /^get (?!you|back|in touch)(?!.* (?:from|to) )|^(?:order|buy|decide|approve|accept|renew|invest) (?!you )/;
 const JOB_APPLICATION = new RegExp(
   `^apply(?:$| (?:${PREPOSITION}|${TIME_WORD}|online)\\b)(?!.*(?:grant|accelerator|funding|speak|permit|visa|account|credit))|\\bmy (?:\\w+ )?(?:CV|r[eé]sum[eé]|application)`,
 );

@@ -20,7 +20,9 @@ export const PREDICATE =
 
 const FRAGMENT_REWRITES = [
   [LEAD_IN, ''],
-  [new RegExp(`^(?=${PREDICATE} |ex-[A-Z])`), 'you are '],
+  [new RegExp(`^${PREDICATE} `, 'i'), (predicate) => `you are ${predicate.toLowerCase()}`],
+  [/^(?=ex-[A-Z])/, 'you are '],
+  [/^(?=both \w+ing(?:$| (?!and )))/, 'we are '],
   [
     new RegExp(
       `^(?:${STATE_VERB}s|need(?! for| to)|want|has(?= an? | \\d| no ))(?= (?!of |and |assessment|analysis))`,
