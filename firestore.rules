@@ -263,43 +263,11 @@ service cloud.firestore {
         return get(/databases/$(database)/documents/conversations/$(conversationId)).data.memberIds;
       }
 
-      function hasBlocked(userId, otherUserId) {
-        let path = /databases/$(database)/documents/users/$(userId)/blockedUsers/$(otherUserId);
-        return exists(path) && get(path).data.get('deletedAt', null) == null;
-      }
-
-      function isActiveDevice(userId, deviceId) {
-        return get(/databases/$(database)/documents/profiles/$(userId)/devices/$(deviceId)).data.removedAt == null;
-      }
-
-      function isUnderUnreadLimit(recipientId) {
-        let summary = get(/databases/$(database)/documents/users/$(recipientId)/conversationSummaries/$(conversationId)).data;
-        return summary.unreadCount < (summary.isAccepted ? 1000 : 20);
-      }
-
-      function isValidMessage(message) {
-        return message.keys().hasOnly(['senderId', 'senderDeviceId', 'ciphertext', 'nonce', 'wrappedKeys', 'sentAt'])
-          && message.ciphertext is string && message.ciphertext.size() <= 100000
-          && message.nonce is string && message.nonce.size() == 32
-          && isTextList(message.wrappedKeys, 20, 100)
-          && message.sentAt == request.time;
-      }
-
-      function canSend(message) {
-        let recipientId = getMemberIds().removeAll([request.auth.uid])[0];
-        return message.senderId == request.auth.uid
-          && isActiveDevice(request.auth.uid, message.senderDeviceId)
-          && !hasBlocked(recipientId, request.auth.uid)
-          && !hasBlocked(request.auth.uid, recipientId)
-          && isUnderUnreadLimit(recipientId);
-      }
-
       allow get: if isSignedIn() && request.auth.uid in resource.data.memberIds;
 
+      // sendMessage writes them, because rules cannot keep a rate limit.
       match /messages/{messageId} {
         allow read: if isSignedIn() && request.auth.uid in getMemberIds();
-        allow create: if isSignedIn() && request.auth.uid in getMemberIds()
-          && isValidMessage(request.resource.data) && canSend(request.resource.data);
       }
     }
 

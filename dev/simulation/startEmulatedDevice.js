@@ -1,7 +1,7 @@
 import { signInWithToken } from '../../src/services/authService';
 import { callFunction } from '../../src/services/callFunction';
 import { createSyncRemote } from '../../src/services/createSyncRemote';
-import { createMessage, readDevices } from '../../src/services/messageService';
+import { readDevices } from '../../src/services/messageService';
 import { createEmulatorClient } from '../createEmulatorClient';
 import { startSimulatedDevice } from './startSimulatedDevice';
 
@@ -11,7 +11,6 @@ export async function startEmulatedDevice({ address, userId, customToken }) {
   await signInWithToken(firebase, customToken);
   return Object.assign(await startSimulatedDevice(createSyncRemote(firebase, userId)), {
     callFunction: (...args) => callFunction(firebase, ...args),
-    createMessage: (...args) => createMessage(firebase, ...args),
     readDevices: (...args) => readDevices(firebase, ...args),
   });
 }

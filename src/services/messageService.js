@@ -1,18 +1,15 @@
 import * as live from 'firebase/firestore';
 import {
   collection,
-  doc,
   documentId,
   getDocs,
   limit,
   orderBy,
   query,
-  serverTimestamp,
-  setDoc,
   startAfter,
 } from 'firebase/firestore/lite';
 
-import { convertSnapshot, readDocument } from './documents';
+import { convertSnapshot } from './documents';
 import { awaitRequest, convertError } from './requests';
 
 export const MESSAGE_PAGE_SIZE = 30;
@@ -58,17 +55,6 @@ export async function readMessagePage({ firestore }, conversationId, oldestMessa
     limit(MESSAGE_PAGE_SIZE),
   );
   return convertPage(await awaitRequest(getDocs(pageQuery)));
-}
-
-/** Idempotent: the rules refuse a second write of `messageId`, which then counts as success. */
-export async function createMessage(firebase, conversationId, messageId, encryptedMessage) {
-  const path = `${getMessagesPath(conversationId)}/${messageId}`;
-  const fields = { ...encryptedMessage, sentAt: serverTimestamp() };
-  try {
-    await awaitRequest(setDoc(doc(firebase.firestore, path), fields));
-  } catch (error) {
-    if (error.reason !== 'refused' || !(await readDocument(firebase, path))) throw error;
-  }
 }
 
 export async function readDevices({ firestore }, userId) {

@@ -1,6 +1,12 @@
 import { getConversationId } from '@metwell/core/messages/identifiers';
+import times from 'lodash/times.js';
 
+import { seedDevice } from '../../dev/demo/seedConversation.js';
 import { deleteMemberData } from '../../functions/src/services/members/deleteMemberData.js';
+import {
+  MAX_REQUEST_MESSAGES,
+  MESSAGE_LIMIT,
+} from '../../functions/src/services/messages/createMessage.js';
 import { sendDueReminders } from '../../functions/src/services/messages/unreadReminders.js';
 import { readMail } from '../support/backend.js';
 import { createTestServer, matchRefusal } from '../support/functions.js';
@@ -29,7 +35,7 @@ function advanceHours(hours) {
 }
 
 /** Stores a message, runs its trigger and returns the trigger's event. */
-async function sendMessage(sender, recipient) {
+async function storeMessage(sender, recipient) {
   currentTime = new Date(currentTime.getTime() + 1_000);
   const conversationId = getConversationId(sender.id, recipient.id);
   const reference = await server.firestore
@@ -48,9 +54,107 @@ function markRead(user, peer, readUntil = currentTime) {
 const readSummary = async (user) => (await server.readRecords(user, 'conversationSummaries'))[0];
 const sendUnreadEmails = () => server.functions.sendUnreadEmails.run({});
 
+describe('sendMessage', () => {
+  let lenaDevice;
+
+  beforeEach(async () => {
+    lenaDevice = await seedDevice(server.dependencies, lena);
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  const getMessages = () =>
+    server.firestore.collection(`conversations/${getConversationId(lena.id, jonas.id)}/messages`);
+  const readMessages = async () =>
+    (await getMessages().get()).docs.map((message) => message.data());
+  const seedFullRequest = () =>
+    Promise.all(times(MAX_REQUEST_MESSAGES, () => getMessages().add({ sentAt: currentTime })));
+
+  function sendMessage(fields) {
+    const input = {
+      peerId: jonas.id,
+      messageId: 'message-1',
+      senderDeviceId: lenaDevice.id,
+      ciphertext: 'AAAA',
+      nonce: 'A'.repeat(32),
+      wrappedKeys: [`${lenaDevice.id}:AAAA`],
+      ...fields,
+    };
+    return server.callFunction('sendMessage', input, lena);
+  }
+
+  test('stores the caller as the sender, whatever the input says', async () => {
+    await sendMessage({ senderId: jonas.id });
+
+    expect(await readMessages()).toMatchObject([{ senderId: lena.id }]);
+  });
+
+  test('stores no readable field', async () => {
+    await sendMessage({ text: 'Hello' });
+
+    expect((await readMessages())[0]).not.toHaveProperty('text');
+  });
+
+  test('keeps the first message with a messageId', async () => {
+    await sendMessage();
+    await sendMessage({ ciphertext: 'BBBB' });
+
+    expect(await readMessages()).toMatchObject([{ ciphertext: 'AAAA' }]);
+  });
+
+  test('acknowledges a retry of a message that was stored before a block', async () => {
+    await sendMessage();
+    await seedBlock(server, jonas, lena);
+
+    await expect(sendMessage()).resolves.toBeUndefined();
+  });
+
+  test.each([
+    ['oversized ciphertext', { ciphertext: 'A'.repeat(100_004) }, 'invalidInput'],
+    ['an oversized key', { wrappedKeys: ['A'.repeat(101)] }, 'invalidInput'],
+    ['a peerId without a conversation', { peerId: 'unknown' }, 'memberNotFound'],
+  ])('refuses %s', (_name, fields, reason) =>
+    expect(sendMessage(fields)).rejects.toEqual(matchRefusal(reason)),
+  );
+
+  test('refuses a removed device', async () => {
+    await server.callFunction('removeDevice', { deviceId: lenaDevice.id }, lena);
+
+    await expect(sendMessage()).rejects.toEqual(matchRefusal('refused'));
+  });
+
+  test.each([
+    ['a block by the recipient', () => seedBlock(server, jonas, lena)],
+    ['a block by the sender', () => seedBlock(server, lena, jonas)],
+    ['20 messages in a request', seedFullRequest],
+  ])('refuses a message after %s', async (_name, seedState) => {
+    await seedState();
+
+    await expect(sendMessage()).rejects.toEqual(matchRefusal('messageRefused'));
+  });
+
+  test('stores further messages once a request is accepted', async () => {
+    await seedFullRequest();
+    await server.callFunction('openConversation', { peerId: lena.id }, jonas);
+
+    await sendMessage();
+
+    expect(await readMessages()).toHaveLength(MAX_REQUEST_MESSAGES + 1);
+  });
+
+  test('refuses a sender past the hourly limit', async () => {
+    jest.replaceProperty(MESSAGE_LIMIT, 'maxCount', 1);
+    await sendMessage();
+
+    await expect(sendMessage({ messageId: 'message-2' })).rejects.toEqual(
+      matchRefusal('rateLimited'),
+    );
+  });
+});
+
 describe('requests', () => {
   test('a first message from someone who is not a contact is a request', async () => {
-    await sendMessage(lena, jonas);
+    await storeMessage(lena, jonas);
 
     expect(await readSummary(jonas)).toMatchObject({ peerId: lena.id, isAccepted: false });
   });
@@ -58,7 +162,7 @@ describe('requests', () => {
   test('a first message from a contact is not a request', async () => {
     await server.seedRecords(jonas, { contacts: [buildMemberContact(lena)] });
 
-    await sendMessage(lena, jonas);
+    await storeMessage(lena, jonas);
 
     expect(await readSummary(jonas)).toMatchObject({ isAccepted: true });
   });
@@ -81,16 +185,16 @@ describe('requests', () => {
 
 describe('unread counts', () => {
   test('only received messages count', async () => {
-    await sendMessage(lena, jonas);
-    await sendMessage(lena, jonas);
+    await storeMessage(lena, jonas);
+    await storeMessage(lena, jonas);
 
     expect(await readSummary(jonas)).toMatchObject({ unreadCount: 2 });
     expect(await readSummary(lena)).toMatchObject({ unreadCount: 0 });
   });
 
   test('a redelivered event changes neither the count nor the last message', async () => {
-    const firstEvent = await sendMessage(lena, jonas);
-    const secondEvent = await sendMessage(lena, jonas);
+    const firstEvent = await storeMessage(lena, jonas);
+    const secondEvent = await storeMessage(lena, jonas);
 
     await server.functions.processNewMessage.run(firstEvent);
 
@@ -101,9 +205,9 @@ describe('unread counts', () => {
   });
 
   test('a message after readUntil stays unread', async () => {
-    await sendMessage(lena, jonas);
+    await storeMessage(lena, jonas);
     const readUntil = currentTime;
-    await sendMessage(lena, jonas);
+    await storeMessage(lena, jonas);
 
     await markRead(jonas, lena, readUntil);
 
@@ -113,7 +217,7 @@ describe('unread counts', () => {
   test('a readUntil in the future does not hide later messages', async () => {
     await markRead(jonas, lena, new Date('2099-01-01T00:00:00Z'));
 
-    await sendMessage(lena, jonas);
+    await storeMessage(lena, jonas);
 
     expect(await readSummary(jonas)).toMatchObject({ unreadCount: 1 });
   });
@@ -123,9 +227,9 @@ describe('interactions', () => {
   beforeEach(() => server.seedRecords(jonas, { contacts: [buildMemberContact(lena)] }));
 
   test('a day of messages records one interaction on the contact', async () => {
-    await sendMessage(lena, jonas);
+    await storeMessage(lena, jonas);
     const at = currentTime.toISOString();
-    await sendMessage(jonas, lena);
+    await storeMessage(jonas, lena);
 
     expect(await server.readRecords(jonas, 'interactions')).toMatchObject([
       { kind: 'message', at },
@@ -134,16 +238,16 @@ describe('interactions', () => {
   });
 
   test("a new day starts at midnight in the user's time zone", async () => {
-    await sendMessage(lena, jonas);
+    await storeMessage(lena, jonas);
     advanceHours(6);
-    await sendMessage(lena, jonas);
+    await storeMessage(lena, jonas);
 
     expect(await server.readRecords(jonas, 'interactions')).toHaveLength(2);
   });
 });
 
 describe('unread e-mail', () => {
-  beforeEach(() => sendMessage(lena, jonas));
+  beforeEach(() => storeMessage(lena, jonas));
 
   test('is not sent before a day has passed', async () => {
     advanceHours(23);
@@ -164,7 +268,7 @@ describe('unread e-mail', () => {
   test('is sent once while the conversation stays unread', async () => {
     advanceHours(24);
     await sendUnreadEmails();
-    await sendMessage(lena, jonas);
+    await storeMessage(lena, jonas);
     advanceHours(48);
     await sendUnreadEmails();
 
@@ -213,7 +317,7 @@ describe('reports', () => {
 
 test("deleteMemberData removes the conversation and the other member's references", async () => {
   await server.seedRecords(jonas, { contacts: [buildMemberContact(lena)] });
-  const { data: message } = await sendMessage(lena, jonas);
+  const { data: message } = await storeMessage(lena, jonas);
   await seedBlock(server, jonas, lena);
 
   await deleteMemberData(server.dependencies, lena.id);

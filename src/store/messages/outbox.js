@@ -4,7 +4,6 @@ import { messageContentSchema } from '@metwell/core/messages/messageSchemas';
 
 import { encryptMessage } from '../../domain/encryption/messageCipher';
 import { callFunction } from '../../services/callFunction';
-import { createMessage } from '../../services/messageService';
 import { RequestError } from '../../services/requests';
 import { createId } from '../../sync/changes';
 import { removeLocalRecords, saveLocalRecords } from '../localRecords';
@@ -16,6 +15,8 @@ import { downloadMemberDevices, registerDevice } from './deviceThunks';
 import { recordFingerprint } from './fingerprints';
 import { loadLocalDevice } from './localDevice';
 import { addUploadedMessage } from './threadApi';
+
+const TRANSIENT_REASONS = ['unreachable', 'sessionExpired'];
 
 const saveOutgoingMessages = (messages) => saveLocalRecords('outgoingMessages', messages);
 
@@ -51,10 +52,7 @@ export const retryFailedMessages = (peerId) =>
   updateOutgoingMessages(peerId, 'failed', { state: 'sending' });
 
 const failQueuedMessages = (peerId, { reason = 'unexpected' }) =>
-  updateOutgoingMessages(peerId, 'sending', {
-    state: 'failed',
-    errorReason: reason === 'refused' ? 'messageRefused' : reason,
-  });
+  updateOutgoingMessages(peerId, 'sending', { state: 'failed', errorReason: reason });
 
 /** Creates the conversation, or accepts it if it is a request. */
 export const openConversation =
@@ -92,7 +90,7 @@ const loadEncryptionKeys = (senderId, peerId) => async (dispatch) => {
 const uploadMessage =
   ({ id, peerId, senderId, content }) =>
   async (dispatch, getState, { adapters, firebase }) => {
-    if (!selectSummary(getState(), peerId)) await dispatch(openConversation(peerId));
+    if (!selectSummary(getState(), peerId)?.isAccepted) await dispatch(openConversation(peerId));
     if (selectHasPendingBlockChange(getState())) await dispatch(synchronize());
 
     const conversationId = getConversationId(senderId, peerId);
@@ -103,20 +101,20 @@ const uploadMessage =
       { conversationId, id, senderId, content },
       { ...keys, secureRandom: adapters.secureRandom },
     );
-    await createMessage(firebase, conversationId, id, encryptedMessage);
+    await callFunction(firebase, 'sendMessage', { ...encryptedMessage, peerId, messageId: id });
   };
 
 export const selectNextOutgoingMessage = (state) =>
   selectOutbox(state).find((message) => message.state === 'sending');
 
-/** Rejects while the server is unreachable, so that no later message overtakes this one. */
+/** Rejects on a transient failure, so that no later message overtakes this one. */
 export const uploadNextMessage = () => async (dispatch, getState) => {
   const message = selectNextOutgoingMessage(getState());
   if (!message) return;
   try {
     await dispatch(uploadMessage(message));
   } catch (error) {
-    if (error.reason === 'unreachable') throw error;
+    if (TRANSIENT_REASONS.includes(error.reason)) throw error;
     if (!error.reason) console.error(error);
     await dispatch(failQueuedMessages(message.peerId, error));
     return;

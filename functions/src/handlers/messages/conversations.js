@@ -12,13 +12,29 @@ import {
   readPeer,
 } from '../../services/messages/conversations.js';
 import { refreshSummary } from '../../services/messages/conversationSummaries.js';
+import { createMessage } from '../../services/messages/createMessage.js';
+import { MAX_ACTIVE_DEVICES } from '../../services/messages/devices.js';
 import { sendDueReminders } from '../../services/messages/unreadReminders.js';
 import { defineCallable } from '../defineCallable.js';
+
+const MAX_CIPHERTEXT_LENGTH = 100_000;
 
 /** Starts a conversation, or accepts a request. */
 export const openConversation = defineCallable({
   schema: z.object({ peerId: documentIdSchema }),
   handler: (dependencies, { user, input }) => createConversation(dependencies, user, input.peerId),
+});
+
+export const sendMessage = defineCallable({
+  schema: z.object({
+    peerId: documentIdSchema,
+    messageId: documentIdSchema,
+    senderDeviceId: documentIdSchema,
+    ciphertext: z.base64().max(MAX_CIPHERTEXT_LENGTH),
+    nonce: z.base64().length(32),
+    wrappedKeys: z.array(z.string().max(100)).max(2 * MAX_ACTIVE_DEVICES),
+  }),
+  handler: (dependencies, { user, input }) => createMessage(dependencies, user.id, input),
 });
 
 export const markConversationRead = defineCallable({

@@ -11,7 +11,6 @@ import { consumeRateLimit } from '../rateLimits.js';
 import { getRecordCollection } from '../records.js';
 import { getUserReference } from '../users.js';
 
-/** firestore.rules allows twice this number of wrapped keys per message. */
 export const MAX_ACTIVE_DEVICES = 10;
 
 const REGISTRATION_LIMIT = { name: 'deviceRegistrations', maxCount: 30, windowSeconds: 86_400 };
@@ -58,6 +57,10 @@ export async function publishDevice(dependencies, userId, { publicKey, ...sessio
     transaction.set(sessions.doc(deviceId), { ...session, lastSeenAt: currentTime });
     return { isRemoved: false };
   });
+}
+
+export async function isActiveDevice(dependencies, userId, deviceId) {
+  return (await getSessionCollection(dependencies, userId).doc(deviceId).get()).exists;
 }
 
 /** @returns {Promise<{ id, platform, model, lastSeenAt }[]>} most recently seen first. */
