@@ -2,65 +2,36 @@ import { act, fireEvent, waitFor } from '@testing-library/react-native';
 import times from 'lodash/times';
 
 import { deriveDemoKeyPair } from '../../dev/demo/demoKeyPairs';
-import { createFakeSecureStorage } from '../../dev/fakes/createFakeSecureStorage';
-import { getKeyPairStorageKey } from '../../src/domain/encryption/deviceKeys';
 import { formatFingerprintCode } from '../../src/domain/encryption/fingerprint';
 import { MESSAGE_PAGE_SIZE } from '../../src/services/messageService';
 import {
   createMutualContacts,
   createTwoMembers,
   launchMessagesTab,
+  launchOpenChats,
+  launchRecipient,
+  launchWithMessages,
   openChat,
   readDeviceSessions,
   readStoredMessages,
   sendText,
 } from '../support/chat';
-import { backend, launchApp } from '../support/launchApp';
+import { backend } from '../support/launchApp';
 import { seedBlock } from '../support/members';
 import { buildRecord } from '../support/records';
 import { requireOutsideJest } from '../support/requireOutsideJest';
 
-const { seedConversation, seedDevice } = requireOutsideJest('dev/demo/seedConversation.js');
+const { seedDevice } = requireOutsideJest('dev/demo/seedConversation.js');
+const { lockAccount } = requireOutsideJest('functions/src/services/account/accountDeletion.js');
 
 const UNREADABLE_TEXT = 'Message cannot be read on this device.';
-
-/** Stores unread messages from `sender`, and starts the recipient's device that can decrypt them. */
-async function launchRecipient(sender, recipient, texts) {
-  const messages = texts.map((text, index) => ({
-    sender,
-    text,
-    minutesAgo: texts.length - index,
-    isUnread: true,
-  }));
-  await seedConversation(backend.dependencies, { starter: sender, recipient, messages });
-  const storageKey = getKeyPairStorageKey(recipient.id);
-  const secureStorage = createFakeSecureStorage({
-    [storageKey]: JSON.stringify(deriveDemoKeyPair(storageKey)),
-  });
-  return launchApp({ user: recipient, adapters: { secureStorage } });
-}
-
-async function launchWithMessages(sender, recipient, texts) {
-  const device = await launchRecipient(sender, recipient, texts);
-  await device.press('Messages');
-  return device;
-}
-
-async function launchOpenChats() {
-  const [lena, jonas] = await createMutualContacts();
-  const lenaPhone = await launchMessagesTab(lena);
-  const jonasPhone = await launchMessagesTab(jonas);
-  await openChat(lenaPhone, jonas);
-  await openChat(jonasPhone, lena);
-  return { lena, jonas, lenaPhone, jonasPhone };
-}
 
 const getTexts = (elements) => elements.map(({ props }) => props.children);
 
 /** Without layout, the virtualised list renders only its first rows. */
 const getThreadRows = (device) => device.UNSAFE_getByProps({ inverted: true }).props.data;
 
-/** `respond(sendRequest)` answers the first write of a message. */
+/** `respond(sendRequest)` answers the first upload of a message. */
 function interceptFirstUpload(respond) {
   const { fetch } = global;
   let uploadCount = 0;
@@ -277,6 +248,14 @@ describe('requests', () => {
     await device.press('Accept');
 
     expect(await device.findByLabelText('Write a message')).toBeOnTheScreen();
+  });
+
+  test('an open request says so when its sender deletes their account', async () => {
+    const { jonas, device } = await openRequest();
+
+    await lockAccount(backend.dependencies, jonas.id);
+
+    expect(await device.findByText('This person is no longer on Metwell.')).toBeOnTheScreen();
   });
 
   test('a report blocks the sender and discloses messages on request', async () => {

@@ -3,9 +3,12 @@ import { waitFor } from '@testing-library/react-native';
 
 import { createFakePhoneContacts } from '../../dev/fakes/createFakePhoneContacts';
 import { createEmailAddress } from '../support/backend';
-import { createMutualContacts, createTwoMembers } from '../support/chat';
+import { createMutualContacts, createTwoMembers, sendText } from '../support/chat';
 import { backend, launchApp } from '../support/launchApp';
 import { buildContact } from '../support/records';
+import { requireOutsideJest } from '../support/requireOutsideJest';
+
+const { seedConversation } = requireOutsideJest('dev/demo/seedConversation.js');
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -126,6 +129,30 @@ describe('phone contacts', () => {
     const [contact] = await backend.readRecords(lena, 'contacts');
     expect(contact).toMatchObject({ fullName: jonas.name, memberUserId: jonas.id });
     expect([...contact.emails, ...contact.phones]).toEqual([jonas.email]);
+  });
+
+  test("a chat with a match has the member's name offline", async () => {
+    const { device } = await launchWithAddressBook();
+    await device.press('Check my contacts');
+    await device.findByText('From your phone');
+    device.goOffline();
+
+    await device.press('Message Jonas Lindqvist');
+
+    expect(await device.findByText(/^Only you and Jonas Lindqvist/)).toBeOnTheScreen();
+  });
+
+  test('a first message to a match who only opened the chat is no request to its writer', async () => {
+    const { lena, jonas, device } = await launchWithAddressBook();
+    await seedConversation(backend.dependencies, { starter: jonas, recipient: lena, messages: [] });
+    await device.press('Check my contacts');
+    await device.press('Message Jonas Lindqvist');
+
+    await sendText(device, 'Hello');
+
+    await device.findByText(/^Sent /);
+    const [summary] = await backend.readRecords(lena, 'conversationSummaries');
+    expect(summary.isAccepted).toBe(true);
   });
 
   test('opting out removes the matches', async () => {

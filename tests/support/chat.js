@@ -2,8 +2,14 @@
 import { getConversationId } from '@metwell/core/messages/identifiers';
 import { waitFor } from '@testing-library/react-native';
 
+import { deriveDemoKeyPair } from '../../dev/demo/demoKeyPairs';
+import { createFakeSecureStorage } from '../../dev/fakes/createFakeSecureStorage';
+import { getKeyPairStorageKey } from '../../src/domain/encryption/deviceKeys';
 import { backend, launchApp } from './launchApp';
 import { seedMutualContacts } from './members';
+import { requireOutsideJest } from './requireOutsideJest';
+
+const { seedConversation } = requireOutsideJest('dev/demo/seedConversation.js');
 
 export function createTwoMembers() {
   return Promise.all([
@@ -35,6 +41,37 @@ export async function launchMessagesTab(user) {
 export async function openChat(device, peer) {
   await device.press('People You Know');
   await device.press(`Message ${peer.name}`);
+}
+
+/** Stores unread messages from `sender`, and starts the recipient's device that can decrypt them. */
+export async function launchRecipient(sender, recipient, texts) {
+  const messages = texts.map((text, index) => ({
+    sender,
+    text,
+    minutesAgo: texts.length - index,
+    isUnread: true,
+  }));
+  await seedConversation(backend.dependencies, { starter: sender, recipient, messages });
+  const storageKey = getKeyPairStorageKey(recipient.id);
+  const secureStorage = createFakeSecureStorage({
+    [storageKey]: JSON.stringify(deriveDemoKeyPair(storageKey)),
+  });
+  return launchApp({ user: recipient, adapters: { secureStorage } });
+}
+
+export async function launchWithMessages(sender, recipient, texts) {
+  const device = await launchRecipient(sender, recipient, texts);
+  await device.press('Messages');
+  return device;
+}
+
+export async function launchOpenChats() {
+  const [lena, jonas] = await createMutualContacts();
+  const lenaPhone = await launchMessagesTab(lena);
+  const jonasPhone = await launchMessagesTab(jonas);
+  await openChat(lenaPhone, jonas);
+  await openChat(jonasPhone, lena);
+  return { lena, jonas, lenaPhone, jonasPhone };
 }
 
 export async function sendText(device, text) {

@@ -4,21 +4,24 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { PagedList } from '../../components/PagedList';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { useIsShortLayout } from '../../hooks/useIsShortLayout';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useListCommunitiesInfiniteQuery } from '../../store/communities/communitiesApi';
 import { CommunityCard } from './CommunityCard';
-import { PagedList } from '../../components/PagedList';
+import { QUERY_OPTIONS } from './queryOptions';
 import { SectorFilter } from './SectorFilter';
 import { useJoinedCommunities } from './useJoinedCommunities';
-import { QUERY_OPTIONS } from './queryOptions';
 
 function JoinedCommunities({ communities, limit, onOpen }) {
   const { t } = useTranslation('communities');
   const isShortLayout = useIsShortLayout();
+  const isWideLayout = useIsWideLayout();
   if (communities.length === 0) {
-    if (isShortLayout) return null;
+    // A wide layout has the introduction in the pane beside this list.
+    if (isShortLayout || isWideLayout) return null;
     return (
       <Card variant="hero">
         <Text variant="header" color="onHero">
@@ -41,21 +44,20 @@ function JoinedCommunities({ communities, limit, onOpen }) {
           key={community.id}
           community={community}
           isHighlighted
-          onPress={() => onOpen(community)}
+          onPress={() => onOpen(community.id)}
         />
       ))}
     </>
   );
 }
 
-export function CommunitiesView() {
+export function CommunitiesView({ onOpen }) {
   const { t } = useTranslation('communities');
   const navigation = useNavigation();
   const [sector, setSector] = useState(null);
   const { communities, limit, refetch, runWithinLimit } = useJoinedCommunities();
   const query = useListCommunitiesInfiniteQuery(sector, QUERY_OPTIONS);
 
-  const openCommunity = ({ id }) => navigation.navigate('Community', { communityId: id });
   const startCommunity = () =>
     runWithinLimit(() => navigation.navigate('CreateCommunity', { sector }));
 
@@ -66,7 +68,7 @@ export function CommunitiesView() {
       header={
         <>
           {communities && (
-            <JoinedCommunities communities={communities} limit={limit} onOpen={openCommunity} />
+            <JoinedCommunities communities={communities} limit={limit} onOpen={onOpen} />
           )}
           <SectionHeader
             title={t('list.discover')}
@@ -85,7 +87,7 @@ export function CommunitiesView() {
       skeletonHeight={104}
       isItemVisible={(community) => !communities?.some(({ id }) => id === community.id)}
       renderItem={(community) => (
-        <CommunityCard community={community} onPress={() => openCommunity(community)} />
+        <CommunityCard community={community} onPress={() => onOpen(community.id)} />
       )}
       onRefresh={refetch}
     />

@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux';
 import { ActionSheet } from '../../components/ActionSheet';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
+import { PagedList } from '../../components/PagedList';
 import {
   useListCommunityPostsInfiniteQuery,
   useListCommunityReportsInfiniteQuery,
@@ -13,10 +14,9 @@ import {
 import { selectRecordsById } from '../../store/recordSelectors';
 import { SPACING } from '../../theme/tokens';
 import { CommunityCard } from './CommunityCard';
-import { PagedList } from '../../components/PagedList';
 import { PostCard } from './PostCard';
-import { usePostMenu } from './usePostMenu';
 import { QUERY_OPTIONS } from './queryOptions';
+import { usePostMenu } from './usePostMenu';
 
 export function CommunityFeed({ community, isModerator, onRefresh }) {
   const { t } = useTranslation('communities');

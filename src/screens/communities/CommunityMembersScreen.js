@@ -14,8 +14,8 @@ import { selectUserId } from '../../store/session/sessionSlice';
 import { SPACING } from '../../theme/tokens';
 import { MessageButton } from '../messages/MessageButton';
 import { PersonRow } from './PersonRow';
-import { useConfirmedMutation } from './useConfirmedMutation';
 import { QUERY_OPTIONS } from './queryOptions';
+import { useConfirmedMutation } from './useConfirmedMutation';
 
 export function CommunityMembersScreen({ route }) {
   const { t } = useTranslation('communities');

@@ -5,6 +5,7 @@ import { ActionSheet } from '../../components/ActionSheet';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import {
@@ -14,11 +15,10 @@ import {
   useRemoveCommunityPostMutation,
 } from '../../store/communities/communitiesApi';
 import { SPACING } from '../../theme/tokens';
-import { PagedList } from '../../components/PagedList';
 import { PostCard } from './PostCard';
+import { QUERY_OPTIONS } from './queryOptions';
 import { useConfirmedMutation } from './useConfirmedMutation';
 import { usePostMenu } from './usePostMenu';
-import { QUERY_OPTIONS } from './queryOptions';
 
 function ReportCard({ communityId, report, onOpenMenu }) {
   const { t } = useTranslation('communities');

@@ -14,10 +14,10 @@ import {
 } from '../../store/communities/communitiesApi';
 import { CommunityCard } from './CommunityCard';
 import { JoinedCommunity } from './JoinedCommunity';
-import { useJoinedCommunities } from './useJoinedCommunities';
 import { QUERY_OPTIONS } from './queryOptions';
+import { useJoinedCommunities } from './useJoinedCommunities';
 
-function CommunityPreview({ community, runWithinLimit }) {
+function CommunityPreview({ community, leading, runWithinLimit }) {
   const { t } = useTranslation('communities');
   const showToast = useToast();
   const [joinCommunity] = useJoinCommunityMutation();
@@ -33,6 +33,7 @@ function CommunityPreview({ community, runWithinLimit }) {
   return (
     <Screen
       title={t('community.title')}
+      leading={leading}
       footer={
         <Button
           icon="plus"
@@ -53,34 +54,53 @@ function CommunityPreview({ community, runWithinLimit }) {
   );
 }
 
-export function CommunityScreen({ navigation, route }) {
+/** A community with its header. `isBesideList` omits the back button. */
+export function Community({ communityId, isBesideList = false, onClose }) {
   const { t } = useTranslation('communities');
-  const { communityId } = route.params;
+  const leading = isBesideList ? null : 'back';
   const joined = useJoinedCommunities();
   const { currentData: community, ...query } = useGetCommunityQuery(communityId, QUERY_OPTIONS);
   const refetchAll = () => Promise.all([query.refetch(), joined.refetch()]);
 
   if (community && joined.communities) {
     return joined.communities.some(({ id }) => id === communityId) ? (
-      <JoinedCommunity community={community} onRefresh={refetchAll} />
+      <JoinedCommunity
+        community={community}
+        leading={leading}
+        onRefresh={refetchAll}
+        onLeave={onClose}
+      />
     ) : (
-      <CommunityPreview community={community} runWithinLimit={joined.runWithinLimit} />
+      <CommunityPreview
+        community={community}
+        leading={leading}
+        runWithinLimit={joined.runWithinLimit}
+      />
     );
   }
 
   function renderPlaceholder() {
     const error = query.error ?? joined.error;
-    if (community === null)
+    if (community === null) {
       return (
         <EmptyState
           icon="account-group-outline"
           title={t('errors.communityNotFound')}
-          secondaryAction={{ label: t('actions.back'), onPress: navigation.goBack }}
+          secondaryAction={{ label: t('actions.back'), onPress: onClose }}
         />
       );
+    }
     if (!error || query.isFetching) return <ListSkeleton rowCount={3} cardHeight={140} />;
     return <ErrorState error={error} offlineMessage={t('offline')} onRetry={refetchAll} />;
   }
 
-  return <Screen title={t('community.title')}>{renderPlaceholder()}</Screen>;
+  return (
+    <Screen title={t('community.title')} leading={leading}>
+      {renderPlaceholder()}
+    </Screen>
+  );
+}
+
+export function CommunityScreen({ navigation, route }) {
+  return <Community communityId={route.params.communityId} onClose={navigation.goBack} />;
 }

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { CreationScreen } from '../../components/CreationScreen';
 import { FormSelectField, FormTextField } from '../../components/FormFields';
 import { useSectorOptions } from '../../hooks/useFieldOptions';
 import { useCreateCommunityMutation } from '../../store/communities/communitiesApi';
 import { selectUser } from '../../store/session/sessionSlice';
-import { CreationScreen } from '../../components/CreationScreen';
 
 export function CreateCommunityScreen({ navigation, route }) {
   const { t } = useTranslation('communities');

@@ -4,9 +4,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { CreationScreen } from '../../components/CreationScreen';
 import { FormTextField } from '../../components/FormFields';
 import { useCreateCommunityPostMutation } from '../../store/communities/communitiesApi';
-import { CreationScreen } from '../../components/CreationScreen';
 
 export function CreatePostScreen({ navigation, route }) {
   const { t } = useTranslation('communities');

@@ -18,7 +18,7 @@ function getLeavingRole({ memberCount }, isModerator) {
 }
 
 /** A community as its members see it. */
-export function JoinedCommunity({ community, onRefresh }) {
+export function JoinedCommunity({ community, leading, onRefresh, onLeave }) {
   const { t } = useTranslation('communities');
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -36,7 +36,7 @@ export function JoinedCommunity({ community, onRefresh }) {
     });
     if (!isConfirmed) return;
     await leaveCommunity(params).unwrap();
-    if (navigation.isFocused()) navigation.goBack();
+    if (navigation.isFocused()) onLeave();
   });
 
   const menuActions = [
@@ -56,6 +56,7 @@ export function JoinedCommunity({ community, onRefresh }) {
   return (
     <Screen
       title={t('community.title')}
+      leading={leading}
       actions={[
         { icon: 'dots-horizontal', label: t('actions.more'), onPress: () => setIsMenuOpen(true) },
       ]}

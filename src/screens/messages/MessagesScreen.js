@@ -13,6 +13,7 @@ import { useIsTextLarge } from '../../hooks/useTextScale';
 import { selectContactsByMemberId } from '../../store/messages/conversationSelectors';
 import { SPACING } from '../../theme/tokens';
 import { CommunitiesView } from '../communities/CommunitiesView';
+import { Community } from '../communities/CommunityScreen';
 import { ChatsView } from './chats/ChatsView';
 import { RecipientSheet } from './chats/RecipientSheet';
 import { Conversation } from './conversation/ConversationScreen';
@@ -34,21 +35,43 @@ function ConversationPane({ peerId }) {
   );
 }
 
+function CommunityPane({ communityId, onClose }) {
+  const { t } = useTranslation('communities');
+  if (communityId) {
+    return <Community key={communityId} communityId={communityId} isBesideList onClose={onClose} />;
+  }
+  return (
+    <Screen leading={null}>
+      <EmptyState
+        icon="account-group-outline"
+        title={t('list.introTitle')}
+        message={t('list.introMessage')}
+      />
+    </Screen>
+  );
+}
+
 export function MessagesScreen({ navigation }) {
   const { t } = useTranslation('messages');
   const [segment, setSegment] = useState(SEGMENTS[0]);
   const [selectedPeerId, setSelectedPeerId] = useState(null);
+  const [selectedCommunityId, setSelectedCommunityId] = useState(null);
   const [isRecipientSheetVisible, setIsRecipientSheetVisible] = useState(false);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const hasMemberContacts = useSelector((state) => !isEmpty(selectContactsByMemberId(state)));
   const isTextLarge = useIsTextLarge();
-  const isSplit = useIsWideLayout() && segment === 'chats';
+  const isSplit = useIsWideLayout() && segment !== 'updates';
+  const hasChatPane = isSplit && segment === 'chats';
 
   const openConversation = useCallback(
     (userId) =>
-      isSplit ? setSelectedPeerId(userId) : navigation.navigate('Conversation', { userId }),
-    [isSplit, navigation],
+      hasChatPane ? setSelectedPeerId(userId) : navigation.navigate('Conversation', { userId }),
+    [hasChatPane, navigation],
   );
+  const openCommunity = (communityId) =>
+    isSplit
+      ? setSelectedCommunityId(communityId)
+      : navigation.navigate('Community', { communityId });
   const openPeople = () => navigation.navigate('PeopleYouKnow');
   const startMessage = () => (hasMemberContacts ? setIsRecipientSheetVisible(true) : openPeople());
 
@@ -95,12 +118,18 @@ export function MessagesScreen({ navigation }) {
                 onFindPeople={openPeople}
               />
             )}
-            {segment === 'communities' && <CommunitiesView />}
+            {segment === 'communities' && <CommunitiesView onOpen={openCommunity} />}
             {segment === 'updates' && <UpdatesView />}
           </View>
         </Screen>
       </View>
-      {isSplit && <ConversationPane peerId={selectedPeerId} />}
+      {hasChatPane && <ConversationPane peerId={selectedPeerId} />}
+      {isSplit && segment === 'communities' && (
+        <CommunityPane
+          communityId={selectedCommunityId}
+          onClose={() => setSelectedCommunityId(null)}
+        />
+      )}
       {isRecipientSheetVisible && (
         <RecipientSheet
           onSelect={openConversation}

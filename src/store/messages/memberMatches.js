@@ -2,6 +2,7 @@
 import { MAX_HASHES_PER_CALL } from '@metwell/core/members/limits';
 import { createSelector } from '@reduxjs/toolkit';
 import chunk from 'lodash/chunk';
+import find from 'lodash/find';
 
 import { hashEntries } from '../../domain/members/hashIdentifiers';
 import { listKnownMembers } from '../../domain/members/listKnownMembers';
@@ -34,6 +35,11 @@ export const checkPhonePermission =
     if (wasEnabled && permission !== 'granted') await dispatch(disablePhoneSource());
     return permission;
   };
+
+/** The stored match for `memberId`, which has the member's profile, or undefined. */
+export const selectMatchedMember = (state, memberId) =>
+  find(selectMatches(state, 'cards'), { memberId }) ??
+  find(selectMatches(state, 'phone'), { memberId });
 
 export const selectKnownMembers = createSelector(
   [

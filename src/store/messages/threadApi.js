@@ -3,6 +3,7 @@ import { getConversationId } from '@metwell/core/messages/identifiers';
 import keyBy from 'lodash/keyBy';
 
 import { mergeLatestPage } from '../../domain/messages/mergeLatestPage';
+import { truncatePage } from '../../domain/messages/truncatePage';
 import { readMessagePage, subscribeToLatestPage } from '../../services/messageService';
 import { createWorker } from '../../sync/createWorker';
 import { api } from '../api';
@@ -55,7 +56,7 @@ const applyLatestPage = (peerId, page) => async (dispatch, getState) => {
 
   const messages = page.messages.map(({ id }) => messagesById[id]);
   dispatch(updateThread(peerId, (thread) => mergeLatestPage(thread, { ...page, messages })));
-  await dispatch(saveLocalRecords('messagePages', [{ ...page, id: peerId }]));
+  await dispatch(saveLocalRecords('messagePages', [{ ...truncatePage(page), id: peerId }]));
 };
 
 const startListener =
@@ -88,6 +89,7 @@ async function listenWhileCached(peerId, { dispatch, cacheDataLoaded, cacheEntry
       (state) => Boolean(selectSummary(state, peerId)),
       (exists) => {
         stopListener?.();
+        if (!exists) dispatch(updateThread(peerId, () => EMPTY_THREAD));
         stopListener = exists ? dispatch(startListener(peerId)) : undefined;
       },
     ),

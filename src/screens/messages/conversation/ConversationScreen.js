@@ -71,7 +71,8 @@ export function Conversation({ peerId, isBesideList = false }) {
   ];
 
   function renderFooter() {
-    if (isBlocked)
+    if (peer.isDeleted) return null;
+    if (isBlocked) {
       return (
         <Banner
           icon="cancel"
@@ -79,8 +80,10 @@ export function Conversation({ peerId, isBesideList = false }) {
           action={blockAction}
         />
       );
-    if (isRequest)
+    }
+    if (isRequest) {
       return <RequestActions peer={peer} onBlock={confirmBlock} onReport={openReport} />;
+    }
     return <Composer peer={peer} />;
   }
 

@@ -39,17 +39,16 @@ function ThreadPlaceholder({ peer }) {
   const isOffline = useSelector(selectIsOffline);
   if (hasMessages && !isOffline) return <ThreadSkeleton />;
 
+  const emptyStateProps = peer.isDeleted
+    ? { icon: 'account-off-outline', title: t('errors.memberNotFound') }
+    : {
+        icon: 'message-lock-outline',
+        title: t('thread.emptyTitle'),
+        message: peer.name && t('thread.emptyMessage', { name: peer.name }),
+      };
   return (
     <ScrollView contentContainerStyle={styles.placeholder}>
-      {hasMessages ? (
-        <ErrorState error={OFFLINE_ERROR} />
-      ) : (
-        <EmptyState
-          icon="message-lock-outline"
-          title={t('thread.emptyTitle')}
-          message={peer.name && t('thread.emptyMessage', { name: peer.name })}
-        />
-      )}
+      {hasMessages ? <ErrorState error={OFFLINE_ERROR} /> : <EmptyState {...emptyStateProps} />}
     </ScrollView>
   );
 }

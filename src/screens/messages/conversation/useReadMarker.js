@@ -16,8 +16,8 @@ export function useReadMarker(peerId, messages) {
     useCallback(() => {
       if (!readUntil) return undefined;
       function markAsRead(appState) {
-        if (appState !== 'background')
-          dispatch(saveReadMarker(peerId, readUntil)).catch(console.error);
+        if (appState === 'background') return;
+        dispatch(saveReadMarker(peerId, readUntil)).catch(console.error);
       }
       markAsRead(AppState.currentState);
       const subscription = AppState.addEventListener('change', markAsRead);

@@ -1,5 +1,4 @@
 import { foldText } from '@metwell/core/text/foldText';
-import sortBy from 'lodash/sortBy';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -29,14 +28,15 @@ const MIN_SEARCHABLE_COUNT = 9;
 
 /** Rows are `{ key, source, count }` for a section header and `{ key, member }` for a person. */
 function useRows(members, query) {
+  const { compareText } = useFormatters();
   const memberRows = useMemo(() => {
     const rows = members.map((member) => ({
       key: member.memberId,
       member,
       searchText: foldText(`${member.name} ${member.company}`),
     }));
-    return sortBy(rows, 'searchText');
-  }, [members]);
+    return rows.sort((first, second) => compareText(first.member.name, second.member.name));
+  }, [compareText, members]);
   const foldedQuery = foldText(query.trim());
 
   return SOURCES.flatMap((source) => {

@@ -6,8 +6,8 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { compareFingerprintCode } from '../../../domain/encryption/fingerprint';
 import { useAdapters } from '../../../hooks/useAdapters';
-import { DARK_COLORS, RADIUS } from '../../../theme/tokens';
 import { useCameraPermission } from '../../../hooks/useCameraPermission';
+import { DARK_COLORS, RADIUS } from '../../../theme/tokens';
 
 /** Calls `onResult(isMatch)` for the first fingerprint code in view. Other codes are ignored. */
 export function ScanFingerprintSheet({ fingerprint, onResult, onClose }) {

@@ -4,9 +4,9 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { CreationScreen } from '../../../components/CreationScreen';
 import { FormTextField } from '../../../components/FormFields';
 import { useCreateUpdatePostMutation } from '../../../store/messages/membersApi';
-import { CreationScreen } from '../../../components/CreationScreen';
 
 export function NewUpdateScreen({ navigation }) {
   const { t } = useTranslation('messages');

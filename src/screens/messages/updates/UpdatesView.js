@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native';
 import { OfflineBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { PagedList } from '../../../components/PagedList';
 import { useListMemberUpdatesInfiniteQuery } from '../../../store/messages/membersApi';
 import { SPACING } from '../../../theme/tokens';
-import { PagedList } from '../../../components/PagedList';
 import { UpdateCard } from './UpdateCard';
 
 const SKELETON_HEIGHT = 132;
