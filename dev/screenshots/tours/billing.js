@@ -28,7 +28,7 @@ export const tours = [
       await capture('upgrade-sheet-offline');
       await page.context().setOffline(false);
       await capturePurchaseOutcomes(controls, purchaseLabel);
-      await press(t('actions.notNow'));
+      await press(t('actions.done'));
       await press(t('actions.back'));
       await captureRequestStates(controls, 'plan', /getSubscription/, () =>
         press(t('account:me.plan')),

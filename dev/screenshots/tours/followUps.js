@@ -37,7 +37,7 @@ async function captureEditingDialogs({ page, t, press, capture }) {
   await press(t('followUps:meeting.title'));
   await capture('meeting');
   await press(t('actions.close'));
-  await page.getByLabel(t('followUps:editor.subject')).fill('');
+  await page.getByRole('textbox', { name: t('followUps:editor.subject') }).fill('');
   await capture('editor-invalid');
   await press(t('followUps:editor.reword'));
   await capture('replace-edits');

@@ -30,6 +30,12 @@ test("an introduction names both contacts and omits either one's topic", () => {
   expect(body).not.toContain('storage');
 });
 
+test.each(['ar', 'he'])('no Latin name sets the direction of a paragraph in %s', (locale) => {
+  const { body } = composeDraft({ ...INPUT, kind: 'introduction', locale });
+
+  expect(body).not.toMatch(/(?:^|\n\n)[A-Z]/);
+});
+
 describe.each(LANGUAGES)('%s', (locale) => {
   test('has every request that chooseAsk can return', () => {
     // Only the English grammar reports the outcomes that lead to these.

@@ -56,7 +56,9 @@ export function PurchaseActions({ flow, onDismiss }) {
   const { t } = useTranslation('billing');
   const { hasStore, selectedOffer, outcome, error, runningOperation, purchase, restore } = flow;
   const retryAction = outcome === 'unverified' && { label: t('actions.retry'), onPress: restore };
-  const canPurchase = Boolean(selectedOffer) && !PAYMENT_OUTCOMES.includes(outcome);
+  const hasPayment = PAYMENT_OUTCOMES.includes(outcome);
+  const canPurchase = Boolean(selectedOffer) && !hasPayment;
+  const dismissLabel = hasPayment ? t('actions.done') : t('actions.notNow');
 
   return (
     <>
@@ -85,7 +87,7 @@ export function PurchaseActions({ flow, onDismiss }) {
               onPress={restore}
             />
           )}
-          {onDismiss && <Button variant="link" label={t('actions.notNow')} onPress={onDismiss} />}
+          {onDismiss && <Button variant="link" label={dismissLabel} onPress={onDismiss} />}
         </View>
         {canPurchase && <PurchaseTerms />}
       </View>

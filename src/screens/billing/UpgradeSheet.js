@@ -41,7 +41,7 @@ export function UpgradeSheet({ feature, contactName, onUpgraded, onClose }) {
           message={t('upgrade.scanKept', { name: contactName })}
         />
       ) : (
-        <Text color="textSecondary">{t(`upgrade.${feature}.message`)}</Text>
+        !flow.outcome && <Text color="textSecondary">{t(`upgrade.${feature}.message`)}</Text>
       )}
       {PAID_TIERS.some(isHigherTier) ? (
         <>

@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsTextLarge } from '../../hooks/useTextScale';
 import { SPACING } from '../../theme/tokens';
 import { ProviderIcon } from './ProviderIcon';
 
@@ -18,6 +19,7 @@ function getPhase({ rows, doneCount, pendingCount, failedExports }) {
 /** `exportState` is the result of `useCrmExport`. */
 export function ExportProgress({ exportState }) {
   const { t } = useTranslation('crm');
+  const isTextLarge = useIsTextLarge();
   const { provider, rows, doneCount } = exportState;
   const phase = getPhase(exportState);
   const title = t(`progress.${phase}`, {
@@ -31,7 +33,7 @@ export function ExportProgress({ exportState }) {
   return (
     <Card variant="filled" style={styles.card}>
       <ListRow
-        leading={<ProviderIcon provider={provider} />}
+        leading={!isTextLarge && <ProviderIcon provider={provider} />}
         title={title}
         subtitle={t(`progressHints.${phase}`)}
       />

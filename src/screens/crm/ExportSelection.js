@@ -68,7 +68,6 @@ export function ExportSelection({ link, contactIds, linkPicker }) {
       <ExportProgress exportState={exportState} />
       <Card variant="list">
         <SwitchRow
-          icon="lock-outline"
           title={t('export.includeNotes')}
           subtitle={t('export.includeNotesHint')}
           value={exportState.includesPrivateNotes}

@@ -21,6 +21,12 @@ export function OutcomeNotice({ message, action }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  message: { flex: 1 },
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+  },
+  message: { flexGrow: 1, flexBasis: '40%' },
 });

@@ -12,6 +12,7 @@ import {
   selectQueuedEntries,
   selectWaitingFollowUps,
 } from '../../store/followUps/followUpSelectors';
+import { FORM_MAX_WIDTH } from '../../theme/tokens';
 import { DraftEditor } from './DraftEditor';
 import { OutcomeNotice } from './OutcomeNotice';
 
@@ -63,7 +64,7 @@ export function WaitingDrafts() {
 
   if (!followUp) {
     return (
-      <Screen title={title}>
+      <Screen title={title} maxWidth={FORM_MAX_WIDTH}>
         <Summary
           waitingCount={waiting.length}
           failedCount={failed.length}
