@@ -13,7 +13,7 @@ import {
 import { selectUserId } from '../../store/session/sessionSlice';
 import { SPACING } from '../../theme/tokens';
 import { MessageButton } from '../messages/MessageButton';
-import { PersonRow } from './PersonRow';
+import { PersonRow } from '../messages/PersonRow';
 import { QUERY_OPTIONS } from './queryOptions';
 import { useConfirmedMutation } from './useConfirmedMutation';
 

@@ -7,7 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { SPACING } from '../../theme/tokens';
-import { PersonRow } from './PersonRow';
+import { PersonRow } from '../messages/PersonRow';
 
 export function PostCard({ post, onOpenMenu, children }) {
   const { t } = useTranslation('communities');

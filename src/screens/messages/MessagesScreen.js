@@ -11,7 +11,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useIsTextLarge } from '../../hooks/useTextScale';
 import { selectContactsByMemberId } from '../../store/messages/conversationSelectors';
-import { SPACING } from '../../theme/tokens';
+import { CONTENT_MAX_WIDTH, SPACING } from '../../theme/tokens';
 import { CommunitiesView } from '../communities/CommunitiesView';
 import { Community } from '../communities/CommunityScreen';
 import { ChatsView } from './chats/ChatsView';
@@ -60,7 +60,8 @@ export function MessagesScreen({ navigation }) {
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const hasMemberContacts = useSelector((state) => !isEmpty(selectContactsByMemberId(state)));
   const isTextLarge = useIsTextLarge();
-  const isSplit = useIsWideLayout() && segment !== 'updates';
+  const isWideLayout = useIsWideLayout();
+  const isSplit = isWideLayout && segment !== 'updates';
   const hasChatPane = isSplit && segment === 'chats';
 
   const openConversation = useCallback(
@@ -103,14 +104,17 @@ export function MessagesScreen({ navigation }) {
           leading={{ icon: 'account-search', label: t('people.title'), onPress: openPeople }}
           actions={isTextLarge ? [moreAction] : [newMessageAction, moreAction]}
           isScrollable={false}
+          maxWidth="100%"
         >
-          <SegmentedControl
-            options={SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))}
-            value={segment}
-            onChange={setSegment}
-            style={styles.segments}
-          />
-          <View style={styles.fill}>
+          <View style={isWideLayout && !isSplit && styles.listPane}>
+            <SegmentedControl
+              options={SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))}
+              value={segment}
+              onChange={setSegment}
+              style={styles.segments}
+            />
+          </View>
+          <View style={styles.content}>
             {segment === 'chats' && (
               <ChatsView
                 selectedPeerId={isSplit ? selectedPeerId : null}
@@ -150,5 +154,6 @@ const styles = StyleSheet.create({
   layout: { flex: 1, flexDirection: 'row', gap: SPACING.md },
   listPane: { width: '40%', minWidth: 320, maxWidth: 400 },
   fill: { flex: 1 },
+  content: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: CONTENT_MAX_WIDTH },
   segments: { marginHorizontal: SPACING.lg, marginTop: SPACING.lg, marginBottom: SPACING.xs },
 });

@@ -1,14 +1,11 @@
-import { formatCardSubtitle } from '@metwell/core/card/publishedCard';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/ToastProvider';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -16,6 +13,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useUndoableSave } from '../../hooks/useUndoableSave';
 import { acceptCardReply, selectMatchingContact } from '../../store/account/receivedCards';
 import { deleteRecord } from '../../sync/changes';
+import { PersonRow } from '../messages/PersonRow';
 import { CardAddresses } from './CardAddresses';
 
 /** A reply is unverified, so it changes an existing contact only if the user chooses to merge. */
@@ -44,10 +42,8 @@ export function ReplyCard({ reply }) {
 
   return (
     <Card>
-      <ListRow
-        leading={<Avatar name={reply.fullName} />}
-        title={reply.fullName}
-        subtitle={formatCardSubtitle(reply)}
+      <PersonRow
+        person={{ ...reply, name: reply.fullName }}
         trailing={
           <IconButton
             icon="close"

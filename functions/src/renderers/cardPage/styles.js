@@ -22,7 +22,16 @@ export function formatCardPageStyles(color) {
 .addresses a { display: block; padding-block: 12px; color: var(--text); font-weight: 600; text-decoration: none; }
 .addresses small { display: block; font-weight: 500; }
 details.panel { padding-block: 0; }
-summary { padding-block: 16px; font-weight: 700; cursor: pointer; }
+summary {
+  display: flex; gap: 12px; align-items: center; justify-content: space-between;
+  padding-block: 16px; font-weight: 700; cursor: pointer;
+}
+summary::-webkit-details-marker { display: none; }
+summary::after {
+  content: ''; flex: none; width: 9px; height: 9px; margin-inline: 4px;
+  border: solid var(--text-secondary); border-width: 0 2px 2px 0; rotate: 45deg;
+}
+[open] > summary::after { rotate: 225deg; }
 form { display: grid; gap: 12px; padding-bottom: 16px; }
 label { display: block; margin-bottom: 4px; font-size: 0.875rem; }
 input {

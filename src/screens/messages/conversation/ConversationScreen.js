@@ -51,6 +51,7 @@ export function Conversation({ peerId, isBesideList = false }) {
     label: t('actions.more'),
     onPress: () => setIsMenuVisible(true),
   };
+  const headerActions = isTextLarge ? [lockAction, moreAction] : [moreAction];
   const blockAction = isBlocked
     ? { icon: 'account-check-outline', label: t('block.unblock'), onPress: unblockPeer }
     : { icon: 'cancel', label: t('block.action'), onPress: confirmBlock, isDestructive: true };
@@ -91,11 +92,11 @@ export function Conversation({ peerId, isBesideList = false }) {
     <Screen
       title={peer.name}
       leading={isBesideList ? null : 'back'}
-      actions={isTextLarge ? [lockAction, moreAction] : [moreAction]}
+      actions={peer.isDeleted ? [] : headerActions}
       isScrollable={false}
       footer={renderFooter()}
     >
-      {!isTextLarge && <LockIndicator {...lockAction} />}
+      {!isTextLarge && !peer.isDeleted && <LockIndicator {...lockAction} />}
       {!isBesideList && (
         <OfflineBanner
           message={isTextLarge ? t('states.offlineTitle') : t('chats.offline')}

@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { Avatar } from '../../../components/Avatar';
 import { OfflineBanner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { DownloadGate } from '../../../components/DownloadGate';
 import { EmptyState } from '../../../components/EmptyState';
-import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { selectBlockedSummaries } from '../../../store/messages/conversationSelectors';
 import { FORM_MAX_WIDTH } from '../../../theme/tokens';
 import { useBlockActions } from '../conversation/useBlockActions';
 import { usePeer } from '../conversation/usePeer';
+import { PersonRow } from '../PersonRow';
 import { RowAction } from './RowAction';
 
 function BlockedMemberRow({ peerId }) {
@@ -20,10 +19,8 @@ function BlockedMemberRow({ peerId }) {
   const peer = usePeer(peerId);
   const { unblockPeer } = useBlockActions(peer);
   return (
-    <ListRow
-      leading={<Avatar name={peer.name} />}
-      title={peer.name}
-      subtitle={peer.company}
+    <PersonRow
+      person={peer}
       trailing={
         <RowAction
           icon="account-check-outline"

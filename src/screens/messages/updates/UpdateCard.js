@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -22,6 +21,7 @@ import { updateRecord } from '../../../sync/changes';
 import { SPACING } from '../../../theme/tokens';
 import { useEventText } from '../../events/useEventText';
 import { MessageButton } from '../MessageButton';
+import { PersonRow } from '../PersonRow';
 import { useRecentTimeFormatter } from '../useRecentTimeFormatter';
 
 function RoleBody({ update, contact }) {
@@ -124,8 +124,8 @@ export function UpdateCard({ update }) {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <ListRow
-          leading={<Avatar name={name} size={40} />}
+        <PersonRow
+          person={{ name }}
           title={isOwn ? t('updates.you') : name}
           subtitle={subtitle}
           trailing={null}

@@ -4,6 +4,7 @@ import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
 import { useIsTextLarge } from '../../hooks/useTextScale';
 
+/** A `ListRow` for `{ name, title, company }`. Large text takes the avatar's space. */
 export function PersonRow({ person, ...rowProps }) {
   const isTextLarge = useIsTextLarge();
   return (
