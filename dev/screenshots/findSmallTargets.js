@@ -8,11 +8,14 @@ export async function findSmallTargets(page) {
   const targets = await page
     .locator(`:is(${CONTROLS}):not([inert] *):not([aria-hidden="true"] *):visible`)
     .evaluateAll((elements) =>
-      elements.map(({ ariaLabel, textContent, offsetWidth, offsetHeight }) => ({
-        name: ariaLabel ?? textContent,
-        width: offsetWidth,
-        height: offsetHeight,
-      })),
+      elements
+        // WCAG exempts a link inside a sentence.
+        .filter((element) => getComputedStyle(element).display !== 'inline')
+        .map(({ ariaLabel, textContent, offsetWidth, offsetHeight }) => ({
+          name: ariaLabel ?? textContent,
+          width: offsetWidth,
+          height: offsetHeight,
+        })),
     );
   return targets
     .filter(({ width, height }) => Math.min(width, height) < MIN_TARGET_SIZE)

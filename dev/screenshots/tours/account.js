@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { basename } from 'node:path';
 
 import { getOrCreateCardUrl } from '../../../functions/src/services/card/cardLinks.js';
 import { saveCardReply } from '../../../functions/src/services/card/saveCardReply.js';
@@ -34,7 +35,7 @@ const REPLIES = [
   },
 ];
 
-async function createMemberCardPath(dependencies) {
+async function createMemberCardUrl(dependencies) {
   const { id } = await createAccount(dependencies, {
     email: `${randomUUID()}@solvia.example`,
     name: 'Marta Ruiz',
@@ -48,7 +49,7 @@ async function createMemberCardPath(dependencies) {
       publishedFields: ['email', 'phone'],
     },
   });
-  return `/c/${(await getOrCreateCardUrl(dependencies, id)).split('/').at(-1)}`;
+  return getOrCreateCardUrl(dependencies, id);
 }
 
 export const tours = [
@@ -65,6 +66,9 @@ export const tours = [
       await press(t('account:publish.confirm'));
       await page.getByLabel(t('account:code.linkLabel')).waitFor();
       await capture('me');
+      await press(t('account:wallet.title'));
+      await capture('wallet');
+      await press(t('actions.close'));
       await page.context().setOffline(true);
       await capture('me-offline');
       await press(t('account:code.enlarge'));
@@ -90,11 +94,11 @@ export const tours = [
       for (const reply of REPLIES)
         await saveCardReply(dependencies, { ownerId: user.id, reply, clientAddress: '127.0.0.1' });
     },
-    async run({ t, press, openPath, waitForText, capture, dependencies }) {
+    async run({ page, t, press, openPath, waitForText, capture, dependencies }) {
       await press(t('tabs.me'));
       await waitForText(t('account:received.review'));
       await capture('me-replies');
-      await openPath(await createMemberCardPath(dependencies));
+      await openPath(`/c/${basename(await createMemberCardUrl(dependencies))}`);
       await waitForText('Marta Ruiz');
       await capture('member-card');
       await press(t('actions.close'));
@@ -105,6 +109,13 @@ export const tours = [
       await waitForText(t('account:received.view'));
       await press(t('account:received.dismiss'));
       await capture('replies-empty');
+      await page.goto(await createMemberCardUrl(dependencies));
+      await capture('page');
+      await page.locator('summary').click();
+      await page.locator('#fullName').fill('李明');
+      await page.keyboard.press('Enter');
+      await page.getByRole('alert').waitFor();
+      await capture('page-reply');
     },
   },
   {

@@ -6,6 +6,14 @@ async function openCommunities({ t, press, waitForText }) {
   await waitForText('Electric Freight');
 }
 
+/** A wide layout also shows the menu button of the list. */
+function openCommunityMenu({ page, t }) {
+  return page
+    .getByRole('button', { name: t('actions.more'), exact: true })
+    .last()
+    .click();
+}
+
 export const tours = [
   {
     name: 'moderator',
@@ -15,8 +23,11 @@ export const tours = [
       await openCommunities(controls);
       await waitForText(t('communities:list.mine'));
       await capture('list');
-      await page.getByText('Grid Storage Europe').click();
-      await waitForText('Nadia Rahimi');
+      await captureRequestStates(controls, 'feed', /communities\/[^/]+:runQuery/, () =>
+        page.getByText('Grid Storage Europe').click(),
+      );
+      await press(t('actions.retry'));
+      await waitForText(t('communities:reports.review'));
       await capture('feed');
       await press(t('communities:post.options', { name: 'Nadia Rahimi' }));
       await capture('post-menu');
@@ -25,7 +36,7 @@ export const tours = [
       await waitForText(t('communities:reports.keep'));
       await capture('reports');
       await press(t('actions.back'));
-      await press(t('actions.more'));
+      await openCommunityMenu(controls);
       await press(t('communities:members.title'));
       await waitForText('Diego Arrieta');
       await capture('members');
@@ -44,7 +55,10 @@ export const tours = [
       await page.getByText('Grid Storage Europe').click();
       await waitForText(t('communities:community.join'));
       await capture('preview');
-      await press(t('actions.back'));
+      const isBesideList = await page
+        .getByRole('button', { name: t('communities:list.start'), exact: true })
+        .isVisible();
+      if (!isBesideList) await press(t('actions.back'));
       await press(t('communities:list.start'));
       await press(t('communities:create.submit'));
       await capture('create');
@@ -69,12 +83,12 @@ export const tours = [
       await press(t('communities:create.submit'));
       await waitForText(t('communities:community.emptyTitle'));
       await capture('feed-empty');
-      await press(t('actions.more'));
+      await openCommunityMenu(controls);
       await press(t('communities:reports.title'));
       await waitForText(t('communities:reports.emptyTitle'));
       await capture('reports-empty');
       await press(t('actions.back'));
-      await press(t('actions.more'));
+      await openCommunityMenu(controls);
       await press(t('communities:leave.action'));
       await capture('leave');
       await press(t('communities:leave.confirm'));

@@ -128,6 +128,36 @@ export const tours = [
     },
   },
   {
+    name: 'long-texts',
+    account: 'free',
+    async run({ t, press, fill, waitForText, capture, dependencies, user }) {
+      const peer = await createAccount(dependencies, {
+        email: 'maximiliane@hohenlohe.example',
+        name: 'Dr. Maximiliane von Hohenlohe-Waldenburg-Schillingsfürst',
+      });
+      const messages = [
+        {
+          sender: peer,
+          minutesAgo: 50,
+          text: 'https://hohenlohe.example/tenders/storage-2027.pdf',
+        },
+        { sender: user, minutesAgo: 40, text: 'شكرًا! سأراجع ملف PDF غدًا.' },
+        { sender: peer, minutesAgo: 30, text: '来週の東京の展示会でお会いできますか？' },
+      ];
+      await seedConversation(dependencies, { starter: user, recipient: peer, messages });
+      await press(t('tabs.messages'));
+      await waitForText('来週');
+      await capture('chats-long');
+      await press(peer.name);
+      await waitForText('storage-2027');
+      await fill(
+        t('messages:thread.placeholder'),
+        'Gladly.\nHall 3, stand 214,\nany time after two.',
+      );
+      await capture('thread-long');
+    },
+  },
+  {
     name: 'blocking',
     account: 'empty',
     async run({ page, t, press, openPath, waitForText, capture, dependencies, user }) {
@@ -158,6 +188,9 @@ export const tours = [
       await press(t('messages:block.unblock'));
       await waitForText(t('messages:block.emptyTitle'));
       await capture('blocked-empty');
+      await openPath('/chats/deleted');
+      await waitForText(t('messages:errors.memberNotFound'));
+      await capture('thread-deleted');
     },
   },
   {
