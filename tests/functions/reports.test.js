@@ -1,11 +1,12 @@
 import { LANGUAGES } from '@metwell/core/languages';
 import { MAX_REPORT_CONTACTS } from '@metwell/core/reports/reportOptions';
+import { Query } from 'firebase-admin/firestore';
 import times from 'lodash/times.js';
 
 import { generateNetworkRecords } from '../../dev/demo/generateNetworkRecords.js';
+import { MIN_WORKER_ROW_COUNT } from '../../functions/src/renderers/reports/renderReport.js';
 import { writeRecords } from '../../functions/src/services/records.js';
 import { REPORT_STRINGS } from '../../functions/src/services/reports/locales/index.js';
-import { countDocumentReads } from '../support/countDocumentReads.js';
 import { createTestServer, matchRefusal } from '../support/functions.js';
 import { inspectPdf, readOfficeParts, readReportText } from '../support/readReportFile.js';
 
@@ -118,6 +119,34 @@ test.each(['docx', 'pptx'])('%s charts are native charts', async (format) => {
   expect(await readOfficeParts(base64, /charts\/chart\d+\.xml$/)).toHaveLength(model.charts.length);
 });
 
+describe('unusual data', () => {
+  let caller;
+  beforeAll(async () => {
+    const eventName = 'International Conference on Renewable Energy Research and Applications';
+    caller = await createUserWithContacts();
+    await server.seedRecords(caller, {
+      contacts: [{ ...records.contacts[0], fullName: 'தமிழ்' }],
+      customEvents: [{ ...records.customEvents[0], name: eventName }],
+    });
+  });
+
+  test('a long event name is shortened in charts', async () => {
+    const { model } = await generateReport({ format: 'docx' }, caller);
+    expect(model.charts.find(({ id }) => id === 'byEvent').items).toContainEqual(
+      expect.objectContaining({ label: 'International Conference on Ren…' }),
+    );
+  });
+
+  test('a PDF shows replacement characters for a script without a font', async () => {
+    expect(await generateText({}, caller)).toContain('\uFFFD\uFFFD\uFFFD');
+  });
+});
+
+test('the map of a scope with one sector shows companies', async () => {
+  const { model } = await generateReport({ scope: { kind: 'event', id: 'event-0' } });
+  expect(model.orbit.caption).toMatch(/^Each circle is a company/);
+});
+
 describe('a print file', () => {
   let base64;
   beforeAll(async () => {
@@ -136,9 +165,7 @@ describe('a print file', () => {
 
   test('numbers its pages', async () => {
     const [, pageCount] = inspectPdf('pdfinfo', base64).match(/Pages:\s+(\d+)/);
-    expect(await readReportText(base64, 'print')).toMatch(
-      new RegExp(`${pageCount} ?/ ?${pageCount}`),
-    );
+    expect(await readReportText(base64, 'print')).toMatch(new RegExp(`\\n${pageCount}\\s*$`));
   });
 });
 
@@ -182,6 +209,16 @@ describe('the list of reports', () => {
   });
 });
 
+test('a report that is rendered in a worker lists every contact once', async () => {
+  const caller = await server.createUser({ tier: 'professional' });
+  const { contacts } = generateNetworkRecords({ contactCount: MIN_WORKER_ROW_COUNT, currentTime });
+  await server.seedRecords(caller, { contacts });
+
+  const text = await generateText({ format: 'docx' }, caller);
+
+  expect(findMailboxes(text)).toEqual(listMailboxes(contacts));
+});
+
 test('a deleted contact is not reported', async () => {
   const caller = await createUserWithContacts();
   await writeRecords(server.dependencies, caller.id, [
@@ -213,12 +250,11 @@ describe('refusals', () => {
       fullName: 'Amara',
     }));
     await server.seedRecords(caller, { contacts });
+    const streamSpy = jest.spyOn(Query.prototype, 'stream');
 
-    const readCount = await countDocumentReads(() =>
-      expect(generateReport({}, caller)).rejects.toEqual(matchRefusal('reportTooLarge')),
-    );
+    await expect(generateReport({}, caller)).rejects.toEqual(matchRefusal('reportTooLarge'));
 
-    expect(readCount).toBeLessThan(10);
+    expect(streamSpy).not.toHaveBeenCalled();
   });
 
   test('a scope without contacts', async () => {

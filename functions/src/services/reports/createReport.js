@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { REPORT_FORMATS } from '@metwell/core/reports/reportOptions';
 import { DateTime } from 'luxon';
 
+import { loadReportRenderer } from '../../renderers/reports/loadReportRenderer.js';
 import { renderReport } from '../../renderers/reports/renderReport.js';
 import { consumeRateLimit } from '../rateLimits.js';
 import { writeRecords } from '../records.js';
@@ -35,7 +36,11 @@ export async function createReport(dependencies, user, options) {
   await consumeRateLimit(dependencies, RATE_LIMIT, user.id);
   const currentTime = dependencies.getCurrentTime();
   const timeZone = getUserTimeZone(user);
-  const data = await readReportData(dependencies, user.id, options.scope);
+  // On a cold instance, the renderer loads while the reads are in flight.
+  const [data] = await Promise.all([
+    readReportData(dependencies, user.id, options.scope),
+    loadReportRenderer(options.format),
+  ]);
   const model = await buildReportModel(data, { ...options, author: user, currentTime, timeZone });
   const file = await renderReport(model, options);
   if (file.length > MAX_FILE_BYTES) {

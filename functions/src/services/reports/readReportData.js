@@ -3,6 +3,7 @@ import difference from 'lodash/difference.js';
 import map from 'lodash/map.js';
 import uniq from 'lodash/uniq.js';
 
+import { convertSnapshot } from '../documents.js';
 import { readUserEvents } from '../events/readUserEvents.js';
 import {
   getRecordCollection,
@@ -11,6 +12,9 @@ import {
   readRecordsById,
 } from '../records.js';
 import { ServiceError } from '../ServiceError.js';
+
+/** A report counts follow-ups and never shows their text. */
+const FOLLOW_UP_FIELDS = ['contactId', 'otherContactId', 'kind', 'status', 'deletedAt'];
 
 function assertContactCount(count) {
   if (count === 0) {
@@ -25,19 +29,32 @@ function assertContactCount(count) {
   }
 }
 
+/** Converts each snapshot as it arrives: a snapshot takes many times the memory of its data. */
+async function streamRecords(query) {
+  const records = [];
+  for await (const snapshot of query.stream()) records.push(convertSnapshot(snapshot));
+  return records.filter(Boolean);
+}
+
 /** Counts first, so that an oversized address book is refused without being loaded. */
-async function readAllContacts(dependencies, userId) {
+async function readAddressBook(dependencies, userId) {
+  const getCollection = (collection) => getRecordCollection(dependencies, userId, collection);
   // Ordering by a field excludes the tombstones, which lack it.
-  const liveContacts = getRecordCollection(dependencies, userId, 'contacts').orderBy('fullName');
+  const liveContacts = getCollection('contacts').orderBy('fullName');
   assertContactCount((await liveContacts.count().get()).data().count);
-  return readRecords(dependencies, userId, 'contacts');
+
+  const [contacts, interactions, followUps] = await Promise.all([
+    streamRecords(getCollection('contacts')),
+    streamRecords(getCollection('interactions')),
+    streamRecords(getCollection('followUps').select(...FOLLOW_UP_FIELDS)),
+  ]);
+  return { contacts, interactions, followUps };
 }
 
 /** An event's contacts include those who were first met elsewhere and met there again. */
 async function readScopeContacts(dependencies, userId, scope) {
   const readInScope = (collection, field) =>
     readRecordsByField(dependencies, userId, collection, field, [scope.id]);
-  if (scope.kind === 'all') return readAllContacts(dependencies, userId);
   if (scope.kind === 'group') return readInScope('contacts', 'groupId');
 
   const [contacts, meetings] = await Promise.all([
@@ -48,21 +65,26 @@ async function readScopeContacts(dependencies, userId, scope) {
   return [...contacts, ...(await readRecordsById(dependencies, userId, 'contacts', otherIds))];
 }
 
-/** Reads the contacts of `scope` with their history, and the groups and events that they refer to. */
-export async function readReportData(dependencies, userId, scope) {
+async function readScope(dependencies, userId, scope) {
+  if (scope.kind === 'all') return readAddressBook(dependencies, userId);
   const contacts = await readScopeContacts(dependencies, userId, scope);
   assertContactCount(contacts.length);
 
-  const readAll = (collection) => readRecords(dependencies, userId, collection);
   const readChildren = (collection) =>
-    scope.kind === 'all'
-      ? readAll(collection)
-      : readRecordsByField(dependencies, userId, collection, 'contactId', map(contacts, 'id'));
-  const [interactions, followUps, groups, dismissedSuggestions] = await Promise.all([
+    readRecordsByField(dependencies, userId, collection, 'contactId', map(contacts, 'id'));
+  const [interactions, followUps] = await Promise.all([
     readChildren('interactions'),
     readChildren('followUps'),
-    readAll('groups'),
-    readAll('dismissedSuggestions'),
+  ]);
+  return { contacts, interactions, followUps };
+}
+
+/** Reads the contacts of `scope` with their history, and the groups and events that they refer to. */
+export async function readReportData(dependencies, userId, scope) {
+  const [{ contacts, interactions, followUps }, groups, dismissedSuggestions] = await Promise.all([
+    readScope(dependencies, userId, scope),
+    readRecords(dependencies, userId, 'groups'),
+    readRecords(dependencies, userId, 'dismissedSuggestions'),
   ]);
   const events = await readUserEvents(dependencies, userId, [...contacts, ...interactions]);
   return { contacts, interactions, followUps, groups, events, dismissedSuggestions };

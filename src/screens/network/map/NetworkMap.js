@@ -1,5 +1,6 @@
 import { addBridgesToLayout } from '@metwell/core/network/map/addBridgesToLayout';
 import { computeMapLayout } from '@metwell/core/network/map/computeMapLayout';
+import { getDefaultClusterBy } from '@metwell/core/network/map/getDefaultClusterBy';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -15,9 +16,7 @@ export function NetworkMap({ network, bridges, height }) {
   const { t } = useTranslation('network');
   const { width } = useWindowDimensions();
   const [frame, handleLayout] = useLayoutSize({ width, height: height ?? width });
-  const [clusterBy, setClusterBy] = useState(
-    network.some(({ sector }) => sector) ? 'sector' : 'company',
-  );
+  const [clusterBy, setClusterBy] = useState(() => getDefaultClusterBy(network));
   const [isListVisible, setIsListVisible] = useState(false);
 
   const baseLayout = useMemo(() => computeMapLayout(network, clusterBy), [clusterBy, network]);

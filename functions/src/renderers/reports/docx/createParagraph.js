@@ -10,10 +10,11 @@ export function createTextRuns(text, direction) {
 }
 
 /** A paragraph in the named `style`, aligned to the start edge of the report. */
-export function createParagraph(text, style, reportDirection) {
+export function createParagraph(text, style, reportDirection, { keepNext } = {}) {
   const direction = getParagraphDirection(text, reportDirection);
   return new Paragraph({
     style,
+    keepNext,
     bidirectional:
       reportDirection === 'rtl' || direction === 'rtl' ? direction === 'rtl' : undefined,
     alignment: direction === reportDirection ? undefined : AlignmentType.END,

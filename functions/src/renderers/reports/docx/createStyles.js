@@ -20,8 +20,8 @@ const CUSTOM_STYLES = {
   FigureValue: createStyle(22, COLORS.primary, { bold: true, before: 4 }),
   FigureLabel: createStyle(9, COLORS.textSecondary, { after: 6 }),
   CellHeader: createStyle(8, COLORS.primary, { bold: true, keepNext: true }),
-  CellTitle: createStyle(8.5, COLORS.text, { bold: true }),
-  CellText: createStyle(8.5, COLORS.text),
+  CellTitle: createStyle(8, COLORS.text, { bold: true }),
+  CellText: createStyle(8, COLORS.text),
   CellDetail: createStyle(8, COLORS.textSecondary),
   CellRemark: createStyle(8, COLORS.primaryLight),
 };
@@ -30,7 +30,12 @@ const CUSTOM_STYLES = {
 export function createStyles(locale) {
   return {
     default: {
-      document: { run: { font: OFFICE_FONT, language: { value: locale } } },
+      document: {
+        run: {
+          font: OFFICE_FONT,
+          language: { value: locale, bidirectional: locale, eastAsia: locale },
+        },
+      },
       title: createStyle(34, COLORS.primary, { bold: true, after: 8 }),
       heading1: createStyle(16, COLORS.primary, {
         bold: true,

@@ -19,6 +19,14 @@ import { createDataTable, createKeyFigureTable } from './tables.js';
 
 const PAGE_MARGIN = 48 * TWIPS_PER_POINT;
 const TWIPS_PER_PIXEL = 15;
+const CHART_LINE = { height: 16, characterCount: 14 };
+
+/** In pixels. A chart hides every other label unless each bar is as high as its wrapped label. */
+function getBarChartHeight(items) {
+  const maxLength = Math.max(...items.map(({ label }) => label.length));
+  const lineCount = Math.ceil(maxLength / CHART_LINE.characterCount);
+  return CHART_LINE.height * (2 + items.length * (lineCount + 0.5));
+}
 
 function createChart({ kind, title, items, isPercent }, { direction, width }) {
   const isColumn = kind === 'column';
@@ -27,7 +35,7 @@ function createChart({ kind, title, items, isPercent }, { direction, width }) {
     type: kind,
     categories: items.map(({ label }) => label),
     series: [{ name: title, values: items.map(({ value }) => value), color: COLORS.primary }],
-    categoryAxis: { reverseOrder: !isColumn || isRightToLeft },
+    categoryAxis: { labelRotation: 0, reverseOrder: !isColumn || isRightToLeft },
     valueAxis: {
       visible: false,
       gridlines: false,
@@ -41,7 +49,7 @@ function createChart({ kind, title, items, isPercent }, { direction, width }) {
     chartArea: { border: 'none' },
     transformation: {
       width: Math.floor(width / TWIPS_PER_PIXEL),
-      height: isColumn ? 180 : 36 + 24 * items.length,
+      height: isColumn ? 180 : getBarChartHeight(items),
     },
   });
   return [createParagraph(title, 'Heading2', direction), new Paragraph({ children: [chart] })];

@@ -17,7 +17,7 @@ const NO_BORDER = { style: BorderStyle.NIL };
 const SHADING = { fill: COLORS.fill };
 
 /** `layout` is `{ direction, width }`, with the width of the text area in twips. */
-export function createTable(rows, widthFractions, { direction, width }, borders) {
+function createTable(rows, widthFractions, { direction, width }, borders) {
   return new Table({
     rows,
     width: { size: width, type: WidthType.DXA },
@@ -29,13 +29,15 @@ export function createTable(rows, widthFractions, { direction, width }, borders)
   });
 }
 
-function createCell(texts, styles, { direction }, options) {
-  const children = texts.map((text, index) => createParagraph(text, styles[index], direction));
+function createCell(texts, styles, { direction }, { keepNext, ...options }) {
+  const children = texts.map((text, index) =>
+    createParagraph(text, styles[index], direction, { keepNext }),
+  );
   return new TableCell({ children, ...options });
 }
 
 function createBodyRows({ cells, remark }, layout) {
-  const cellOptions = remark ? { borders: { bottom: NO_BORDER } } : {};
+  const cellOptions = remark ? { borders: { bottom: NO_BORDER }, keepNext: true } : {};
   const children = cells.map((texts, index) =>
     createCell(texts, [index === 0 ? 'CellTitle' : 'CellText', 'CellDetail'], layout, cellOptions),
   );

@@ -4,7 +4,8 @@ import { COLORS } from '../reportTheme.js';
 
 const CELL_PADDING = 5;
 const MAX_LINES = 12;
-const MIN_ROWS_AFTER_HEADING = 4;
+/** Enough to keep the table of top companies on one page. */
+const MIN_ROWS_AFTER_HEADING = 6;
 
 function createStyles(size) {
   const main = { size, maxLines: MAX_LINES };

@@ -9,6 +9,7 @@ import { splitIntoGlyphRuns } from './splitIntoGlyphRuns.js';
 const LINE_HEIGHT_EM = 1.4;
 const BASELINE_EM = 1.05;
 const ALIGNMENT_FRACTIONS = { start: 0, center: 0.5, end: 1 };
+const NON_LATIN_LETTER = /[^\P{L}\p{Script=Latin}]/gu;
 const REORDERING_SCRIPT = /\p{Script=Devanagari}/u;
 
 function truncateLines(lines, maxLines = Infinity) {
@@ -58,7 +59,14 @@ export function createPainter(document, { direction, locale, pageWidth }) {
     }
   }
 
-  function layOutText(text, style, width) {
+  /** A name in a script without a bundled font would otherwise leave an empty cell. */
+  function replaceMissingLetters(text) {
+    const findFont = getFontFinder({ locale });
+    return text.replace(NON_LATIN_LETTER, (letter) => (findFont(letter) ? letter : '\uFFFD'));
+  }
+
+  function layOutText(originalText, style, width) {
+    const text = replaceMissingLetters(originalText);
     const lines = text ? truncateLines(wrapText(text, style, width), style.maxLines) : [];
     return { text, style, width, lines, height: lines.length * style.size * LINE_HEIGHT_EM };
   }

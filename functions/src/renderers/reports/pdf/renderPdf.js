@@ -4,12 +4,12 @@ import { PAPER_SIZES } from '@metwell/core/reports/reportOptions';
 import PDFDocument from 'pdfkit';
 
 import { COLORS, PRODUCT_NAME } from '../reportTheme.js';
+import { splitBox } from '../splitBox.js';
 import { addCharts } from './addCharts.js';
 import { addTable } from './addTable.js';
 import { createPageFlow } from './createPageFlow.js';
 import { createPainter } from './createPainter.js';
 import { drawCover } from './drawCover.js';
-import { splitBox } from '../splitBox.js';
 
 const POINTS_PER_MILLIMETER = 72 / 25.4;
 const SCREEN_MARGIN = 14 * POINTS_PER_MILLIMETER;
@@ -52,26 +52,21 @@ function addContent(flow, { summary, keyFigures, charts, orbit, tables }) {
   }
 }
 
-function drawFooters(document, painter, { cover, locale }, contentBox) {
-  const pageCount = document.bufferedPageRange().count;
+/** Draws the footer as each page is added, so that no finished page has to stay in memory. */
+function addFooters(document, painter, { cover, locale }, contentBox) {
   const box = { ...contentBox, y: contentBox.y + contentBox.height + FOOTER_HEIGHT / 2 };
-  const { format: formatNumber } = new Intl.NumberFormat(locale);
-  for (let pageIndex = 1; pageIndex < pageCount; pageIndex += 1) {
-    document.switchToPage(pageIndex);
-    painter.drawText(`${cover.title} · ${cover.date}`, FOOTER_STYLE, {
-      ...box,
-      width: box.width * 0.8,
-    });
-    painter.drawText(
-      `${formatNumber(pageIndex + 1)} / ${formatNumber(pageCount)}`,
-      { ...FOOTER_STYLE, align: 'end' },
-      box,
-    );
-  }
+  const titleBox = { ...box, width: box.width * 0.8 };
+  let pageNumber = 1;
+  document.on('pageAdded', () => {
+    pageNumber += 1;
+    painter.drawText(`${cover.title} · ${cover.date}`, FOOTER_STYLE, titleBox);
+    painter.drawText(pageNumber.toLocaleString(locale), { ...FOOTER_STYLE, align: 'end' }, box);
+  });
 }
 
-/** `isPrint` gives wider margins and a cover without a full-bleed background. */
-export function renderPdf(model, { paperSize, isPrint }) {
+/** The `format` 'print' has wider margins and a cover without a full-bleed background. */
+export function renderPdf(model, { format, paperSize }) {
+  const isPrint = format === 'print';
   const page = PAPER_SIZES[paperSize];
   const margin = isPrint ? PRINT_MARGIN : SCREEN_MARGIN;
   const contentBox = {
@@ -84,7 +79,6 @@ export function renderPdf(model, { paperSize, isPrint }) {
     size: [page.width, page.height],
     margin: 0,
     font: null,
-    bufferPages: true,
     lang: model.locale,
     displayTitle: true,
     info: { Title: model.cover.title, Author: model.cover.authorName, Creator: PRODUCT_NAME },
@@ -92,8 +86,8 @@ export function renderPdf(model, { paperSize, isPrint }) {
   const painter = createPainter(document, { ...model, pageWidth: page.width });
 
   drawCover(painter, model.cover, { page, contentBox, isPrint });
+  addFooters(document, painter, model, contentBox);
   addContent(createPageFlow(document, painter, contentBox), model);
-  drawFooters(document, painter, model, contentBox);
   document.end();
   return readStream(document);
 }

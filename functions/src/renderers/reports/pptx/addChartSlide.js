@@ -24,6 +24,7 @@ export function addChartSlide(addSlide, { kind, title, items, isPercent }, { dir
     barGapWidthPct: 60,
     chartColors: [COLORS.primary],
     catAxisOrientation: !isColumn || isRightToLeft ? 'maxMin' : 'minMax',
+    catAxisLabelFrequency: 1,
     catAxisLabelFontSize: 14,
     catAxisLabelColor: COLORS.text,
     catAxisLineShow: false,

@@ -7,8 +7,6 @@ import { CONTENT_BOX, createParagraphs, getPosition, POINTS_PER_INCH } from './s
 
 const LINE_HEIGHT_EM = 1.3;
 const CELL_MARGIN = { vertical: 4, horizontal: 7 };
-const NO_BORDER = { type: 'none' };
-const DIVIDER = { pt: 0.5, color: COLORS.divider };
 
 /** Returns builders of `{ cells, height }` rows. Heights are estimated, since a slide cannot overflow. */
 function createRowBuilders(columns, model) {
@@ -31,7 +29,8 @@ function createRowBuilders(columns, model) {
     return { cells, height: Math.max(...textHeights) + 2 * CELL_MARGIN.vertical };
   }
 
-  function createBodyRows({ cells, remark }) {
+  /** A remark is a row of its own, with the stripe of the row that it belongs to. */
+  function createBodyRows({ cells, remark }, rowIndex) {
     const cellEntries = cells.map((texts, columnIndex) =>
       texts.map((text, lineIndex) => [
         text,
@@ -40,12 +39,12 @@ function createRowBuilders(columns, model) {
           : { size: size - 1, color: COLORS.textSecondary },
       ]),
     );
-    const border = [NO_BORDER, NO_BORDER, DIVIDER, NO_BORDER];
-    if (!remark) return [createRow(cellEntries, columnWidths, { border })];
+    const stripe = rowIndex % 2 === 1 ? { fill: { color: COLORS.fill } } : {};
+    if (!remark) return [createRow(cellEntries, columnWidths, stripe)];
     const remarkEntry = [remark, { size: size - 1, color: COLORS.primaryLight }];
     return [
-      createRow(cellEntries, columnWidths),
-      createRow([[remarkEntry]], [CONTENT_BOX.width], { border, colspan: cells.length }),
+      createRow(cellEntries, columnWidths, stripe),
+      createRow([[remarkEntry]], [CONTENT_BOX.width], { ...stripe, colspan: cells.length }),
     ];
   }
 
@@ -63,8 +62,8 @@ function createRowBuilders(columns, model) {
 export function addTableSlides(addSlide, { title, columns, rows }, model) {
   const { columnWidths, createHeaderRow, createBodyRows } = createRowBuilders(columns, model);
   const pages = [];
-  for (const row of rows) {
-    const bodyRows = createBodyRows(row);
+  for (const [rowIndex, row] of rows.entries()) {
+    const bodyRows = createBodyRows(row, rowIndex);
     if (
       pages.length === 0 ||
       sumBy([...pages.at(-1), ...bodyRows], 'height') > CONTENT_BOX.height

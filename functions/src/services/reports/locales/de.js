@@ -27,7 +27,6 @@ export const de = {
     met: 'Getroffen',
     status: 'Status',
     keyContact: 'Hauptkontakt',
-    noSector: 'Ohne Branche',
   },
   charts: {
     byMonth: 'Neue Kontakte pro Monat',
@@ -39,8 +38,14 @@ export const de = {
   },
   orbit: {
     title: 'Netzwerkkarte',
-    caption:
-      'Jeder Kreis ist eine Branche, jeder Punkt ein Kontakt. Ein hohler Punkt ist ein ruhender Kontakt. Eine Raute ist die einzige Verbindung zwischen zwei Teilen des Netzwerks.',
+    circles: {
+      sector: 'Jeder Kreis ist eine Branche.',
+      company: 'Jeder Kreis ist ein Unternehmen.',
+    },
+    countsCaption: '{{circles}} Seine Größe zeigt die Zahl der Kontakte.',
+    dotsCaption:
+      '{{circles}} Jeder Punkt ist ein Kontakt. Ein hohler Punkt ist ein ruhender Kontakt. Eine Raute ist die einzige Verbindung zwischen zwei Teilen des Netzwerks.',
+    unassigned: { sector: 'Ohne Branche', company: 'Ohne Unternehmen' },
   },
   topCompanies: 'Wichtigste Unternehmen',
   actions: {

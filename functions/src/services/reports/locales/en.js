@@ -27,7 +27,6 @@ export const en = {
     met: 'Met',
     status: 'Status',
     keyContact: 'Key contact',
-    noSector: 'No sector',
   },
   charts: {
     byMonth: 'People met by month',
@@ -39,8 +38,11 @@ export const en = {
   },
   orbit: {
     title: 'Network map',
-    caption:
-      'Each circle is a sector and each dot a contact. A hollow dot has gone quiet. A diamond is the only link between two parts of the network.',
+    circles: { sector: 'Each circle is a sector.', company: 'Each circle is a company.' },
+    countsCaption: '{{circles}} Its size shows the number of contacts.',
+    dotsCaption:
+      '{{circles}} Each dot is a contact. A hollow dot has gone quiet. A diamond is the only link between two parts of the network.',
+    unassigned: { sector: 'No sector', company: 'No company' },
   },
   topCompanies: 'Top companies',
   actions: {

@@ -27,7 +27,6 @@ export const es = {
     met: 'Encuentro',
     status: 'Estado',
     keyContact: 'Contacto clave',
-    noSector: 'Sin sector',
   },
   charts: {
     byMonth: 'Personas conocidas por mes',
@@ -39,8 +38,11 @@ export const es = {
   },
   orbit: {
     title: 'Mapa de la red',
-    caption:
-      'Cada círculo es un sector y cada punto, un contacto. Un punto hueco está inactivo. Un rombo es el único vínculo entre dos partes de la red.',
+    circles: { sector: 'Cada círculo es un sector.', company: 'Cada círculo es una empresa.' },
+    countsCaption: '{{circles}} Su tamaño indica el número de contactos.',
+    dotsCaption:
+      '{{circles}} Cada punto es un contacto. Un punto hueco está inactivo. Un rombo es el único vínculo entre dos partes de la red.',
+    unassigned: { sector: 'Sin sector', company: 'Sin empresa' },
   },
   topCompanies: 'Empresas principales',
   actions: {

@@ -27,7 +27,6 @@ export const fr = {
     met: 'Rencontre',
     status: 'Statut',
     keyContact: 'Contact clé',
-    noSector: 'Sans secteur',
   },
   charts: {
     byMonth: 'Rencontres par mois',
@@ -39,8 +38,14 @@ export const fr = {
   },
   orbit: {
     title: 'Carte du réseau',
-    caption:
-      'Chaque cercle est un secteur et chaque point un contact. Un point creux est en sommeil. Un losange est le seul lien entre deux parties du réseau.',
+    circles: {
+      sector: 'Chaque cercle est un secteur.',
+      company: 'Chaque cercle est une entreprise.',
+    },
+    countsCaption: '{{circles}} Sa taille indique le nombre de contacts.',
+    dotsCaption:
+      '{{circles}} Chaque point est un contact. Un point creux est en sommeil. Un losange est le seul lien entre deux parties du réseau.',
+    unassigned: { sector: 'Sans secteur', company: 'Sans entreprise' },
   },
   topCompanies: 'Principales entreprises',
   actions: {

@@ -25,7 +25,6 @@ export const he = {
     met: 'פגישה',
     status: 'מצב',
     keyContact: 'איש קשר מרכזי',
-    noSector: 'ללא תחום',
   },
   charts: {
     byMonth: 'היכרויות לפי חודש',
@@ -37,8 +36,11 @@ export const he = {
   },
   orbit: {
     title: 'מפת הרשת',
-    caption:
-      'כל עיגול הוא תחום וכל נקודה היא איש קשר. נקודה חלולה היא קשר רדום. מעוין הוא החוליה היחידה בין שני חלקים של הרשת.',
+    circles: { sector: 'כל עיגול הוא תחום.', company: 'כל עיגול הוא חברה.' },
+    countsCaption: '{{circles}} גודלו מציין את מספר אנשי הקשר.',
+    dotsCaption:
+      '{{circles}} כל נקודה היא איש קשר. נקודה חלולה היא קשר רדום. מעוין הוא החוליה היחידה בין שני חלקים של הרשת.',
+    unassigned: { sector: 'ללא תחום', company: 'ללא חברה' },
   },
   topCompanies: 'חברות מובילות',
   actions: {

@@ -27,7 +27,6 @@ export const it = {
     met: 'Incontro',
     status: 'Stato',
     keyContact: 'Contatto chiave',
-    noSector: 'Senza settore',
   },
   charts: {
     byMonth: 'Persone incontrate per mese',
@@ -39,8 +38,11 @@ export const it = {
   },
   orbit: {
     title: 'Mappa della rete',
-    caption:
-      'Ogni cerchio è un settore e ogni punto un contatto. Un punto vuoto è inattivo. Un rombo è l’unico legame tra due parti della rete.',
+    circles: { sector: 'Ogni cerchio è un settore.', company: 'Ogni cerchio è un’azienda.' },
+    countsCaption: '{{circles}} La sua dimensione indica il numero di contatti.',
+    dotsCaption:
+      '{{circles}} Ogni punto è un contatto. Un punto vuoto è inattivo. Un rombo è l’unico legame tra due parti della rete.',
+    unassigned: { sector: 'Senza settore', company: 'Senza azienda' },
   },
   topCompanies: 'Aziende principali',
   actions: {

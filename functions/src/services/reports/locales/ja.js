@@ -24,7 +24,6 @@ export const ja = {
     met: '出会い',
     status: '状況',
     keyContact: '主な担当者',
-    noSector: '業種なし',
   },
   charts: {
     byMonth: '月別の出会い',
@@ -36,8 +35,11 @@ export const ja = {
   },
   orbit: {
     title: 'ネットワークマップ',
-    caption:
-      '円は業種、点は連絡先を表します。白抜きの点は連絡が途絶えている方、ひし形はネットワークの2つの部分をつなぐ唯一の方です。',
+    circles: { sector: '円は業種を表します。', company: '円は会社を表します。' },
+    countsCaption: '{{circles}}大きさは連絡先の数を示します。',
+    dotsCaption:
+      '{{circles}}点は連絡先です。白抜きの点は連絡が途絶えている方、ひし形はネットワークの2つの部分をつなぐ唯一の方です。',
+    unassigned: { sector: '業種なし', company: '会社なし' },
   },
   topCompanies: '主な企業',
   actions: {

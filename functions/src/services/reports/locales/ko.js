@@ -25,7 +25,6 @@ export const ko = {
     met: '만남',
     status: '상태',
     keyContact: '주요 연락처',
-    noSector: '분야 없음',
   },
   charts: {
     byMonth: '월별 만난 사람',
@@ -37,8 +36,11 @@ export const ko = {
   },
   orbit: {
     title: '네트워크 지도',
-    caption:
-      '원은 분야, 점은 연락처를 나타냅니다. 속이 빈 점은 연락이 뜸한 사람, 마름모는 네트워크의 두 부분을 잇는 유일한 사람입니다.',
+    circles: { sector: '원은 분야를 나타냅니다.', company: '원은 회사를 나타냅니다.' },
+    countsCaption: '{{circles}} 크기는 연락처 수를 뜻합니다.',
+    dotsCaption:
+      '{{circles}} 점은 연락처입니다. 속이 빈 점은 연락이 뜸한 사람, 마름모는 네트워크의 두 부분을 잇는 유일한 사람입니다.',
+    unassigned: { sector: '분야 없음', company: '회사 없음' },
   },
   topCompanies: '주요 회사',
   actions: {

@@ -27,7 +27,6 @@ export const pt = {
     met: 'Encontro',
     status: 'Situação',
     keyContact: 'Contato principal',
-    noSector: 'Sem setor',
   },
   charts: {
     byMonth: 'Pessoas conhecidas por mês',
@@ -39,8 +38,11 @@ export const pt = {
   },
   orbit: {
     title: 'Mapa da rede',
-    caption:
-      'Cada círculo é um setor e cada ponto, um contato. Um ponto vazado está inativo. Um losango é o único elo entre duas partes da rede.',
+    circles: { sector: 'Cada círculo é um setor.', company: 'Cada círculo é uma empresa.' },
+    countsCaption: '{{circles}} Seu tamanho indica o número de contatos.',
+    dotsCaption:
+      '{{circles}} Cada ponto é um contato. Um ponto vazado está inativo. Um losango é o único elo entre duas partes da rede.',
+    unassigned: { sector: 'Sem setor', company: 'Sem empresa' },
   },
   topCompanies: 'Principais empresas',
   actions: {

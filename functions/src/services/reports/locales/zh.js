@@ -25,7 +25,6 @@ export const zh = {
     met: '相识',
     status: '状态',
     keyContact: '主要联系人',
-    noSector: '未分行业',
   },
   charts: {
     byMonth: '每月结识人数',
@@ -37,8 +36,11 @@ export const zh = {
   },
   orbit: {
     title: '人脉图',
-    caption:
-      '每个圆代表一个行业，每个点代表一位联系人。空心点表示久未联系，菱形表示人脉中两个部分之间的唯一纽带。',
+    circles: { sector: '每个圆代表一个行业。', company: '每个圆代表一家公司。' },
+    countsCaption: '{{circles}}圆的大小表示联系人数量。',
+    dotsCaption:
+      '{{circles}}每个点代表一位联系人。空心点表示久未联系，菱形表示人脉中两个部分之间的唯一纽带。',
+    unassigned: { sector: '未分行业', company: '无公司' },
   },
   topCompanies: '主要公司',
   actions: {

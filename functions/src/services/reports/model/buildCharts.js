@@ -1,4 +1,8 @@
+import { truncateText } from './truncateText.js';
+
 const MAX_BARS = 6;
+/** At most three lines on the axis of an Office chart. */
+const MAX_LABEL_LENGTH = 32;
 const INTERACTION_RANGES = [
   [0, 1],
   [2, 3],
@@ -26,7 +30,7 @@ export function buildCharts({ network, insights, scope, getName, formatter }) {
   const { t, formatMonth, formatNumber, formatPercent, getSectorName } = formatter;
   const { total, byMonth, bySector } = insights;
   const byEvent = scope.kind === 'event' ? [] : insights.byEvent.slice(0, MAX_BARS);
-  const getEventName = (eventId) => getName('event', eventId);
+  const getEventName = (eventId) => truncateText(getName('event', eventId), MAX_LABEL_LENGTH);
   const listItems = (groups, getLabel, field = 'count') =>
     groups.map((group) => ({ label: getLabel(group.key), value: group[field] }));
 

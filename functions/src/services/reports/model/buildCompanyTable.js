@@ -1,7 +1,7 @@
 import compact from 'lodash/compact.js';
 import maxBy from 'lodash/maxBy.js';
 
-const MAX_COMPANIES = 8;
+const MAX_COMPANIES = 6;
 
 export function buildCompanyTable({ insights, formatter }) {
   const { t, formatNumber, formatPercent, getSectorName } = formatter;

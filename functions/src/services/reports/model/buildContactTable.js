@@ -3,10 +3,12 @@ import { formatPhoneNumber } from '@metwell/core/phoneNumbers';
 import compact from 'lodash/compact.js';
 import keyBy from 'lodash/keyBy.js';
 import sortBy from 'lodash/sortBy.js';
-import truncate from 'lodash/truncate.js';
+
+import { truncateText } from './truncateText.js';
 
 /** Keeps the tallest possible row within one page or slide. */
 const MAX_REMARK_LENGTH = 500;
+const MAX_EVENT_NAME_LENGTH = 36;
 
 /** Each contact's latest meeting; in a report on an event, the latest at that event. */
 function indexMeetings(interactions, scope) {
@@ -19,9 +21,7 @@ function indexMeetings(interactions, scope) {
 function formatRemark(fields, t) {
   return Object.entries(fields)
     .filter(([, text]) => text)
-    .map(([field, text]) =>
-      t(`remarks.${field}`, { text: truncate(text, { length: MAX_REMARK_LENGTH, omission: '…' }) }),
-    )
+    .map(([field, text]) => t(`remarks.${field}`, { text: truncateText(text, MAX_REMARK_LENGTH) }))
     .join(' · ');
 }
 
@@ -39,7 +39,10 @@ export function buildContactTable({ network, data, scope, includeNotes, getName,
       [contact.fullName, contact.title],
       [contact.company || '–', getSectorName(contact.sector)],
       [contact.emails[0], contact.phones[0] && formatPhoneNumber(contact.phones[0])],
-      [getName('event', meeting.eventId), meeting.at && formatMediumDate(meeting.at)],
+      [
+        truncateText(getName('event', meeting.eventId), MAX_EVENT_NAME_LENGTH),
+        meeting.at && formatMediumDate(meeting.at),
+      ],
       [
         contact.isFollowedUp && labels.followedUp,
         isAwaitingFollowUp(contact) && labels.awaitingFollowUp,
