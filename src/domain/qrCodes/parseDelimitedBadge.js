@@ -1,10 +1,16 @@
 import without from 'lodash/without.js';
 
 import { parseCardLines } from '../cardParser/parseCardLines.js';
+import { createSegment } from '../cardParser/text/createSegment.js';
 import { isBusinessWord, isRoleWord } from '../cardParser/text/vocabularyMatches.js';
 import { splitWords } from '../cardParser/text/words.js';
 import { BADGE_CATEGORIES } from '../cardParser/vocabularies/badges.js';
-import { GIVEN_NAMES, HONORIFICS, NAME_PARTICLES } from '../cardParser/vocabularies/personNames.js';
+import {
+  FAMILY_NAMES,
+  GIVEN_NAMES,
+  HONORIFICS,
+  NAME_PARTICLES,
+} from '../cardParser/vocabularies/personNames.js';
 
 // A comma is last, because it also occurs inside values.
 const DELIMITERS = ['\u001f', '\u001e', '\t', '::', '|', '^', '\n', ';', '~', '$', '*', ','];
@@ -22,19 +28,29 @@ function splitFields(text) {
     .filter((field, index) => !isIdentifier(field, index) && !isBoilerplate(field));
 }
 
-function isNamePart(field) {
-  const words = splitWords(field).filter(
-    (word, index, all) => all.length === 1 || !NAME_PARTICLES.has(word),
-  );
-  const isOneName = words.length === 1 && !isRoleWord(words[0]) && !isBusinessWord(words[0]);
-  return !/[\d@.]/.test(field) && (isOneName || /^[^\s-]+-[^\s-]+$/.test(field));
+/** Returns the words of a possible given or family name without its particles, or none. */
+function listNameWords(field) {
+  const { words, hasRole, hasOrganizationType } = createSegment(field);
+  if (hasRole || hasOrganizationType || /[\d@.]/.test(field) || words.some(isBusinessWord))
+    return [];
+  return field.includes(' ')
+    ? words.filter((word) => !NAME_PARTICLES.has(word))
+    : words.slice(0, 1);
+}
+
+/** "Mary Ann|Berg" and "Ana|Gil Mora" are one name, but "Ann Lee|Orbis" is a name and a company. */
+function isSplitName(fields) {
+  const [first = [], second = []] = fields.map(listNameWords);
+  if (first.length === 0 || second.length === 0 || second.length > 2) return false;
+  if (first.length === 1) return second.length === 1 || GIVEN_NAMES.has(first[0]);
+  return first.every((word) => GIVEN_NAMES.has(word)) && !FAMILY_NAMES.has(first.at(-1));
 }
 
 /** Joins separate given and family name fields, with the given name first. */
 function joinNameFields(fields) {
   const index = fields.findIndex((field) => !field.includes('@'));
   const parts = fields.slice(index, index + 2);
-  if (parts.length < 2 || !parts.every(isNamePart)) return fields;
+  if (!isSplitName(parts)) return fields;
   const keys = parts.map((part) => splitWords(part)[0]);
   const [isFirstGiven, isSecondGiven] = keys.map((key) => GIVEN_NAMES.has(key));
   const email = fields.find((field) => field.includes('@'))?.toLowerCase();

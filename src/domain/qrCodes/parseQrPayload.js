@@ -11,7 +11,7 @@ const WEB_LINK = /^https?:\/\/[^\s/]\S*$/i;
 const LINK_WITHOUT_SCHEME = /^(?:www\.[^\s/]|(?:[a-z\d-]+\.)+[a-z]{2,}\/)\S*$/i;
 // The last two are the SEPA and Swiss payment codes, which name a person.
 const OTHER_FORMAT =
-  /^(?:[a-z][\w+.-]*:\/\/|(?:wifi|geo|begin|javascript|data|mailto|tel|smsto):|\{|BCD\s+00\d\s|SPC\s+0\d{3}\s)/i;
+  /^(?:[a-z][\w+.-]*:\/\/|(?:wifi|geo|begin|javascript|data|mailto|tel|smsto):|\[?\s*\{|BCD\s+00\d\s|SPC\s+0\d{3}\s)/i;
 
 function createContactPayload({ unmappedValues, ...contact }) {
   const hasValue = contact.fullName || contact.company || contact.emails[0] || contact.phones[0];
@@ -19,9 +19,16 @@ function createContactPayload({ unmappedValues, ...contact }) {
   return hasValue ? { contact, lowConfidenceFields: [], otherLines } : null;
 }
 
+/** Some generators write a vCard's line breaks as spaces, or as the two characters "\n". */
+function restoreLineBreaks(text) {
+  return /[\r\n]/.test(text)
+    ? text
+    : text.replace(/(?:\\r)?\\n| (?=[A-Z-]+(?:;[^\s:]{1,40})?:)/g, '\n');
+}
+
 function readContactPayload(text, options) {
   if (/^BEGIN: ?VCARD/i.test(text)) {
-    const [contact] = parseVcardText(text, options);
+    const [contact] = parseVcardText(restoreLineBreaks(text), options);
     return contact && createContactPayload(contact);
   }
   const entries = readTaggedFields(text) ?? readUriFields(text) ?? readKeyedFields(text);

@@ -74,6 +74,39 @@ test.each([
     'Name: Ann Lee\nEmail: ann@orbis.example',
     { fullName: 'Ann Lee', emails: ['ann@orbis.example'] },
   ],
+  ['a JSON list', '[{"name":"Ann Lee"}]', { fullName: 'Ann Lee' }],
+  ['JSON without a name', '{"id":7,"email":"ann@a.example"}', { emails: ['ann@a.example'] }],
+  [
+    'a MECARD with line breaks',
+    'MECARD:\nN:Lee,Ann\nORG:Orbis',
+    { fullName: 'Ann Lee', company: 'Orbis' },
+  ],
+  [
+    'a vCard on one line',
+    'BEGIN:VCARD FN:Ann LEE TEL;TYPE=CELL:020 7946 0321 END:VCARD',
+    { fullName: 'Ann LEE', phones: ['+442079460321'] },
+  ],
+  [
+    'a vCard with escaped line breaks',
+    'BEGIN:VCARD\\nFN:Ann Lee\\nEND:VCARD',
+    { fullName: 'Ann Lee' },
+  ],
+  [
+    'badge text with two given names',
+    'Mary Ann|Van Der Berg|Orbis',
+    { fullName: 'Mary Ann Van Der Berg' },
+  ],
+  [
+    'badge text with two family names',
+    'Ana|García Márquez|Orbis',
+    { fullName: 'Ana García Márquez' },
+  ],
+  [
+    'badge text with the name in one field',
+    'Ann Lee|Orbis',
+    { fullName: 'Ann Lee', company: 'Orbis' },
+  ],
+  ['Korean badge text', '4412|김민수|한울상사|과장', { fullName: '김민수', company: '한울상사' }],
 ])('reads %s', (description, text, contact) => {
   expect(parseQrPayload(text, { defaultCountry: 'GB' })).toMatchObject({
     kind: 'contact',
@@ -97,6 +130,7 @@ test.each([
   'WIFI:S:Ann Lee;T:WPA;P:secret;;',
   'BEGIN:VEVENT\nSUMMARY:Ann Lee\nEND:VEVENT',
   'MECARD:;;',
+  'tel:*123#',
   '{"id":7}',
 ])('%j is opaque', (text) => {
   expect(parseQrPayload(text, { defaultCountry: 'US' })).toEqual({ kind: 'opaque', text });

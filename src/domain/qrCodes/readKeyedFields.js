@@ -1,6 +1,7 @@
 import { classifyHeader } from '../contactFiles/classifyHeader.js';
 import { decodePercentEscapes } from './readUriFields.js';
 
+const JSON_START = /^\[?\s*\{/;
 const QUERY_STRING = /^\w+=[^\s&]*(&\w+=[^\s&]*)+$/;
 
 /** A nested value's key follows its parent's, as in "attendee firstName". */
@@ -33,9 +34,13 @@ function listTextPairs(text) {
 
 /** Returns the `[field, value]` pairs of JSON or "key: value" badge text, or null for other text. */
 export function readKeyedFields(text) {
-  const entries = (text.startsWith('{') ? listJsonPairs(text) : listTextPairs(text))
+  const isJson = JSON_START.test(text);
+  const entries = (isJson ? listJsonPairs(text) : listTextPairs(text))
     .map(([key, value]) => [classifyHeader(key)?.field, value])
     .filter(([field]) => field && field !== 'ignored');
-  const hasName = entries.some(([field]) => field.endsWith('Name'));
-  return hasName ? entries : null;
+  // Plain text with only its address labelled has the name in another line.
+  const hasPerson = entries.some(
+    ([field]) => field.endsWith('Name') || (isJson && field === 'email'),
+  );
+  return hasPerson ? entries : null;
 }

@@ -36,7 +36,9 @@ function splitStructuredName(value) {
 export function readTaggedFields(text) {
   const [, format, body] = /^(MECARD|BIZCARD|MATMSG):(.*)$/is.exec(text) ?? [];
   if (!format) return null;
-  return (body.match(/(?:\\.|[^;\\])+/gs) ?? []).flatMap((property) => {
+  // Some generators end a property with a line break instead of a semicolon.
+  const properties = body.replace(/\r?\n(?=[A-Z-]+:)/g, ';').match(/(?:\\.|[^;\\])+/gs) ?? [];
+  return properties.flatMap((property) => {
     const [, tag = '', escapedValue] = /^\s*([\w-]+):(.*)$/s.exec(property) ?? [];
     const field = FIELDS_BY_FORMAT[format.toUpperCase()][tag.toUpperCase()];
     if (!field) return [];

@@ -15,7 +15,7 @@ export function decodePercentEscapes(text) {
 export function readUriFields(text) {
   const [, address] = /^mailto:([^?]*)/i.exec(text) ?? [];
   if (address) return [['email', decodePercentEscapes(address)]];
-  const [, number] = /^(?:tel|sms|smsto|callto):(?:\/\/)?([^?:]*)/i.exec(text) ?? [];
+  const [, number] = /^(?:tel|sms|smsto|callto):(?:\/\/)?([^?:*#]*)/i.exec(text) ?? [];
   if (number) return [['phone', decodePercentEscapes(number)]];
   if (isValidEmail(text) && !/[|^$~*=/]/.test(text)) return [['email', text]];
   return /^\+\d[\d ().-]{6,24}$/.test(text) ? [['phone', text]] : null;
