@@ -9,7 +9,8 @@ export const LEGAL_SUFFIXES = splitList(`
   haftungsbeschränkt sarl sàrl sasu eurl selarl scop sprl bvba cvba vzw asbl srl srls ltda eireli
   lda unipessoal sadecv sderl sderldecv sapi spzoo sro spolsro doo kft zrt nyrt oyj aps uab ood
   eood jsc ojsc cjsc pjsc ojsco ltdşti şti fze fzc fzco fzllc dmcc wll saog saoc psc tnhh ооо оао
-  зао пао тов בעמ ذمم شمم شمع लिमिटेड प्राइवेटलिमिटेड प्रालि
+  зао пао тов בעמ ذمم شمم شمع लिमिटेड प्राइवेटलिमिटेड प्रालि aktiengesellschaft aktiebolag publ mmc
+  anonimşirketi limitedşirketi αε επε ικε จำกัด
 `);
 
 /** Forms that follow the name and are also initials, regions or ordinary words. */
@@ -21,6 +22,7 @@ export const AMBIGUOUS_LEGAL_SUFFIXES = splitList(`
 /** Forms that precede the name. */
 export const LEGAL_PREFIXES = splitList(`
   pt cv ud ooo oao zao pao jsc ojsc pjsc llc uab sia pphu phu fhu ооо оао зао пао ао ип тов شركة
+  sarl sc côngty côngtytnhh côngtycổphần côngtycp บริษัท
 `);
 
 /** Forms that CJK names attach at either end without a space, longest first. */

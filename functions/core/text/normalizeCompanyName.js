@@ -13,18 +13,18 @@ const CONJUNCTIONS = new Set(['and', 'und', 'et']);
 const CJK_CHARACTER = /[\u1100-\u11ff\u3040-\ud7ff]/;
 const WORD = /[\p{L}\p{M}\p{N}]+/gu;
 // "S. de R.L. de C.V." has seven words.
-const MAX_SUFFIX_WORD_COUNT = 7;
+const MAX_FORM_WORD_COUNT = 7;
 
 function removeCjkForms(text) {
   if (!CJK_CHARACTER.test(text)) return text;
   return CJK_FORMS.reduce((result, form) => result.replace(form, ' '), text);
 }
 
-function countSuffixWords(words) {
-  for (let count = Math.min(MAX_SUFFIX_WORD_COUNT, words.length - 1); count > 0; count -= 1) {
-    if (SUFFIXES.has(words.slice(-count).join(''))) return count;
-  }
-  return 0;
+/** Returns the largest word count that `isLegalForm` accepts and that leaves one of `words`. */
+function countFormWords(words, isLegalForm) {
+  let count = Math.min(MAX_FORM_WORD_COUNT, words.length - 1);
+  while (count > 0 && !isLegalForm(count)) count -= 1;
+  return Math.max(count, 0);
 }
 
 /**
@@ -34,9 +34,8 @@ function countSuffixWords(words) {
 export function normalizeCompanyName(name) {
   const allWords = removeCjkForms(foldText(name ?? '')).match(WORD) ?? [];
   const words = allWords.filter((word, index) => index === 0 || !CONJUNCTIONS.has(word));
-  for (let count = countSuffixWords(words); count > 0; count = countSuffixWords(words)) {
-    words.splice(-count);
-  }
-  if (words.length > 1 && PREFIXES.has(words[0])) words.shift();
-  return words.join('');
+  const isSuffix = (count) => SUFFIXES.has(words.slice(-count).join(''));
+  const isPrefix = (count) => PREFIXES.has(words.slice(0, count).join(''));
+  for (let count; (count = countFormWords(words, isSuffix)) > 0;) words.splice(-count);
+  return words.slice(countFormWords(words, isPrefix)).join('');
 }

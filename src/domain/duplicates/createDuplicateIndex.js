@@ -36,6 +36,11 @@ function getEmailKeys({ emails }) {
   return (emails ?? []).map((email) => email?.trim().toLowerCase()).filter(Boolean);
 }
 
+/** Duplicates share at least one of these keys. */
+export function getBlockingKeys(contact) {
+  return [...getEmailKeys(contact), ...getCompanyKeys(contact.company)];
+}
+
 function getPersonKeys({ fullName }, companyKey) {
   return getNameKeys(fullName).map((nameKey) => `${nameKey} ${companyKey}`);
 }
@@ -78,13 +83,6 @@ export function createDuplicateIndex(contacts = []) {
       .filter((contact) => !candidate.id || contact.id !== candidate.id);
   }
 
-  function isIndexOf(list) {
-    return (
-      list.length === indexedContacts.length &&
-      list.every((contact, position) => contact === indexedContacts[position])
-    );
-  }
-
   contacts.forEach(addContact);
-  return { addContact, findMatches, isIndexOf };
+  return { addContact, findMatches };
 }

@@ -1,14 +1,18 @@
-import { createDuplicateIndex } from './createDuplicateIndex.js';
+import { memoizeByObject } from '../caching/memoizeByObject.js';
+import { createDuplicateIndex, getBlockingKeys } from './createDuplicateIndex.js';
 
-const indexesByContacts = new WeakMap();
+const getCachedBlockingKeys = memoizeByObject(getBlockingKeys);
 
 /**
  * Returns the contacts with one of the candidate's e-mail addresses, or with its name and company.
- * The index is cached per `contacts` array, so an edited contact must be a new object, as in the store.
+ * Keys are cached per contact, so an edited contact must be a new object, as in the store. For many
+ * candidates, use `createDuplicateIndex`.
  */
 export function findDuplicateContacts(candidate, contacts) {
-  if (!indexesByContacts.get(contacts)?.isIndexOf(contacts)) {
-    indexesByContacts.set(contacts, createDuplicateIndex(contacts));
-  }
-  return indexesByContacts.get(contacts).findMatches(candidate);
+  const candidateKeys = new Set(getBlockingKeys(candidate));
+  const isCandidateKey = (key) => candidateKeys.has(key);
+  const similarContacts = contacts.filter((contact) =>
+    getCachedBlockingKeys(contact).some(isCandidateKey),
+  );
+  return createDuplicateIndex(similarContacts).findMatches(candidate);
 }
