@@ -9,7 +9,7 @@ const PATTERNS_BY_SECTOR = {
   healthcare:
     /health|medic|pharma|biotech|hospital(?!ity)|dentist|physician|gesundheit|sante|salud/,
   'real-estate': /real ?estate|immobili|inmobili|imobili/,
-  finance: /financ|finanz|fintech|bank|insurance|invest|accounting|versicherung|seguros/,
+  finance: /financ|finanz|fintech|bank|insurance|invest(?!ig)|accounting|versicherung|seguros/,
   legal: /legal|\blaw\b|attorney|notary/,
   education: /educa|college|universit|school|bildung/,
   government: /government|public administration/,
@@ -19,7 +19,7 @@ const PATTERNS_BY_SECTOR = {
   food: /food|beverage|restaurant|bakery|brewery|winery|coffee|aliment|lebensmittel/,
   construction: /constru|contractor|architect|plumber|electrician|hvac/,
   marketing: /marketing|advertis|public relations|werbung|publici/,
-  media: /media|publishing|broadcast|entertainment|radiostation|television/,
+  media: /media(?!t)|publishing|broadcast|entertainment|radiostation|television/,
   technology: /software|technolog|tecnolog|internet|computer(?!store)|semiconductor|\bit\b/,
   consulting: /consult|beratung|conseil|employmentagency/,
   manufacturing: /manufactur|machinery|industrial|chemical|maschinenbau/,

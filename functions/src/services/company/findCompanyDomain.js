@@ -3,12 +3,20 @@ import { parse } from 'tldts';
 
 import { findDirectoryDomain } from './companyDirectory.js';
 
-const FREE_MAIL_DOMAINS = new Set(freeEmailDomains);
+const splitList = (text) => text.trim().split(/\s+/);
+
+// The package lacks these internet providers.
+const FREE_MAIL_DOMAINS = new Set([
+  ...freeEmailDomains,
+  ...splitList(`hinet.net emirates.net.ae eim.ae netvigator.com singnet.com.sg vnn.vn vsnl.net
+    vsnl.com cbn.net.id ocn.ne.jp biglobe.ne.jp nifty.com btconnect.com xtra.co.nz`),
+]);
 
 // A link to one of these is a profile page, not the site of the contact's company.
-const PROFILE_DOMAINS = new Set(
-  `linkedin.com facebook.com instagram.com x.com twitter.com xing.com youtube.com tiktok.com
-  github.com behance.net medium.com linktr.ee about.me calendly.com wa.me t.me bit.ly`.split(/\s+/),
+const PROFILE_HOSTS = new Set(
+  splitList(`linkedin.com facebook.com fb.com instagram.com x.com twitter.com xing.com youtube.com
+    tiktok.com github.com behance.net medium.com linktr.ee about.me calendly.com wa.me t.me bit.ly
+    sites.google.com g.page goo.gl wordpress.com etsy.com yelp.com`),
 );
 
 function getRegistrableDomain(text) {
@@ -16,11 +24,15 @@ function getRegistrableDomain(text) {
   return isIp ? null : domain;
 }
 
+function isProfileLink(website) {
+  const { domain, hostname } = parse(website);
+  return PROFILE_HOSTS.has(domain) || PROFILE_HOSTS.has(hostname);
+}
+
 /** Returns the domain of a contact's company from its website, e-mail or name, or null. */
 export function findCompanyDomain({ website, emails, company }) {
-  const websiteDomain = getRegistrableDomain(website);
   const domains = [
-    PROFILE_DOMAINS.has(websiteDomain) ? null : websiteDomain,
+    isProfileLink(website) ? null : getRegistrableDomain(website),
     ...emails.map((email) => getRegistrableDomain(email.split('@').pop())),
   ];
   return (

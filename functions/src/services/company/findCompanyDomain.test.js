@@ -5,6 +5,8 @@ test.each([
   [{ emails: ['ann@gmail.com', 'ann@mail.orbis.example'] }, 'orbis.example'],
   [{ website: 'linkedin.com/in/ann', emails: ['ann@orbis.example'] }, 'orbis.example'],
   [{ emails: ['ann@web.de'], company: 'SIEMENS AG' }, 'siemens.com'],
+  [{ website: 'sites.google.com/view/ann' }, null],
+  [{ emails: ['ann@ms12.hinet.net'] }, null],
   [{ company: 'Apple Dental' }, null],
   [{ website: 'http://192.0.2.1/' }, null],
   [{ website: 'localhost' }, null],

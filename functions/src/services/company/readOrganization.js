@@ -5,7 +5,7 @@ import uniq from 'lodash/uniq.js';
 import { classifyIndustry } from './classifyIndustry.js';
 
 const ORGANIZATION_TYPE =
-  /Organization|Corporation|Business|Store|Agency|University|School|NGO|Airline|(?:Legal|Financial|Professional)Service|Restaurant|Hotel|Dentist|Hospital|Clinic|Attorney|RealEstateAgent|BankOr|Contractor/;
+  /Organization|Corporation|Business|Store|Agency|University|School|NGO|Airline|(?:Legal|Financial|Professional)Service|Restaurant|Hotel|Dentist|Hospital|Clinic|Attorney|RealEstateAgent|BankOr|Contractor|Auto(?:Dealer|Repair)|Bakery|Brewery|Winery|Plumber|Electrician|Notary|Physician/;
 
 function readText(value) {
   const [first] = castArray(value);
@@ -25,13 +25,21 @@ function listNodes(json) {
   }
 }
 
+/** `{ "@id": id }` stands for the node with that id. */
+function resolveReference(value, nodes) {
+  return (value?.['@id'] && nodes.find((node) => node?.['@id'] === value['@id'])) || value;
+}
+
 /** Returns the employee count as "250", "200-500" or "1000+", or `''`. */
 function readSize(numberOfEmployees) {
   const [quantity] = castArray(numberOfEmployees);
   const [minimum, maximum] = [quantity?.minValue, quantity?.maxValue].map(readText);
   const range = minimum && (maximum ? `${minimum}-${maximum}` : `${minimum}+`);
-  const size = (range || readText(quantity?.value ?? quantity)).replace(/[,.\s]/g, '');
-  return /\d{1,8}(?:[-–]\d{1,8}|\+)?/.exec(size)?.[0].replace('–', '-') ?? '';
+  const size = (range || readText(quantity?.value ?? quantity))
+    .replace(/(\d{1,4}(?:\.\d)?)k\b/gi, (_, thousands) => String(Math.round(1000 * thousands)))
+    .replace(/–| to /, '-')
+    .replace(/[,.\s]/g, '');
+  return /\d{1,8}(?:-\d{1,8}|\+)?/.exec(size)?.[0] ?? '';
 }
 
 function readHeadquarters(organization) {
@@ -49,7 +57,7 @@ export function readOrganization(scripts) {
       ORGANIZATION_TYPE.test(readTypes(node)),
     ) ?? {};
   const industry = readText(organization.industry);
-  const [logo] = castArray(organization.logo);
+  const logo = resolveReference(castArray(organization.logo)[0], nodes);
   return {
     name: readText(organization.name),
     description: readText(organization.description),

@@ -1,4 +1,4 @@
-import { loadBuffer } from 'cheerio';
+import { load, loadBuffer } from 'cheerio';
 import truncate from 'lodash/truncate.js';
 
 import { readOrganization } from './readOrganization.js';
@@ -7,7 +7,9 @@ const MAX_FACT_LENGTH = 100;
 const MAX_DESCRIPTION_LENGTH = 240;
 const MAX_URL_LENGTH = 500;
 
-function cleanText(text, length = MAX_FACT_LENGTH) {
+/** Site generators leave HTML entities and tags in JSON-LD strings. */
+function cleanText(html, length = MAX_FACT_LENGTH) {
+  const text = load(html, null, false).text();
   return truncate(text.replace(/\s+/g, ' ').trim(), { length, omission: '…' });
 }
 

@@ -33,8 +33,23 @@ test('reads the organization in a JSON-LD graph', () => {
   });
 });
 
-test('the schema.org type gives the sector', () => {
-  expect(readJsonLd({ '@type': 'LegalService' }).sector).toBe('legal');
+test.each([
+  [{ '@type': 'LegalService' }, { sector: 'legal' }],
+  [{ '@type': 'Bakery' }, { sector: 'food' }],
+  [{ industry: 'Soil remediation' }, { sector: null }],
+  [{ numberOfEmployees: '50 to 200' }, { size: '50-200' }],
+  [{ numberOfEmployees: '1.5k' }, { size: '1500' }],
+  [{ name: 'Ash &amp; Grove' }, { name: 'Ash & Grove' }],
+])('an organization with %j has %j', (properties, expected) => {
+  expect(readJsonLd({ '@type': 'Organization', ...properties })).toMatchObject(expected);
+});
+
+test('follows a reference to the logo', () => {
+  const { logoUrls } = readJsonLd([
+    { '@type': 'Organization', logo: { '@id': '#logo' } },
+    { '@type': 'ImageObject', '@id': '#logo', url: '/logo.png' },
+  ]);
+  expect(logoUrls).toEqual(['https://orbis.example/logo.png']);
 });
 
 test('nothing is inferred from the text of a page', () => {
