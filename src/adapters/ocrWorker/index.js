@@ -1,6 +1,7 @@
 /** Entry point of the desktop recognizer's worker. */
 import { expose } from 'comlink';
 
+import { eraseTexture } from '../../domain/cardImages/eraseTexture';
 import { estimateTextAngle } from '../../domain/cardImages/estimateTextAngle';
 import { isolateInk } from '../../domain/cardImages/isolateInk';
 import { decodeImage, drawInk } from './canvases';
@@ -33,7 +34,7 @@ async function readUprightText({ ink, masks, script, onProgress }) {
 async function recognizeImage(image, script, onProgress) {
   const pixels = await decodeImage(image);
   const codes = await readCodes(pixels);
-  const ink = isolateInk(pixels);
+  const ink = eraseTexture(isolateInk(pixels));
   onProgress(PREPARED_PROGRESS);
   const masks = codes.map(({ corners }) => corners);
   const { lines } = await readUprightText({ ink, masks, script, onProgress });

@@ -3,11 +3,22 @@ import range from 'lodash/range.js';
 
 const CELL_SIZE = 4;
 const INK_LEVEL = 128;
+const PAPER_LEVEL = 240;
+const EDGE_WIDTH = 2;
 // Nearest to upright first, so that a blank image is left as it is.
 const ANGLES_DEGREES = range(-89, 91).sort((first, second) => Math.abs(first) - Math.abs(second));
 
+/** Print has sharp edges. Shadows and whatever is out of focus behind the card do not. */
+function isSharpEdge({ data, width }, x, y) {
+  const getLevel = (offset) => data[4 * (y * width + x + EDGE_WIDTH * offset)];
+  return (
+    getLevel(0) < INK_LEVEL && [-1, 1, -width, width].some((step) => getLevel(step) > PAPER_LEVEL)
+  );
+}
+
 /** Samples one pixel of each cell, at varying offsets: a regular grid would favour its own axes. */
-function sampleInkPoints({ data, width, height }) {
+function sampleInkPoints(ink) {
+  const { width, height } = ink;
   const points = [];
   let sampleIndex = 0;
   for (let top = 0; top <= height - CELL_SIZE; top += CELL_SIZE) {
@@ -15,7 +26,7 @@ function sampleInkPoints({ data, width, height }) {
       sampleIndex += 1;
       const x = left + ((sampleIndex * Math.SQRT2) % 1) * CELL_SIZE;
       const y = top + ((sampleIndex * Math.E) % 1) * CELL_SIZE;
-      if (data[4 * (Math.floor(y) * width + Math.floor(x))] < INK_LEVEL) points.push({ x, y });
+      if (isSharpEdge(ink, Math.floor(x), Math.floor(y))) points.push({ x, y });
     }
   }
   return points;
