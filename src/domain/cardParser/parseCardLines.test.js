@@ -2,21 +2,8 @@ import fc from 'fast-check';
 
 import { readCardCorpus } from '../../../benchmarks/readCardCorpus.mjs';
 import { scoreCorpus } from '../../../benchmarks/scoreCard.mjs';
+import { parseCard } from '../../../tests/support/parseCard.js';
 import { parseCardLines } from './parseCardLines.js';
-
-/** Parses lines stacked in one column. A line is its text, or `[text, text height]`. */
-function parseCard(entries, options = { defaultCountry: 'US' }) {
-  let top = 0;
-  const lines = entries.map((entry) => {
-    const [text, height = 28] = [entry].flat();
-    top += height + 12;
-    return {
-      text,
-      frame: { left: 40, top: top - height, width: (text.length * height) / 2, height },
-    };
-  });
-  return parseCardLines(lines, options);
-}
 
 test('reads every field of a plain card, and leaves the address as an unused line', () => {
   const card = parseCard([
@@ -56,6 +43,16 @@ describe('name', () => {
     ['M. Cagri AKIN', 'M. Cagri Akin'],
     ['fay Janet Wilson', 'Janet Wilson'],
     ['Janet Gonzalez Sel', 'Janet Gonzalez'],
+    ['Wanderléia dos Anjos Prado', 'Wanderléia dos Anjos Prado'],
+    ['Nurul Izzati binti Kamaruzaman', 'Nurul Izzati binti Kamaruzaman'],
+    ['Saravanan a/l Muniandy', 'Saravanan a/l Muniandy'],
+    ["ir. J.W. van 't Hoff", "J.W. van 't Hoff"],
+    ['Maeng, Byung-Chul Ph.D', 'Maeng Byung-Chul'],
+    ['Seok Won, Pyo', 'Seok Won Pyo'],
+    ['Ty Rasmus', 'Ty Rasmus'],
+    ['Sam Whitlock Ill', 'Sam Whitlock III'],
+    ['Call Darren', 'Darren'],
+    ['Orbis Systems AG Tavish Okonski', 'Tavish Okonski'],
     ['陳 大 文 博士', '陳大文'],
     ['م. خالد بن سعيد الغامدي', 'خالد بن سعيد الغامدي'],
   ])('%s is read as %s', (text, expected) => {
@@ -99,6 +96,14 @@ describe('name', () => {
     expect(parseCard([text, 'Tel 415 555 0134', 'Kalpit Vadgama']).fullName).toBe('Kalpit Vadgama');
   });
 
+  test.each(["Maria Elena's", 'Zibibbo Fresco'])('the logo "%s" is not a name', (text) => {
+    expect(parseCard([[text, 64], 'Open 7 days', 'Tel 415 555 0134']).fullName).toBe('');
+  });
+
+  test('an item of a list is not a name', () => {
+    expect(parseCard(['Contair Rubber Blankets, Kinyo Blankets, Offset Powder']).fullName).toBe('');
+  });
+
   test('a card without a person has no name', () => {
     const card = parseCard([['Harbor Grill', 80], 'Open 7 days', 'Tel 415 555 0134']);
     expect(card).toMatchObject({ fullName: '', company: 'Harbor Grill' });
@@ -114,6 +119,9 @@ describe('title', () => {
     [['Director of Business', 'Development'], 'Director of Business Development'],
     [['General Manager', '(Marketing)'], 'General Manager (Marketing)'],
     [['General Manager', 'Overseas Sales Division'], 'General Manager'],
+    [['Product Manager,', 'Mobile Search'], 'Product Manager, Mobile Search'],
+    [['Dir. of IT'], 'Dir. of IT'],
+    [['Specialist in :'], ''],
     [['General Mana ger'], 'General Manager'],
     [['R & D Manager'], 'R & D Manager'],
     [['Manager R & D'], 'Manager R & D'],
@@ -180,6 +188,11 @@ describe('company', () => {
     [['NORDWLND', 'info@nordwind.example', 'www.nordwind.example'], 'NORDWIND'],
     [['Cong ty TNHH Thuong mai Sao Mai'], 'Cong ty TNHH Thuong mai Sao Mai'],
     [['Jonas Keller', 'Talspital', 'jonas@tsp.example'], 'Talspital'],
+    [['Janet Wilson Photography', 'janet@gmail.com'], 'Janet Wilson Photography'],
+    [['Law Offices of', 'Janet Wilson', 'Attorney'], 'Law Offices of Janet Wilson'],
+    [['Janet Wilson, Ph.D. Orbis, Inc.', 'Scientist'], 'Orbis, Inc.'],
+    [['Janet Wilson', 'CEO', 'KTV AG'], 'KTV AG'],
+    [['Janet Wilson', 'Owner', 'Big Sky Co.'], 'Big Sky Co.'],
     [['Janet Wilson', 'Company Address', 'Near Harbor Bank'], ''],
   ])('%j has "%s"', (texts, expected) => {
     expect(parseCard([...texts, '415 555 0134']).company).toBe(expected);
@@ -188,6 +201,13 @@ describe('company', () => {
   test('a logo that the domain spells differently is marked', () => {
     const card = parseCard([['NORDWLND Systems', 60], 'www.nordwindsystems.example']);
     expect(card.lowConfidenceFields).toContain('company');
+  });
+
+  test.each([
+    [[], 'Orbis Motors NW'],
+    [['= a ee', '7 i ~'], 'Orbis Motors'],
+  ])('with the noise lines %j, "Orbis Motors NW" is read as %s', (noiseLines, expected) => {
+    expect(parseCard(['Orbis Motors NW', '415 555 0134', ...noiseLines]).company).toBe(expected);
   });
 
   test('ends at the legal form', () => {
@@ -207,122 +227,11 @@ describe('company', () => {
 test.each([
   ['Janet Wilson, Founder at Orbis', ['Janet Wilson', 'Founder', 'Orbis']],
   ['Janet Wilson | CTO | Orbis Ltd', ['Janet Wilson', 'CTO', 'Orbis Ltd']],
+  ['Qiu Zhenlan Vice General Manager', ['Qiu Zhenlan', 'Vice General Manager', '']],
+  ['欧阳子墨 销售总监', ['欧阳子墨', '销售总监', '']],
   ['대표 이수진', ['이수진', '대표', '']],
 ])('splits the fields of the line "%s"', (text, [fullName, title, company]) => {
   expect(parseCard([text])).toMatchObject({ fullName, title, company });
-});
-
-describe('e-mail addresses', () => {
-  test.each([
-    'E-mail:janet.wilson@example.com',
-    'janet.wilson @ example.com',
-    'janet. wilson@example. com',
-    'janet wilson@example,com',
-    'janet,wilson@example_com',
-    'janet-.wilson@example.com',
-    'janet.wilson©example.corn',
-    'janet.wilson(at)examplecom',
-  ])('repairs "%s"', (text) => {
-    expect(parseCard([text]).emails).toEqual(['janet.wilson@example.com']);
-  });
-
-  test.each([
-    ['janet@orbis.cokr', 'janet@orbis.co.kr'],
-    ['janet.wilson 1 5@example.com', 'janet.wilson15@example.com'],
-    ['Email: jan et@example.com', 'janet@example.com'],
-    ['j@gmall.com', 'j@gmail.com'],
-    ['j@ymail.com', 'j@ymail.com'],
-    ['j@grail.example', 'j@grail.example'],
-  ])('reads "%s" as %s', (text, expected) => {
-    expect(parseCard([text]).emails).toEqual([expected]);
-  });
-
-  test.each([
-    ['Jürgen Müller', 'j-mueller@orbis.example', true],
-    ['Janet Wilson', 'janet.wiison@orbis.example', true],
-    ['Jürgen Müller', 'j.mueller@orbis.example', false],
-    ['Jean-Luc Morel', 'jean-luc@orbis.example', false],
-    ['Kenji Mori', 'k-mori@example.jp', false],
-    ['Janet Wilson', 'sales-emea@orbis.example', false],
-  ])('beside the name %s, %s is marked: %s', (fullName, address, expected) => {
-    const card = parseCard([fullName, address]);
-    expect(card.emails).toEqual([address]);
-    expect(card.lowConfidenceFields.includes('emails')).toBe(expected);
-  });
-
-  test('a social handle is not an address', () => {
-    expect(parseCard(['Follow @orbis.design']).emails).toEqual([]);
-  });
-
-  test('a domain one letter from the website is marked', () => {
-    const card = parseCard(['janet@nordwlnd.example', 'www.nordwind.example']);
-    expect(card.lowConfidenceFields).toContain('emails');
-  });
-});
-
-describe('phones', () => {
-  test.each([
-    ['T 415 555 0134 x21 F 415 555 0135', ['+14155550134']],
-    ['415.555.0134 cell 415.555.0135 fax', ['+14155550134']],
-    ['Tel/Fax: (415) 555-0134', ['+14155550134']],
-    ['Tel 4155550134 4', ['+14155550134']],
-    ['0. 4155550134', ['+14155550134']],
-    ['P: 4l5-555-O134', ['+14155550134']],
-    ['+44 (0)20 7946 0321', ['+442079460321']],
-    ['Tel: +91 44 28475500, 28475501', ['+914428475500', '+914428475501']],
-    ['Tel ٠٠٩٧١ ٥٠ ١٢٣ ٤٥٦٧', ['+971501234567']],
-    ['License No. 4155550134', []],
-    ['San Jose, CA 95124-3400', []],
-  ])('"%s" has %j', (text, expected) => {
-    expect(parseCard([text]).phones).toEqual(expected);
-  });
-
-  test("the card's country comes before the default", () => {
-    const card = parseCard(['London EC1A 1BB', '020 7946 0321'], { defaultCountry: 'DE' });
-    expect(card.phones).toEqual(['+442079460321']);
-  });
-
-  test('the default country applies when the card names none', () => {
-    expect(parseCard(['030 23125042'], { defaultCountry: 'DE' }).phones).toEqual(['+493023125042']);
-  });
-
-  test('a fax label in a column of its own applies to the number in its row', () => {
-    const createLine = (text, left, top) => ({ text, frame: { left, top, width: 90, height: 20 } });
-    const { phones } = parseCardLines([
-      createLine('Phone', 0, 0),
-      createLine('Fax', 0, 30),
-      createLine('+1 415 555 0134', 100, 0),
-      createLine('+1 415 555 0135', 100, 30),
-    ]);
-    expect(phones).toEqual(['+14155550134']);
-  });
-
-  test('an incomplete number is offered as an unused line', () => {
-    expect(parseCard(['Tel +1 415 555 01'])).toMatchObject({
-      phones: [],
-      unusedLines: ['+1 415 555 01'],
-    });
-  });
-});
-
-test.each([
-  ['WWW.EXAMPLE.COM', 'www.example.com'],
-  ['vvww. example .com', 'www.example.com'],
-  ['http://example.org/team/', 'example.org/team'],
-  ['Web: orbis.example', 'orbis.example'],
-  ['www._example. com', 'www.example.com'],
-  ['website-example.com', 'example.com'],
-  ['github.com/janet', ''],
-  ['E: janetcexample.org', ''],
-  ['linkedin.com/in/janet', ''],
-  ['Printed by www.example.com', ''],
-  ['B.Com, M.Sc', ''],
-])('the website of "%s" is "%s"', (text, expected) => {
-  expect(parseCard([text]).website).toBe(expected);
-});
-
-test("a line that spells the e-mail's domain in capitals is the website", () => {
-  expect(parseCard(['janet@orbis.example', 'ORBIS.EXAMPLE']).website).toBe('orbis.example');
 });
 
 test("a badge's category and event are ignored", () => {

@@ -1,6 +1,5 @@
 import partition from 'lodash/partition.js';
 
-import { findLegalName } from './company/findLegalName.js';
 import { selectCompany } from './company/selectCompany.js';
 import { findLabelledField } from './findLabelledField.js';
 import { selectName } from './name/selectName.js';
@@ -14,9 +13,7 @@ function isOnlyAddress(segment, { mailboxes, domainLabels }) {
   if (!isAddress || hasRole || hasOrganizationType || !/^\d|[.,] ?\d|^[^,]*, \S+ \d+$/.test(text))
     return false;
   const addressText = [...mailboxes, ...domainLabels].join(' ');
-  return (
-    !words.some((word) => word.length > 3 && addressText.includes(word)) && !findLegalName(segment)
-  );
+  return !words.some((word) => word.length > 3 && addressText.includes(word)) && !segment.legalName;
 }
 
 /** Selects name, title and company in turn, each from the text that the previous ones left. */

@@ -17,6 +17,7 @@ import { CREDENTIALS, HONORIFICS } from '../vocabularies/personNames.js';
 import { DOMAIN_MATCH } from './measureDomainMatch.js';
 
 const CAPITALIZED_NAME = /^[A-Z][A-Za-z'’-]{3,}(?: (?:& )?[A-Z][A-Za-z'’-]{2,})*\.?$/;
+const INNER_NOISE = new RegExp(`${NOISE_SYMBOL.source}|:| [b-df-hj-z] `);
 
 function isNoise({ text, key, words, isCjk }) {
   if (isCjk) return key.length < 2;
@@ -26,14 +27,14 @@ function isNoise({ text, key, words, isCjk }) {
   if (hasRealWord) return key.length < 4;
   if (words.length > 1 && /\b[a-z]{3}/.test(text) && words.some((word) => word.length === 1))
     return true;
-  const isAcronym = /^[A-Z&]{3,}$/.test(text);
+  const isAcronym = /^[A-Z&]{3,}(?: [A-Z.]{2,4})?$/.test(text);
   return (!isAcronym && words.every((word) => word.length < 4)) || NOISE_SYMBOL.test(text);
 }
 
 /** Matches the remains of other fields: labels, handles, degrees and damaged addresses. */
 function isDetail({ text, key, words }) {
   return (
-    /@\S|www|http|\S ?: |\baddress$/i.test(text) ||
+    /@\S|(?:^| )\/[a-z]|www|http|\S ?: |\baddress$/i.test(text) ||
     CREDENTIALS.has(key) ||
     words.every((word) => CREDENTIALS.has(word) || HONORIFICS.has(word)) ||
     (/\d{3}/.test(text) && words.some((word) => isLabelWord(word) || IDENTIFIER_LABELS.has(word)))
@@ -43,9 +44,11 @@ function isDetail({ text, key, words }) {
 /** A slogan has lower-case English words after its first word: "Diagnostics made simple". */
 function isSlogan({ text, words, line, isSentence }) {
   if (isSentence) return words.length > 3 || line.prominence < MIN_LOGO_PROMINENCE;
-  const lowerCaseWords = text.match(/ [a-z]{4,}/g) ?? [];
-  const isEnglish = words.every((word) => word.length < 3 || ENGLISH_WORDS.has(word));
-  return isEnglish && words.length > 2 && lowerCaseWords.length > 0;
+  return (
+    words.length > 2 &&
+    / [a-z]{4}/.test(text) &&
+    words.every((word) => word.length < 3 || ENGLISH_WORDS.has(word))
+  );
 }
 
 /** Describes the phrase's own words. A legal form or the domain outweighs most signs against it. */
@@ -58,7 +61,8 @@ export function describeContent({ content, sources }, { hasLegalForm, domainMatc
     AMBIGUOUS_COMPANY_SUFFIXES.has(lastWord) &&
     !lastWord.startsWith('co');
   const isGenericName = isGeneric(words);
-  const isPlace = content.places.join('').replace(/_/g, '').includes(content.key);
+  const isPlace =
+    content.places.length > 0 && content.places.join('').replace(/_/g, '').includes(content.key);
   const isOrganizationInPlace =
     hasOrganizationType && content.places.length > 0 && !/\d/.test(text);
   return {
@@ -79,6 +83,12 @@ export function describeContent({ content, sources }, { hasLegalForm, domainMatc
     isSentence: domainMatch < DOMAIN_MATCH.complete && (hasLegalForm ? 0.5 : 1) * isSlogan(content),
     hasRole: !isConfirmed && content.hasRole && !hasOrganizationType,
     isNoise: (!hasLegalForm || hasAmbiguousLegalForm) && domainMatch < 0.6 && isNoise(content),
+    hasInnerNoise: content.line.isOnNoisyCard && INNER_NOISE.test(text),
+    isShortAmidNoise:
+      content.line.isOnNoisyCard &&
+      !isConfirmed &&
+      !content.isCjk &&
+      words.every((word) => word.length <= 4),
     isDetail: !hasLegalForm && isDetail(content),
     extraWordCount: Math.max(
       0,

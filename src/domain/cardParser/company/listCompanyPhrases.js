@@ -1,10 +1,11 @@
-/** A phrase is text that could name the company: `{ content, sources, ...flags }`. */
+/** A phrase is text that could name the company: `{ content, sources, origin, continuation }`. */
 import { getRowGap, indexByLine } from '../text/layout.js';
 import { createSegment } from '../text/createSegment.js';
 import { trimLeadingNoise, trimNoise } from '../text/trimNoise.js';
 import { getTextKey } from '../text/words.js';
-import { findLegalName } from './findLegalName.js';
+import { LEADING_DEGREE } from '../vocabularies/personNames.js';
 import { measureContinuation } from './measureContinuation.js';
+import { measureDomainMatch } from './measureDomainMatch.js';
 
 // A partly read logo before the legal name: "ACM ACME Ltd".
 const LEADING_LOGO_FRAGMENT = /^(\w{3,}) (?:\S{1,2} )?(?=\1)/i;
@@ -17,8 +18,11 @@ function replaceText(segment, text) {
 }
 
 function removeLogoNoise(segment) {
-  const trim = findLegalName(segment) ? trimLeadingNoise : trimNoise;
-  return replaceText(segment, trim(segment.text.replace(/[®©]|^(?:at|AT|of|bei|chez|@) /g, '')));
+  const trim = segment.legalName ? trimLeadingNoise : trimNoise;
+  const text = segment.text
+    .replace(/[®©]|^(?:at|AT|of|bei|chez|@) | (?:Headquarters|HEADQUARTERS)\b/g, '')
+    .replace(LEADING_DEGREE, '');
+  return replaceText(segment, trim(text, segment.line));
 }
 
 /** Cuts what precedes the company in a line such as "12 High St | Acme Ltd". */
@@ -43,21 +47,32 @@ function findDomainSpelling(segment, domainLabels) {
   return null;
 }
 
+/** An item of a list or an address is a company only by its type or the domain. */
+function listPossibleParts({ parts, isAddress }, domainLabels) {
+  const isList = isAddress || parts.length > 2;
+  return parts.filter(
+    (part) =>
+      !part.isAddress &&
+      (!isList || part.hasOrganizationType || measureDomainMatch(part.words, domainLabels) > 0),
+  );
+}
+
 function listSegmentPhrases(segment, domainLabels) {
-  const createPhrase = (content, flags) => ({
+  const createPhrase = (content, origin = 'segment') => ({
     content,
     sources: [{ segment, text: content.text }],
-    ...flags,
+    origin,
+    continuation: 0,
   });
-  const legalName = findLegalName(segment);
+  const legalName = segment.legalName;
   if (legalName) return [createPhrase(createLegalContent(legalName, segment))];
 
   const spelling = findDomainSpelling(segment, domainLabels);
-  const parts = segment.parts.length > 1 ? segment.parts.filter((part) => !part.isAddress) : [];
+  const parts = segment.parts.length > 1 ? listPossibleParts(segment, domainLabels) : [];
   return [
     createPhrase(domainLabels.includes(segment.key) ? segment : removeLogoNoise(segment)),
-    ...parts.map((part) => createPhrase(removeLogoNoise(part), { isPart: true })),
-    ...(spelling ? [createPhrase(spelling, { isExcerpt: true })] : []),
+    ...parts.map((part) => createPhrase(removeLogoNoise(part), 'part')),
+    ...(spelling ? [createPhrase(spelling, 'excerpt')] : []),
   ];
 }
 
@@ -66,13 +81,14 @@ function extendPhrase(phrase, segmentsByLine, domainLabels) {
   const lower = segmentsByLine.get(upperLine.belowIndex);
   if (!lower || lower.isAddress) return null;
   if (phrase.content.key.length < 3 || lower.key.length < 3) return null;
-  const upper = { ...phrase.content, line: upperLine };
+  const { content } = phrase;
+  const upper = content.line === upperLine ? content : { ...content, line: upperLine };
   const continuation = measureContinuation(upper, lower, domainLabels);
   const maxRowGap = continuation === 1 ? 1.5 : 1;
   if (continuation === 0 || getRowGap(upperLine, lower.line) > maxRowGap) return null;
 
   const hasAmpersand = upperLine.text.endsWith('&') || lower.line.text.startsWith('& ');
-  const text = [upper.text, trimLeadingNoise(findLegalName(lower) ?? lower.text)].join(
+  const text = [upper.text, trimLeadingNoise(lower.legalName ?? lower.text, lower.line)].join(
     hasAmpersand ? ' & ' : ' ',
   );
   const largerLine =
@@ -80,6 +96,7 @@ function extendPhrase(phrase, segmentsByLine, domainLabels) {
   return {
     content: removeLogoNoise(createSegment(text, largerLine)),
     sources: [...phrase.sources, { segment: lower, text: lower.text }],
+    origin: 'segment',
     continuation,
   };
 }

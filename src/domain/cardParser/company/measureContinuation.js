@@ -1,6 +1,6 @@
 import { isBusinessWord, isDictionaryWord, isGeneric } from '../text/vocabularyMatches.js';
+import { getCasing } from '../text/words.js';
 import { COMPANY_SUFFIXES, CONNECTORS } from '../vocabularies/organizations.js';
-import { findLegalName } from './findLegalName.js';
 import { DOMAIN_MATCH, measureDomainMatch } from './measureDomainMatch.js';
 
 const MIN_BRAND_PROMINENCE = 0.15;
@@ -11,7 +11,7 @@ function isWrappedName(upper, lower) {
   const lastWord = upper.words.at(-1);
   const longWords = lower.words.filter((word, index) => index === 0 || word.length > 3);
   const isLegalEnding =
-    lower.words.some((word) => COMPANY_SUFFIXES.has(word)) && isGeneric(longWords);
+    (lower.legalName !== null || COMPANY_SUFFIXES.has(lower.words[0])) && isGeneric(longWords);
   return (
     isLegalEnding ||
     (CONNECTORS.has(lastWord) && lastWord.length > 1) ||
@@ -23,6 +23,8 @@ function isWrappedName(upper, lower) {
 /** "HARBOR" / "Family Dental Care" */
 function isCaption(upper, lower) {
   if (upper.hasOrganizationType || lower.parts.length > 1) return false;
+  // "sales service rentals" is a list.
+  if (lower.words.length > 2 && getCasing(lower.text) === 'lower') return false;
   const isTrade = lower.words.every(isDictionaryWord) && isBusinessWord(lower.words.at(-1));
   return isGeneric(lower.words) || (isTrade && upper.line.prominence > MIN_BRAND_PROMINENCE);
 }
@@ -42,7 +44,7 @@ export function measureContinuation(upper, lower, domainLabels) {
     return 1;
   if (upper.words.length > 3 || lower.words.length > 3 || lower.key.includes(upper.key)) return 0;
   if (lowerMatch >= DOMAIN_MATCH.abbreviated || upper.isCjk !== lower.isCjk) return 0;
-  if (findLegalName(upper) || findLegalName(lower)) return 0;
+  if (upper.legalName || lower.legalName) return 0;
   if (isCaption(upper, lower) && (upperMatch < DOMAIN_MATCH.complete || isGeneric(lower.words)))
     return 0.6;
   const isLogo = Math.min(upper.line.prominence, lower.line.prominence) >= MIN_HEADING_PROMINENCE;

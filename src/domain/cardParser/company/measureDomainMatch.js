@@ -1,5 +1,5 @@
 import { getSimilarity } from '../text/words.js';
-import { isBusinessWord } from '../text/vocabularyMatches.js';
+import { isBusinessWord, isDictionaryWord } from '../text/vocabularyMatches.js';
 import { COMPANY_SUFFIXES, CONNECTORS } from '../vocabularies/organizations.js';
 
 /** Levels of `measureDomainMatch` that callers compare with. */
@@ -14,18 +14,19 @@ const MAX_CONTRACTION_WORD_COUNT = 6;
 const MAX_CONTRACTION_LENGTH = 16;
 
 /** Decides whether `label` is made of the beginnings of consecutive words: "nordtech", "ngs". */
-function isContraction(label, words) {
+function isContraction(label, words, index = 0) {
   if (label === '') return true;
-  if (words.length === 0) return false;
-  const [word, ...laterWords] = words;
-  for (
-    let length = 1;
-    length <= word.length && word[length - 1] === label[length - 1];
-    length += 1
-  ) {
-    if (isContraction(label.slice(length), laterWords)) return true;
+  const word = (index < MAX_CONTRACTION_WORD_COUNT && words[index]) || '';
+  for (let end = 0; end < word.length && word[end] === label[end]; end += 1) {
+    if (isContraction(label.slice(end + 1), words, index + 1)) return true;
   }
   return false;
+}
+
+/** An ordinary word that starts a much longer label is only a piece of the logo: "BLUE" in bluecompass.com. */
+function measurePrefixMatch(key, label) {
+  if (key.length < 0.4 * label.length && isDictionaryWord(key)) return 0.3;
+  return key.length > 3 ? DOMAIN_MATCH.complete : 0.6;
 }
 
 function measureLabelMatch(words, label) {
@@ -36,14 +37,12 @@ function measureLabelMatch(words, label) {
   if (key.length < 3 || label.length < 2) return 0;
   if (Math.abs(key.length - label.length) <= 3 && getSimilarity(key, label) >= 0.75) return 0.85;
   if (mainWords.every(isBusinessWord) && mainWords.length === 1) return 0;
-  if (label.startsWith(fullKey) || label.startsWith(key))
-    return key.length > 3 ? DOMAIN_MATCH.complete : 0.6;
+  if (label.startsWith(fullKey) || label.startsWith(key)) return measurePrefixMatch(key, label);
   if (mainWords[0] === label || (label.length > 3 && key.startsWith(label)))
     return DOMAIN_MATCH.abbreviated;
   const canContract =
     !mainWords[0].startsWith(label) && label.length >= 3 && label.length <= MAX_CONTRACTION_LENGTH;
-  const spellings = [mainWords, words].map((list) => list.slice(0, MAX_CONTRACTION_WORD_COUNT));
-  if (canContract && spellings.some((spelling) => isContraction(label, spelling)))
+  if (canContract && (isContraction(label, mainWords) || isContraction(label, words)))
     return DOMAIN_MATCH.abbreviated;
   if (key.length > 3 && label.includes(key)) return 0.6;
   if (mainWords.includes(label) || (label.length > 4 && key.includes(label))) return 0.55;
@@ -55,5 +54,5 @@ function measureLabelMatch(words, label) {
 
 /** Returns from 0 to 1 how well `words` match one of the card's domain labels. */
 export function measureDomainMatch(words, domainLabels) {
-  return Math.max(0, ...domainLabels.map((label) => measureLabelMatch(words, label)));
+  return domainLabels.reduce((best, label) => Math.max(best, measureLabelMatch(words, label)), 0);
 }

@@ -1,15 +1,14 @@
-import { capitalizeWords } from '../name/formatName.js';
 import { selectBestCandidate } from '../text/candidates.js';
-import { isDirectlyAbove } from '../text/layout.js';
 import { splitWords } from '../text/words.js';
-import { TRADES } from '../vocabularies/organizations.js';
+import { findEponymousSegment, listTradeNames } from './eponymousCompanies.js';
 import { formatCompany, formatLabel, isLowConfidenceReading } from './formatCompany.js';
 import { listCompanyPhrases } from './listCompanyPhrases.js';
+import { DOMAIN_MATCH, measureDomainMatch } from './measureDomainMatch.js';
 import { scoreCompanyPhrase } from './scoreCompanyPhrase.js';
 import { summarizeCard } from './summarizeCard.js';
 
-const THRESHOLDS = { minScore: 1, confidentScore: 3.5, confidentMargin: 1 };
-const INFERRED_NAME_SCORE = 2;
+const THRESHOLDS = { minScore: 1.4, confidentScore: 4.2, confidentMargin: 1 };
+const INFERRED_NAME_SCORE = 2.8;
 
 /** Returns the company that the domain suggests, unless the domain is the person's own name. */
 function getDomainName(label, name) {
@@ -19,16 +18,17 @@ function getDomainName(label, name) {
   return formatLabel(label);
 }
 
-/** Joins a sole trader's name with the trade printed under it: "Ann Lee" / "Photography". */
-function listTradeNames(segments, name) {
-  const nameLine = name?.sources[0]?.segment.line;
-  return segments
-    .filter(({ key, line }) => nameLine && TRADES.has(key) && isDirectlyAbove(nameLine, line))
-    .map((segment) => ({
-      value: `${name.value} ${capitalizeWords(segment.text)}`,
-      sources: [{ segment, text: segment.text }],
-      score: INFERRED_NAME_SCORE,
-    }));
+/** A business that uses a mail provider often has its own name before the "@". */
+function listBrandLabels({ domainLabels, mailboxes }) {
+  return domainLabels.length > 0 ? domainLabels : mailboxes;
+}
+
+/** A legal name that the domain confirms outscores any text without a legal form. */
+function selectPossibleSegments(segments, domainLabels) {
+  const legalSegments = segments.filter(({ legalName }) => legalName);
+  const isConfirmed = ({ words }) =>
+    measureDomainMatch(words, domainLabels) >= DOMAIN_MATCH.abbreviated;
+  return legalSegments.some(isConfirmed) ? legalSegments : segments;
 }
 
 /** Returns the best candidate for the company, or null. */
@@ -36,16 +36,32 @@ export function selectCompany(allSegments, evidence, { name, title }) {
   const { domainLabels, mainDomainLabel, isBadge } = evidence;
   // A badge repeats the given name in large letters.
   const [givenName] = splitWords(name?.value ?? '');
-  const segments = allSegments.filter(({ key }) => !isBadge || key !== givenName);
+  const eponymousSegment = findEponymousSegment(name);
+  const segments = allSegments
+    .filter(({ key }) => !isBadge || key !== givenName)
+    .map((segment) => (segment.line === eponymousSegment?.line ? eponymousSegment : segment));
   const card = summarizeCard(segments, evidence, { name, title });
   const domainName = getDomainName(mainDomainLabel, name);
-  const candidates = listCompanyPhrases(segments, domainLabels).map((phrase) => ({
+  const candidates = listCompanyPhrases(
+    selectPossibleSegments(segments, domainLabels),
+    listBrandLabels(evidence),
+  ).map((phrase) => ({
     content: phrase.content,
     sources: phrase.sources,
     score: scoreCompanyPhrase(phrase, card),
   }));
   if (domainName) candidates.push({ value: domainName, sources: [], score: INFERRED_NAME_SCORE });
-  const best = selectBestCandidate([...candidates, ...listTradeNames(segments, name)], THRESHOLDS);
+  const best = selectBestCandidate(
+    [
+      ...candidates,
+      ...listTradeNames(segments, name).map(({ value, sources }) => ({
+        value,
+        sources,
+        score: INFERRED_NAME_SCORE,
+      })),
+    ],
+    THRESHOLDS,
+  );
   if (!best?.content) return best;
   return {
     value: formatCompany(best.content, evidence),

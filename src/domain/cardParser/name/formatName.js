@@ -10,7 +10,10 @@ export function capitalizeWords(text) {
 
 /** Corrects one misread letter when the e-mail address spells a known name. */
 function correctSpelling(token, mailboxes) {
-  const text = token.text.replace(/0/g, 'o').replace(/1/g, token.casing === 'upper' ? 'i' : 'l');
+  const text = token.text
+    .replace('\\', '.')
+    .replace(/0/g, 'o')
+    .replace(/1/g, token.casing === 'upper' ? 'i' : 'l');
   if (token.isName || token.words.length > 1) return text;
   const match = mailboxes.map((mailbox) => findWordMatch(token.key, mailbox)).find(Boolean);
   const isCorrection =

@@ -1,4 +1,3 @@
-import { findLegalName } from '../company/findLegalName.js';
 import { sumWeights } from '../text/candidates.js';
 import {
   JAPANESE_FAMILY_NAME_PATTERN,
@@ -14,18 +13,18 @@ const CJK_WORDS =
   /[\u3005\u3041-\u30fa\u30fc-\u9fff]+(?: [\u3005\u3041-\u9fff]+)*|[\uac00-\ud7af]+(?: [\uac00-\ud7af]+)*/g;
 const NAME_SHAPE = /^(?:[\u3400-\u9fff][\u3005\u3041-\u9fff]{1,5}|[\uac00-\ud7af]{2,4})$/;
 const NON_NAME_WORD =
-  /本社|支社|支店|工場|営業|業務|业务|高级|高級|[市区區県省]$|주소|전화|이메일|본사|공장|영업|전문|연구/;
+  /本社|支社|支店|工場|営業|業務|业务|销售|銷售|市场|技术|技術|产品|產品|项目|專案|高级|高級|[市区區県省]$|주소|전화|이메일|본사|공장|영업|전문|연구/;
 
 const WEIGHTS = {
   familyName: 4.5,
-  lacksFamilyName: -1,
+  lacksFamilyName: -2.4,
   isWholeSegment: 1.5,
   isBesideRole: 2,
   isWordFragment: -2,
   hasNonNameWord: -5,
   isInCompanyName: -5,
   isInAddress: -6,
-  titleProximity: 2,
+  titleProximity: 3,
   prominence: 2.5,
 };
 
@@ -62,7 +61,7 @@ function listPossibleNames(segmentText) {
 }
 
 /** Lists the candidates for a Chinese, Japanese or Korean name. */
-export function listCjkNameCandidates(segment, { roleSegments, countries }) {
+export function listCjkNameCandidates(segment, { roleSegments, countries, legalName }) {
   return listPossibleNames(segment.text).flatMap(({ text, isWordFragment }) => {
     const name = text.replace(' ', '');
     // Most Japanese names are longer than a fragment.
@@ -79,7 +78,8 @@ export function listCjkNameCandidates(segment, { roleSegments, countries }) {
         name.length === 3 && segment.hasRole && segment.key.replace(CJK_ROLE, '') === name,
       hasNonNameWord: NON_NAME_WORD.test(name) || isDepartment || CJK_ORGANIZATION.test(name),
       isInCompanyName:
-        !segment.hasRole && (segment.hasOrganizationType || findLegalName(segment) !== null),
+        !segment.hasRole &&
+        (segment.hasOrganizationType || segment.legalName !== null || legalName.includes(name)),
       isInAddress: segment.isAddress,
       titleProximity: measureTitleProximity(sources, roleSegments),
       prominence: Math.min(segment.line.prominence, 1),

@@ -3,14 +3,12 @@
  * `{ tokens, before, after, part, nextPart, sources }`, where `before` and `after` are the other
  * tokens of its part.
  */
-import groupBy from 'lodash/groupBy.js';
-
-import { getRowGap } from '../text/layout.js';
-import { createNameTokens, isFullWord, isNoise } from './nameTokens.js';
+import { isDictionaryWord, isKnownName } from '../text/vocabularyMatches.js';
+import { listJoinedSpans } from './listJoinedSpans.js';
+import { createNameTokens, isNamePrefix } from './nameTokens.js';
 
 const MAX_NAME_TOKEN_COUNT = 6;
 const MAX_PART_TOKEN_COUNT = 12;
-const MAX_PROMINENCE_DIFFERENCE = 0.9;
 
 function canStartName(token) {
   const isUnknownWord = token.isBusinessWord && !token.isName;
@@ -18,15 +16,43 @@ function canStartName(token) {
   return token.isNameShaped && !isUnknownWord && !isHonorific;
 }
 
+const isNameLike = (token) =>
+  token.isName || !(token.isCommonWord || token.isBusinessWord || token.isNoise);
+
+/** One word is not a whole name beside another word of a name in the same casing. */
+function isPossibleMononym(token, partTokens) {
+  const isSecondWord = (other) =>
+    other !== token &&
+    other.casing === token.casing &&
+    other.key.length > 3 &&
+    other.isNameShaped &&
+    !other.isBusinessWord &&
+    !other.isHonorific &&
+    !other.isCredential &&
+    isNameLike(other);
+  return (partTokens.length <= 2 || token.isGivenName) && !partTokens.some(isSecondWord);
+}
+
 /** Skips single words and runs of ordinary words inside a longer text, to save scoring them. */
-function isPlausibleSpan(tokens, partTokenCount) {
-  if (partTokenCount - tokens.length <= 1 && tokens.length > 1) return true;
-  if (tokens.length === 1) return partTokenCount <= 2 || tokens[0].isGivenName;
-  return tokens.some((token) => token.isName || !token.isCommonWord);
+function isPlausibleSpan(tokens, partTokens) {
+  if (tokens.every((token) => token.isNoise)) return false;
+  if (tokens.length === 1) return isPossibleMononym(tokens[0], partTokens);
+  return partTokens.length - tokens.length <= 1 || tokens.some(isNameLike);
+}
+
+/** Ordinary words alone are a name only when an e-mail address spells one of them. */
+function mayHaveName({ words, key, isCjk }, mailboxes) {
+  if (isCjk && !/[a-z]{3}/.test(key)) return false;
+  return words.some(
+    (word) =>
+      word.length > 1 &&
+      (isKnownName(word) ||
+        (word.length > 2 &&
+          (!isDictionaryWord(word) || mailboxes.some((box) => box.includes(word))))),
+  );
 }
 
 function listPartSpans(segment, part, nextPart) {
-  if (part.key.length < 2) return [];
   const tokens = createNameTokens(part.text);
   if (tokens.length > MAX_PART_TOKEN_COUNT) return [];
   const spans = [];
@@ -40,11 +66,9 @@ function listPartSpans(segment, part, nextPart) {
         break;
       if (token.isCredential && end - start > 2) break;
       const spanTokens = tokens.slice(start, end);
-      if (!isPlausibleSpan(spanTokens, tokens.length)) continue;
+      if (!isPlausibleSpan(spanTokens, tokens)) continue;
       const before = tokens.slice(0, start);
-      const usedTokens = before.every(({ isHonorific }) => isHonorific)
-        ? tokens.slice(0, end)
-        : spanTokens;
+      const usedTokens = before.every(isNamePrefix) ? tokens.slice(0, end) : spanTokens;
       spans.push({
         tokens: spanTokens,
         before,
@@ -58,65 +82,13 @@ function listPartSpans(segment, part, nextPart) {
   return spans;
 }
 
-function joinSpans(first, second, sources = [...first.sources, ...second.sources]) {
-  return { ...second, tokens: [...first.tokens, ...second.tokens], before: first.before, sources };
-}
-
-function isNameHalf({ tokens, before, after, sources }) {
-  const { parts, isAddress } = sources[0].segment;
-  const isWholePart = after.every(isNoise) && before.every((token) => token.isHonorific);
-  return isWholePart && tokens.length <= 2 && parts.length <= 2 && !isAddress;
-}
-
-/** "Lee, Ann" */
-function isInvertedName(first, second) {
-  return (
-    first.nextPart === second.part &&
-    second.part.separator.startsWith(',') &&
-    second.tokens[0].isGivenName &&
-    first.tokens.filter((token) => !token.isParticle).length === 1
-  );
-}
-
-function isSplitName(first, second) {
-  const firstLine = first.part.line;
-  const secondLine = second.part.line;
-  return (
-    !first.nextPart &&
-    second.part.separator === '' &&
-    first.tokens[0].key !== second.tokens[0].key &&
-    (first.tokens.filter(isFullWord).length === 1 ||
-      first.tokens.every((token) => token.isGivenName)) &&
-    Math.abs(firstLine.prominence - secondLine.prominence) <= MAX_PROMINENCE_DIFFERENCE &&
-    getRowGap(firstLine, secondLine) < 1
-  );
-}
-
-/** Joins a name that is split over two lines, or printed as "Family, Given". */
-function listJoinedSpans(spans) {
-  const halves = spans.filter(isNameHalf);
-  const halvesByLine = groupBy(halves, ({ part }) => part.line.index);
-  const joinedSpans = [];
-  for (const half of halves) {
-    const { segment } = half.sources[0];
-    const { index, belowIndex, beforeIndex } = segment.line;
-    for (const next of halvesByLine[index] ?? []) {
-      if (!isInvertedName(half, next)) continue;
-      joinedSpans.push(joinSpans(next, half, [{ segment, text: segment.text }]));
-    }
-    for (const below of halvesByLine[belowIndex] ?? []) {
-      if (isSplitName(half, below)) joinedSpans.push(joinSpans(half, below));
-    }
-    for (const before of halvesByLine[beforeIndex] ?? []) {
-      if (isSplitName(before, half)) joinedSpans.push(joinSpans(before, half));
-    }
+export function listNameSpans(segments, mailboxes) {
+  const spans = [];
+  for (const segment of segments) {
+    segment.parts.forEach((part, index, parts) => {
+      if (mayHaveName(part, mailboxes))
+        spans.push(...listPartSpans(segment, part, parts[index + 1]));
+    });
   }
-  return joinedSpans;
-}
-
-export function listNameSpans(segments) {
-  const spans = segments.flatMap((segment) =>
-    segment.parts.flatMap((part, index) => listPartSpans(segment, part, segment.parts[index + 1])),
-  );
-  return [...spans, ...listJoinedSpans(spans)];
+  return spans.concat(listJoinedSpans(spans));
 }

@@ -8,7 +8,9 @@ const MIN_FUZZY_LENGTH = 5;
 export function findWordMatch(word, mailbox) {
   if (word.length < 2) return null;
   if (mailbox.includes(word)) return word;
-  if (word.length < MIN_FUZZY_LENGTH) return null;
+  // One edit leaves either the first or the last two letters intact.
+  const sharesEnd = mailbox.includes(word.slice(0, 2)) || mailbox.includes(word.slice(-2));
+  if (word.length < MIN_FUZZY_LENGTH || !sharesEnd) return null;
   for (const length of [word.length, word.length + 1, word.length - 1]) {
     if (length < MIN_FUZZY_LENGTH) continue;
     const ends = [mailbox.slice(0, length), mailbox.slice(-length)];

@@ -1,17 +1,22 @@
-import { findLegalName } from '../company/findLegalName.js';
 import { sumWeights } from '../text/candidates.js';
-import { CREDENTIALS, INVOCATION } from '../vocabularies/personNames.js';
-import { isBareInitial, isFullWord, isNoise } from './nameTokens.js';
+import { FREQUENT_ROLE } from '../vocabularies/jobTitles.js';
+import { AMBIGUOUS_COMPANY_SUFFIXES, COMPANY_SUFFIXES } from '../vocabularies/organizations.js';
+import { CREDENTIALS, INVOCATION, LEADING_DEGREE } from '../vocabularies/personNames.js';
+import { isBareInitial, isFullWord } from './nameTokens.js';
+
+const INTRODUCTION = /^(?:call|contact|ask for)$/;
 
 const WEIGHTS = {
-  hasHonorific: 3,
+  hasHonorific: 3.4,
   hasCredential: 3.5,
-  cutWordCount: -2.2,
-  otherWordCount: -0.3,
+  cutWordCount: -2.5,
+  otherWordCount: -0.5,
+  noiseTokenCount: -0.3,
+  otherPartWordCount: -1,
+  shortEdgeCount: -1,
+  isShortAmidNoise: -2,
   isInCompanyName: -3.5,
   isInAddress: -4,
-  isInSentence: -1.5,
-  isInsideList: -3,
   isInInvocation: -6,
   isInTitle: -3,
 };
@@ -24,11 +29,13 @@ function isOtherText([neighbor, nextNeighbor], lastToken) {
 
 /** Decides whether the nearest of `neighbors` looks like one more word of the same name. */
 function isCutWord(neighbors, edgeToken, tokens) {
-  const [neighbor] = neighbors;
+  const neighbor = neighbors[0];
   if (!neighbor?.isNameShaped || neighbor.isHonorific || neighbor.isCredential) return false;
   if (neighbor.isGenerationSuffix) return true;
   if (neighbor.isInitial) return !isBareInitial(neighbor);
-  if (isNoise(neighbor)) return false;
+  if (neighbor.isParticle && neighbors[1]?.isNameShaped && !neighbors[1].isBusinessWord)
+    return neighbors[1].isParticle || !neighbors[1].isNoise;
+  if (neighbor.isNoise) return false;
   const hasSameCasing = neighbor.casing === edgeToken.casing || edgeToken.isInitial;
   const isSingleWord = tokens.filter(isFullWord).length < 2;
   if (!neighbor.isBusinessWord) {
@@ -45,9 +52,15 @@ function isCutWord(neighbors, edgeToken, tokens) {
   );
 }
 
-/** A change of casing between two runs of words is a column boundary: "ANN LEE Acme Tools Ltd". */
+function isLegalForm({ key, casing }) {
+  return COMPANY_SUFFIXES.has(key) || (casing === 'upper' && AMBIGUOUS_COMPANY_SUFFIXES.has(key));
+}
+
+/** A legal form or a change of casing ends a column: "Acme AG Ann Lee", "ANN LEE Acme Tools Ltd". */
 function isOwnColumn({ tokens, before, after }) {
-  if (before.length > 0 || tokens.length < 2 || !tokens[0].isGivenName) return false;
+  if (tokens.length < 2) return false;
+  if (before.length > 0) return after.length === 0 && isLegalForm(before.at(-1));
+  if (!tokens[0].isGivenName) return false;
   const { casing } = tokens[0];
   return (
     tokens.at(-1).casing === casing &&
@@ -61,35 +74,84 @@ function isOwnColumn({ tokens, before, after }) {
 function isInCompanyName({ part, nextPart, sources }, otherTokens) {
   const isCompanyToken = ({ text, key, isBusinessWord }, index) =>
     text === '&'
-      ? otherTokens[index + 1]?.casing !== 'lower'
-      : isBusinessWord && key.length > 2 && !/^(?:call|contact)$/.test(key);
-  if (otherTokens.some(isCompanyToken) || findLegalName(part)) return true;
+      ? otherTokens[index + 1]?.casing !== 'lower' || otherTokens[index + 1].key === 'co'
+      : isBusinessWord && key.length > 2;
+  if (otherTokens.some(isCompanyToken) || part.legalName) return true;
   // "Hale, Whitman LLP" is one name, but "Ann Lee | Acme Ltd" is two.
   const isCommaList = nextPart?.separator.startsWith(',') && !nextPart.hasRole;
-  return Boolean(isCommaList && findLegalName(sources[0].segment));
+  return Boolean(isCommaList && sources[0].segment.legalName);
+}
+
+function startsWithCredential(part) {
+  return part !== undefined && (CREDENTIALS.has(part.key) || LEADING_DEGREE.test(part.text));
+}
+
+function followsHonorific(before) {
+  return (
+    Boolean(before.at(-1)?.isHonorific) &&
+    before.every((token) => token.isHonorific || token.isNoise)
+  );
+}
+
+/** Counts the words in the other items of a list. */
+function countOtherPartWords({ tokens, part, sources }) {
+  const { segment } = sources.at(-1);
+  if (segment === part) return 0;
+  const isOwnWord = (word) =>
+    part.words.includes(word) || tokens.some(({ words }) => words.includes(word));
+  return segment.words.filter((word) => word.length > 3 && !isOwnWord(word)).length;
+}
+
+/** Counts the outer tokens that are short enough to be noise, and are no initials. */
+function countShortEdges(tokens) {
+  const isShort = ({ key, text, isFamilyName }) =>
+    key.length <= 2 &&
+    !text.includes('.') &&
+    !(isFamilyName && tokens.every((token) => token.isName));
+  return isShort(tokens[0]) + (isShort(tokens.at(-1)) && !tokens.at(-1).isInitial);
+}
+
+/** "Qiu Zhenlan Sales Manager": an English title has no two words that are in no dictionary. */
+function isBesideEnglishTitle(tokens, otherTokens) {
+  return (
+    tokens.length > 1 &&
+    !tokens.some((token) => token.isCommonWord || token.isBusinessWord || token.isNoise) &&
+    otherTokens.some(
+      (token) => token.isRole && (token.isCommonWord || FREQUENT_ROLE.test(token.key)),
+    )
+  );
 }
 
 /** Scores a span of tokens by the rest of its line. */
 export function scoreNameLine(span) {
   const { tokens, before, after, part, nextPart, sources } = span;
-  const otherTokens = [...before, ...after].filter(
+  const isIntroduced =
+    before.length > 0 &&
+    tokens[0].isGivenName &&
+    INTRODUCTION.test(before.map(({ key }) => key).join(' '));
+  const otherTokens = (isIntroduced ? after : before.concat(after)).filter(
     (token) => !token.isHonorific && !token.isCredential,
   );
   const hasRoleBeside = otherTokens.some((token) => token.isRole);
-  const precedesCredential = after[0]?.isCredential ?? CREDENTIALS.has(nextPart?.key);
+  const precedesCredential = after[0]?.isCredential ?? startsWithCredential(nextPart);
   const { isAddress, hasRole } = sources[0].segment;
+  const otherWordCount = otherTokens.filter((token) => token.key.length > 2).length;
   return sumWeights(WEIGHTS, {
-    hasHonorific:
-      !isAddress && before.length > 0 && before[0].isHonorific && before.at(-1).isHonorific,
+    hasHonorific: isIntroduced || (!isAddress && followsHonorific(before)),
     hasCredential: !isAddress && precedesCredential && tokens.length > 1,
     cutWordCount:
       isCutWord([...before].reverse(), tokens[0], tokens) + isCutWord(after, tokens.at(-1), tokens),
-    otherWordCount: otherTokens.length,
+    otherWordCount,
+    noiseTokenCount: otherTokens.length - otherWordCount,
+    otherPartWordCount: hasRole || precedesCredential ? 0 : countOtherPartWords(span),
+    isShortAmidNoise: part.line.isOnNoisyCard && tokens.every(({ key }) => key.length <= 3),
+    shortEdgeCount: part.line.isOnNoisyCard ? countShortEdges(tokens) : 0,
     isInCompanyName: !hasRoleBeside && !isOwnColumn(span) && isInCompanyName(span, otherTokens),
     isInAddress: part.isAddress ? 1 : 0.7 * isAddress,
-    isInSentence: part.isSentence,
-    isInsideList: !hasRole && [part, nextPart].every((item) => item?.separator.startsWith(',')),
-    isInInvocation: INVOCATION.test(part.words.join(' ')),
-    isInTitle: hasRoleBeside && !tokens.some((token) => token.isName),
+    isInInvocation: part.words.length > 2 && INVOCATION.test(part.words.join(' ')),
+    isInTitle:
+      hasRoleBeside &&
+      !tokens.some((token) => token.isName) &&
+      !isBesideEnglishTitle(tokens, otherTokens),
   });
 }

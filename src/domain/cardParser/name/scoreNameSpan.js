@@ -21,16 +21,17 @@ const MIN_TEXT_SCORE = -4;
 const WEIGHTS = {
   mailboxMatch: 5.5,
   domainMatch: -3.5,
-  titleProximity: 2,
-  prominence: 1.5,
+  titleProximity: 2.5,
+  isDirectlyAboveTitle: 1.2,
+  isBadgeHeading: 1,
+  prominence: 1.1,
   captionStrength: -4.5,
   isLogoSized: -3,
   cutsMailboxWord: -2.5,
-  precedesDetails: 0.6,
+  precedesDetails: 1.1,
   unsupportedEdge: -0.9,
   hasConfirmedInitial: 2.5,
   joinedWordCount: -0.9,
-  joinedSizeDifference: -1.5,
 };
 
 /** Returns from 0 to 1 how much the next line reads like the caption of a logo: "Salon & Spa". */
@@ -63,11 +64,11 @@ function measureUnsupportedEdge(tokens, { mailboxes, domainLabels }) {
 }
 
 /** A letter without a dot is an initial, and not noise, where that is the custom or the e-mail has it. */
-function hasConfirmedInitial(tokens, { mailboxes, countries }) {
+function hasConfirmedInitial({ tokens, part }, { mailboxes, countries }) {
   if (tokens.length < 2 || ![tokens[0], tokens.at(-1)].some(isBareInitial)) return false;
   const isCustomary =
     BARE_INITIAL_COUNTRIES.includes(countries[0]) &&
-    tokens.filter(isFullWord).length <= 2 &&
+    tokens.filter(isFullWord).length <= (part.line.isOnNoisyCard ? 1 : 2) &&
     !tokens.some(({ text }) => ICON_LETTER.test(text));
   if (isCustomary) return true;
   const key = tokens.map((token) => token.key).join('');
@@ -95,34 +96,44 @@ function scoreCardEvidence(span, card) {
   const words = tokens.flatMap((token) => token.words);
   const firstLine = sources[0].segment.line;
   const lastLine = sources.at(-1).segment.line;
-  const mailboxMatch = Math.max(0, ...mailboxes.map((box) => measureMailboxMatch(words, box)));
+  const isBusinessName = tokens.some((token) => token.isBusinessWord && !token.isName);
+  const mailboxMatch = isBusinessName
+    ? 0
+    : Math.max(0, ...mailboxes.map((box) => measureMailboxMatch(words, box)));
+  const titleProximity = measureTitleProximity(sources, roleSegments);
   const captionStrength = measureCaption(lastLine, segmentsByLine);
   // Freelancers and founders have their own name as the logo and the domain.
   const isPersonal =
     tokens.length > 1 && captionStrength < 1 && (mailboxMatch > 0.7 || tokens[0].isGivenName);
-  const maxProminence = tokens.every((token) => token.isCommonWord)
+  const maxProminence = tokens.every((token) => token.isCommonWord || !token.isName)
     ? MIN_LOGO_PROMINENCE
     : MAX_NAME_PROMINENCE;
   return sumWeights(WEIGHTS, {
     mailboxMatch,
     domainMatch: (isPersonal ? 0.3 : 1) * measureDomainMatch(words, domainLabels),
-    titleProximity: measureTitleProximity(sources, roleSegments),
+    titleProximity,
+    isDirectlyAboveTitle: tokens.length > 1 && titleProximity >= 0.8,
+    isBadgeHeading: card.isBadge && tokens.length > 1 && firstLine.prominence > 0.3,
     prominence: Math.min(firstLine.prominence, lastLine.prominence, 1),
     captionStrength: (isPersonal ? 0.5 : 1) * captionStrength,
-    isLogoSized: !isPersonal && roleSegments.length === 0 && firstLine.prominence > maxProminence,
+    isLogoSized:
+      !card.isBadge &&
+      !isPersonal &&
+      roleSegments.length === 0 &&
+      firstLine.prominence > maxProminence,
     cutsMailboxWord: cutsMailboxWord(span, mailboxes),
     precedesDetails: [lastLine, lines[lastLine.belowIndex]].some((line) =>
       line?.text.includes(FIELD_GAP),
     ),
     unsupportedEdge: measureUnsupportedEdge(tokens, card),
-    hasConfirmedInitial: hasConfirmedInitial(tokens, card),
+    hasConfirmedInitial: hasConfirmedInitial(span, card),
     joinedWordCount: sources.length > 1 ? Math.max(1, tokens.filter(isFullWord).length - 1) : 0,
-    joinedSizeDifference: Math.abs(firstLine.prominence - lastLine.prominence),
   });
 }
 
 /** Scores a span of tokens as the card holder's name: by its words, its line and the whole card. */
 export function scoreNameSpan(span, card) {
-  const textScore = scoreNameWords(span.tokens) + scoreNameLine(span);
+  const wordScore = scoreNameWords(span.tokens);
+  const textScore = wordScore < MIN_TEXT_SCORE ? wordScore : wordScore + scoreNameLine(span);
   return textScore < MIN_TEXT_SCORE ? textScore : textScore + scoreCardEvidence(span, card);
 }

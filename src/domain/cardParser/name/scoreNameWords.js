@@ -1,27 +1,28 @@
 import { sumWeights } from '../text/candidates.js';
 import { COUNTRIES_BY_PLACE } from '../vocabularies/places.js';
-import { isBareInitial, isFullWord, isNoise } from './nameTokens.js';
+import { isBareInitial, isFullWord } from './nameTokens.js';
 
-const SCORES_BY_WORD_COUNT = [-9, -2, 1, 1, 0.3, -0.5, -1.5];
+const SCORES_BY_WORD_COUNT = [-9, -1.4, 1, 1.2, 1.2, -0.5, -1.5];
+const SYLLABLE = /^(?:[B-DF-HJ-NP-TV-Z][aeiouy]|[AEIOU][^aeiouA-Z])$/;
 const PATRONYMIC = /[ое]в(?:ич|на)$/;
 
 const WEIGHTS = {
-  startsWithGivenName: 2.5,
-  hasLaterGivenName: 1.3,
+  startsWithGivenName: 2,
+  hasLaterGivenName: 0.9,
   hasFamilyName: 1.2,
   hasInitial: 1.2,
-  hasNoCommonWord: 0.8,
-  hasOnlyCommonWords: -1,
-  commonWordCount: -1.3,
+  hasNoCommonWord: 1.4,
+  hasOnlyCommonWords: -1.5,
+  commonWordCount: -2.2,
   businessWordCount: -3,
-  ambiguousWordCount: -1,
+  ambiguousWordCount: -2,
   roleCount: -1.5,
-  noiseWordCount: -2.2,
-  hasMixedCasing: -3,
+  noiseWordCount: -3.4,
+  hasMixedCasing: -3.5,
   lacksFamilyName: -4.5,
   shortness: -3,
-  strayEdgeCount: -2.5,
-  isLowerCase: -0.8,
+  strayEdgeCount: -3,
+  isLowerCase: -1.5,
   hasDanglingEnd: -2.5,
   isPlace: -4,
 };
@@ -44,9 +45,14 @@ function describeVocabulary(words) {
     startsWithGivenName,
     hasLaterGivenName: !startsWithGivenName && words.some((token) => token.isGivenName),
     hasFamilyName: words.some(isFamilyName),
-    hasNoCommonWord: !words.some((token) => token.isCommonWord),
+    hasNoCommonWord: !words.some(
+      (token) => token.isCommonWord || (token.isBusinessWord && !token.isRole),
+    ),
     hasOnlyCommonWords: words.every((token) => token.isCommonWord),
-    commonWordCount: countTokens(words, (token) => token.isCommonWord && !token.isName),
+    // After a given name, an ordinary word is often a family name.
+    commonWordCount:
+      (startsWithGivenName && words.length === 2 ? 0.5 : 1) *
+      countTokens(words, (token) => token.isCommonWord && !token.isName),
     // Many family names are occupations.
     businessWordCount: countTokens(
       words,
@@ -69,9 +75,19 @@ function measureShortness(tokens) {
 function countStrayEdges(words) {
   const isStray = (edge) =>
     edge.key.length <= 3 &&
-    (edge.casing === 'lower' || !edge.isFamilyName) &&
+    (edge.casing === 'lower' ||
+      !edge.isFamilyName ||
+      (edge.key.length === 2 && edge !== words[0])) &&
     words.every((word) => word === edge || word.casing !== edge.casing);
   return countTokens([words[0], words.at(-1)], isStray);
+}
+
+/** An unknown syllable counts less where the name would otherwise have one word: "Ty Rasmus". */
+function countNoiseWords(words) {
+  const noiseWords = words.filter((token) => token.isNoise);
+  const isSyllable =
+    words.length === 2 && noiseWords.length === 1 && SYLLABLE.test(noiseWords[0].text);
+  return isSyllable ? 0.4 : noiseWords.length;
 }
 
 function describeShape(tokens, words) {
@@ -81,7 +97,7 @@ function describeShape(tokens, words) {
   const isPartly = (predicate) => words.some(predicate) && !words.every(predicate);
   return {
     hasInitial: tokens.some((token) => token.isInitial && !isOuterLetter(token)),
-    noiseWordCount: countTokens(words, isNoise) + (isBareInitial(firstToken) ? 0.4 : 0),
+    noiseWordCount: countNoiseWords(words) + (isBareInitial(firstToken) ? 0.4 : 0),
     hasMixedCasing:
       isPartly((token) => token.casing === 'lower') || isPartly((token) => /[a-z]/.test(token.key)),
     shortness: measureShortness(tokens),

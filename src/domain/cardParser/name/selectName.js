@@ -8,7 +8,8 @@ import { listNameSpans } from './listNameSpans.js';
 import { createNameTokens } from './nameTokens.js';
 import { scoreNameSpan } from './scoreNameSpan.js';
 
-const THRESHOLDS = { minScore: 1.5, confidentScore: 4.5, confidentMargin: 1.5 };
+const THRESHOLDS = { minScore: 1.7, confidentScore: 5.2, confidentMargin: 1.5 };
+const CERTAIN_SCORE = 2 * THRESHOLDS.confidentScore;
 // Every candidate is compared with every line that has a role, so their count is limited.
 const MAX_ROLE_COUNT = 8;
 
@@ -28,24 +29,43 @@ function getGenerationSuffix({ after, nextPart }) {
     : [];
 }
 
+function isEchoed({ words }, mailboxes) {
+  return words.some((word) => word.length > 2 && mailboxes.some((box) => box.includes(word)));
+}
+
+function selectBestName(segments, context) {
+  const candidates = listNameSpans(segments, context.mailboxes).map((span) => ({
+    tokens: span.tokens.concat(getGenerationSuffix(span)),
+    sources: span.sources,
+    score: scoreNameSpan(span, context),
+  }));
+  const cjkCandidates = segments
+    .filter(({ isCjk }) => isCjk)
+    .flatMap((segment) => listCjkNameCandidates(segment, context));
+  return selectBestCandidate(cjkCandidates.concat(candidates), THRESHOLDS);
+}
+
 /** Returns the best candidate for the card holder's name, or null. */
 export function selectName(segments, evidence) {
+  const { lines, mailboxes, domainLabels, countries, isBadge } = evidence;
   const context = {
-    ...evidence,
+    lines,
+    mailboxes,
+    domainLabels,
+    countries,
+    isBadge,
+    legalName: segments.find((segment) => segment.isCjk && segment.legalName)?.key ?? '',
     segmentsByLine: indexByLine(segments),
     roleSegments: segments.filter((segment) => segment.hasRole).slice(0, MAX_ROLE_COUNT),
   };
-  const candidates = [
-    ...segments.flatMap((segment) =>
-      segment.isCjk ? listCjkNameCandidates(segment, context) : [],
-    ),
-    ...listNameSpans(segments).map((span) => ({
-      tokens: [...span.tokens, ...getGenerationSuffix(span)],
-      sources: span.sources,
-      score: scoreNameSpan(span, context),
-    })),
-  ];
-  const name = selectBestCandidate(candidates, THRESHOLDS);
+  // The e-mail address usually settles the name, and the other lines then need no scoring.
+  const echoedName = selectBestName(
+    segments.filter((segment) => isEchoed(segment, mailboxes)),
+    context,
+  );
+  const isSettled = echoedName?.score >= CERTAIN_SCORE && echoedName.tokens?.length > 1;
+  const name = isSettled ? echoedName : selectBestName(segments, context);
   if (!name) return inferNameFromEmail(evidence.emails[0]);
-  return { ...name, value: name.value ?? formatName(name.tokens, evidence.mailboxes) };
+  const { value = formatName(name.tokens, mailboxes), sources, isConfident } = name;
+  return { value, sources, isConfident };
 }

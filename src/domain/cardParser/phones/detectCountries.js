@@ -1,9 +1,9 @@
 import { isSupportedCountry } from 'libphonenumber-js/max';
 import uniq from 'lodash/uniq.js';
 
+import { listPhrases } from '../text/vocabularyMatches.js';
 import { splitWords } from '../text/words.js';
 import { POSTAL_CODES_BY_COUNTRY } from '../vocabularies/addresses.js';
-import { listPhrases } from '../vocabularies/createVocabulary.js';
 import { GENERIC_COUNTRY_DOMAINS } from '../vocabularies/domains.js';
 import { COUNTRIES_BY_PLACE } from '../vocabularies/places.js';
 

@@ -68,7 +68,10 @@ export function extractPhones(lines, { domains, defaultCountry }) {
     })),
   );
   const phoneCountries = runsByLine.flat().map((run) => run.phoneNumber?.country);
-  const allCountries = detectCountries({ lines, domains, phoneCountries, defaultCountry });
+  const isInternational = phoneCountries.length > 0 && phoneCountries.every(Boolean);
+  const allCountries = isInternational
+    ? phoneCountries
+    : detectCountries({ lines, domains, phoneCountries, defaultCountry });
   const countries = allCountries.slice(0, MAX_COUNTRY_COUNT);
 
   const results = [];

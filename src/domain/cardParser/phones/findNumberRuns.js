@@ -18,6 +18,7 @@ const MISREAD_GROUP = /(^|[^A-Za-z\d])([\dOoDQIliZASGB]{2,})(?![A-Za-z\d])/g;
 const KEYPAD_DIGITS = '22233344455566677778889999';
 const VANITY_NUMBER = /(\b8(?:00|88|77|66|55|44|33)\)?[-. ])([A-Z\d][A-Z\d.-]{6,12})\b/g;
 const NUMBER_RUN = /(?:[([] ?)?(?:\+ ?)?[([]?\d(?:[ ./()[\]·•~_-]{0,4}\d)*\)?/g;
+const POSSIBLE_NUMBER = /\d(?:\D{0,4}\d){4}|8\d\d\W/;
 const MIN_DIGIT_COUNT = 6;
 
 /** Replaces the letters of groups such as "O171" and "55l0" in a line that has a long number. */
@@ -39,9 +40,9 @@ function convertVanityNumbers(text) {
   });
 }
 
-/** Returns each run of digits and separators as `{ text, start, end, isRepaired }`. */
+/** Returns each run of digits and separators with its position. Later steps set the last three properties. */
 export function findNumberRuns(lineText) {
-  if (!/\d\d/.test(lineText)) return [];
+  if (!POSSIBLE_NUMBER.test(lineText)) return [];
   return [...repairDigits(convertVanityNumbers(lineText)).matchAll(NUMBER_RUN)]
     .filter(([text]) => countDigits(text) >= MIN_DIGIT_COUNT)
     .map(({ 0: text, index: start }) => ({
@@ -49,5 +50,8 @@ export function findNumberRuns(lineText) {
       start,
       end: start + text.length,
       isRepaired: !lineText.startsWith(text, start),
+      phoneNumber: null,
+      kind: null,
+      followsNumber: false,
     }));
 }

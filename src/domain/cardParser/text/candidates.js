@@ -2,8 +2,6 @@
  * A candidate is a possible value of a field: `{ value, score, sources: [{ segment, text }] }`.
  * `sources` holds the printed text that the value uses up.
  */
-import maxBy from 'lodash/maxBy.js';
-
 import { getTextKey } from './words.js';
 
 /** Returns the sum of each weight times the feature of the same name, a boolean or a number. */
@@ -28,7 +26,10 @@ function isDifferentText(first, second) {
  * or when it reaches twice that score.
  */
 export function selectBestCandidate(candidates, { minScore, confidentScore, confidentMargin }) {
-  const best = maxBy(candidates, (candidate) => candidate.score);
+  const best = candidates.reduce(
+    (leader, other) => (other.score > leader.score ? other : leader),
+    candidates[0],
+  );
   if (!best || best.score < minScore) return null;
   const isAmbiguous =
     best.score < 2 * confidentScore &&
@@ -38,5 +39,5 @@ export function selectBestCandidate(candidates, { minScore, confidentScore, conf
         best.score - other.score < confidentMargin &&
         isDifferentText(other, best),
     );
-  return { ...best, isConfident: best.score >= confidentScore && !isAmbiguous };
+  return { isConfident: best.score >= confidentScore && !isAmbiguous, ...best };
 }

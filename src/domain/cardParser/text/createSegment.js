@@ -4,7 +4,6 @@ import {
   STREET_ENDING,
   STREET_TYPES,
 } from '../vocabularies/addresses.js';
-import { listPhrases } from '../vocabularies/createVocabulary.js';
 import { CJK_ROLE, FREQUENT_ROLE, ROLES } from '../vocabularies/jobTitles.js';
 import {
   CJK_DEPARTMENT,
@@ -14,11 +13,13 @@ import {
   SENTENCE_WORDS,
 } from '../vocabularies/organizations.js';
 import { COUNTRIES_BY_PLACE } from '../vocabularies/places.js';
+import { findLegalName } from './findLegalName.js';
 import {
   isKnownName,
   isOrganizationCompound,
   isRoleWord,
   isTitleWord,
+  listPhrases,
 } from './vocabularyMatches.js';
 import { CJK_CHARACTER, getTextKey, splitWords } from './words.js';
 
@@ -31,6 +32,7 @@ const LANDMARK_START = /^(?:near|opp|opposite|behind)\b./i;
 
 /** Removes the symbols that icons and rules leave at either end of `text`. */
 function trimSymbols(text) {
+  if (/^[A-Za-z\d][^_"«]*[A-Za-z\d]$/.test(text)) return text;
   const trimmedText = text
     .replace(/ ?_+ ?/g, ' ')
     .replace(EDGE_SYMBOLS, '')
@@ -83,7 +85,7 @@ export function createSegment(rawText, line, separator = '') {
   const phrases = listPhrases(words);
   const places = phrases.filter((phrase) => COUNTRIES_BY_PLACE.has(phrase));
   const isCjk = CJK_CHARACTER.test(text);
-  return {
+  const segment = {
     line,
     separator,
     text,
@@ -105,5 +107,9 @@ export function createSegment(rawText, line, separator = '') {
       hasEntry(phrases, ORGANIZATION_TYPES) ||
       words.some(isOrganizationCompound) ||
       (isCjk && CJK_ORGANIZATION.test(key)),
+    legalName: null,
+    parts: [],
   };
+  segment.legalName = findLegalName(segment);
+  return segment;
 }

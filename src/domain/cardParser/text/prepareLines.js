@@ -3,16 +3,16 @@ import partition from 'lodash/partition.js';
 
 import { cleanText } from './cleanText.js';
 import { findNeighbors, isSameRow } from './layout.js';
+import { isNoiseText } from './trimNoise.js';
 import { CJK_CHARACTER, hasWord } from './words.js';
 
 // No card comes near these limits. They bound the time that any input can take.
 const MAX_LINE_COUNT = 80;
 const MAX_CARD_LENGTH = 2500;
+const MIN_NOISE_LINE_COUNT = 2;
 
 const CJK_CHARACTERS = new RegExp(CJK_CHARACTER.source, 'g');
 const CJK_NAME_PART = new RegExp(`^${CJK_CHARACTER.source}{1,3}$`);
-// What a recognizer makes of an icon, a rule or the paper's texture, but not "VP" or "3M".
-const NOISE_LINE = /^(?![A-Z\d][A-Z]$)[!-~]{1,2}(?: [!-~]{1,2})?$/;
 
 function limitCardLength(lines) {
   let length = 0;
@@ -90,7 +90,7 @@ function measureProminence(line, medianSize) {
 /**
  * Cleans recognizer output. Each result has `index`, `text`, `frame` (upright, or null),
  * `belowIndex`, `beforeIndex` and `prominence`: the base-2 logarithm of its text size over the
- * median size, from -1 to 1.5.
+ * median size, from -1 to 1.5. Where `isOnNoisyCard`, a short word at a line's end is likely noise.
  */
 export function prepareLines(recognizedLines) {
   const cleanLines = recognizedLines
@@ -98,12 +98,13 @@ export function prepareLines(recognizedLines) {
     .map((line) => ({ text: cleanText(line.text ?? ''), frame: readFrame(line.frame) }))
     .filter(({ text }) => hasWord(text));
   const lines = joinSplitCjkNames(rotateUpright(limitCardLength(cleanLines))).map(
-    ({ text, frame }, index) => ({ index, text, frame, isNoise: NOISE_LINE.test(text) }),
+    ({ text, frame }, index) => ({ index, text, frame, isNoise: isNoiseText(text) }),
   );
   const medianSize = measureMedianSize(lines);
+  const isOnNoisyCard = lines.filter(({ isNoise }) => isNoise).length >= MIN_NOISE_LINE_COUNT;
   return findNeighbors(lines).map(({ belowIndex, beforeIndex }, index) => {
     const { text, frame } = lines[index];
     const prominence = measureProminence(lines[index], medianSize);
-    return { index, text, frame, belowIndex, beforeIndex, prominence };
+    return { index, text, frame, belowIndex, beforeIndex, prominence, isOnNoisyCard };
   });
 }

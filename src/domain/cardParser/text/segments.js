@@ -3,6 +3,7 @@ import { ROLES } from '../vocabularies/jobTitles.js';
 import { CJK_LABEL } from '../vocabularies/labels.js';
 import { createSegment } from './createSegment.js';
 import { splitColumns } from './splitColumns.js';
+import { isNoiseText } from './trimNoise.js';
 import { isDictionaryWord, isKnownName, isLabelWord, isRoleWord } from './vocabularyMatches.js';
 import { CJK_CHARACTER, getTextKey } from './words.js';
 
@@ -11,7 +12,6 @@ export const FIELD_GAP = '\t';
 
 const TRAILING_LABEL =
   /\b(?:(?:e-?mail|tel|phone|mob|cell|fax|url)\b[ .:-]*|[a-z]{1,9}\.? ?-?: ?)$/i;
-const WORD_PAIR = /\b([A-Za-z]+) (?=([A-Za-z]+))/g;
 // "Ann B, Lee"
 const MISREAD_INITIAL = /^((?:[A-Z][A-Za-z.]+ ){1,2}[A-Z]), (?=[A-Z][A-Za-z]{2})/;
 // Punctuation, and "at" except in "Attorney at Law" and "Editor at Large".
@@ -34,42 +34,53 @@ function removeTrailingLabel(text) {
   });
 }
 
-/** Removes the space that a recognizer puts inside a role: "Mana ger". */
-function joinSplitRole(match, firstWord, secondWord) {
+/** A recognizer can put a space inside a role: "Mana ger". */
+function isSplitRole(firstWord, secondWord) {
+  const role = (firstWord + secondWord).toLowerCase();
+  if (role.length <= 5 || !ROLES.has(role)) return false;
   const words = [firstWord.toLowerCase(), secondWord.toLowerCase()];
-  const role = words.join('');
-  const isSplit = role.length > 5 && ROLES.has(role) && !words.some(isRoleWord);
-  return isSplit && !words.every(isDictionaryWord) ? firstWord : match;
+  return !words.some(isRoleWord) && !words.every(isDictionaryWord);
 }
 
-/** Returns the segments between the field gaps of `text`, without those that are only a label. */
+function repairText(text) {
+  const words = text.split(' ');
+  const index = words.findIndex((word, position) => isSplitRole(word, words[position + 1] ?? ''));
+  const joinedText =
+    index < 0
+      ? text
+      : text.replace(`${words[index]} ${words[index + 1]}`, words[index] + words[index + 1]);
+  return joinedText.replace(MISREAD_INITIAL, '$1. ');
+}
+
+/** Returns the segments between the field gaps of `text`, without noise and lone labels. */
 export function splitSegments(text, line) {
-  return text
-    .replace(WORD_PAIR, joinSplitRole)
-    .replace(MISREAD_INITIAL, '$1. ')
-    .split(FIELD_GAP)
-    .map((piece, index, pieces) => (index < pieces.length - 1 ? removeTrailingLabel(piece) : piece))
-    .flatMap(splitColumns)
-    .filter((piece) => piece.trim().length > 1)
-    .map((piece) => createSegment(piece, line))
-    .filter((segment) => segment.hasRole || !isLabelOnly(segment));
+  const segments = [];
+  text.split(FIELD_GAP).forEach((piece, index, pieces) => {
+    if (isNoiseText(piece)) return;
+    const repairedText = repairText(index < pieces.length - 1 ? removeTrailingLabel(piece) : piece);
+    for (const column of splitColumns(repairedText)) {
+      if (column.trim().length > 1) segments.push(createSegment(column, line));
+    }
+  });
+  return segments.filter((segment) => segment.hasRole || !isLabelOnly(segment));
 }
 
-/** Returns `segment` with its `parts`. Each part is a segment that has the `separator` before it. */
+/** Sets the `parts` of a new `segment`: segments that each have the `separator` before them. */
 export function addParts(segment) {
   const pieces = segment.text.split(PART_SEPARATOR);
-  if (pieces.length === 1) return { ...segment, parts: [segment] };
-  const parts = [];
   for (let index = 0; index < pieces.length; index += 2) {
-    parts.push(createSegment(pieces[index], segment.line, pieces[index - 1]));
+    const part =
+      pieces.length === 1 ? segment : createSegment(pieces[index], segment.line, pieces[index - 1]);
+    if (part.key) segment.parts.push(part);
   }
-  return { ...segment, parts: parts.filter((part) => part.key) };
+  return segment;
 }
 
 /** Returns `segments` without the text that `candidate` has used. */
 export function removeUsedText(segments, candidate) {
+  if (!candidate) return segments;
   return segments.flatMap((segment) => {
-    const usedText = candidate?.sources.find((source) => source.segment === segment)?.text;
+    const usedText = candidate.sources.find((source) => source.segment === segment)?.text;
     if (usedText === undefined) return segment;
     if (!segment.text.includes(usedText)) return [];
     return splitSegments(segment.text.replace(usedText, FIELD_GAP), segment.line).map(addParts);

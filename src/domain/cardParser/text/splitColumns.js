@@ -37,6 +37,8 @@ const COMPLETE_ADDRESS = joinPatterns([
 ]);
 const LEADING_ADDRESS = new RegExp(`^${COMPLETE_ADDRESS}(?= \\D+$)`);
 
+const ADDRESS_SIGN = /\d|[uJ]l\. |Box|Postfach|Jalan|Floor|Industrial|Office|OFFICE/;
+
 const isAddressWord = (word) => ADDRESS_WORDS.has(word) || STREET_ENDING.test(word);
 
 function isOwnColumn(head, isStreetStart) {
@@ -73,6 +75,7 @@ function findAddressEnd(text) {
 
 /** Returns the text of each column of a line: two when an address adjoins another field. */
 export function splitColumns(text) {
+  if (!ADDRESS_SIGN.test(text)) return [text];
   const start = findAddressStart(text);
   const index = start >= 0 ? start : findAddressEnd(text);
   return index >= 0 ? [text.slice(0, index), text.slice(index)] : [text];

@@ -1,4 +1,3 @@
-import { findLegalName } from '../company/findLegalName.js';
 import { isDirectlyAbove } from '../text/layout.js';
 import {
   isBusinessWord,
@@ -14,6 +13,8 @@ const ADJECTIVE_ENDING = /(?:al|ic|ive|ate)$/;
 const TRAILING_PUNCTUATION = / ?[&,/-]$/;
 
 const hasTitleWord = ({ hasRole, words }) => hasRole || words.some(isTitleWord);
+const isFieldOfWork = ({ words, hasOrganizationType, isSentence }) =>
+  !hasOrganizationType && !isSentence && words.every(isDictionaryWord);
 
 /** "Head of" / "Grid Storage", "Founder &" / "CEO", "Manager" / "(Sales)" */
 function hasConnector(upper, lower) {
@@ -23,7 +24,9 @@ function hasConnector(upper, lower) {
   return (
     (CONNECTORS.has(lastWord) && lastWord.length > 1) ||
     /^(?:(?:of|and|for|de|für|ds\.?) |d['’][a-z])/i.test(lower.text) ||
-    (hasPunctuation && hasTitleWord(upper) && hasTitleWord(lower))
+    (hasPunctuation &&
+      hasTitleWord(upper) &&
+      (hasTitleWord(lower) || (upper.parts.length === 1 && isFieldOfWork(lower))))
   );
 }
 
@@ -56,7 +59,7 @@ function isSplitJobFunction(upper, lower) {
 function isWrapped(upper, lower) {
   if (!isDirectlyAbove(upper.line, lower.line) || /\d{2}/.test(upper.text + lower.text))
     return false;
-  if (!upper.key || upper.isCjk || findLegalName(lower) || findLegalName(upper)) return false;
+  if (!upper.key || upper.isCjk || lower.legalName || upper.legalName) return false;
   return (
     hasConnector(upper, lower) || isSplitRole(upper, lower) || isSplitJobFunction(upper, lower)
   );

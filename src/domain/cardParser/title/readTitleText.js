@@ -1,4 +1,3 @@
-import { findLegalName } from '../company/findLegalName.js';
 import { DOMAIN_MATCH, measureDomainMatch } from '../company/measureDomainMatch.js';
 import { NOISE_SYMBOL, trimTitleNoise } from '../text/trimNoise.js';
 import { isBrandWord, isDictionaryWord, isRoleWord } from '../text/vocabularyMatches.js';
@@ -27,7 +26,7 @@ function isEmployer(part, domainLabels) {
     !part.isDepartment && (part.hasOrganizationType || part.words.some(isTrade));
   return (
     EMPLOYER_SEPARATOR.test(part.separator) ||
-    findLegalName(part) !== null ||
+    part.legalName !== null ||
     measureDomainMatch(part.words, domainLabels) >= DOMAIN_MATCH.abbreviated ||
     (isOrganization && part.words.some(isBrandWord))
   );
@@ -35,6 +34,7 @@ function isEmployer(part, domainLabels) {
 
 /** Joins the part at `roleIndex` with the parts around it that describe the same job. */
 function joinTitleParts({ parts }, roleIndex, domainLabels) {
+  if (parts.length === 1) return parts[0].text;
   const isFunction = (part) =>
     part.words.every((word) => JOB_FUNCTIONS.has(word) || AMBIGUOUS_ROLES.has(word));
   const isOtherField = (part, nextPart) =>
@@ -58,7 +58,7 @@ function joinTitleParts({ parts }, roleIndex, domainLabels) {
 function isForeignTail(head, tail, segment, domainLabels) {
   const tailWords = splitWords(tail.join(' '));
   if (NOISE_SYMBOL.test(tail[0])) return true;
-  if (segment.parts.length === 1 && tail.length > 1 && findLegalName(segment)) return true;
+  if (segment.parts.length === 1 && tail.length > 1 && segment.legalName) return true;
   if (CONNECTORS.has(getTextKey(tail[0])) || /^[-&/|+]$/.test(tail[0])) return tail.length === 1;
   if (head.at(-1).endsWith(',')) return false;
   const isEnglish = splitWords(head.join(' ')).every(isDictionaryWord);
@@ -101,12 +101,14 @@ function trimCjkTitle(text) {
   return text.slice(start, splitsKatakanaWord || hasChiefSuffix ? text.length : end);
 }
 
+function removeNumbers(text) {
+  if (!/\d/.test(text)) return text;
+  return text.replace(LICENCE_NUMBER, '').replace(/ \d+$/, '').replace(MISREAD_AMPERSAND, '$1 & ');
+}
+
 /** Returns the job title in `segment`, without the employer, licence numbers and noise. */
 export function readTitleText(segment, roleIndex, domainLabels) {
-  const text = joinTitleParts(segment, roleIndex, domainLabels)
-    .replace(LICENCE_NUMBER, '')
-    .replace(/ \d+$/, '')
-    .replace(MISREAD_AMPERSAND, '$1 & ');
+  const text = removeNumbers(joinTitleParts(segment, roleIndex, domainLabels));
   if (segment.isCjk && CJK_ROLE.test(text)) return trimCjkTitle(text);
 
   const tokens = trimTitleNoise(text).split(' ');

@@ -1,6 +1,5 @@
 import partition from 'lodash/partition.js';
 
-import { findLegalName } from '../company/findLegalName.js';
 import { DOMAIN_MATCH, measureDomainMatch } from '../company/measureDomainMatch.js';
 import { measureSegmentProximity, SAME_LINE_PROXIMITY } from '../name/measureTitleProximity.js';
 import { selectBestCandidate, sumWeights } from '../text/candidates.js';
@@ -45,7 +44,7 @@ const OCCUPATION_ENDING =
 
 // Claims about the business that contain a role: "Your partner in print", "Orbis Gold Partner".
 const SLOGAN =
-  /^(?:your|our|we|all) |^(?:the|an?|world) (?:\w+ )?(?:leader|partner|member) (?:in|for|of)\b|(?:gold|platinum|certified|authori[sz]ed) partner$/;
+  /^(?:your|our|we|all) |^specialists? in$|^(?:the|an?|world) (?:\w+ )?(?:leader|partner|member) (?:in|for|of)\b|(?:gold|platinum|certified|authori[sz]ed) partner$/;
 
 const hasAmbiguousRole = ({ words }) =>
   words.at(-1) !== 'office' && words.some((word) => AMBIGUOUS_ROLES.has(word));
@@ -70,18 +69,15 @@ function isCompany(part, domainLabels) {
   const matchesDomain =
     !part.words.every((word) => isRoleWord(word) || CONNECTORS.has(word)) &&
     measureDomainMatch(part.words, domainLabels) >= DOMAIN_MATCH.abbreviated;
-  return matchesDomain || findLegalName(part) !== null || isOrganizationName(part);
+  return matchesDomain || part.legalName !== null || isOrganizationName(part);
 }
 
-function createCandidate(segment, { domainLabels }, name) {
+function createCandidate(segment, nameProximity, domainLabels) {
   const roleIndex = Math.max(
     0,
     segment.parts.findIndex((part) => part.hasRole),
   );
   const part = segment.parts[roleIndex];
-  const nameProximity = name?.sources.length ? measureSegmentProximity(name.sources, segment) : 0;
-  if (!part || (!part.hasRole && nameProximity < SAME_LINE_PROXIMITY)) return [];
-
   const text = readTitleText(segment, roleIndex, domainLabels);
   const words = part.words.filter((word) => !CONNECTORS.has(word));
   const lastWord = words.at(-1) ?? '';
@@ -122,7 +118,14 @@ function hasUnexpectedWord(text) {
 
 /** Returns the best candidate for the job title, or null. */
 export function selectTitle(segments, evidence, name) {
-  const candidates = segments.flatMap((segment) => createCandidate(segment, evidence, name));
+  const candidates = [];
+  for (const segment of segments) {
+    const nameProximity = name?.sources.length ? measureSegmentProximity(name.sources, segment) : 0;
+    const isPossible = segment.parts.some(
+      (part) => part.hasRole || nameProximity >= SAME_LINE_PROXIMITY,
+    );
+    if (isPossible) candidates.push(createCandidate(segment, nameProximity, evidence.domainLabels));
+  }
   const title = selectBestCandidate(candidates, THRESHOLDS);
   if (!title) return null;
   const isConfident = title.isConfident && !hasUnexpectedWord(title.value);

@@ -1,4 +1,5 @@
 import { foldText } from '@metwell/core/text/foldText';
+import groupBy from 'lodash/groupBy.js';
 
 /** Returns the folded entries of a whitespace-separated list. "_" joins the words of a phrase. */
 export function createVocabulary(list) {
@@ -11,13 +12,15 @@ export function createAlternation(list) {
   return `(?:${entries.join('|')})`;
 }
 
-/** Returns `words` and their runs of two and three, in the form of vocabulary entries. */
-export function listPhrases(words) {
-  const phrases = [];
-  for (let index = 0; index < words.length; index += 1) {
-    phrases.push(words[index]);
-    if (index + 1 < words.length) phrases.push(`${words[index]}_${words[index + 1]}`);
-    if (index + 2 < words.length) phrases.push(`${phrases.at(-1)}_${words[index + 2]}`);
-  }
-  return phrases;
+const MIN_ENDING_LENGTH = 3;
+
+/** Returns a function that decides whether a word is a stem and one of the endings in `list`. */
+export function createEndingTest(list, minStemLength = 0) {
+  const getTail = (text) => text.slice(-MIN_ENDING_LENGTH);
+  const endingsByTail = new Map(Object.entries(groupBy([...createVocabulary(list)], getTail)));
+  return (word) =>
+    endingsByTail
+      .get(getTail(word))
+      ?.some((ending) => word.endsWith(ending) && word.length - ending.length >= minStemLength) ??
+    false;
 }

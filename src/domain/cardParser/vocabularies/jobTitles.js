@@ -1,4 +1,4 @@
-import { createAlternation, createVocabulary } from './createVocabulary.js';
+import { createAlternation, createEndingTest, createVocabulary } from './createVocabulary.js';
 
 const ROLES_BY_LANGUAGE = {
   // The last five have a misread O.
@@ -135,17 +135,15 @@ export const ATTRIBUTIVE_ROLES = createVocabulary(`
 `);
 
 /** Endings of compound roles, such as "Vertriebsleiter" and "dermatologist". */
-export const ROLE_ENDING = new RegExp(
-  `${createAlternation(`
-    ologist ologue ologo ologa olog ologe ologin therapist therapeut therapeutin thérapeute terapeuta
-    ographer ografo ografa fotograf trician dontist manager leiter leiterin führer führerin fuehrer
-    fiihrer berater beraterin ingenieur ingenieurin entwickler entwicklerin techniker referent
-    referentin anwalt anwältin kaufmann kauffrau arbeiter arbeiterin beauftragter beauftragte
-    spezialist betreuer betreuerin facharzt zahnarzt makler meister betriebswirt informatiker medewerker
-    leider ontwikkelaar ingenjör ingeniør konsulent rådgiver ansvarig ledare leder schef johtaja
-    päällikkö asiantuntija insinööri igazgató vezető mérnök
-  `)}$`,
-);
+export const hasRoleEnding = createEndingTest(`
+  ologist ologue ologo ologa olog ologe ologin therapist therapeut therapeutin thérapeute terapeuta
+  ographer ografo ografa fotograf trician dontist manager leiter leiterin führer führerin fuehrer
+  fiihrer berater beraterin ingenieur ingenieurin entwickler entwicklerin techniker referent
+  referentin anwalt anwältin kaufmann kauffrau arbeiter arbeiterin beauftragter beauftragte
+  spezialist betreuer betreuerin facharzt zahnarzt makler meister betriebswirt informatiker medewerker
+  leider ontwikkelaar ingenjör ingeniør konsulent rådgiver ansvarig ledare leder schef johtaja
+  päällikkö asiantuntija insinööri igazgató vezető mérnök
+`);
 
 /** Frequent roles, to be found in text whose spaces were lost or misplaced. */
 export const FREQUENT_ROLE =
@@ -163,6 +161,7 @@ export const ROLE_MODIFIERS = createVocabulary(`
   ${RANK_LIST} assistant associate assoc chief executive general regional national global area
   district territory country branch zonal key co principal lead staff certified registered
   technical founding postdoctoral enterprise channel inside field corporate commercial creative
+  baş aparıcı böyük genel kıdemli starszy młodszy główny główna regionalny wakil phó tổng
 `);
 
 /** Other words of up to three letters that can start or end a title. "Al" is a misread "AI". */
@@ -180,7 +179,7 @@ export const JOB_FUNCTIONS = createVocabulary(`
   success relations communications affairs human resources hr it pr qa talent acquisition
   recruiting recruitment strategy partnerships alliances innovation compliance legal software
   hardware design ux ui data security planning management leasing catering events training
-  maintenance growth plant sbu section cluster desk reservations billing payroll membership
+  maintenance internet fleet growth plant sbu section cluster desk reservations billing payroll membership
   outreach supply_chain information_technology international_trade foreign_trade
   government_affairs government_relations quality_assurance internal_audit r_d mktg ops bizdev
   lending underwriting merchandising fundraising admissions sustainability science vertrieb

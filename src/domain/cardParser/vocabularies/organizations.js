@@ -4,7 +4,7 @@ import {
   LEGAL_SUFFIXES,
 } from '@metwell/core/text/legalForms';
 
-import { createAlternation, createVocabulary } from './createVocabulary.js';
+import { createAlternation, createEndingTest, createVocabulary } from './createVocabulary.js';
 
 // Recognizers confuse l, I and 1, and o and 0.
 const MISREAD_SUFFIXES =
@@ -32,7 +32,9 @@ export const ORGANIZATION_TYPES = createVocabulary(`
   systems tavern technologies technology theatre theater tours traders trading travels trust union
   university ventures vineyards winery works workshop worldwide law_office law_offices city_of county_of police agro polymers
   fabricators forwarders movers caterers opticals stationers tailors steels handicrafts holidays
-  infra cellars creamery eatery steakhouse pub brewpub
+  infra cellars creamery eatery steakhouse pub brewpub advisory outfitters taqueria cantina roasters bookstore
+  smokehouse padaria lanchonete pizzaria churrascaria oficina panadería ferretería taller boulangerie bäckerei
+  toko warung bengkel kedai restauracja piekarnia kwiaciarnia
   dealership motel hostel suites conservatory seminary observatory orchestra ministries
   cooperativa coopérative pharmacie farmacia apteka spółdzielnia przychodnia urząd
   drukarnia wydawnictwo editora prefeitura secretaria cámara ayuntamiento comune kanton gemeinde
@@ -56,12 +58,10 @@ export const ORGANIZATION_TYPES = createVocabulary(`
 `);
 
 /** Endings of compound names of organizations, such as "Kantonsspital". */
-export const ORGANIZATION_ENDING = new RegExp(
-  `${createAlternation(`
-    agentur akademie bank büro gruppe institut kammer kanzlei kasse klinik polizei praxis schule spital
-    verband verein verlag versicherung werke zentrum bedrijf bureau kantoor universitet
-  `)}$`,
-);
+export const hasOrganizationEnding = createEndingTest(`
+  agentur akademie bank büro gruppe institut kammer kanzlei kasse klinik polizei praxis schule spital
+  verband verein verlag versicherung werke zentrum bedrijf bureau kantoor universitet
+`);
 
 /** Trades, which follow a brand in a company name ("Harbor Plumbing"). */
 export const TRADES = createVocabulary(`
@@ -82,6 +82,9 @@ export const TRADES = createVocabulary(`
   tattoo taxi tech telecom telecommunications textile textiles therapy tools transport
   transportation travel wealth wellness wines wireless yoga chinese french
   greek indian italian japanese korean mediterranean mexican thai vietnamese seafood burgers bbq private classes mowing recycling fishing clean cleaners laundry
+  accessories appliances bodywork carpentry carpet carpets concrete contracting curtains cycles decor
+  detailing fencing forklift hauling inspection inspections masonry moving remodeling removal renovation
+  medicine sewing storage towing upholstery welding woodworking
   tires tyres glass paints pumps cables sweets saree sarees tiles marble granite plywood signs
   nails hair barbershop orthodontics pediatrics veterinary acupuncture athletics magazine radio energie technik immobilien versicherung
   bau logistik immobilier assurances conseil tecnologia ingeniería engenharia seguros imóveis

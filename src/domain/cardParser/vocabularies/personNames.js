@@ -43,6 +43,9 @@ const ADDITIONAL_GIVEN_NAMES = `
   aleksandr alexei alexey anatoly andrei andrey dmitri dmitry ekaterina evgeny irina mikhail natalya
   nikolai oleg oleksandr olga sergei sergey svetlana tatiana vladimir yulia yuri alon amos avi eitan
   eyal gil ilan itai moshe nir noa noam ofer oren roni shai shira tal tamar uri yael yair yossi yuval
+  boon chee cheong chi chia chien chih ching chun chung fai fong hoon hsin hsuan huat hyeon hyuk jong
+  ka kai kiat kin kuan kwang kwok kyu kyung lok man mei meng pei seok seong shu siew sook suk tae teck
+  tsung wah wai wing yee yeon yeong yew yi yoon
   amara chidi chinedu emeka femi kofi kwame ngozi olumide tendai thabo tunde wanjiru
 `;
 
@@ -72,6 +75,11 @@ const ADDITIONAL_FAMILY_NAMES = `
   dutta garg gill gowda hegde jadhav jha kamath khandelwal maheshwari mathur mittal modi mondal
   nayak panchal parekh parikh pathak pawar prajapati rastogi rathore saini sandhu sarkar sethi
   shinde singhal solanki soni thakkar thakur tripathi trivedi tyagi vora vyas
+  bai chao chien chin cui dai ding dong du duan fan fang feng fu gong gu hao he hou hsiao hsueh hung
+  jia jin kao kong lei lo lyu mao meng qian qin qiu ren shao shi shih su szeto tao tian tsao tu wan wei
+  weng xia xiao xiong xue yan yao ye yen yin yuan zeng zhong zou bang byeon eom gil gwak gwon ha hong
+  im jo joo ko kook min moon na nam ok paik pyo rhee roh seok seong son suh sung uhm woo yeom yim yun
+  cao chau dao doan ha kieu la luong luu ly mai quach ta thai trinh vuong
 `;
 
 export const GIVEN_NAMES = createVocabulary(`${GIVEN_NAME_LIST} ${ADDITIONAL_GIVEN_NAMES}`);
@@ -89,10 +97,10 @@ export const NON_LATIN_NAMES = createVocabulary(`
 `);
 
 export const FAMILY_NAME_PATTERN =
-  /^mc|(?:ss?on|sen|[sc]k[iay]|wicz|czyk|[oe]va?|enko|[ck]?vic|escu|oglu|mann|berg|stein|poulos|[iy]an|ez|elli|etti|ini|nen|zade|shvili|moto|mura|kawa|yama|kar|[ое]ва?|ина?|ски[ий]|ская|енко|вич|вна)$/;
+  /^mc|(?:ss?on|sen|[sc]k[iay]|wicz|czyk|[oe]va?|enko|[ck]?vic|escu|oglu|mann|berg|stein|poulos|[iy]an|ez|elli|etti|ini|nen|zade|shvili|moto|mura|kawa|yama|kar|bhai|[ое]ва?|ина?|ски[ий]|ская|енко|вич|вна)$/;
 
 export const NAME_PARTICLES = createVocabulary(`
-  van von vom der den de del della di da das do dos du la le el al bin binti bint ben ibn abu ter ten
+  van von vom der den de del della di da das do dos du la le el al bin binti binte bte bint dela ben ibn abu ter ten
   zu af y e st v ul ur ud abd بن بنت آل أبو בן
 `);
 
@@ -100,7 +108,7 @@ export const HONORIFICS = createVocabulary(`
   mr mrs ms miss mx dr dra drs prof sir dame rev hon capt col lt maj sgt adv ca engr eng er ar ir ing
   dipl inform kfm mag univ habil hab med dent rer nat phil jur inż mgr lek herr frau mme mlle maître
   sr sra srta lic arq dott ssa avv arch geom rag sig doç uzm op av yrd shri smt hj hafiz haji bc mudr
-  judr rndr prop rr م أ د الدكتور المهندس الأستاذ דר עוד डॉ श्री श्रीमती
+  judr rndr prop rr atty inh lcdo lcda mtro mtra dato datuk م أ د الدكتور المهندس الأستاذ דר עוד डॉ श्री श्रीमती
 `);
 
 /** Degrees, licences and designations that follow a name. */
@@ -116,7 +124,11 @@ export const CREDENTIALS = createVocabulary(`
   ncarb ncidq ricp bams bhms bpharm dgo dnb pgdm
 `);
 
+/** A degree before other text, which is unambiguous only with its dots: "Ph.D. Acme Labs". */
+export const LEADING_DEGREE = /^(?:Ph\.? ?D\.?|M\.D\.|D\.D\.S\.|P\.E\.|Esq\.) (?=\w)/;
+
 /** The blessing at the top of many Indian cards, which consists of personal names. */
-export const INVOCATION = / namaha?$|^(?:jai|jay|om) (?:shri|shree|sri|sai|mata|maa|jinendra)\b/;
+export const INVOCATION =
+  / namaha?$|^(?:jai|jay|om) (?:shri|shree|sri|sai|mata|mataji|maa|jinendra|ambe|ganesh|khodiyar|swaminarayan)\b/;
 
 export const GENERATION_SUFFIXES = createVocabulary('jr sr ii iii iv filho neto junior');

@@ -8,13 +8,13 @@ import { GIVEN_NAMES } from '../vocabularies/personNames.js';
 import { ROLE_MAILBOXES } from '../vocabularies/domains.js';
 import { readDomain } from './readDomain.js';
 
-const POSSIBLE_ADDRESS = /@|at?[)\]}]|\.[a-z]{2}/i;
+const POSSIBLE_ADDRESS = /@|at?[)\]}]|^(?!.*www).*\.[a-z]{2}/i;
 const AT_SIGN = / ?(?:[(©®]?@[)©®]?|[([{]at[)\]}]|\(a\)) ?/gi;
 // "ann©acme.com"
 const MISREAD_AT_SIGN = /([a-z0-9]) ?(?:[©®€&#]|\(a|\(d) ?(?=[a-z0-9-]{2,}\.[a-z]{2})/;
 // "annQacme.com", "annagmail.com"
 const MISREAD_AT_LETTER =
-  /([a-z0-9])[QGOB](?=[a-z][a-z0-9-]+\.[a-z]{2})|([a-z0-9])[ae0](?=(?:gmail|yahoo|hotmail|outlook)\.)/;
+  /([a-z0-9])[QGOBC](?=[a-z][a-z0-9-]+\.[a-z]{2})|([a-z0-9])[ae0](?=(?:gmail|yahoo|hotmail|outlook)\.)/;
 const EMAIL_LABEL = /\be?-?mai[l1i]\b|^e ?[:.]/i;
 // "Email.ann@", "E-ann@"
 const ATTACHED_LABEL =
@@ -46,7 +46,7 @@ function restoreAtSigns(text) {
   const hasLabel = EMAIL_LABEL.test(text);
   if (!hasLabel && / [©®€&#]/.test(text) && !/^\S+ \S+$/.test(text)) return text;
   const repairedText = text.replace(MISREAD_AT_SIGN, '$1@');
-  if (repairedText !== text || !(hasLabel || /^[a-z]+\.[a-z]+[QGOB]/.test(text)))
+  if (repairedText !== text || !(hasLabel || /^[a-z]+\.[a-z]+[QGOBC]/.test(text)))
     return repairedText;
   return text.replace(MISREAD_AT_LETTER, '$1$2@');
 }

@@ -1,11 +1,10 @@
 import deburr from 'lodash/deburr.js';
-import sortBy from 'lodash/sortBy.js';
 
 import { FIELD_GAP } from '../text/segments.js';
 import { MAIL_PROVIDERS, SOCIAL_NETWORKS, TOP_LEVEL_DOMAINS } from '../vocabularies/domains.js';
 import { getOwnerLabels, readDomain } from './readDomain.js';
 
-const POSSIBLE_URL = /[.,] ?[a-z]{2}|ww|h[tl]{2}p/i;
+const POSSIBLE_URL = /\.[a-z]{2}|[.,] ?(?:com|net|org)|w ?w|[wv]{3}|h[tl]{2}p|\.c om/i;
 // Both patterns include misreadings, such as "http:ll" and "vvww,".
 const SCHEME = 'h[tl]{2}ps? ?[:;]? ?[/|l1i\\\\]{2} ?|https?:/? ?';
 const WWW = '[wv]{3,5} ?[.,:] ?|ww\\.|w ?w ?w ?\\. ?|www[ -]?';
@@ -27,6 +26,7 @@ function isBareDomain(match, text) {
 }
 
 function findUrlStart(text) {
+  if (!POSSIBLE_URL.test(text)) return null;
   const prefix = URL_PREFIX.exec(text);
   if (prefix) {
     const hasWww = Boolean(prefix[1] ?? prefix[2]);
@@ -66,6 +66,7 @@ function isOwnWebsite({ domain, hasPrefix }) {
 
 /** Restores a line that spells `domain` in capitals or without its dots: "ACME.CH", "acme ch". */
 function restoreDomainLine(text, domain) {
+  if (!text.toLowerCase().includes(domain.slice(0, 3))) return text;
   const key = text.toLowerCase().replace(/[^a-z\d-]/g, '');
   const domainKey = domain.replace(/\./g, '');
   if (key === `www${domainKey}`) return `www.${domain}`;
@@ -87,9 +88,7 @@ export function extractWebsites(lines, emailDomain) {
     urls.push(...result.urls.filter(isOwnWebsite));
     return { ...line, text: result.text };
   });
-  const websites = sortBy(urls, [
-    ({ domain }) => domain !== emailDomain,
-    ({ hasPrefix }) => !hasPrefix,
-  ]);
+  const getRank = ({ domain, hasPrefix }) => 2 * (domain === emailDomain) + hasPrefix;
+  const websites = urls.sort((first, second) => getRank(second) - getRank(first));
   return { websites, lines: remainingLines };
 }
