@@ -1,21 +1,24 @@
 import { ActivityIndicator, View } from 'react-native';
 
-import { useIsTextLarge } from '../hooks/useTextScale';
+import { useIsTextLarge, useTextScale } from '../hooks/useTextScale';
 import { createStyles, useTheme } from '../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const MIN_TILE_WIDTH = 50;
+
 export function ActionTile({ icon, label, isLoading = false, onPress, ...props }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const textScale = useTextScale();
   return (
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
       onPress={() => onPress()}
-      style={styles.tile}
+      style={[styles.tile, { minWidth: MIN_TILE_WIDTH * textScale }]}
       {...props}
     >
       <View style={styles.square}>
@@ -41,7 +44,7 @@ export function ActionTileRow({ children }) {
 const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', gap: SPACING.sm },
   largeRow: { columnGap: SPACING.xxl },
-  tile: { alignItems: 'center', gap: 6, minWidth: 50 },
+  tile: { alignItems: 'center', gap: 6 },
   square: {
     width: 48,
     height: 48,

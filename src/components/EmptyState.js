@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.lg,
   },
-  compact: { gap: SPACING.sm, paddingVertical: SPACING.sm },
+  compact: { gap: SPACING.sm, padding: SPACING.sm },
   actions: { gap: SPACING.md, marginTop: SPACING.sm },
-  compactActions: { gap: SPACING.sm },
+  compactActions: { gap: SPACING.sm, marginTop: SPACING.xs, marginHorizontal: SPACING.sm },
 });

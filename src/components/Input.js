@@ -34,6 +34,8 @@ export function Input({ value, onChangeText, weight, isLeftToRight, style, ...pr
       onChangeText={handleChangeText}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
+      // react-native-web does not know `submitBehavior`, and would insert a line break.
+      blurOnSubmit={props.submitBehavior && props.multiline}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       style={[
         styles.input,

@@ -69,7 +69,11 @@ export function PagedList({
       refreshing={isRefreshing}
       onRefresh={handleRefresh}
       onEndReached={() => hasNextPage && !isFetching && !error && query.fetchNextPage()}
-      contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom: bottomInset }}
+      contentContainerStyle={{
+        flexGrow: 1,
+        paddingHorizontal: SPACING.lg,
+        paddingBottom: bottomInset,
+      }}
     />
   );
 }

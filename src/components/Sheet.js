@@ -87,8 +87,7 @@ function SheetPanel({ title, onClose, isScrollable = true, footer, children }) {
           onAccessibilityEscape={onClose}
           style={[
             styles.panel,
-            isWideLayout && styles.dialog,
-            { paddingBottom: insets.bottom + SPACING.md },
+            isWideLayout ? styles.dialog : { paddingBottom: insets.bottom + SPACING.md },
             drag.style,
           ]}
         >
@@ -146,7 +145,7 @@ const useStyles = createStyles((colors) => ({
     borderTopStartRadius: RADIUS.panel,
     borderTopEndRadius: RADIUS.panel,
   },
-  dialog: { borderRadius: RADIUS.panel, marginBottom: SPACING.lg },
+  dialog: { borderRadius: RADIUS.panel, marginBottom: SPACING.lg, paddingBottom: SPACING.md },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

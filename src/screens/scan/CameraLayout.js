@@ -52,6 +52,7 @@ export function CameraLayout({
 
   const isCameraOn = permission === 'granted' && !hasCameraFailed;
   const isWebcam = Platform.OS === 'web' && isWideLayout;
+  const framingHint = isWebcam ? t('camera.webcamHint') : t('camera.hint');
   const isUnavailableShown = permission !== null && !isCameraOn && !capture.isReading && !problem;
   const scriptAction = {
     icon: 'translate',
@@ -90,7 +91,11 @@ export function CameraLayout({
           {isUnavailableShown ? (
             <CameraUnavailable permission={permission} onRetry={retryCamera} />
           ) : (
-            <CameraOverlay capture={capture} problem={problem} isScriptSupported={isSupported}>
+            <CameraOverlay
+              capture={capture}
+              problem={problem}
+              idleHint={isSupported ? framingHint : t('camera.unsupportedScript')}
+            >
               {topContent}
             </CameraOverlay>
           )}

@@ -9,10 +9,9 @@ import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { DARK_COLORS, RADIUS, SPACING } from '../../theme/tokens';
 import { EdgeGuide } from './EdgeGuide';
 
-function Hint({ capture, isScriptSupported }) {
+function Hint({ capture, idleHint }) {
   const { t } = useTranslation('scan');
   const isShortLayout = useIsShortLayout();
-  const idleHint = isScriptSupported ? t('camera.hint') : t('camera.unsupportedScript');
 
   return (
     <View style={styles.hint}>
@@ -35,7 +34,7 @@ function Hint({ capture, isScriptSupported }) {
 }
 
 /** What is drawn over the preview. A `problem` takes the place of the hint. */
-export function CameraOverlay({ capture, problem, isScriptSupported, children }) {
+export function CameraOverlay({ capture, problem, idleHint, children }) {
   const isShortLayout = useIsShortLayout();
   return (
     <View style={styles.overlay}>
@@ -47,7 +46,7 @@ export function CameraOverlay({ capture, problem, isScriptSupported, children })
       {problem && !capture.isReading ? (
         <Banner tone="error" icon="alert-circle-outline" message={problem} />
       ) : (
-        <Hint capture={capture} isScriptSupported={isScriptSupported} />
+        <Hint capture={capture} idleHint={idleHint} />
       )}
     </View>
   );
@@ -56,9 +55,6 @@ export function CameraOverlay({ capture, problem, isScriptSupported, children })
 const styles = StyleSheet.create({
   overlay: {
     flex: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 460,
     gap: SPACING.sm,
     paddingHorizontal: 20,
     paddingVertical: SPACING.md,

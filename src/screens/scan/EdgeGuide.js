@@ -23,4 +23,4 @@ export function EdgeGuide() {
   );
 }
 
-const styles = StyleSheet.create({ guide: { width: '100%', flexBasis: 260, flexShrink: 1 } });
+const styles = StyleSheet.create({ guide: { width: '100%', flexBasis: 340, flexShrink: 1 } });

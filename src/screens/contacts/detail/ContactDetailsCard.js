@@ -18,6 +18,9 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { SPACING } from '../../../theme/tokens';
 import { useOpenUrl } from './useOpenUrl';
 
+// Lets a long address wrap before its domain.
+const ZERO_WIDTH_SPACE = '\u200b';
+
 function LinkRow({ icon, text, url }) {
   const { t } = useTranslation('contacts');
   const { clipboard } = useAdapters();
@@ -33,7 +36,8 @@ function LinkRow({ icon, text, url }) {
       <ListRow
         role="link"
         icon={icon}
-        title={isolateLeftToRight(text)}
+        aria-label={text}
+        title={isolateLeftToRight(text.replace('@', `${ZERO_WIDTH_SPACE}@`))}
         trailing={null}
         onPress={() => openUrl(url)}
         style={styles.fill}

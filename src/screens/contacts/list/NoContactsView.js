@@ -8,7 +8,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { SyncRefreshControl } from '../../../components/SyncRefreshControl';
 import { useBottomInset } from '../../../hooks/useBottomInset';
-import { SPACING } from '../../../theme/tokens';
+import { LIST_PANE_MAX_WIDTH, SPACING } from '../../../theme/tokens';
 import { SyncBanners } from '../../sync/SyncBanners';
 
 /** The People segment without contacts: the first download, its failure, or an empty account. */
@@ -34,7 +34,7 @@ export function NoContactsView() {
       <OfflineBanner />
       <SyncBanners />
       <DownloadGate
-        skeleton={<ListSkeleton rowCount={8} />}
+        skeleton={<ListSkeleton rowCount={8} style={styles.skeleton} />}
         offlineMessage={t('list.offlineFirstDownload')}
       >
         <EmptyState
@@ -50,4 +50,5 @@ export function NoContactsView() {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  skeleton: { maxWidth: LIST_PANE_MAX_WIDTH },
 });

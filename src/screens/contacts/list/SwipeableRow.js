@@ -10,7 +10,7 @@ import { useIsRightToLeft } from '../../../hooks/useIsRightToLeft';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { SPACING, TONES } from '../../../theme/tokens';
 
-const ACTION_WIDTH = 84;
+const MIN_ACTION_WIDTH = 84;
 
 /**
  * A pressable row that reveals `actions`, each `{ name, icon, label, tone, onPress }`, at its end.
@@ -47,7 +47,7 @@ export function SwipeableRow({ rowId, actions, isEnabled, onPress, ...rowProps }
             style={[styles.action, { backgroundColor: colors[tint] }]}
           >
             <Icon name={action.icon} size={22} color={color} />
-            <Text variant="small" color={color} numberOfLines={1} adjustsFontSizeToFit>
+            <Text variant="small" color={color}>
               {action.label}
             </Text>
           </Touchable>
@@ -79,9 +79,9 @@ const styles = StyleSheet.create({
   container: DIRECTION_STYLES[I18nManager.isRTL ? 'rtl' : 'ltr'],
   actions: { flexDirection: 'row' },
   action: {
-    width: ACTION_WIDTH,
+    minWidth: MIN_ACTION_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
   },
 });
