@@ -205,9 +205,10 @@ describe('company', () => {
 
   test.each([
     [[], 'Orbis Motors NW'],
+    [['T', 'F:'], 'Orbis Motors NW'],
     [['= a ee', '7 i ~'], 'Orbis Motors'],
-  ])('with the noise lines %j, "Orbis Motors NW" is read as %s', (noiseLines, expected) => {
-    expect(parseCard(['Orbis Motors NW', '415 555 0134', ...noiseLines]).company).toBe(expected);
+  ])('beside the lines %j, "Orbis Motors NW" is read as %s', (otherLines, expected) => {
+    expect(parseCard(['Orbis Motors NW', '415 555 0134', ...otherLines]).company).toBe(expected);
   });
 
   test('ends at the legal form', () => {

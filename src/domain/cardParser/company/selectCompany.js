@@ -42,26 +42,18 @@ export function selectCompany(allSegments, evidence, { name, title }) {
     .map((segment) => (segment.line === eponymousSegment?.line ? eponymousSegment : segment));
   const card = summarizeCard(segments, evidence, { name, title });
   const domainName = getDomainName(mainDomainLabel, name);
-  const candidates = listCompanyPhrases(
-    selectPossibleSegments(segments, domainLabels),
-    listBrandLabels(evidence),
-  ).map((phrase) => ({
+  const possibleSegments = selectPossibleSegments(segments, domainLabels);
+  const phrases = listCompanyPhrases(possibleSegments, listBrandLabels(evidence));
+  const candidates = phrases.map((phrase) => ({
     content: phrase.content,
     sources: phrase.sources,
     score: scoreCompanyPhrase(phrase, card),
   }));
   if (domainName) candidates.push({ value: domainName, sources: [], score: INFERRED_NAME_SCORE });
-  const best = selectBestCandidate(
-    [
-      ...candidates,
-      ...listTradeNames(segments, name).map(({ value, sources }) => ({
-        value,
-        sources,
-        score: INFERRED_NAME_SCORE,
-      })),
-    ],
-    THRESHOLDS,
-  );
+  for (const { value, sources } of listTradeNames(segments, name)) {
+    candidates.push({ value, sources, score: INFERRED_NAME_SCORE });
+  }
+  const best = selectBestCandidate(candidates, THRESHOLDS);
   if (!best?.content) return best;
   return {
     value: formatCompany(best.content, evidence),

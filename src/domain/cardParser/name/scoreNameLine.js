@@ -2,7 +2,7 @@ import { sumWeights } from '../text/candidates.js';
 import { FREQUENT_ROLE } from '../vocabularies/jobTitles.js';
 import { AMBIGUOUS_COMPANY_SUFFIXES, COMPANY_SUFFIXES } from '../vocabularies/organizations.js';
 import { CREDENTIALS, INVOCATION, LEADING_DEGREE } from '../vocabularies/personNames.js';
-import { isBareInitial, isFullWord } from './nameTokens.js';
+import { countCutWords } from './countCutWords.js';
 
 const INTRODUCTION = /^(?:call|contact|ask for)$/;
 
@@ -20,37 +20,6 @@ const WEIGHTS = {
   isInInvocation: -6,
   isInTitle: -3,
 };
-
-/** An unknown word may start a company ("Orbis Marine Ltd"), or be noise beside a complete name. */
-function isOtherText([neighbor, nextNeighbor], lastToken) {
-  const isComplete = lastToken.key.length > 4 && (lastToken.isFamilyName || !lastToken.isGivenName);
-  return Boolean(nextNeighbor?.isBusinessWord) || (isComplete && neighbor.key.length <= 3);
-}
-
-/** Decides whether the nearest of `neighbors` looks like one more word of the same name. */
-function isCutWord(neighbors, edgeToken, tokens) {
-  const neighbor = neighbors[0];
-  if (!neighbor?.isNameShaped || neighbor.isHonorific || neighbor.isCredential) return false;
-  if (neighbor.isGenerationSuffix) return true;
-  if (neighbor.isInitial) return !isBareInitial(neighbor);
-  if (neighbor.isParticle && neighbors[1]?.isNameShaped && !neighbors[1].isBusinessWord)
-    return neighbors[1].isParticle || !neighbors[1].isNoise;
-  if (neighbor.isNoise) return false;
-  const hasSameCasing = neighbor.casing === edgeToken.casing || edgeToken.isInitial;
-  const isSingleWord = tokens.filter(isFullWord).length < 2;
-  if (!neighbor.isBusinessWord) {
-    if (neighbor.isName) return hasSameCasing || neighbor.key.length > 3 || neighbor.isFamilyName;
-    if (isSingleWord) return hasSameCasing || neighbor.casing === 'upper';
-    return hasSameCasing && !isOtherText(neighbors, tokens.at(-1));
-  }
-  // "Ann Singer" is one name, but "Ann Lee Singer" is a name and a title.
-  const isIncomplete = isSingleWord && tokens[0].isGivenName;
-  return (
-    hasSameCasing &&
-    neighbors.length === 1 &&
-    (isIncomplete || (neighbor.isName && !neighbor.isRole))
-  );
-}
 
 function isLegalForm({ key, casing }) {
   return COMPANY_SUFFIXES.has(key) || (casing === 'upper' && AMBIGUOUS_COMPANY_SUFFIXES.has(key));
@@ -139,8 +108,7 @@ export function scoreNameLine(span) {
   return sumWeights(WEIGHTS, {
     hasHonorific: isIntroduced || (!isAddress && followsHonorific(before)),
     hasCredential: !isAddress && precedesCredential && tokens.length > 1,
-    cutWordCount:
-      isCutWord([...before].reverse(), tokens[0], tokens) + isCutWord(after, tokens.at(-1), tokens),
+    cutWordCount: countCutWords(span),
     otherWordCount,
     noiseTokenCount: otherTokens.length - otherWordCount,
     otherPartWordCount: hasRole || precedesCredential ? 0 : countOtherPartWords(span),

@@ -9,7 +9,8 @@ import { createNameTokens } from './nameTokens.js';
 import { scoreNameSpan } from './scoreNameSpan.js';
 
 const THRESHOLDS = { minScore: 1.7, confidentScore: 5.2, confidentMargin: 1.5 };
-const CERTAIN_SCORE = 2 * THRESHOLDS.confidentScore;
+// Only a complete name that an e-mail address spells reaches this.
+const CERTAIN_SCORE = 12;
 // Every candidate is compared with every line that has a role, so their count is limited.
 const MAX_ROLE_COUNT = 8;
 

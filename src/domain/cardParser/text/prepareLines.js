@@ -11,6 +11,7 @@ const MAX_LINE_COUNT = 80;
 const MAX_CARD_LENGTH = 2500;
 const MIN_NOISE_LINE_COUNT = 2;
 
+const DETACHED_LABEL = /^[TFMEWP][:.]?$/;
 const CJK_CHARACTERS = new RegExp(CJK_CHARACTER.source, 'g');
 const CJK_NAME_PART = new RegExp(`^${CJK_CHARACTER.source}{1,3}$`);
 
@@ -101,7 +102,8 @@ export function prepareLines(recognizedLines) {
     ({ text, frame }, index) => ({ index, text, frame, isNoise: isNoiseText(text) }),
   );
   const medianSize = measureMedianSize(lines);
-  const isOnNoisyCard = lines.filter(({ isNoise }) => isNoise).length >= MIN_NOISE_LINE_COUNT;
+  const noiseLines = lines.filter(({ text, isNoise }) => isNoise && !DETACHED_LABEL.test(text));
+  const isOnNoisyCard = noiseLines.length >= MIN_NOISE_LINE_COUNT;
   return findNeighbors(lines).map(({ belowIndex, beforeIndex }, index) => {
     const { text, frame } = lines[index];
     const prominence = measureProminence(lines[index], medianSize);
