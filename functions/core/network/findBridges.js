@@ -4,7 +4,7 @@ import sumBy from 'lodash/sumBy.js';
 
 import { appendToList } from './appendToList.js';
 import { buildBlockGraph } from './bridges/buildBlockGraph.js';
-import { createBetweennessAccumulator } from './bridges/createBetweennessAccumulator.js';
+import { estimateBetweenness } from './bridges/estimateBetweenness.js';
 import { findBlocks } from './bridges/findBlocks.js';
 import { listAffiliations } from './bridges/listAffiliations.js';
 import { sampleSources } from './bridges/sampleSources.js';
@@ -54,13 +54,10 @@ async function addBlockBetweenness(block, candidates, yieldControl) {
   const sampleSize = Math.max(MIN_SAMPLE_SIZE, MEMBERSHIP_VISIT_BUDGET / membershipCount);
   const graph = buildBlockGraph(block, { isExact: block.sideSizes.size <= sampleSize });
   const candidateNodes = candidates.map(({ vertex }) => graph.nodeByVertex.get(vertex));
-  const accumulator = createBetweennessAccumulator(graph);
-  for (const { node, weight } of sampleSources(graph, candidateNodes, sampleSize)) {
-    await yieldControl();
-    accumulator.addSource(node, weight);
-  }
+  const sources = sampleSources(graph, candidateNodes, sampleSize);
+  const scores = await estimateBetweenness(graph, candidateNodes, sources, yieldControl);
   candidates.forEach((candidate, index) => {
-    candidate.betweenness += accumulator.scores[candidateNodes[index]];
+    candidate.betweenness += scores[index];
   });
 }
 

@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import computeBetweenness from 'graphology-metrics/centrality/betweenness.js';
 import intersection from 'lodash/intersection.js';
+import keyBy from 'lodash/keyBy.js';
 import orderBy from 'lodash/orderBy.js';
 import times from 'lodash/times.js';
+import seedrandom from 'seedrandom';
 
 import { buildPairwiseGraph } from '../../../dev/demo/buildPairwiseGraph.js';
 import { generateNetworkRecords } from '../../../dev/demo/generateNetworkRecords.js';
@@ -132,4 +134,28 @@ test('with sampled betweenness, at least four of the top five are the exact ones
   const actual = await findBridges(network);
 
   expect(intersection(listIds(actual), listIds(expected)).length).toBeGreaterThanOrEqual(4);
+});
+
+test('sampled betweenness is within 4% where 30 bridges cut off equal clusters', async () => {
+  const getFraction = seedrandom('equal clusters');
+  const regulars = times(1200, (index) =>
+    createContact(`c${index}`, {
+      company: index < 30 ? `Studio ${index}` : '',
+      eventIds: times(3, () => `event${Math.floor(getFraction() * 200)}`),
+    }),
+  );
+  const candidates = regulars.slice(0, 30);
+  const contacts = [
+    ...regulars,
+    ...candidates.flatMap(({ company }) => createContacts(`${company}:`, 2, { company })),
+  ];
+  const expected = keyBy(findBridgesByBruteForce(contacts, candidates), 'contactId');
+
+  const actual = await findBridges(contacts);
+
+  const errors = actual.map(({ contactId, betweenness }) =>
+    Math.abs(betweenness / expected[contactId].betweenness - 1),
+  );
+  expect(errors).toHaveLength(5);
+  expect(Math.max(...errors)).toBeLessThan(0.04);
 });

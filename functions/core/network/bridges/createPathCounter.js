@@ -7,10 +7,12 @@ const UNREACHED = -1;
  * A path credits a contact in proportion to its distance from the source (the linear scaling of
  * Geisberger, Sanders and Schultes). The two directions of a path add up to 1, so all sources give
  * the exact value, and a sample does not overrate the neighbors of its sources.
+ *
+ * Both functions return a buffer, indexed by node, that the next call overwrites.
  */
-export function createBetweennessAccumulator(graph) {
+export function createPathCounter(graph) {
   const { vertexCount, nodeCount, offsets, neighbors, weights, signs } = graph;
-  const scores = new Float64Array(vertexCount);
+  const dependencies = new Float64Array(vertexCount);
   const distances = new Int32Array(nodeCount);
   const pathCounts = new Float64Array(nodeCount);
   const creditsPerPath = new Float64Array(nodeCount);
@@ -19,6 +21,7 @@ export function createBetweennessAccumulator(graph) {
   const edgeStarts = new Int32Array(neighbors.length / 2);
   const edgeEnds = new Int32Array(neighbors.length / 2);
 
+  /** Returns the distances from `source`. */
   function countShortestPaths(source) {
     distances.fill(UNREACHED);
     pathCounts.fill(0);
@@ -45,12 +48,15 @@ export function createBetweennessAccumulator(graph) {
         edgeEnds[edgeCount++] = neighbor;
       }
     }
+    return distances;
   }
 
-  function accumulateDependencies(source, sourceWeight) {
+  /** Returns each contact's credit for the paths of the latest `countShortestPaths`. */
+  function computeDependencies() {
+    dependencies.fill(0);
     creditsPerPath.fill(0);
     for (let node = 0; node < vertexCount; node += 1) {
-      if (node !== source)
+      if (distances[node] > 0)
         creditsPerPath[node] = weights[node] / distances[node] / pathCounts[node];
     }
     // In a connected bipartite graph every edge is in the DAG.
@@ -58,16 +64,10 @@ export function createBetweennessAccumulator(graph) {
       const node = edgeStarts[edge];
       const credit = creditsPerPath[edgeEnds[edge]] * signs[node];
       creditsPerPath[node] += credit;
-      if (node < vertexCount)
-        scores[node] += sourceWeight * distances[node] * pathCounts[node] * credit;
+      if (node < vertexCount) dependencies[node] += distances[node] * pathCounts[node] * credit;
     }
+    return dependencies;
   }
 
-  return {
-    scores,
-    addSource(source, sourceWeight) {
-      countShortestPaths(source);
-      accumulateDependencies(source, sourceWeight);
-    },
-  };
+  return { countShortestPaths, computeDependencies };
 }
