@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Text } from '../../components/Text';
+import { useIsTextLarge } from '../../hooks/useTextScale';
 import { createStyles } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
 
@@ -10,6 +11,7 @@ const isolateText = (text) => `\u2068${text}\u2069`;
 /** A table row laid out for a phone: its first cell as the title, the others below with their labels. */
 export function PreviewRow({ columns, row: { cells, remark } }) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const [[title, subtitle], ...otherCells] = cells;
   const hasLabels = otherCells.length > 1;
 
@@ -20,9 +22,9 @@ export function PreviewRow({ columns, row: { cells, remark } }) {
       {otherCells.map(
         (texts, index) =>
           texts.length > 0 && (
-            <View key={index} style={styles.cell}>
+            <View key={index} style={!isTextLarge && styles.cell}>
               {hasLabels && (
-                <Text variant="caption" color="textSecondary" style={styles.label}>
+                <Text variant="caption" color="textSecondary" style={!isTextLarge && styles.label}>
                   {columns[index + 1].label}
                 </Text>
               )}
@@ -43,7 +45,7 @@ export function PreviewRow({ columns, row: { cells, remark } }) {
 
 const useStyles = createStyles((colors) => ({
   row: { gap: 2, paddingVertical: SPACING.md, borderBottomWidth: 1, borderColor: colors.divider },
-  cell: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  label: { minWidth: '31%' },
-  value: { flexGrow: 1, flexBasis: '60%' },
+  cell: { flexDirection: 'row', columnGap: SPACING.sm },
+  label: { width: '34%' },
+  value: { flexShrink: 1 },
 }));

@@ -5,7 +5,7 @@ export const MAX_SCALE = 140;
 /** From this scale on, contacts are drawn even when only the strongest of them fit. */
 export const CONTACT_SCALE = 12;
 /** From this scale on, contacts have initials and names. */
-export const NAME_SCALE = 30;
+export const NAME_SCALE = 27;
 
 const MAX_FITTED_SCALE = 46;
 const FRAME_MARGIN = { horizontal: 22, vertical: 28 };

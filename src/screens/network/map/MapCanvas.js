@@ -62,7 +62,7 @@ export function MapCanvas({
   const camera = useMapCamera(layout, frame);
   const { viewport } = camera;
   const allowsScrolling = isInScrollView && camera.isHome;
-  const controlLayout = useControlLayout(frame, camera.isHome);
+  const controlLayout = useControlLayout(frame, { isHome: camera.isHome, isInScrollView });
   const { reservedBoxes } = controlLayout;
   const scene = useMemo(() => {
     const labelOptions = { fontSize, getClusterName, formatCount, reservedBoxes };

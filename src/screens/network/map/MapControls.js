@@ -16,12 +16,12 @@ const CLUSTER_BY_ICONS = { sector: 'shape-outline', company: 'office-building-ou
 
 /**
  * Which controls a map of size `frame` shows, and the `reservedBoxes` that they cover. A small map
- * has no zoom buttons while `isHome`, when a pinch or a tap on a cluster's name zooms in.
+ * in a scroll view gets its zoom buttons once a gesture or a tap on a cluster has moved it.
  */
-export function useControlLayout({ width, height }, isHome) {
+export function useControlLayout({ width, height }, { isHome, isInScrollView }) {
   const isLarge = Math.max(width, height) >= MIN_LARGE_FRAME_SIZE;
   const hasChip = !useIsTextLarge() && isLarge;
-  const hasZoomButtons = isLarge || !isHome;
+  const hasZoomButtons = isLarge || !isHome || !isInScrollView;
 
   return useMemo(() => {
     const size = { width: CORNER_WIDTH, height: TOUCH_TARGET };

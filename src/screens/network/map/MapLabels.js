@@ -97,6 +97,7 @@ export function MapLabels({ scene, getClusterIcon }) {
 
 const useStyles = createStyles((colors) => ({
   box: { position: 'absolute', justifyContent: 'center' },
+  badge: { alignItems: 'center' },
   background: {
     borderRadius: RADIUS.pill,
     backgroundColor: `${colors.surface}${BACKGROUND_ALPHA}`,

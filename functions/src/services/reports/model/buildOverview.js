@@ -1,5 +1,4 @@
 import compact from 'lodash/compact.js';
-import sumBy from 'lodash/sumBy.js';
 
 const MAX_NAMED_COMPANIES = 3;
 
@@ -24,7 +23,7 @@ export function buildSummary({ network, insights, scope, getName, formatter }) {
       t('summary.companies', {
         count: byCompany.length,
         company: formatList(topCompanies.map(({ contacts }) => contacts[0].company)),
-        number: sumBy(topCompanies, 'count'),
+        number: topCompanies[0].count,
       }),
     sector &&
       t('summary.sector', {
