@@ -244,6 +244,19 @@ describe('Globe', () => {
     expect(await device.findByLabelText(expected)).toBeOnTheScreen();
   });
 
+  test('choosing another format removes the Retry of a failed share', async () => {
+    const device = await openSegment('Globe', ATTENDED);
+    await device.findByText(PAST_EVENT.name);
+    await device.press('Share my globe');
+    device.goOffline();
+    await device.press('Share picture');
+    await device.findByText('Retry');
+
+    await device.press('Live link');
+
+    expect(device.queryByText('Retry')).toBeNull();
+  });
+
   test('a planned event is not selected for a live link', async () => {
     const device = await openSegment('Globe', PLANNED);
 

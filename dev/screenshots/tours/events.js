@@ -1,8 +1,11 @@
+import { formatCity } from '@metwell/core/regions/formatRegion';
+
 import { readRecords } from '../../../functions/src/services/records.js';
 import { seedRecords } from '../../demo/seedRecords.js';
 import { captureRequestStates } from '../captureRequestStates.js';
 
 const PLANNED_EVENT = { id: 'e-world-energy-and-water-2027', name: 'E-world energy & water 2027' };
+const CUSTOM_EVENT_NAME = 'Jantar da Associação Portuguesa de Energias Renováveis';
 const ATTENDED_EVENT_IDS = [
   'windenergy-hamburg-2026',
   'adipec-2026',
@@ -37,11 +40,13 @@ const waitForContent = (page) =>
     .first()
     .waitFor({ state: 'hidden' });
 
+const waitForMap = (page) => page.getByRole('button', { name: '©' }).first().waitFor();
+
 export const tours = [
   {
     name: 'empty',
     account: 'empty',
-    async run({ t, press, fill, waitForText, capture }) {
+    async run({ page, t, user, press, fill, waitForText, capture }) {
       await press(t('tabs.events'));
       await capture('find-intro');
       await fill(t('events:find.region'), 'Mün');
@@ -62,6 +67,12 @@ export const tours = [
       await press(t('actions.save'));
       await fill(t('events:editor.city'), 'Lis');
       await capture('editor');
+      await press(formatCity({ city: 'Lisbon', country: 'PT' }, user.locale));
+      await fill(t('events:editor.name'), CUSTOM_EVENT_NAME);
+      await press(t('actions.save'));
+      await press(CUSTOM_EVENT_NAME);
+      await waitForMap(page);
+      await capture('detail-custom');
     },
   },
   {
@@ -76,7 +87,7 @@ export const tours = [
       await press(t('events:segments.schedule'));
       await capture('schedule');
       await press(PLANNED_EVENT.name);
-      await page.getByRole('button', { name: '©' }).first().waitFor();
+      await waitForMap(page);
       await capture('detail');
       await press(t('events:attendees.mark'));
       await capture('attendees');
@@ -147,6 +158,9 @@ export const tours = [
       await press(t('events:segments.globe'));
       await waitForText(t('events:globe.hint'));
       await capture('globe');
+      await page.context().setOffline(true);
+      await capture('globe-offline');
+      await page.context().setOffline(false);
       await press(t('events:share.title'));
       await capture('share');
       await press(t('events:share.formats.story'));
@@ -156,8 +170,9 @@ export const tours = [
         press(t('events:share.submit.video')),
       );
       await press(t('events:share.formats.link'));
-      await press(t('events:share.selectAll'));
       await capture('share-link');
+      await press(t('events:share.selectAll'));
+      await capture('share-checklist');
       const creation = page.waitForResponse(
         (response) =>
           response.url().endsWith('/createGlobeLink') && response.request().method() === 'POST',
@@ -166,6 +181,8 @@ export const tours = [
       const { result: link } = await (await creation).json();
       await waitForText(t('events:links.revoke'));
       await capture('links');
+      await press(t('events:links.revoke'));
+      await capture('links-revoke');
       await page.goto(link.url);
       await capture('link-page');
     },

@@ -11,7 +11,7 @@ import {
 
 const LABEL_OUTLINE_WIDTH = 2.5;
 /** The distance from the vertical centre of a label to its baseline. */
-const LABEL_BASELINE_OFFSET = 4;
+const BASELINE_OFFSET_EM = 0.36;
 
 function fillCircle(context, { x = 0, y = 0, radius, fill }) {
   context.beginPath();
@@ -57,7 +57,7 @@ function drawPaths(context, scene, Path2D) {
   context.restore();
 }
 
-function drawMarker(context, { cluster, x, y }) {
+function drawMarker(context, { cluster, x, y }, fontSize) {
   const { radius, fill, peopleCount } = cluster;
   fillCircle(context, { x, y, radius: radius + MARKER_GLOW_WIDTH, fill: GLOBE_COLORS.markerGlow });
   fillCircle(context, { x, y, radius, fill });
@@ -66,16 +66,17 @@ function drawMarker(context, { cluster, x, y }) {
   context.stroke();
   if (peopleCount > 0) {
     context.fillStyle = GLOBE_COLORS.background;
-    context.fillText(String(peopleCount), x, y + LABEL_BASELINE_OFFSET);
+    context.fillText(String(peopleCount), x, y + BASELINE_OFFSET_EM * fontSize);
   }
 }
 
-function drawLabel(context, { text, x, y }) {
+function drawLabel(context, { text, x, y }, fontSize) {
+  const baselineY = y + BASELINE_OFFSET_EM * fontSize;
   context.strokeStyle = GLOBE_COLORS.oceanEdge;
   context.lineWidth = LABEL_OUTLINE_WIDTH;
-  context.strokeText(text, x, y + LABEL_BASELINE_OFFSET);
+  context.strokeText(text, x, baselineY);
   context.fillStyle = GLOBE_COLORS.label;
-  context.fillText(text, x, y + LABEL_BASELINE_OFFSET);
+  context.fillText(text, x, baselineY);
 }
 
 /** Draws `scene` around the origin of `context`. `Path2D` is that canvas implementation's class. */
@@ -86,7 +87,7 @@ export function drawScene(context, scene, { Path2D, fontFamily }) {
   context.lineJoin = 'round';
   drawOcean(context, scene);
   drawPaths(context, scene, Path2D);
-  scene.markers.forEach((marker) => drawMarker(context, marker));
-  scene.labels.forEach((label) => drawLabel(context, label));
+  scene.markers.forEach((marker) => drawMarker(context, marker, scene.fontSize));
+  scene.labels.forEach((label) => drawLabel(context, label, scene.fontSize));
   context.restore();
 }

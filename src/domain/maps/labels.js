@@ -2,9 +2,11 @@ import { estimateTextWidth } from '@metwell/core/globe/estimateTextWidth';
 
 export const MAP_LABEL_FONT_SIZE = 10;
 
-const CELL_SIZE = 12;
-const MAX_SEGMENT_OVERHANG = 1.4;
+const CELL_SIZE = 10;
+const MAX_SEGMENT_OVERHANG = 1.7;
 const NEIGHBOR_OFFSETS = [-1, 0, 1];
+/** A city's name goes above its dot, or else below it. */
+const CITY_OFFSETS_EM = [-1, 1];
 /** The pin above the origin and its caption below, reserved like labels. */
 const PIN_FOOTPRINTS = [
   { x: 0, y: -16, angle: 90, width: 36 },
@@ -24,13 +26,14 @@ function listCells({ x, y, angle, width }) {
 }
 
 /**
- * The labels, in priority order, that fit their street and overlap neither each other nor the pin
- * at `scale` pixels per map unit, in text of `MAP_LABEL_FONT_SIZE` times `textScale`.
- * A label without `length` names a point; `offsetEm` moves its text down.
+ * The `labels`, in priority order, that fit their `length` and overlap neither each other nor the
+ * pin, at `scale` pixels per map unit and `textScale` times `MAP_LABEL_FONT_SIZE`. Each gains
+ * `offsetEm`, the distance from its position down to its text.
  */
 export function selectMapLabels(labels, scale, textScale = 1) {
   const gridScale = scale / textScale;
   const reservedCells = new Set();
+  const isReserved = (cell) => reservedCells.has(cell.join());
   function reserveCells(cells) {
     for (const [column, row] of cells) {
       for (const dx of NEIGHBOR_OFFSETS) {
@@ -40,18 +43,22 @@ export function selectMapLabels(labels, scale, textScale = 1) {
   }
 
   reserveCells(PIN_FOOTPRINTS.flatMap(listCells));
-  return labels.filter(({ text, x, y, offsetEm = 0, angle = 0, length = Infinity }) => {
+  return labels.flatMap((label) => {
+    const { kind, text, angle = 0, length = Infinity } = label;
     const width = estimateTextWidth(text, MAP_LABEL_FONT_SIZE);
-    if (width > length * gridScale * MAX_SEGMENT_OVERHANG) return false;
-    const cells = listCells({
-      x: x * gridScale,
-      y: y * gridScale + offsetEm * MAP_LABEL_FONT_SIZE,
-      angle,
-      width,
-    });
-    if (cells.some((cell) => reservedCells.has(cell.join()))) return false;
-    reserveCells(cells);
-    return true;
+    if (width > length * gridScale * MAX_SEGMENT_OVERHANG) return [];
+
+    const [x, y] = [label.x * gridScale, label.y * gridScale];
+    for (const offsetEm of kind === 'city' ? CITY_OFFSETS_EM : [0]) {
+      const cells = [
+        ...listCells({ x, y, angle, width: 1 }),
+        ...listCells({ x, y: y + offsetEm * MAP_LABEL_FONT_SIZE, angle, width }),
+      ];
+      if (cells.some(isReserved)) continue;
+      reserveCells(cells);
+      return { ...label, offsetEm };
+    }
+    return [];
   });
 }
 

@@ -1,6 +1,6 @@
 import { selectMapLabels } from './labels.js';
 
-const avenue = { text: 'Europa-Allee', x: 200, y: 200, angle: 0, length: 400 };
+const avenue = { text: 'Europa-Allee', x: 200, y: 200, angle: 0, length: 400, offsetEm: 0 };
 
 test('of two crossing labels the first is kept', () => {
   expect(selectMapLabels([avenue, { ...avenue, text: 'Osloer Straße', angle: 90 }], 1)).toEqual([
@@ -16,6 +16,11 @@ test('a name appears once the zoom makes its street long enough', () => {
 test('larger text leaves room for fewer labels', () => {
   const labels = [avenue, { ...avenue, y: 225 }];
   expect([selectMapLabels(labels, 1), selectMapLabels(labels, 1, 2)]).toEqual([labels, [avenue]]);
+});
+
+test("a city's name moves below its dot if the space above is taken", () => {
+  const city = { kind: 'city', text: 'Ghent', x: 200, y: 220 };
+  expect(selectMapLabels([avenue, city], 1)).toEqual([avenue, { ...city, offsetEm: 1 }]);
 });
 
 test('no label covers the pin', () => {

@@ -55,7 +55,7 @@ export function EventsScreen({ navigation }) {
       isScrollable={false}
       maxWidth="100%"
     >
-      <View style={[styles.segments, isWideLayout && styles.listPane]}>
+      <View style={[styles.segments, isWideLayout && styles.wideSegments]}>
         <SegmentedControl
           options={SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))}
           value={segment}
@@ -81,6 +81,7 @@ export function EventsScreen({ navigation }) {
               <EventDetail
                 key={selectedEventId}
                 eventId={selectedEventId}
+                isBesideList
                 onDeleted={() => setSelectedEventId(null)}
               />
             ) : (
@@ -99,6 +100,7 @@ export function EventsScreen({ navigation }) {
 
 const useStyles = createStyles((colors) => ({
   segments: { padding: SPACING.lg, paddingBottom: SPACING.sm },
+  wideSegments: { width: '50%', maxWidth: LIST_PANE_MAX_WIDTH },
   panes: { flex: 1, flexDirection: 'row' },
   pane: { flex: 1 },
   listPane: { maxWidth: LIST_PANE_MAX_WIDTH },

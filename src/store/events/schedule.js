@@ -1,4 +1,5 @@
 import { normalizeCustomEvent } from '@metwell/core/events/globeEvents';
+import { appendToList } from '@metwell/core/network/appendToList';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { createRecord, deleteRecord, updateRecord } from '../../sync/changes';
@@ -23,21 +24,19 @@ export const selectNormalizedEvent = createSelector([selectEvent], normalizeEven
   devModeChecks: { identityFunctionCheck: 'never' },
 });
 
-/** A Map from event id to the Set of contacts met there, for the first time or again. */
+/** A Map from event id to the ids of the contacts met there, for the first time or again. */
 const selectMetContactIdsByEvent = createSelector(
-  [selectContacts, selectInteractions],
-  (contacts, interactions) => {
-    const contactIdsByEvent = new Map();
-    function addMeeting(eventId, contactId) {
-      const contactIds = contactIdsByEvent.get(eventId);
-      if (contactIds) contactIds.add(contactId);
-      else if (eventId) contactIdsByEvent.set(eventId, new Set([contactId]));
-    }
-    contacts.forEach(({ eventId, id }) => addMeeting(eventId, id));
-    interactions.forEach(
-      ({ kind, eventId, contactId }) => kind === 'meeting' && addMeeting(eventId, contactId),
-    );
-    return contactIdsByEvent;
+  [selectContacts, selectContactsById, selectInteractions],
+  (contacts, contactsById, interactions) => {
+    const idsByEvent = new Map();
+    contacts.forEach(({ eventId, id }) => eventId && appendToList(idsByEvent, eventId, id));
+    interactions.forEach(({ kind, eventId, contactId }) => {
+      const isLaterMeeting =
+        kind === 'meeting' && eventId && eventId !== contactsById[contactId].eventId;
+      if (isLaterMeeting && !idsByEvent.get(eventId)?.includes(contactId))
+        appendToList(idsByEvent, eventId, contactId);
+    });
+    return idsByEvent;
   },
 );
 
@@ -50,7 +49,7 @@ export const selectScheduleEntries = createSelector(
       .map((event) => ({
         event: normalizeEvent(event),
         status: attendanceById[event.id]?.status ?? null,
-        peopleCount: contactIdsByEvent.get(event.id)?.size ?? 0,
+        peopleCount: contactIdsByEvent.get(event.id)?.length ?? 0,
       })),
 );
 

@@ -43,7 +43,7 @@ export function listVideoFrames(events) {
   return timeline.flatMap(({ view, event }, index) => [
     ...times(index === 0 ? 0 : TRANSITION_FRAMES, (frameIndex) => ({
       view: interpolateViews(timeline[index - 1].view, view, frameIndex / TRANSITION_FRAMES),
-      event,
+      event: frameIndex < TRANSITION_FRAMES / 2 ? timeline[index - 1].event : event,
       repeatCount: 1,
     })),
     { view, event, repeatCount: HOLD_FRAMES },

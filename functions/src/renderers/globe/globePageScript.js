@@ -9,6 +9,7 @@ import {
 } from '../../../core/globe/view.js';
 
 const ZOOM_STEP = 1.5;
+const DEFAULT_FONT_SIZE = 16;
 const KEY_OFFSETS = {
   ArrowLeft: { x: -24, y: 0 },
   ArrowRight: { x: 24, y: 0 },
@@ -20,10 +21,12 @@ const canvas = document.querySelector('canvas');
 const context = canvas.getContext('2d');
 const events = JSON.parse(canvas.dataset.events);
 const { fontFamily } = getComputedStyle(canvas);
+const textScale =
+  parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_FONT_SIZE;
 const pointers = new Map();
 
 let view = getInitialView(events);
-let buildScene = createSceneBuilder(events, canvas.clientWidth);
+let buildScene = createSceneBuilder(events, canvas.clientWidth, { textScale });
 let isRotating = !matchMedia('(prefers-reduced-motion: reduce)').matches;
 
 function drawFrame() {
@@ -44,7 +47,7 @@ function showView(nextView) {
 
 function resizeCanvas() {
   canvas.width = canvas.height = Math.round(canvas.clientWidth * devicePixelRatio);
-  buildScene = createSceneBuilder(events, canvas.clientWidth);
+  buildScene = createSceneBuilder(events, canvas.clientWidth, { textScale });
   drawFrame();
 }
 

@@ -24,7 +24,7 @@ header, .hint { text-align: center; }
 canvas { display: block; width: 100%; aspect-ratio: 1; border-radius: 50%; cursor: grab; touch-action: none; }
 button { border: 0; color: inherit; font: inherit; cursor: pointer; }
 button:active { opacity: 0.7; }
-.zoom { position: absolute; bottom: 0; width: 44px; height: 44px; border-radius: 50%; background: var(--fill); font-size: 1.375rem; }
+.zoom { position: absolute; bottom: 0; width: 44px; height: 44px; border-radius: 50%; background: var(--fill); font-size: 22px; }
 #zoom-in { inset-inline-end: 0; }
 #zoom-out { inset-inline-start: 0; }
 ul, ol { padding: 0; list-style: none; }

@@ -7,7 +7,6 @@ import { OfflineBanner } from '../../../components/Banner';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { ListRow } from '../../../components/ListRow';
-import { ListSkeleton } from '../../../components/Skeleton';
 import { SyncRefreshControl } from '../../../components/SyncRefreshControl';
 import { Text } from '../../../components/Text';
 import { useBottomInset } from '../../../hooks/useBottomInset';
@@ -15,6 +14,7 @@ import { useGetEventDetailQuery } from '../../../store/events/eventsApi';
 import { selectNormalizedEvent } from '../../../store/events/schedule';
 import { CONTENT_MAX_WIDTH, SPACING } from '../../../theme/tokens';
 import { EventBadges } from '../EventBadges';
+import { EventDetailSkeleton } from '../EventSkeletons';
 import { MapPreview } from '../map/MapPreview';
 import { useAttendanceStatus } from '../useAttendanceStatus';
 import { useEventText } from '../useEventText';
@@ -57,7 +57,7 @@ function EventFacts({ event, phase, status }) {
   );
 }
 
-function EventContent({ event, onReload, onDeleted }) {
+function EventContent({ event, isBesideList, onReload, onDeleted }) {
   const { t } = useTranslation('events');
   const insetStyle = { paddingBottom: useBottomInset() };
   const { phase, status } = useAttendanceStatus(event);
@@ -68,7 +68,7 @@ function EventContent({ event, onReload, onDeleted }) {
         refreshControl={<SyncRefreshControl reload={onReload} />}
         contentContainerStyle={[styles.column, styles.content, isScheduled && insetStyle]}
       >
-        <OfflineBanner message={t('schedule.offline')} />
+        {!isBesideList && <OfflineBanner message={t('schedule.offline')} />}
         <EventFacts event={event} phase={phase} status={status} />
         {hasCoordinates(event) && <MapPreview event={event} />}
         <EventActions event={event} />
@@ -90,7 +90,7 @@ function EventContent({ event, onReload, onDeleted }) {
 function UnavailableEvent({ query: { currentData, error, isFetching, refetch } }) {
   const { t } = useTranslation('events');
   if (error && !isFetching) return <ErrorState error={error} onRetry={refetch} />;
-  if (currentData?.event !== null) return <ListSkeleton rowCount={3} cardHeight={140} />;
+  if (currentData?.event !== null) return <EventDetailSkeleton />;
   return (
     <EmptyState
       icon="calendar-remove-outline"
@@ -101,7 +101,7 @@ function UnavailableEvent({ query: { currentData, error, isFetching, refetch } }
 }
 
 /** Shows the device's copy at once, and refreshes a catalogue event and its attendees. */
-export function EventDetail({ eventId, onDeleted }) {
+export function EventDetail({ eventId, isBesideList, onDeleted }) {
   const event = useSelector((state) => selectNormalizedEvent(state, eventId));
   const query = useGetEventDetailQuery(
     { eventId },
@@ -110,7 +110,14 @@ export function EventDetail({ eventId, onDeleted }) {
 
   if (event) {
     const reloadEvent = event.isCustom ? undefined : () => query.refetch().unwrap();
-    return <EventContent event={event} onReload={reloadEvent} onDeleted={onDeleted} />;
+    return (
+      <EventContent
+        event={event}
+        isBesideList={isBesideList}
+        onReload={reloadEvent}
+        onDeleted={onDeleted}
+      />
+    );
   }
   return (
     <ScrollView contentContainerStyle={[styles.column, styles.content, styles.fill]}>

@@ -6,7 +6,6 @@ import { Badge } from '../../../components/Badge';
 import { OfflineBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { ListSkeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -18,6 +17,7 @@ import {
 import { SPACING } from '../../../theme/tokens';
 import { EventCard } from '../EventCard';
 import { EventList } from '../EventList';
+import { EventListSkeleton } from '../EventSkeletons';
 import { SearchForm } from './SearchForm';
 import { useEventSearch } from './useEventSearch';
 import { useSearchAllowance } from './useSearchAllowance';
@@ -93,7 +93,7 @@ export function FindView({ selectedEventId, onOpenEvent, onAddEvent }) {
       }
       ListEmptyComponent={
         search.isPending ? (
-          <ListSkeleton cardHeight={88} />
+          <EventListSkeleton />
         ) : (
           <NoResults hasSearched={Boolean(latestSearch)} onAddEvent={onAddEvent} />
         )

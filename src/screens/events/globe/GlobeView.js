@@ -8,7 +8,7 @@ import { DownloadGate } from '../../../components/DownloadGate';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { SIDE_PANEL_WIDTH, useHasSidePanel } from '../../../hooks/useHasSidePanel';
-import { SPACING } from '../../../theme/tokens';
+import { FORM_MAX_WIDTH, SPACING } from '../../../theme/tokens';
 import { EventList } from '../EventList';
 import { GlobeEventRow } from './GlobeEventRow';
 import { GlobeStatistics } from './GlobeStatistics';
@@ -43,7 +43,7 @@ function GlobeSummary({ events, period, onFindEvents }) {
       <Text color="textSecondary" align="center">
         {t(`globe.empty.${period}`)}
       </Text>
-      <Button label={t('find.action')} onPress={onFindEvents} />
+      <Button label={t('find.action')} onPress={onFindEvents} style={styles.findButton} />
     </DownloadGate>
   );
 }
@@ -93,6 +93,7 @@ const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   globeColumn: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.lg },
   sidePanel: { width: SIDE_PANEL_WIDTH, flexShrink: 1 },
+  findButton: { alignSelf: 'center', width: '100%', maxWidth: FORM_MAX_WIDTH },
   list: { flex: 1 },
   header: { gap: SPACING.md, paddingBottom: SPACING.sm },
 });

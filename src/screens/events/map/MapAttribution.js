@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionSheet } from '../../../components/ActionSheet';
+import { BROWSER_TEXT_SCALE } from '../../../components/browserTextScale';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useAdapters } from '../../../hooks/useAdapters';
@@ -51,5 +52,9 @@ export function MapAttribution({ map }) {
 
 const styles = StyleSheet.create({
   credits: { justifyContent: 'center', minHeight: TOUCH_TARGET, marginVertical: -SPACING.sm },
-  text: { fontSize: 10, lineHeight: 14, paddingVertical: SPACING.sm },
+  text: {
+    fontSize: 10 * BROWSER_TEXT_SCALE,
+    lineHeight: 14 * BROWSER_TEXT_SCALE,
+    paddingVertical: SPACING.sm,
+  },
 });

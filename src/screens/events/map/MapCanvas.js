@@ -44,7 +44,7 @@ export const MapCanvas = memo(function MapCanvas({
     ...label,
     fontSize,
     x: (label.x - x) * scale,
-    y: (label.y - y) * scale + (label.offsetEm ?? 0) * fontSize,
+    y: (label.y - y) * scale + label.offsetEm * fontSize,
   });
   const visibleLabels = labels.filter((label) =>
     isLabelInside(projectLabel(label), { width, height }),

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ErrorBanner } from '../../../components/Banner';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
+import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { createStyles } from '../../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../../theme/tokens';
@@ -14,12 +15,15 @@ import { MapCanvas } from './MapCanvas';
 import { useVenueMap } from './useVenueMap';
 import { VenuePin } from './VenuePin';
 
+const HEIGHT = 190;
+const WIDE_HEIGHT = 260;
 const VISIBLE_MAP_FRACTION = 0.8;
 
 export function MapPreview({ event }) {
   const { t } = useTranslation('events');
   const styles = useStyles();
   const navigation = useNavigation();
+  const isWideLayout = useIsWideLayout();
   const { formatCityName } = useEventText();
   const [size, handleLayout] = useLayoutSize();
   const { map, error, retryLoading } = useVenueMap(event);
@@ -27,7 +31,10 @@ export function MapPreview({ event }) {
 
   return (
     <View>
-      <View onLayout={handleLayout} style={styles.preview}>
+      <View
+        onLayout={handleLayout}
+        style={[styles.preview, { height: isWideLayout ? WIDE_HEIGHT : HEIGHT }]}
+      >
         {map && size && (
           <>
             <MapCanvas
@@ -55,7 +62,6 @@ export function MapPreview({ event }) {
 
 const useStyles = createStyles((colors) => ({
   preview: {
-    height: 190,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

@@ -10,13 +10,13 @@ import { OfflineBanner } from '../../../components/Banner';
 import { DownloadGate } from '../../../components/DownloadGate';
 import { EmptyState } from '../../../components/EmptyState';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { ListSkeleton } from '../../../components/Skeleton';
 import { SyncRefreshControl } from '../../../components/SyncRefreshControl';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { selectScheduleEntries } from '../../../store/events/schedule';
 import { SPACING } from '../../../theme/tokens';
 import { EventCard } from '../EventCard';
 import { EventList } from '../EventList';
+import { EventListSkeleton } from '../EventSkeletons';
 
 function createSection(name, entries) {
   if (entries.length === 0) return [];
@@ -61,7 +61,7 @@ export function ScheduleView({ selectedEventId, onOpenEvent, onAddEvent, onFindE
       refreshControl={<SyncRefreshControl />}
       ListHeaderComponent={<OfflineBanner message={t('schedule.offline')} style={styles.spaced} />}
       ListEmptyComponent={
-        <DownloadGate skeleton={<ListSkeleton cardHeight={88} />}>
+        <DownloadGate skeleton={<EventListSkeleton />}>
           <EmptyState
             icon="calendar-blank-outline"
             title={t('schedule.emptyTitle')}

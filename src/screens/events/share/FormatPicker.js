@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsTextLarge } from '../../../hooks/useTextScale';
 import { createStyles } from '../../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../../theme/tokens';
 
@@ -17,13 +18,14 @@ const FORMAT_ICONS = {
 function FormatTile({ format, isSelected, onPress }) {
   const { t } = useTranslation('events');
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const color = isSelected ? 'accent' : 'text';
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.tile, isSelected && styles.selected]}
+      style={[styles.tile, isTextLarge && styles.wide, isSelected && styles.selected]}
     >
       <Icon name={FORMAT_ICONS[format]} color={color} />
       <Text variant="small" color={color} align="center">
@@ -62,5 +64,6 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.fill,
     backgroundColor: colors.fill,
   },
+  wide: { minWidth: '45%' },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
 }));

@@ -6,51 +6,33 @@ import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '../../../components/Banner';
 import { Screen } from '../../../components/Screen';
 import { SelectField } from '../../../components/SelectField';
-import { SubmitButton } from '../../../components/SubmitButton';
 import { Text } from '../../../components/Text';
-import { useAdapters } from '../../../hooks/useAdapters';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import {
-  useCreateGlobeLinkMutation,
-  useRenderGlobeMutation,
-} from '../../../store/events/eventsApi';
 import { FORM_MAX_WIDTH } from '../../../theme/tokens';
 import { PeriodChips } from '../globe/PeriodChips';
 import { EventChecklist } from './EventChecklist';
 import { FormatPicker } from './FormatPicker';
+import { ShareButton } from './ShareButton';
 import { SharePreview } from './SharePreview';
 import { useExpiryOptions } from './useExpiryOptions';
 import { useSharedEvents } from './useSharedEvents';
 
 export function ShareGlobeScreen({ navigation, route }) {
   const { t } = useTranslation('events');
-  const { files } = useAdapters();
   const expiryOptions = useExpiryOptions();
   const [period, setPeriod] = useState(route.params.period);
   const [format, setFormat] = useState('picture');
   const [expiryDays, setExpiryDays] = useState(DEFAULT_LINK_EXPIRY_DAYS);
-  const [renderGlobe] = useRenderGlobeMutation();
-  const [createGlobeLink] = useCreateGlobeLinkMutation();
   const selection = useSharedEvents(period, format);
   const isLink = format === 'link';
 
-  async function shareFile() {
-    const file = await renderGlobe({ format, period, events: selection.sharedEvents }).unwrap();
-    if (navigation.isFocused()) await files.shareFile(file);
-  }
-
-  async function createLink() {
-    await createGlobeLink({ ...selection.linkSelection, period, expiryDays }).unwrap();
-    if (navigation.isFocused()) navigation.replace('SharedLinks');
-  }
-
-  const share = useAsyncAction(isLink ? createLink : shareFile, { isErrorInline: true });
+  // The key drops the previous format's error, whose Retry would otherwise share in the new format.
   const footer = (
-    <SubmitButton
-      action={share}
-      icon={isLink ? 'link-variant' : 'export-variant'}
-      label={t(share.isPending ? 'share.preparing' : `share.submit.${format}`)}
-      isDisabled={!isLink && selection.sharedEvents.length === 0}
+    <ShareButton
+      key={format}
+      format={format}
+      period={period}
+      selection={selection}
+      expiryDays={expiryDays}
     />
   );
 
