@@ -59,7 +59,6 @@ export function CommunityFeed({ community, isModerator, onRefresh }) {
             icon="forum-outline"
             title={t('community.emptyTitle')}
             message={t('community.emptyMessage')}
-            style={styles.emptyState}
           />
         }
         skeletonHeight={140}
@@ -74,5 +73,4 @@ export function CommunityFeed({ community, isModerator, onRefresh }) {
 
 const styles = StyleSheet.create({
   card: { marginTop: SPACING.xs },
-  emptyState: { marginTop: SPACING.xxl },
 });

@@ -16,7 +16,7 @@ export function SectorFilter({ value, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
 
   return (
-    <ChipRow>
+    <ChipRow isScrollable>
       {uniq([null, ownSector, value]).map((sector) => (
         <Chip
           key={String(sector)}
