@@ -37,6 +37,8 @@ describe('name', () => {
     ['Smith, John A.', 'John A. Smith'],
     ['M A R K D A V I S', 'Mark Davis'],
     ['lan McGregor', 'Ian McGregor'],
+    ['Danie! Whitlock', 'Daniel Whitlock'],
+    ['Ketan Sojitra Mo. 415 555 0134', 'Ketan Sojitra'],
     ['Ann Singer', 'Ann Singer'],
     ['Le Thi My', 'Le Thi My'],
     ['Wong Kar Fai', 'Wong Kar Fai'],
@@ -64,6 +66,25 @@ describe('name', () => {
       fullName: 'Janet Wilson',
       company: 'Orbis Marine Pvt. Ltd.',
     });
+  });
+
+  test('a large name over the company that the domain spells is no logo', () => {
+    const card = parseCard([
+      ['Janet Wilson', 90],
+      'DENTAL CLINIC',
+      'Tel 415 555 0134',
+      'info@dental-clinic.example',
+    ]);
+    expect(card.fullName).toBe('Janet Wilson');
+  });
+
+  test('is not taken from the later lines of an address', () => {
+    const card = parseCard(['Orbis Ltd', '12 Harbor Road,', 'Thirunelvely,', 'Nallur']);
+    expect(card.fullName).toBe('');
+  });
+
+  test('is not one word of a legal name', () => {
+    expect(parseCard([['JANET Enterprises Ltd', 60], 'janetent@gmail.com']).fullName).toBe('');
   });
 
   test('keeps an ordinary word that the e-mail address spells', () => {
@@ -186,6 +207,10 @@ describe('company', () => {
     [['Industries Ltd.', 'www.orbisindustries.example'], 'Orbis Industries Ltd.'],
     [['Janet Wilson', 'Partner, 5th Harbor Ventures'], '5th Harbor Ventures'],
     [['NORDWLND', 'info@nordwind.example', 'www.nordwind.example'], 'NORDWIND'],
+    [['Norddwind', 'info@nordwind.example', 'www.nordwind.example'], 'Nordwind'],
+    [['Z4 nordwind', 'www.nordwind.example'], 'nordwind'],
+    [['Janet Wilson', 'ORBIS BANK (Sales Officer)'], 'ORBIS BANK'],
+    [['Orbis provides supplemental insurance for growing families', 'www.orbis.example'], 'Orbis'],
     [['Cong ty TNHH Thuong mai Sao Mai'], 'Cong ty TNHH Thuong mai Sao Mai'],
     [['Jonas Keller', 'Talspital', 'jonas@tsp.example'], 'Talspital'],
     [['Janet Wilson Photography', 'janet@gmail.com'], 'Janet Wilson Photography'],

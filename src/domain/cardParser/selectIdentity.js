@@ -3,9 +3,12 @@ import partition from 'lodash/partition.js';
 import { selectCompany } from './company/selectCompany.js';
 import { findLabelledField } from './findLabelledField.js';
 import { selectName } from './name/selectName.js';
-import { addParts, removeUsedText } from './text/segments.js';
+import { indexByLine } from './text/layout.js';
+import { addParts, FIELD_GAP, removeUsedText } from './text/segments.js';
 import { inferTitleFromLayout } from './title/inferTitleFromLayout.js';
 import { selectTitle } from './title/selectTitle.js';
+
+const MAX_PROMINENCE_DIFFERENCE = 0.3;
 
 /** An address can share its line with another field, but then the line has a sign of that field. */
 function isOnlyAddress(segment, { mailboxes, domainLabels }) {
@@ -16,8 +19,21 @@ function isOnlyAddress(segment, { mailboxes, domainLabels }) {
   return !words.some((word) => word.length > 3 && addressText.includes(word)) && !segment.legalName;
 }
 
+/** An address line that ends with a comma continues in the line under it. */
+function markWrappedAddresses(segments) {
+  const segmentsByLine = indexByLine(segments);
+  for (const { isAddress, line } of segments) {
+    const lower = segmentsByLine.get(line.belowIndex);
+    const [addressText] = line.text.split(FIELD_GAP);
+    if (!isAddress || !lower || !addressText.trimEnd().endsWith(',')) continue;
+    const isLarger = lower.line.prominence - line.prominence > MAX_PROMINENCE_DIFFERENCE;
+    if (!isLarger && !lower.hasRole && !lower.hasOrganizationType) lower.isAddress = true;
+  }
+}
+
 /** Selects name, title and company in turn, each from the text that the previous ones left. */
 export function selectIdentity(allSegments, evidence) {
+  markWrappedAddresses(allSegments);
   const [addresses, others] = partition(allSegments, (segment) => isOnlyAddress(segment, evidence));
   const segments = others.map(addParts);
 

@@ -17,6 +17,7 @@ import { CREDENTIALS, HONORIFICS } from '../vocabularies/personNames.js';
 import { DOMAIN_MATCH } from './measureDomainMatch.js';
 
 const CAPITALIZED_NAME = /^[A-Z][A-Za-z'’-]{3,}(?: (?:& )?[A-Z][A-Za-z'’-]{2,})*\.?$/;
+const MAX_LOWER_CASE_WORD_COUNT = 3;
 const INNER_NOISE = new RegExp(`${NOISE_SYMBOL.source}|:| [b-df-hj-z] `);
 
 function isNoise({ text, key, words, isCjk }) {
@@ -44,9 +45,11 @@ function isDetail({ text, key, words }) {
 /** A slogan has lower-case English words after its first word: "Diagnostics made simple". */
 function isSlogan({ text, words, line, isSentence }) {
   if (isSentence) return words.length > 3 || line.prominence < MIN_LOGO_PROMINENCE;
+  const lowerCaseWordCount = text.match(/ [a-z]{4}/g)?.length ?? 0;
+  if (lowerCaseWordCount > MAX_LOWER_CASE_WORD_COUNT) return true;
   return (
     words.length > 2 &&
-    / [a-z]{4}/.test(text) &&
+    lowerCaseWordCount > 0 &&
     words.every((word) => word.length < 3 || ENGLISH_WORDS.has(word))
   );
 }

@@ -1,3 +1,5 @@
+import { distance } from 'fastest-levenshtein';
+
 import { capitalizeWords } from '../name/formatName.js';
 import { NOISE_SYMBOL } from '../text/trimNoise.js';
 import { isBrandWord, isGeneric } from '../text/vocabularyMatches.js';
@@ -38,11 +40,18 @@ function correctSpelling({ text, words, key }, label) {
   });
 }
 
+/** Decides whether the text is one word that is `label` with a letter inserted. */
+function hasExtraLetter({ words, key }, label) {
+  const isOneLonger = words.length === 1 && key.length === label.length + 1;
+  return isOneLonger && !key.includes(label) && distance(key, label) === 1;
+}
+
 /** Repairs the printed name with the domain's spelling, where a logo was misread or not read. */
 export function formatCompany(content, { domainLabels, isDomainRepeated }) {
   const [label = ''] = domainLabels;
   const isGarbled = /\w[¥£¢§€%^~=\\]\w/.test(content.text);
   if (isGarbled && getSimilarity(content.key, label) >= 0.7) return formatLabel(label);
+  if (isDomainRepeated && hasExtraLetter(content, label)) return formatLabel(label);
   const text = isDomainRepeated ? correctSpelling(content, label) : content.text;
   return `${findMissingBrand(content, domainLabels)} ${repairLegalForm(text)}`.trim();
 }

@@ -20,7 +20,7 @@ function replaceText(segment, text) {
 function removeLogoNoise(segment) {
   const trim = segment.legalName ? trimLeadingNoise : trimNoise;
   const text = segment.text
-    .replace(/[®©]|^(?:at|AT|of|bei|chez|@) | (?:Headquarters|HEADQUARTERS)\b/g, '')
+    .replace(/[®©]|^(?:at|AT|by|BY|of|bei|chez|@) | (?:Headquarters|HEADQUARTERS)\b/g, '')
     .replace(LEADING_DEGREE, '');
   return replaceText(segment, trim(text, segment.line));
 }
@@ -47,6 +47,11 @@ function findDomainSpelling(segment, domainLabels) {
   return null;
 }
 
+/** A recognizer reads the graphic before a brand as one or two characters. */
+function followsLogoMark(spelling, { key }) {
+  return key.endsWith(spelling.key) && key.length - spelling.key.length <= 2;
+}
+
 /** An item of a list or an address is a company only by its type or the domain. */
 function listPossibleParts({ parts, isAddress }, domainLabels) {
   const isList = isAddress || parts.length > 2;
@@ -68,6 +73,8 @@ function listSegmentPhrases(segment, domainLabels) {
   if (legalName) return [createPhrase(createLegalContent(legalName, segment))];
 
   const spelling = findDomainSpelling(segment, domainLabels);
+  if (spelling && followsLogoMark(spelling, segment)) return [createPhrase(spelling)];
+
   const parts = segment.parts.length > 1 ? listPossibleParts(segment, domainLabels) : [];
   return [
     createPhrase(domainLabels.includes(segment.key) ? segment : removeLogoNoise(segment)),

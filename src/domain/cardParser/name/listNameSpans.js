@@ -34,9 +34,9 @@ function isPossibleMononym(token, partTokens) {
 }
 
 /** Skips single words and runs of ordinary words inside a longer text, to save scoring them. */
-function isPlausibleSpan(tokens, partTokens) {
+function isPlausibleSpan(tokens, partTokens, { legalName }) {
   if (tokens.every((token) => token.isNoise)) return false;
-  if (tokens.length === 1) return isPossibleMononym(tokens[0], partTokens);
+  if (tokens.length === 1) return !legalName && isPossibleMononym(tokens[0], partTokens);
   return partTokens.length - tokens.length <= 1 || tokens.some(isNameLike);
 }
 
@@ -66,7 +66,7 @@ function listPartSpans(segment, part, nextPart) {
         break;
       if (token.isCredential && end - start > 2) break;
       const spanTokens = tokens.slice(start, end);
-      if (!isPlausibleSpan(spanTokens, tokens)) continue;
+      if (!isPlausibleSpan(spanTokens, tokens, part)) continue;
       const before = tokens.slice(0, start);
       const usedTokens = before.every(isNamePrefix) ? tokens.slice(0, end) : spanTokens;
       spans.push({

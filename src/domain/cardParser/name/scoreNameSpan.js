@@ -35,12 +35,12 @@ const WEIGHTS = {
 };
 
 /** Returns from 0 to 1 how much the next line reads like the caption of a logo: "Salon & Spa". */
-function measureCaption(line, segmentsByLine) {
+function measureCaption(line, { segmentsByLine, domainLabels }) {
   const caption = segmentsByLine.get(line.belowIndex);
   if (!caption || line.prominence < MIN_LOGO_PROMINENCE) return 0;
   const isOwnField =
     caption.hasRole || caption.isAddress || caption.isDepartment || caption.words.includes('of');
-  if (isOwnField) return 0;
+  if (isOwnField || domainLabels.includes(caption.key)) return 0;
   if (caption.hasOrganizationType) return isBusinessWord(caption.words[0]) ? 1 : 0;
   return caption.words.some((word) => TRADES.has(word)) ? 0.5 : 0;
 }
@@ -91,7 +91,7 @@ function cutsMailboxWord({ before, after }, mailboxes) {
 }
 
 function scoreCardEvidence(span, card) {
-  const { lines, mailboxes, domainLabels, segmentsByLine, roleSegments } = card;
+  const { lines, mailboxes, domainLabels, roleSegments } = card;
   const { tokens, sources } = span;
   const words = tokens.flatMap((token) => token.words);
   const firstLine = sources[0].segment.line;
@@ -101,7 +101,7 @@ function scoreCardEvidence(span, card) {
     ? 0
     : Math.max(0, ...mailboxes.map((box) => measureMailboxMatch(words, box)));
   const titleProximity = measureTitleProximity(sources, roleSegments);
-  const captionStrength = measureCaption(lastLine, segmentsByLine);
+  const captionStrength = measureCaption(lastLine, card);
   // Freelancers and founders have their own name as the logo and the domain.
   const isPersonal =
     tokens.length > 1 && captionStrength < 1 && (mailboxMatch > 0.7 || tokens[0].isGivenName);

@@ -11,9 +11,11 @@ import { CJK_CHARACTER, getTextKey } from './words.js';
 export const FIELD_GAP = '\t';
 
 const TRAILING_LABEL =
-  /\b(?:(?:e-?mail|tel|phone|mob|cell|fax|url)\b[ .:-]*|[a-z]{1,9}\.? ?-?: ?)$/i;
+  /\b(?:(?:e-?mail|tel|phone|mob|cell|fax|url)\b[ .:-]*|mo\.[ :-]*|[a-z]{1,9}\.? ?-?: ?)$/i;
 // "Ann B, Lee"
 const MISREAD_INITIAL = /^((?:[A-Z][A-Za-z.]+ ){1,2}[A-Z]), (?=[A-Z][A-Za-z]{2})/;
+// "Danie! Lee"
+const MISREAD_FINAL_L = /\b([A-Z][a-z]{2,})[!1|\]](?= [A-Z]|$)/g;
 // Punctuation, and "at" except in "Attorney at Law" and "Editor at Large".
 const PART_SEPARATOR =
   /( ?[|•·¦;] ?|, ?| ?: (?!\d)| [-/*~=@«»] | (?:at(?! [Ll]a(?:w|rge))|AT(?! LA(?:W|RGE))|bei|chez) )/;
@@ -30,7 +32,7 @@ export function isLabelOnly({ words }) {
 function removeTrailingLabel(text) {
   return text.replace(TRAILING_LABEL, (label) => {
     const key = getTextKey(label);
-    return isKnownName(key) || isRoleWord(key) ? label : '';
+    return (isKnownName(key) && key.length > 2) || isRoleWord(key) ? label : '';
   });
 }
 
@@ -42,6 +44,11 @@ function isSplitRole(firstWord, secondWord) {
   return !words.some(isRoleWord) && !words.every(isDictionaryWord);
 }
 
+function restoreFinalL(word, stem) {
+  const key = stem.toLowerCase();
+  return isKnownName(`${key}l`) && !isDictionaryWord(key) ? `${stem}l` : word;
+}
+
 function repairText(text) {
   const words = text.split(' ');
   const index = words.findIndex((word, position) => isSplitRole(word, words[position + 1] ?? ''));
@@ -49,7 +56,7 @@ function repairText(text) {
     index < 0
       ? text
       : text.replace(`${words[index]} ${words[index + 1]}`, words[index] + words[index + 1]);
-  return joinedText.replace(MISREAD_INITIAL, '$1. ');
+  return joinedText.replace(MISREAD_INITIAL, '$1. ').replace(MISREAD_FINAL_L, restoreFinalL);
 }
 
 /** Returns the segments between the field gaps of `text`, without noise and lone labels. */

@@ -106,12 +106,20 @@ function removeNumbers(text) {
   return text.replace(LICENCE_NUMBER, '').replace(/ \d+$/, '').replace(MISREAD_AMPERSAND, '$1 & ');
 }
 
+/** Returns the "Sales Officer" of "Acme Bank (Sales Officer)". */
+function removeTextBeforeBrackets(text) {
+  const [, outerText, innerText] = /^([^(]+)\(([^(]+)\)$/.exec(text) ?? [];
+  const isOtherField =
+    outerText && !hasRoleWord(outerText) && splitWords(outerText).some(isBrandWord);
+  return isOtherField && hasRoleWord(innerText) ? innerText : text;
+}
+
 /** Returns the job title in `segment`, without the employer, licence numbers and noise. */
 export function readTitleText(segment, roleIndex, domainLabels) {
   const text = removeNumbers(joinTitleParts(segment, roleIndex, domainLabels));
   if (segment.isCjk && CJK_ROLE.test(text)) return trimCjkTitle(text);
 
-  const tokens = trimTitleNoise(text).split(' ');
+  const tokens = trimTitleNoise(removeTextBeforeBrackets(text)).split(' ');
   tokens.splice(0, countForeignHead(tokens, domainLabels));
 
   const roleEnd = tokens.map(hasRoleWord).lastIndexOf(true) + 1;

@@ -47,6 +47,20 @@ const ADDITIONAL_GIVEN_NAMES = `
   ka kai kiat kin kuan kwang kwok kyu kyung lok man mei meng pei seok seong shu siew sook suk tae teck
   tsung wah wai wing yee yeon yeong yew yi yoon
   amara chidi chinedu emeka femi kofi kwame ngozi olumide tendai thabo tunde wanjiru
+  aarti abebe abhijit abid adebayo aigerim akhil akshay alireza alpesh amandeep amol ankur anuj
+  archana arief armen ashfaq aslam aysel azman babu bakhtiyor balwinder bayu bhavesh bhavna chaminda
+  chathura chirag cleber dedi devendra dharmendra dharmesh dheeraj dilani dilshod dimitar dinuka
+  dipak dmytro edilson elshan faizal faizan fajar farzana funmi giorgi gokhan govind grazyna gunel
+  hardik hiren hitesh hossein ilgar iwona jaspreet jignesh jomar kalpesh kamau kapil kasun kaushal
+  kaushik ketan keyur kuldeep lalit lasith levan lokesh maciej madan mahbub mahela manjit manpreet
+  marcio maricel mariusz mayur mehul milind miroslaw mitesh mizanur mohit mukund murugan mushtaq
+  nadeesha naeem nattapong nirav nisha nomvula nusrat nuwan oluwaseun orkhan paresh parth pradip
+  prasanth pratik pravin preeti przemyslaw rafiqul ravinder ravindra reena rekha rizky rodel rogerio
+  rosangela rupali rustam sadia sahil saima sandip sangeeta saravanan savita seema selvam senthil
+  serhii serkan shafiq shahidul shirin shoaib shruti shubham shyam sipho siriporn slawomir sohan
+  sohel somchai somsak sonali sourav srikanth stoyan sujan sukhwinder sumon surendra surjit tanvir
+  tharindu themba tigist tigran tural uday umair vaishali vandana vipin vipul virendra vugar
+  wanderley wojciech yanti yerlan yudi zbigniew zubair
 `;
 
 const ADDITIONAL_FAMILY_NAMES = `
@@ -75,6 +89,8 @@ const ADDITIONAL_FAMILY_NAMES = `
   dutta garg gill gowda hegde jadhav jha kamath khandelwal maheshwari mathur mittal modi mondal
   nayak panchal parekh parikh pathak pawar prajapati rastogi rathore saini sandhu sarkar sethi
   shinde singhal solanki soni thakkar thakur tripathi trivedi tyagi vora vyas
+  bandara biswas chaudhry chavan fernando gaikwad gohil grewal jayasinghe kadam mohanty murthy
+  nasution pandya parmar perera rathod sahu sawant sidhu susanto uddin
   bai chao chien chin cui dai ding dong du duan fan fang feng fu gong gu hao he hou hsiao hsueh hung
   jia jin kao kong lei lo lyu mao meng qian qin qiu ren shao shi shih su szeto tao tian tsao tu wan wei
   weng xia xiao xiong xue yan yao ye yen yin yuan zeng zhong zou bang byeon eom gil gwak gwon ha hong
