@@ -92,11 +92,12 @@ function listClusterCandidates(scene, options) {
       obstacles: listObstacles(anchors),
     };
     const fontSize = Math.min(candidate.fontSize, FALLBACK_FONT_SIZE);
+    const canCover = isCrowded && cluster.nodes.length > 1;
     return compact([
       candidate,
       { ...candidate, text: name },
       fontSize < candidate.fontSize && { ...candidate, text: name, fontSize },
-      isCrowded && {
+      canCover && {
         ...candidate,
         fontSize,
         obstacles: listObstacles(requiredClusters),

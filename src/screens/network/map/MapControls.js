@@ -67,14 +67,14 @@ export function MapControls({ camera, controlLayout, clusterBy, onClusterByChang
             icon="plus"
             label={t('map.zoomIn')}
             isDisabled={!camera.canZoomIn}
-            onPress={() => camera.zoomBy(2)}
+            onPress={camera.zoomIn}
             style={styles.zoomIn}
           />
           <MapButton
             icon="minus"
             label={t('map.zoomOut')}
             isDisabled={camera.isHome}
-            onPress={() => camera.zoomBy(0.5)}
+            onPress={camera.zoomOut}
             style={styles.zoomOut}
           />
         </>

@@ -9,6 +9,7 @@ import { useIsMotionReduced } from '../../../hooks/useIsMotionReduced';
 export const OVERSCAN = 72;
 
 const HOME_CAMERA = { x: 0, y: 0, zoom: 1 };
+const ZOOM_STEP = 2;
 const MAX_ZOOM_DRIFT = 1.35;
 const ANIMATION = { duration: 260 };
 
@@ -72,9 +73,25 @@ export function useMapCamera(layout, frame) {
   }
 
   const { x, y, zoom } = camera;
+  const isHome = x === 0 && y === 0 && zoom === 1;
+
+  /** The middle of the map has no contacts, so the first step centers the largest cluster. */
+  function zoomIn() {
+    const [cluster] = layout.clusters;
+    const scale = ZOOM_STEP * fittedScale;
+    const offset = isHome && { deltaX: -cluster.x * scale, deltaY: -cluster.y * scale };
+    animateCamera(moveCamera(camera, { factor: ZOOM_STEP, ...offset }, bounds));
+  }
+
+  function zoomOut() {
+    animateCamera(
+      zoom <= ZOOM_STEP ? HOME_CAMERA : moveCamera(camera, { factor: 1 / ZOOM_STEP }, bounds),
+    );
+  }
+
   return {
     viewport: useMemo(() => ({ x, y, scale: fittedScale * zoom }), [fittedScale, x, y, zoom]),
-    isHome: x === 0 && y === 0 && zoom === 1,
+    isHome,
     canZoomIn: zoom < bounds.maxZoom,
     sceneStyle: { transform: [{ scale: 1 / zoom }, { translateX: -x }, { translateY: -y }] },
     liveStyle: useAnimatedStyle(() => {
@@ -83,8 +100,8 @@ export function useMapCamera(layout, frame) {
     }),
     applyGesture,
     rebuildScene,
-    zoomBy: (factor) =>
-      animateCamera(zoom * factor <= 1 ? HOME_CAMERA : moveCamera(camera, { factor }, bounds)),
+    zoomIn,
+    zoomOut,
     showViewport: ({ scale, ...offset }) => animateCamera({ ...offset, zoom: scale / fittedScale }),
     showWholeMap: () => animateCamera(HOME_CAMERA),
   };
