@@ -9,10 +9,17 @@ import { Touchable } from './Touchable';
 
 const MIN_TILE_WIDTH = 50;
 
-export function ActionTile({ icon, label, isLoading = false, onPress, ...props }) {
+export function ActionTile({
+  icon,
+  label,
+  isLoading = false,
+  maxTextScale = Infinity,
+  onPress,
+  ...props
+}) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const textScale = useTextScale();
+  const textScale = Math.min(useTextScale(), maxTextScale);
   return (
     <Touchable
       aria-label={label}
@@ -28,7 +35,7 @@ export function ActionTile({ icon, label, isLoading = false, onPress, ...props }
           <Icon name={icon} />
         )}
       </View>
-      <Text variant="small" align="center">
+      <Text variant="small" align="center" maxFontSizeMultiplier={Math.max(textScale, 1)}>
         {label}
       </Text>
     </Touchable>

@@ -3,6 +3,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { View } from 'react-native';
 
 import { useCurrentTime } from '../hooks/useCurrentTime';
+import { useIsRightToLeft } from '../hooks/useIsRightToLeft';
 import { useTheme } from '../theme/ThemeProvider';
 import { FIELD_PADDING, FieldFrame, FieldLabel } from './FieldFrame';
 import { getTextStyle } from './textStyles';
@@ -20,6 +21,7 @@ export function DateField({
 }) {
   const { colors, isDark } = useTheme();
   const currentTime = useCurrentTime();
+  const isRightToLeft = useIsRightToLeft();
   const formatPart = (date, part = mode) => (date ? lightFormat(date, PATTERNS[part]) : '');
   const { fontFamily, fontSize } = getTextStyle('row');
 
@@ -48,6 +50,8 @@ export function DateField({
           style={{
             fontFamily,
             fontSize,
+            // The browser lays a date out from the left in any direction, so the input itself moves.
+            alignSelf: isRightToLeft ? 'flex-start' : 'stretch',
             padding: 0,
             border: 0,
             background: 'none',

@@ -11,7 +11,6 @@ import { Text } from '../../../components/Text';
 import { useDismissRequest } from '../../../components/useDismissRequest';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useBottomInset } from '../../../hooks/useBottomInset';
-import { useIsTextLarge } from '../../../hooks/useTextScale';
 import { useUndoableSave } from '../../../hooks/useUndoableSave';
 import {
   createEventChanges,
@@ -26,13 +25,15 @@ import { GroupPickerSheet } from '../groups/GroupPickerSheet';
 import { useDeleteContacts } from '../useDeleteContacts';
 import { useSheets } from '../useSheets';
 
+// As in the tab bar, so that all five actions stay on the screen.
+const MAX_LABEL_SCALE = 1.2;
+
 /** The actions on the selected contacts. Each ends the selection. */
 export function SelectionBar({ selectedIds, onSelectAll, onEnd }) {
   const { t } = useTranslation('contacts');
   const styles = useStyles();
   const navigation = useNavigation();
   const store = useStore();
-  const isTextLarge = useIsTextLarge();
   const barRef = useRef(null);
   const bottomInset = useBottomInset();
   const saveWithUndo = useUndoableSave();
@@ -76,10 +77,15 @@ export function SelectionBar({ selectedIds, onSelectAll, onEnd }) {
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={[styles.tiles, isTextLarge && styles.largeTiles]}
+        contentContainerStyle={styles.tiles}
       >
         {tiles.map((tile) => (
-          <ActionTile key={tile.icon} {...tile} isDisabled={count === 0} />
+          <ActionTile
+            key={tile.icon}
+            {...tile}
+            maxTextScale={MAX_LABEL_SCALE}
+            isDisabled={count === 0}
+          />
         ))}
       </ScrollView>
       <GroupPickerSheet
@@ -114,7 +120,6 @@ const useStyles = createStyles((colors) => ({
     paddingEnd: SPACING.lg,
   },
   count: { flexGrow: 1 },
-  largeTiles: { gap: SPACING.xl },
   tiles: {
     flexGrow: 1,
     justifyContent: 'space-around',
