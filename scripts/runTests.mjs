@@ -5,6 +5,8 @@ import { createWriteStream } from 'node:fs';
 import { createRequire } from 'node:module';
 import { resolve } from 'node:path';
 
+import { FIXED_TIMES } from '../tests/support/fixedTimes.js';
+
 const jestPath = createRequire(import.meta.url).resolve('jest/bin/jest');
 const jestArgs = process.argv.slice(2);
 
@@ -19,7 +21,9 @@ if (hasTestsIn('tests')) {
   process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
   const { startBackend } = await import('../dev/backend/startBackend.mjs');
   const log = createWriteStream(process.env.METWELL_EMULATOR_LOG ?? 'emulators-debug.log');
-  servers.push(await startBackend({ onLine: (line) => log.write(`${line}\n`) }));
+  servers.push(
+    await startBackend({ fixedTimes: FIXED_TIMES, onLine: (line) => log.write(`${line}\n`) }),
+  );
 }
 if (hasTestsIn('tests/browser')) {
   const { startWebApp } = await import('../dev/backend/startWebApp.mjs');

@@ -23,8 +23,16 @@ async function findFreePorts() {
  * @param {string} [options.lanAddress] Also serve other devices, which reach us at this address.
  * @param {object} [options.ports] Fixed ports. The default is free ones, so that runs can overlap.
  * @param {string} [options.dataDirectory] Where the emulators keep their data between runs.
+ * @param {object} [options.fixedTimes] ISO times by function name, for those functions' clocks.
  */
-export async function startBackend({ lanAddress, ports, dataDirectory, onMail, onLine } = {}) {
+export async function startBackend({
+  lanAddress,
+  ports,
+  dataDirectory,
+  fixedTimes = {},
+  onMail,
+  onLine,
+} = {}) {
   checkPrerequisites();
   const { projectId } = DEFAULTS;
   const host = lanAddress ?? LOOPBACK;
@@ -36,6 +44,7 @@ export async function startBackend({ lanAddress, ports, dataDirectory, onMail, o
   const services = await startFakeServices({ listenHost, servicesUrl, siteUrl, onMail });
   const env = {
     METWELL_CONFIG: JSON.stringify(services.config),
+    METWELL_FIXED_TIMES: JSON.stringify(fixedTimes),
     METADATA_SERVER_DETECTION: 'none',
   };
   const emulators = await startEmulators({ ...address, listenHost, dataDirectory, env, onLine });

@@ -1,8 +1,7 @@
-import { FIXED_CLOCK, runSearchOnFixedClock, seedCatalogue } from '../support/events';
+import { FIXED_CLOCK, seedCatalogue } from '../support/events';
 import { backend, launchApp } from '../support/launchApp';
 
 test('a free user searches Germany and Energy, sees results and has 9 searches left', async () => {
-  runSearchOnFixedClock();
   await seedCatalogue(backend);
   const user = await backend.createUser({ region: 'FR', sector: 'finance' });
   const device = await launchApp({ user, adapters: { clock: FIXED_CLOCK } });

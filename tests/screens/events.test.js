@@ -2,7 +2,7 @@ import { act, fireEvent, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { FIXED_CLOCK, runSearchOnFixedClock, seedCatalogue } from '../support/events';
+import { FIXED_CLOCK, seedCatalogue } from '../support/events';
 import { backend, launchApp } from '../support/launchApp';
 import { seedMutualContacts } from '../support/members';
 import { buildContact, buildRecord } from '../support/records';
@@ -14,10 +14,7 @@ const PLANNED = { attendance: [{ id: UPCOMING_EVENT.id, status: 'planned', conta
 
 let user;
 
-beforeAll(async () => {
-  runSearchOnFixedClock();
-  await seedCatalogue(backend);
-});
+beforeAll(() => seedCatalogue(backend));
 
 async function openSegment(segment, records = {}) {
   user = await backend.createUser();
