@@ -1,9 +1,7 @@
 import { readFile, readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { detect } from 'chardet';
-
+import { decodeText } from '../../src/domain/contactFiles/decodeText.js';
 import { parseCsvRows } from './parseCsvRows.mjs';
 import { parseEventRow } from './parseEventRow.mjs';
 
@@ -28,7 +26,7 @@ async function parseEventFile(filePath) {
   try {
     const bytes = await readFile(filePath);
     const rows = /\.csv$/i.test(filePath)
-      ? parseCsvRows(legacyHookDecode(bytes, detect(bytes)))
+      ? parseCsvRows(decodeText(bytes))
       : parseJsonRows(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
     return rows.map(({ rowNumber, row, error }) => ({
       source: `${filePath}, row ${rowNumber}`,

@@ -50,6 +50,16 @@ test('a CSV row is read with its types, country code and time zone', async () =>
   ]);
 });
 
+test('a UTF-8 CSV file with one accent among English rows is read as UTF-8', async () => {
+  const englishRow = CSV_ROW.replace('München', 'Munich').replace(
+    'Wind, Water',
+    'The International Conference and Exhibition for the Future of the Station',
+  );
+  const content = [CSV_HEADER, CSV_ROW, ...Array(5).fill(englishRow)].join('\n');
+  const { events } = await readFiles({ 'events.csv': content });
+  expect(events[0].city).toBe('München');
+});
+
 test.each([
   ['Windows-1252', Buffer.from(`${CSV_HEADER}\n${CSV_ROW}`, 'latin1')],
   ['UTF-16', Buffer.from(`\ufeff${CSV_HEADER}\n${CSV_ROW}`, 'utf16le')],

@@ -1,4 +1,4 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
 import { analyse } from 'chardet';
 
 const SAMPLE_BYTE_COUNT = 4_096;
@@ -10,12 +10,19 @@ function getSample(bytes) {
   return bytes.subarray(start, start + SAMPLE_BYTE_COUNT);
 }
 
+/** vCard 2.1 names a legacy encoding in the CHARSET parameter of its properties. */
+function readDeclaredEncoding(sample) {
+  const [, charset = ''] = /;CHARSET="?(?!utf)([\w-]+)/i.exec(String.fromCharCode(...sample)) ?? [];
+  return normalizeEncoding(charset);
+}
+
 /** chardet rates valid UTF-8 with under four accents at 80, and the same prose as Latin-1 at up to 98. */
-function chooseEncoding(matches) {
+function chooseEncoding(sample) {
+  const matches = analyse(sample);
   const isUtf8 = matches.some(({ name, confidence }) => name === 'UTF-8' && confidence >= 80);
-  return isUtf8 ? 'UTF-8' : matches[0].name;
+  return isUtf8 ? 'UTF-8' : (readDeclaredEncoding(sample) ?? matches[0].name);
 }
 
 export function decodeText(bytes, encoding) {
-  return legacyHookDecode(bytes, encoding ?? chooseEncoding(analyse(getSample(bytes))));
+  return legacyHookDecode(bytes, encoding ?? chooseEncoding(getSample(bytes)));
 }

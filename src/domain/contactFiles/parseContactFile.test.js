@@ -80,6 +80,15 @@ describe('file forms', () => {
     expect(contacts.map((contact) => contact.notes)).toEqual(notes);
   });
 
+  test.each([
+    ['SHIFT_JIS', '\x8e\x52\x93\x63', '山田'],
+    ['windows-1251', '\xc8\xe2\xe0\xed', 'Иван'],
+    ['windows-1255', '\xe3\xe5\xe3', 'דוד'],
+  ])('uses the encoding %s when a vCard declares it', async (charset, name, expected) => {
+    const bytes = Buffer.from(`BEGIN:VCARD\nFN;CHARSET=${charset}:${name}\nEND:VCARD`, 'latin1');
+    expect((await parse(bytes)).contacts[0].fullName).toBe(expected);
+  });
+
   test('restores a character that a vCard fold splits', async () => {
     const bytes = Buffer.from('BEGIN:VCARD\r\nFN:Zo\xc3\r\n \xab\r\nEND:VCARD', 'latin1');
     expect((await parse(bytes)).contacts[0].fullName).toBe('Zoë');

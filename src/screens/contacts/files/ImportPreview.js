@@ -118,7 +118,8 @@ export function ImportPreview({ source, onConfirm, onCancel }) {
       footer={footer}
     >
       <OfflineBanner message={t('offlineEditing')} />
-      {error && <ErrorState error={error} onRetry={onCancel} />}
+      {error && <ErrorState error={error} />}
+      {error && <Button variant="outline" label={t('actions.back')} onPress={onCancel} />}
       {!error && !analysis && <DownloadGate skeleton={SKELETON}>{SKELETON}</DownloadGate>}
       {analysis && <ImportSummary sourceName={source.sourceName} analysis={analysis} />}
       {analysis && (
