@@ -1,4 +1,5 @@
 import { doc, writeBatch } from 'firebase/firestore/lite';
+import pick from 'lodash/pick';
 
 import { awaitRequest } from './requests';
 
@@ -8,8 +9,7 @@ const PUBLIC_FIELDS = ['name', 'title', 'company'];
 export function writeUserFields({ firestore }, user, fields) {
   const batch = writeBatch(firestore).update(doc(firestore, 'users', user.id), fields);
   if (PUBLIC_FIELDS.some((field) => field in fields)) {
-    const { name, title, company } = { ...user, ...fields };
-    batch.set(doc(firestore, 'profiles', user.id), { name, title, company });
+    batch.set(doc(firestore, 'profiles', user.id), pick(fields, PUBLIC_FIELDS), { merge: true });
   }
   return awaitRequest(batch.commit());
 }

@@ -22,8 +22,8 @@ beforeEach(async () => {
 
 /** Creates an account and finishes its onboarding, which runs the user trigger. */
 async function createMember({ email = createEmailAddress(), ...fields } = {}) {
-  const user = await server.createUser({ email, name: '' });
-  return updateUser(server, user, { name: 'Jonas Lindqvist', ...fields });
+  const user = await server.createUser({ email, name: '', region: '' });
+  return updateUser(server, user, { name: 'Jonas Lindqvist', region: 'DE', ...fields });
 }
 
 async function matchHashes(hashes) {

@@ -116,6 +116,19 @@ describe('the editor', () => {
     await waitForPublicCard(user, { color: 'teal', title: 'Founder', email: '' });
   });
 
+  test("keeps another device's change to the public profile", async () => {
+    const { user, device } = await openMyCard();
+    const profile = backend.firestore.doc(`profiles/${user.id}`);
+    await profile.update({ company: 'Nordwind' });
+    await device.press('Edit my card');
+    await device.fill('Title', 'Founder');
+
+    await device.press('Save');
+
+    await waitForPublicCard(user, { title: 'Founder' });
+    expect((await profile.get()).data()).toMatchObject({ title: 'Founder', company: 'Nordwind' });
+  });
+
   test('refuses a link that is not a web address', async () => {
     const { device } = await openMyCard();
     await device.press('Edit my card');

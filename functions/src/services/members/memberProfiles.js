@@ -3,7 +3,7 @@ export function getMemberProfile({ name, title, company }) {
   return { name, title, company };
 }
 
-/** A new user has no `name` until the profile questions or a sign-in provider supply it. */
+/** A new user has no `region`, and no public profile, until they answer the profile questions. */
 export function isDiscoverableMember(user) {
-  return Boolean(user?.isDiscoverable && user.name);
+  return Boolean(user?.isDiscoverable && user.region);
 }
