@@ -29,13 +29,14 @@ export function listCityNames(name, country) {
   return findCityNames(name, country)?.map((cityName) => cityName.name) ?? [name];
 }
 
-/** The city's name in the language of `locale`, or `name` if no translation is known. */
+/** The city's name in the language of `locale`. Without one, a translated `name` becomes English. */
 export function getCityName(name, country, locale) {
   const language = resolveLanguage(locale);
-  const translation = findCityNames(name, country)?.find(({ languages }) =>
-    languages.includes(language),
-  );
-  return translation?.name ?? name;
+  const cityNames = findCityNames(name, country) ?? [];
+  const translation = cityNames.find(({ languages }) => languages.includes(language));
+  if (translation) return translation.name;
+  const isTranslated = cityNames.some((other) => other.name === name && other.languages[0] !== '');
+  return isTranslated ? cityNames[0].name : name;
 }
 
 /** A key that is equal for all names of one city: München and Munich are both `munich`. */

@@ -24,6 +24,8 @@ function getDayOffset({ startDate, endDate }, today) {
   );
 }
 
+const isCurrentEvent = (event, { today }) => getDayOffset(event, today) <= MAX_DEFAULT_DAY_OFFSET;
+
 const isOwnEvent = (event, { attendanceById }) =>
   Boolean(event.isCustom || attendanceById[event.id]?.status);
 
@@ -35,10 +37,7 @@ function isNearby(event, { position, region }) {
 
 /** True for an event within a day of its dates that the user planned, created or is near. */
 function isLikelyEvent(event, context) {
-  return (
-    getDayOffset(event, context.today) <= MAX_DEFAULT_DAY_OFFSET &&
-    (isOwnEvent(event, context) || isNearby(event, context))
-  );
+  return isCurrentEvent(event, context) && (isOwnEvent(event, context) || isNearby(event, context));
 }
 
 /**
@@ -48,6 +47,7 @@ function isLikelyEvent(event, context) {
 export function rankEvents(events, context) {
   return sortBy(events, [
     (event) => !isLikelyEvent(event, context),
+    (event) => !isCurrentEvent(event, context) && !isOwnEvent(event, context),
     (event) => getDayOffset(event, context.today),
     (event) => !isOwnEvent(event, context),
     (event) => estimateDistanceKm(context.position, event),

@@ -1,4 +1,4 @@
-import { findDefaultEvent } from './rankEvents.js';
+import { findDefaultEvent, rankEvents } from './rankEvents.js';
 
 const DATES = { startDate: '2027-02-16', endDate: '2027-02-18' };
 const ESSEN = { ...DATES, id: 'essen', country: 'DE', lat: 51.43, lng: 6.99 };
@@ -32,4 +32,10 @@ test.each([
   ['2027-02-20', undefined],
 ])('on %s the default is %s', (today, expectedId) => {
   expect(findDefaultId({ today })).toBe(expectedId);
+});
+
+test("the user's own event is listed before catalogue events that are not running", () => {
+  const dinner = { id: 'dinner', isCustom: true, startDate: null, lat: null };
+  const context = { today: '2027-02-10', position: null, region: 'DE', attendanceById: {} };
+  expect(rankEvents([ESSEN, dinner], context)).toEqual([dinner, ESSEN]);
 });
