@@ -46,14 +46,15 @@ export function buildNetwork(
   return contacts.map((contact) => {
     const contactInteractions = interactionsByContact.get(contact.id) ?? [];
     const interactionCount = contactInteractions.length;
-    // Adding properties after a spread is several times slower.
-    return Object.assign({}, contact, {
+    // The spread comes last, because adding properties after it is several times slower.
+    return {
       eventIds: listEventIds(contact, contactInteractions),
       companyKey: getCompanyKey(contact.company),
       interactionCount,
       strength: getStrength(contact, interactionCount, currentTime),
       isQuiet: isQuietContact(contact, { interactionCount, currentTime }),
       isFollowedUp: followedUpContactIds.has(contact.id),
-    });
+      ...contact,
+    };
   });
 }
