@@ -10,17 +10,17 @@ import { profileRoutes } from '../screens/profile/routes';
 import { scanRoutes } from '../screens/scan/routes';
 import { syncRoutes } from '../screens/sync/routes';
 
-/** The screens above the tabs, each `{ name, component, path?, options? }`. */
-export const STACK_ROUTES = [
-  ...billingRoutes,
-  ...communitiesRoutes,
-  ...contactsRoutes,
-  ...crmRoutes,
-  ...eventsRoutes,
-  ...followUpsRoutes,
-  ...messagesRoutes,
-  ...networkRoutes,
-  ...profileRoutes,
-  ...scanRoutes,
-  ...syncRoutes,
-];
+const ROUTES_BY_TAB = {
+  Connect: [...contactsRoutes, ...followUpsRoutes, ...networkRoutes, ...scanRoutes, ...syncRoutes],
+  Events: eventsRoutes,
+  Messages: [...communitiesRoutes, ...messagesRoutes],
+  Me: [...billingRoutes, ...crmRoutes, ...profileRoutes],
+};
+
+/**
+ * The screens above the tabs, each `{ name, component, path?, options?, tabName }`. A link opens
+ * its screen over the tab `tabName`.
+ */
+export const STACK_ROUTES = Object.entries(ROUTES_BY_TAB).flatMap(([tabName, routes]) =>
+  routes.map((route) => ({ ...route, tabName })),
+);

@@ -9,5 +9,5 @@ export const TABS = [
 
 export function openTab(navigation, { name, isStackRoute }) {
   if (isStackRoute) navigation.navigate(name, undefined, { pop: true });
-  else navigation.navigate('Tabs', { screen: name }, { pop: true });
+  else navigation.navigate('Tabs', { screen: name, merge: true }, { pop: true });
 }

@@ -83,6 +83,37 @@ describe('on desktop', () => {
     expect(await page.getByRole('heading', { name: 'Settings' }).textContent()).toBe('Settings');
   });
 
+  test('a reload keeps the contact that is open beside the list', async () => {
+    const { page, press, waitForText } = await openDesktopApp();
+    await press('Amara Okafor');
+    await page.waitForURL(/contactId=/);
+
+    await page.reload();
+
+    await waitForText('amara@nordwind.example');
+    expect(new URL(page.url()).search).toBe('?contactId=demo-contact-0');
+  });
+
+  test('a tab keeps its segment while another tab is open', async () => {
+    const { page, press } = await openDesktopApp();
+    await press('Insights');
+    await press('Me');
+
+    await press('Connect');
+
+    await page.waitForURL((url) => url.pathname === '/');
+    expect(new URL(page.url()).search).toBe('?segment=insights');
+  });
+
+  test("a link opens its screen over that screen's tab", async () => {
+    const { page, waitForText } = await openDesktopApp();
+
+    await page.goto(`${process.env.METWELL_WEB_URL}/settings`);
+
+    await waitForText('Appearance');
+    expect(await page.getByRole('tab', { selected: true }).first().textContent()).toMatch(/Me$/);
+  });
+
   test("a second tab takes over and uploads the first tab's queue once", async () => {
     const { page, press, fill, waitForText, user } = await openDesktopApp();
     await page.route('**/documents:commit*', (route) => route.abort());

@@ -6,6 +6,7 @@ import { ActionSheet } from '../../components/ActionSheet';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useSegment } from '../../hooks/useRouteParam';
 import { LIST_PANE_MAX_WIDTH, SPACING } from '../../theme/tokens';
 import { InsightsView } from '../network/InsightsView';
 import { NetworkMapView } from '../network/NetworkMapView';
@@ -18,7 +19,7 @@ export function ConnectScreen({ navigation }) {
   const { t } = useTranslation('contacts');
   const openReports = useOpenReports();
   const isWideLayout = useIsWideLayout();
-  const [segment, setSegment] = useState('people');
+  const [segment, setSegment] = useSegment(Object.keys(SEGMENT_VIEWS));
   const [isAdding, setIsAdding] = useState(false);
   const SegmentView = SEGMENT_VIEWS[segment];
   const headerActions = {

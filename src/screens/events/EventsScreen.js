@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useRouteParam, useSegment } from '../../hooks/useRouteParam';
 import { createStyles } from '../../theme/ThemeProvider';
 import { LIST_PANE_MAX_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
 import { EventDetail } from './detail/EventDetail';
@@ -19,14 +20,14 @@ export function EventsScreen({ navigation }) {
   const { t } = useTranslation('events');
   const styles = useStyles();
   const isWideLayout = useIsWideLayout();
-  const [segment, setSegment] = useState('find');
+  const [segment, setSegment] = useSegment(SEGMENTS);
   const [period, setPeriod] = useState('year');
-  const [selectedEventId, setSelectedEventId] = useState(null);
+  const [selectedEventId, setSelectedEventId] = useRouteParam('eventId');
 
   const openEvent = useCallback(
     (eventId) =>
       isWideLayout ? setSelectedEventId(eventId) : navigation.navigate('EventDetail', { eventId }),
-    [isWideLayout, navigation],
+    [isWideLayout, navigation, setSelectedEventId],
   );
   const showFind = () => setSegment('find');
   const shareGlobe = () => navigation.navigate('ShareGlobe', { period });
@@ -82,7 +83,7 @@ export function EventsScreen({ navigation }) {
                 key={selectedEventId}
                 eventId={selectedEventId}
                 isBesideList
-                onDeleted={() => setSelectedEventId(null)}
+                onDeleted={() => setSelectedEventId(undefined)}
               />
             ) : (
               <EmptyState

@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useRouteParam, useSegment } from '../../hooks/useRouteParam';
 import { useIsTextLarge } from '../../hooks/useTextScale';
 import { selectContactsByMemberId } from '../../store/messages/conversationSelectors';
 import { CONTENT_MAX_WIDTH, SPACING } from '../../theme/tokens';
@@ -53,9 +54,9 @@ function CommunityPane({ communityId, onClose }) {
 
 export function MessagesScreen({ navigation }) {
   const { t } = useTranslation('messages');
-  const [segment, setSegment] = useState(SEGMENTS[0]);
-  const [selectedPeerId, setSelectedPeerId] = useState(null);
-  const [selectedCommunityId, setSelectedCommunityId] = useState(null);
+  const [segment, setSegment] = useSegment(SEGMENTS);
+  const [selectedPeerId, setSelectedPeerId] = useRouteParam('userId');
+  const [selectedCommunityId, setSelectedCommunityId] = useRouteParam('communityId');
   const [isRecipientSheetVisible, setIsRecipientSheetVisible] = useState(false);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const hasMemberContacts = useSelector((state) => !isEmpty(selectContactsByMemberId(state)));
@@ -67,7 +68,7 @@ export function MessagesScreen({ navigation }) {
   const openConversation = useCallback(
     (userId) =>
       hasChatPane ? setSelectedPeerId(userId) : navigation.navigate('Conversation', { userId }),
-    [hasChatPane, navigation],
+    [hasChatPane, navigation, setSelectedPeerId],
   );
   const openCommunity = (communityId) =>
     isSplit
@@ -131,7 +132,7 @@ export function MessagesScreen({ navigation }) {
       {isSplit && segment === 'communities' && (
         <CommunityPane
           communityId={selectedCommunityId}
-          onClose={() => setSelectedCommunityId(null)}
+          onClose={() => setSelectedCommunityId(undefined)}
         />
       )}
       {isRecipientSheetVisible && (

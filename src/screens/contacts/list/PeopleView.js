@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
+import { useRouteParam } from '../../../hooks/useRouteParam';
 import { selectContacts } from '../../../store/recordSelectors';
 import { createStyles } from '../../../theme/ThemeProvider';
 import { LIST_PANE_MAX_WIDTH, RADIUS } from '../../../theme/tokens';
@@ -17,11 +18,11 @@ export function PeopleView() {
   const navigation = useNavigation();
   const isWideLayout = useIsWideLayout();
   const hasContacts = useSelector((state) => selectContacts(state).length > 0);
-  const [activeId, setActiveId] = useState(null);
+  const [activeId, setActiveId] = useRouteParam('contactId');
   const openContact = useCallback(
     (contactId) =>
       isWideLayout ? setActiveId(contactId) : navigation.navigate('ContactDetail', { contactId }),
-    [isWideLayout, navigation],
+    [isWideLayout, navigation, setActiveId],
   );
 
   if (!hasContacts) return <NoContactsView />;
