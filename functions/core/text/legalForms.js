@@ -1,6 +1,6 @@
 // Legal forms of companies, in lower case and without dots or spaces ("S.p.A." is "spa").
 
-const splitList = (text) => text.trim().split(/\s+/);
+import { splitList } from './splitList.js';
 
 /** Forms that follow the name and mean nothing else. */
 export const LEGAL_SUFFIXES = splitList(`
@@ -22,7 +22,7 @@ export const AMBIGUOUS_LEGAL_SUFFIXES = splitList(`
 /** Forms that precede the name. */
 export const LEGAL_PREFIXES = splitList(`
   pt cv ud ooo oao zao pao jsc ojsc pjsc llc uab sia pphu phu fhu ооо оао зао пао ао ип тов شركة
-  sarl sc côngty côngtytnhh côngtycổphần côngtycp บริษัท
+  sarl côngty côngtytnhh côngtycổphần côngtycp บริษัท
 `);
 
 /** Forms that CJK names attach at either end without a space, longest first. */

@@ -1,24 +1,16 @@
 import clamp from 'lodash/clamp.js';
-import sumBy from 'lodash/sumBy.js';
+
+import { estimateTextWidth } from '../../globe/estimateTextWidth.js';
 
 export const LABEL_LINE_HEIGHT_EM = 1.4;
 
 const PADDING_EM = 0.7;
 const MAX_WIDTH_EM = 14;
 const ANCHOR_GAP = 2;
-const WIDE_CHARACTER = /[\u1100-\u11ff\u2e80-\ud7ff\uf900-\uffefMWmw]/;
-const CAPITAL_LETTER = /[A-Z&\u0391-\u042f]/;
-const NARROW_CHARACTER = /[ .,'·fijlrt1]/;
-
-function estimateCharacterWidth(character) {
-  if (WIDE_CHARACTER.test(character)) return 1.08;
-  if (CAPITAL_LETTER.test(character)) return 0.78;
-  return NARROW_CHARACTER.test(character) ? 0.37 : 0.66;
-}
 
 /** The box that a label is drawn in. Text is truncated to it, so an estimate is safe. */
 function measureLabel({ text, fontSize }, frame) {
-  const widthEm = Math.min(MAX_WIDTH_EM, sumBy([...text], estimateCharacterWidth) + PADDING_EM);
+  const widthEm = Math.min(MAX_WIDTH_EM, estimateTextWidth(text, 1) + PADDING_EM);
   return {
     width: Math.min(frame.width, widthEm * fontSize),
     height: LABEL_LINE_HEIGHT_EM * fontSize,

@@ -1,9 +1,8 @@
+import { splitList } from '@metwell/core/text/splitList';
 import freeEmailDomains from 'free-email-domains';
 import { parse } from 'tldts';
 
 import { findDirectoryDomain } from './companyDirectory.js';
-
-const splitList = (text) => text.trim().split(/\s+/);
 
 // The package lacks these internet providers.
 const FREE_MAIL_DOMAINS = new Set([

@@ -8,7 +8,7 @@ import { getConversationReference, refreshSummary } from './conversationSummarie
 const CONVERSATION_LIMIT = { name: 'newConversations', maxCount: 200, windowSeconds: 86_400 };
 const REPORT_LIMIT = { name: 'memberReports', maxCount: 50, windowSeconds: 86_400 };
 
-/** Creates the conversation and both summaries, which the rules need before a message. Idempotent. */
+/** Creates the conversation and both summaries, which `createMessage` needs. Idempotent. */
 export async function createConversation(dependencies, user, peerId) {
   const peer = peerId === user.id ? null : await readUser(dependencies, peerId);
   if (!peer) {

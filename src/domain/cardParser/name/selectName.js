@@ -30,7 +30,7 @@ function getGenerationSuffix({ after, nextPart }) {
     : [];
 }
 
-function isEchoed({ words }, mailboxes) {
+function matchesMailbox({ words }, mailboxes) {
   return words.some((word) => word.length > 2 && mailboxes.some((box) => box.includes(word)));
 }
 
@@ -60,12 +60,12 @@ export function selectName(segments, evidence) {
     roleSegments: segments.filter((segment) => segment.hasRole).slice(0, MAX_ROLE_COUNT),
   };
   // The e-mail address usually settles the name, and the other lines then need no scoring.
-  const echoedName = selectBestName(
-    segments.filter((segment) => isEchoed(segment, mailboxes)),
+  const mailboxName = selectBestName(
+    segments.filter((segment) => matchesMailbox(segment, mailboxes)),
     context,
   );
-  const isSettled = echoedName?.score >= CERTAIN_SCORE && echoedName.tokens?.length > 1;
-  const name = isSettled ? echoedName : selectBestName(segments, context);
+  const isSettled = mailboxName?.score >= CERTAIN_SCORE && mailboxName.tokens?.length > 1;
+  const name = isSettled ? mailboxName : selectBestName(segments, context);
   if (!name) return inferNameFromEmail(evidence.emails[0]);
   const { value = formatName(name.tokens, mailboxes), sources, isConfident } = name;
   return { value, sources, isConfident };

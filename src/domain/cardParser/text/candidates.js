@@ -1,3 +1,5 @@
+import maxBy from 'lodash/maxBy.js';
+
 /**
  * A candidate is a possible value of a field: `{ value, score, sources: [{ segment, text }] }`.
  * `sources` holds the printed text that the value uses up.
@@ -26,10 +28,7 @@ function isDifferentText(first, second) {
  * or when it reaches twice that score.
  */
 export function selectBestCandidate(candidates, { minScore, confidentScore, confidentMargin }) {
-  const best = candidates.reduce(
-    (leader, other) => (other.score > leader.score ? other : leader),
-    candidates[0],
-  );
+  const best = maxBy(candidates, ({ score }) => score);
   if (!best || best.score < minScore) return null;
   const isAmbiguous =
     best.score < 2 * confidentScore &&

@@ -1,0 +1,2 @@
+/** Returns the entries of a whitespace-separated list. */
+export const splitList = (text) => text.trim().split(/\s+/);
