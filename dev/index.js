@@ -40,8 +40,10 @@ const adapters = {
   siteUrl: `http://${address.host}:${address.ports.functions}/${address.projectId}/us-central1/site`,
 };
 
-// Screenshots set `nextOutcome` and `store` of the fake.
+// Screenshots set fields of these adapters to reach states that a browser lacks.
 automation.billing = adapters.billing;
+automation.camera = adapters.camera;
+automation.watchConnectivity = adapters.watchConnectivity;
 
 const firebase = createEmulatorClient(address, { storage: adapters.storage });
 if (automation.customToken) signInWithToken(firebase, automation.customToken);

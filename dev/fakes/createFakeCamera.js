@@ -32,6 +32,7 @@ export function createFakeCamera({ permission = 'granted', permissionAnswer = 'g
     imageUris: new Set(),
     previewProps: null,
     Preview,
+    hasLiveScanner: true,
     getPermission: async () => camera.permission,
     async requestPermission() {
       camera.permission = permissionAnswer;

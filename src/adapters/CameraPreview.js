@@ -10,7 +10,7 @@ const SCANNER_SETTINGS = { barcodeTypes: ['qr', 'pdf417', 'datamatrix', 'aztec']
 
 // On desktop expo-camera would download its decoder from a CDN. There the recognizer reads the
 // codes in the captured frame.
-const HAS_LIVE_SCANNER = Platform.OS !== 'web';
+export const HAS_LIVE_SCANNER = Platform.OS !== 'web';
 
 function createDeferred() {
   const deferred = {};

@@ -1,7 +1,7 @@
 import { Camera } from 'expo-camera';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
-import { CameraPreview } from './CameraPreview';
+import { CameraPreview, HAS_LIVE_SCANNER } from './CameraPreview';
 import { deleteImage, subscribeToDroppedImages } from './imageFiles';
 
 function convertPermission({ granted, status, canAskAgain }) {
@@ -12,6 +12,8 @@ function convertPermission({ granted, status, canAskAgain }) {
 
 export const camera = {
   Preview: CameraPreview,
+  /** Whether `Preview` reports codes to `onCode`. */
+  hasLiveScanner: HAS_LIVE_SCANNER,
 
   /** @returns {Promise<'granted' | 'undetermined' | 'denied' | 'blocked'>} Only Settings lifts `blocked`. */
   getPermission: async () => convertPermission(await Camera.getCameraPermissionsAsync()),

@@ -16,6 +16,13 @@ const CARD = {
   publishedFields: null,
 };
 
+const WATCH_STATES = {
+  'watch-not-paired': { status: 'notPaired' },
+  'watch-not-installed': { status: 'appNotInstalled' },
+  'watch-error': { status: 'failed' },
+  'watch-other-devices': { isSupported: false },
+};
+
 const REPLIES = [
   {
     fullName: 'Amara Okafor',
@@ -58,7 +65,7 @@ export const tours = [
     account: 'empty',
     seed: ({ dependencies, user }) =>
       getUserReference(dependencies, user.id).update({ card: CARD }),
-    async run({ page, t, press, capture }) {
+    async run({ page, t, press, waitForText, capture }) {
       await press(t('tabs.me'));
       await capture('me-unpublished');
       await press(t('account:code.create'));
@@ -69,6 +76,15 @@ export const tours = [
       await press(t('account:wallet.title'));
       await capture('wallet');
       await press(t('actions.close'));
+      for (const [name, state] of Object.entries(WATCH_STATES)) {
+        await page.evaluate((fields) => {
+          Object.assign(globalThis.metwellAutomation.watchConnectivity, fields);
+        }, state);
+        await press(t('account:watch.send'));
+        await waitForText(t('actions.cancel'));
+        await capture(name);
+        await press(t('actions.cancel'));
+      }
       await page.context().setOffline(true);
       await capture('me-offline');
       await press(t('account:code.enlarge'));
@@ -78,6 +94,9 @@ export const tours = [
       await press(t('account:sharing.title'));
       await press(t('fields.phone'));
       await capture('sharing');
+      await press(t('account:sharing.replace'));
+      await capture('sharing-revoke');
+      await press(t('actions.cancel'));
       await press(t('actions.back'));
       await press(t('account:editor.title'));
       await press(t('account:colors.teal'));
@@ -147,6 +166,9 @@ export const tours = [
       await press(t('tabs.me'));
       await press(t('account:settings.title'));
       await capture('settings');
+      await press(t('fields.language'));
+      await capture('language');
+      await press(t('actions.close'));
       for (const screen of ['email', 'privacy', 'licenses', 'deletion']) {
         await press(t(`account:${screen}.title`));
         await capture(screen);
@@ -154,6 +176,10 @@ export const tours = [
       }
       await press(t('account:signOut.action'));
       await capture('sign-out');
+      await press(t('actions.cancel'));
+      await press(t('account:deletion.title'));
+      await press(t('account:deletion.action'));
+      await capture('deletion-confirm');
     },
   },
   {

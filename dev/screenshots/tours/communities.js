@@ -52,6 +52,9 @@ export const tours = [
       const { page, t, press, waitForText, capture } = controls;
       await openCommunities(controls);
       await capture('list-empty');
+      await press(t('communities:list.moreSectors'));
+      await capture('sectors');
+      await press(t('actions.close'));
       await page.getByText('Grid Storage Europe').click();
       await waitForText(t('communities:community.join'));
       await capture('preview');
@@ -84,6 +87,7 @@ export const tours = [
       await waitForText(t('communities:community.emptyTitle'));
       await capture('feed-empty');
       await openCommunityMenu(controls);
+      await capture('menu');
       await press(t('communities:reports.title'));
       await waitForText(t('communities:reports.emptyTitle'));
       await capture('reports-empty');

@@ -6,6 +6,7 @@ import { captureRequestStates } from '../captureRequestStates.js';
 
 const PLANNED_EVENT = { id: 'e-world-energy-and-water-2027', name: 'E-world energy & water 2027' };
 const CUSTOM_EVENT_NAME = 'Jantar da Associação Portuguesa de Energias Renováveis';
+const MAP_ASSET_PATTERN = /\.mapdata/;
 const ATTENDED_EVENT_IDS = [
   'windenergy-hamburg-2026',
   'adipec-2026',
@@ -41,6 +42,10 @@ const waitForContent = (page) =>
     .waitFor({ state: 'hidden' });
 
 const waitForMap = (page) => page.getByRole('button', { name: '©' }).first().waitFor();
+
+/** Markers take no pointer events, so the press reaches the globe beneath. */
+const pressFirstMarker = (page) =>
+  page.getByRole('img').getByText(/^\d+$/).first().click({ force: true });
 
 export const tours = [
   {
@@ -97,6 +102,9 @@ export const tours = [
       await capture('street-map');
       await press(t('events:map.zoomIn'));
       await capture('street-map-zoomed');
+      await press(/©/);
+      await capture('map-credits');
+      await press(t('actions.close'));
       await press(t('actions.back'));
       await press(t('events:schedule.remove'));
       await capture('detail-removed');
@@ -120,6 +128,27 @@ export const tours = [
         .getByText(t('events:peopleMet.title'))
         .evaluate((element) => element.scrollIntoView());
       await capture('people-met');
+    },
+  },
+  {
+    name: 'map-states',
+    account: 'empty',
+    seed: seedSchedule,
+    async run({ page, t, press, openPath, waitForText, capture }) {
+      await page.route(MAP_ASSET_PATTERN, (route) => route.abort());
+      await press(t('tabs.events'));
+      await press(t('events:segments.schedule'));
+      await press(PLANNED_EVENT.name);
+      await waitForText(t('events:errors.mapUnavailable'));
+      await capture('detail-map-error');
+      await openPath('/events?segment=globe');
+      await press(PLANNED_EVENT.name);
+      await waitForText(t('events:errors.mapUnavailable'));
+      await capture('street-map-error');
+      // The route never answers, so the retry stays pending.
+      await page.route(MAP_ASSET_PATTERN, () => {});
+      await press(t('actions.retry'));
+      await capture('street-map-loading');
     },
   },
   {
@@ -158,6 +187,10 @@ export const tours = [
       await press(t('events:segments.globe'));
       await waitForText(t('events:globe.hint'));
       await capture('globe');
+      await pressFirstMarker(page);
+      await waitForText(t('events:globe.chooseEvent'));
+      await capture('globe-cluster');
+      await press(t('actions.close'));
       await page.context().setOffline(true);
       await capture('globe-offline');
       await page.context().setOffline(false);
@@ -181,6 +214,9 @@ export const tours = [
       const { result: link } = await (await creation).json();
       await waitForText(t('events:links.revoke'));
       await capture('links');
+      await press(t('events:links.expiry'));
+      await capture('links-expiry');
+      await press(t('actions.close'));
       await press(t('events:links.revoke'));
       await capture('links-revoke');
       await page.goto(link.url);

@@ -20,13 +20,21 @@ export const tours = [
   {
     name: 'chats',
     account: 'paid',
-    async run({ t, press, waitForText, capture }) {
+    async run({ page, t, press, waitForText, capture }) {
       await press(t('tabs.messages'));
       await waitForText('Coffee next time?');
       await capture('chats');
+      await page.evaluate('metwellAutomation.camera.hasLiveScanner = true');
       await press('Jonas Lindqvist');
       await waitForText('Likewise!');
       await capture('thread');
+      // A wide layout also shows the menu button of the list.
+      await page
+        .getByRole('button', { name: t('actions.more'), exact: true })
+        .last()
+        .click();
+      await capture('thread-menu');
+      await press(t('actions.close'));
       await press(t('messages:globe.share'));
       await capture('send-globe');
       await press(t('actions.close'));
@@ -36,6 +44,34 @@ export const tours = [
       await press(t('messages:thread.encrypted'));
       await waitForText(t('messages:fingerprint.unverified'));
       await capture('fingerprint');
+      await press(t('messages:fingerprint.scan'));
+      await page.waitForFunction("document.querySelector('video')?.currentTime > 0");
+      await capture('fingerprint-scanner');
+    },
+  },
+  {
+    name: 'new-message',
+    account: 'paid',
+    // Without the sender's keys, the thread cannot show its last message while it loads.
+    preparePage: (page) =>
+      page.route(/:runQuery/, (route) => {
+        if (!route.request().postData()?.includes('"devices"')) return route.fallback();
+      }),
+    async run({ page, t, press, waitForText, capture }) {
+      await press(t('tabs.messages'));
+      await waitForText(t('messages:requests.title'));
+      await press(t('actions.more'));
+      await capture('chats-menu');
+      const isInMenu = await page
+        .getByRole('dialog')
+        .getByText(t('messages:chats.newMessage'))
+        .isVisible();
+      if (!isInMenu) await press(t('actions.close'));
+      await press(t('messages:chats.newMessage'));
+      await capture('recipients');
+      await page.route(/Listen\/channel/, () => {});
+      await page.getByRole('dialog').getByText('Jonas Lindqvist').click();
+      await capture('thread-loading');
     },
   },
   {
@@ -104,6 +140,9 @@ export const tours = [
       await press(t('messages:devices.title'));
       await waitForText('iPad');
       await capture('devices');
+      await press(t('messages:devices.removeDevice', { name: 'iPad' }));
+      await capture('devices-remove');
+      await press(t('actions.cancel'));
       await press(t('actions.back'));
 
       const peer = await createAccount(dependencies, {
@@ -125,6 +164,8 @@ export const tours = [
       await fill(t('messages:thread.placeholder'), 'I have a new phone.');
       await press(t('messages:thread.send'));
       await capture('thread-states');
+      await press(t('actions.delete'));
+      await capture('message-delete');
     },
   },
   {

@@ -69,6 +69,9 @@ export const tours = [
       await capture('reports');
       await scrollDown(page, 2000);
       await capture('reports-history');
+      await press(new RegExp(t('reports:history.delete', { title: '.+' })));
+      await capture('report-delete');
+      await press(t('actions.cancel'));
       await page.context().setOffline(true);
       await press(t('reports:create'));
       await waitForText(t('errors.unreachable'));

@@ -62,13 +62,25 @@ export function selectMapLabels(labels, scale, textScale = 1) {
   });
 }
 
-/** Whether all of a label, positioned in points from the centre of a viewport, is inside it. */
-export function isLabelInside({ text, fontSize, x, y, angle = 0 }, { width, height }) {
+function getHalfExtents({ text, fontSize, angle = 0 }) {
   const radians = (angle * Math.PI) / 180;
   const halfLength = estimateTextWidth(text, fontSize) / 2;
-  const getExtent = (projection) => Math.max(Math.abs(projection) * halfLength, fontSize);
-  return (
-    Math.abs(x) + getExtent(Math.cos(radians)) < width / 2 &&
-    Math.abs(y) + getExtent(Math.sin(radians)) < height / 2
+  return [Math.cos(radians), Math.sin(radians)].map((projection) =>
+    Math.max(Math.abs(projection) * halfLength, fontSize),
   );
+}
+
+/**
+ * Whether all of `label`, positioned in points from the centre of `viewport`, is inside it and
+ * outside `controlArea`: a `width` by `height` corner on the sides `signX` and `signY` (-1 or 1).
+ */
+export function isLabelVisible(label, viewport, controlArea) {
+  const [halfWidth, halfHeight] = getHalfExtents(label);
+  const getMarginX = (sign) => viewport.width / 2 - sign * label.x - halfWidth;
+  const getMarginY = (sign) => viewport.height / 2 - sign * label.y - halfHeight;
+  const isInside = [-1, 1].every((sign) => getMarginX(sign) > 0 && getMarginY(sign) > 0);
+  const isCovered =
+    getMarginX(controlArea.signX) < controlArea.width &&
+    getMarginY(controlArea.signY) < controlArea.height;
+  return isInside && !isCovered;
 }

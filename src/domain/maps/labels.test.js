@@ -1,4 +1,4 @@
-import { selectMapLabels } from './labels.js';
+import { isLabelVisible, selectMapLabels } from './labels.js';
 
 const avenue = { text: 'Europa-Allee', x: 200, y: 200, angle: 0, length: 400, offsetEm: 0 };
 
@@ -25,4 +25,15 @@ test("a city's name moves below its dot if the space above is taken", () => {
 
 test('no label covers the pin', () => {
   expect(selectMapLabels([{ ...avenue, x: 0, y: -10 }], 1)).toEqual([]);
+});
+
+test.each([
+  { position: 'in a corner without controls', x: -150, y: 250, expected: true },
+  { position: 'above the controls', x: 150, y: 150, expected: true },
+  { position: 'under the controls', x: 150, y: 250, expected: false },
+  { position: 'across the edge', x: -190, y: 0, expected: false },
+])('isLabelVisible is $expected for a label $position', ({ x, y, expected }) => {
+  const label = { ...avenue, fontSize: 10, x, y };
+  const controlArea = { width: 56, height: 100, signX: 1, signY: 1 };
+  expect(isLabelVisible(label, { width: 400, height: 600 }, controlArea)).toBe(expected);
 });

@@ -1,12 +1,15 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useRouteParam, useSegment } from '../../hooks/useRouteParam';
+import { selectSearchResults } from '../../store/events/eventSearch';
+import { selectScheduleEntries } from '../../store/events/schedule';
 import { createStyles } from '../../theme/ThemeProvider';
 import { LIST_PANE_MAX_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
 import { EventDetail } from './detail/EventDetail';
@@ -15,6 +18,7 @@ import { GlobeView } from './globe/GlobeView';
 import { ScheduleView } from './schedule/ScheduleView';
 
 const SEGMENTS = ['find', 'schedule', 'globe'];
+const SEGMENT_ICONS = { find: 'magnify', schedule: 'calendar-check', globe: 'earth' };
 
 export function EventsScreen({ navigation }) {
   const { t } = useTranslation('events');
@@ -23,6 +27,8 @@ export function EventsScreen({ navigation }) {
   const [segment, setSegment] = useSegment(SEGMENTS);
   const [period, setPeriod] = useState('year');
   const [selectedEventId, setSelectedEventId] = useRouteParam('eventId');
+  const selectListItems = segment === 'find' ? selectSearchResults : selectScheduleEntries;
+  const hasListItems = useSelector((state) => selectListItems(state).length > 0);
 
   const openEvent = useCallback(
     (eventId) =>
@@ -37,7 +43,8 @@ export function EventsScreen({ navigation }) {
     navigation.navigate('CustomEventEditor');
   }
 
-  const hasDetailPane = isWideLayout && segment !== 'globe';
+  const hasDetailPane =
+    isWideLayout && segment !== 'globe' && (hasListItems || Boolean(selectedEventId));
   const listProps = {
     selectedEventId: isWideLayout ? selectedEventId : null,
     onOpenEvent: openEvent,
@@ -58,14 +65,20 @@ export function EventsScreen({ navigation }) {
     >
       <View style={[styles.segments, isWideLayout && styles.wideSegments]}>
         <SegmentedControl
-          options={SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))}
+          options={SEGMENTS.map((value) => ({
+            value,
+            label: t(`segments.${value}`),
+            icon: SEGMENT_ICONS[value],
+          }))}
           value={segment}
           onChange={setSegment}
         />
       </View>
       <View style={styles.panes}>
         <View style={[styles.pane, hasDetailPane && styles.listPane]}>
-          {segment === 'find' && <FindView {...listProps} />}
+          {segment === 'find' && (
+            <FindView {...listProps} isFullWidth={isWideLayout && !hasDetailPane} />
+          )}
           {segment === 'schedule' && <ScheduleView {...listProps} onFindEvents={showFind} />}
           {segment === 'globe' && (
             <GlobeView

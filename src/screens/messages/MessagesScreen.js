@@ -11,7 +11,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useRouteParam, useSegment } from '../../hooks/useRouteParam';
 import { useIsTextLarge } from '../../hooks/useTextScale';
-import { selectContactsByMemberId } from '../../store/messages/conversationSelectors';
+import { selectChats, selectContactsByMemberId } from '../../store/messages/conversationSelectors';
 import { CONTENT_MAX_WIDTH, SPACING } from '../../theme/tokens';
 import { CommunitiesView } from '../communities/CommunitiesView';
 import { Community } from '../communities/CommunityScreen';
@@ -21,6 +21,7 @@ import { Conversation } from './conversation/ConversationScreen';
 import { UpdatesView } from './updates/UpdatesView';
 
 const SEGMENTS = ['chats', 'communities', 'updates'];
+const SEGMENT_ICONS = { chats: 'message-text', communities: 'account-group', updates: 'bullhorn' };
 
 function ConversationPane({ peerId }) {
   const { t } = useTranslation('messages');
@@ -60,10 +61,12 @@ export function MessagesScreen({ navigation }) {
   const [isRecipientSheetVisible, setIsRecipientSheetVisible] = useState(false);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const hasMemberContacts = useSelector((state) => !isEmpty(selectContactsByMemberId(state)));
+  const hasChats = useSelector((state) => selectChats(state).length > 0);
   const isTextLarge = useIsTextLarge();
   const isWideLayout = useIsWideLayout();
-  const isSplit = isWideLayout && segment !== 'updates';
-  const hasChatPane = isSplit && segment === 'chats';
+  const hasChatPane = isWideLayout && segment === 'chats' && (hasChats || Boolean(selectedPeerId));
+  const hasCommunityPane = isWideLayout && segment === 'communities';
+  const isSplit = hasChatPane || hasCommunityPane;
 
   const openConversation = useCallback(
     (userId) =>
@@ -109,7 +112,11 @@ export function MessagesScreen({ navigation }) {
         >
           <View style={isWideLayout && !isSplit && styles.listPane}>
             <SegmentedControl
-              options={SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))}
+              options={SEGMENTS.map((value) => ({
+                value,
+                label: t(`segments.${value}`),
+                icon: SEGMENT_ICONS[value],
+              }))}
               value={segment}
               onChange={setSegment}
               style={styles.segments}
@@ -129,7 +136,7 @@ export function MessagesScreen({ navigation }) {
         </Screen>
       </View>
       {hasChatPane && <ConversationPane peerId={selectedPeerId} />}
-      {isSplit && segment === 'communities' && (
+      {hasCommunityPane && (
         <CommunityPane
           communityId={selectedCommunityId}
           onClose={() => setSelectedCommunityId(undefined)}

@@ -3,7 +3,7 @@ import { formatPhoneNumber } from '@metwell/core/phoneNumbers';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
-import { isolateLeftToRight, Text } from '../../components/Text';
+import { formatAddress, Text } from '../../components/Text';
 import { useIsTextLarge } from '../../hooks/useTextScale';
 import { SPACING } from '../../theme/tokens';
 
@@ -23,7 +23,7 @@ export function CardAddresses({ card: { email, phone, links = [], layout }, colo
         <View key={index} style={[styles.row, layout === 'centered' && styles.centeredRow]}>
           {!isTextLarge && <Icon name={icon} size={16} color={color} />}
           <Text variant="caption" color={color} style={styles.text}>
-            {isolateLeftToRight(text)}
+            {formatAddress(text)}
           </Text>
         </View>
       ))}

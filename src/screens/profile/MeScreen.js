@@ -27,6 +27,17 @@ export function MeScreen({ navigation }) {
     else setPublishRequest({ onPublished: action });
   }
 
+  const sharingAction = {
+    icon: 'eye',
+    label: t('sharing.title'),
+    onPress: () => navigation.navigate('CardSharing'),
+  };
+  const editAction = {
+    icon: 'pencil',
+    label: t('editor.title'),
+    onPress: () => navigation.navigate('CardEditor'),
+  };
+
   return (
     <Screen
       title={t('me.title')}
@@ -36,13 +47,7 @@ export function MeScreen({ navigation }) {
         label: t('settings.title'),
         onPress: () => navigation.navigate('Settings'),
       }}
-      actions={[
-        {
-          icon: 'pencil',
-          label: t('editor.title'),
-          onPress: () => navigation.navigate('CardEditor'),
-        },
-      ]}
+      actions={isPublished ? [sharingAction, editAction] : [editAction]}
     >
       {receivedCardCount > 0 && (
         <Banner
@@ -59,13 +64,6 @@ export function MeScreen({ navigation }) {
       <OfflineBanner message={t('me.offline')} />
       <CardActions runWhenPublished={runWhenPublished} />
       <Card variant="list">
-        {isPublished && (
-          <ListRow
-            icon="web"
-            title={t('sharing.title')}
-            onPress={() => navigation.navigate('CardSharing')}
-          />
-        )}
         <ListRow
           icon="seal-variant"
           title={t('me.plan')}

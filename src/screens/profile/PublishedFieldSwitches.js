@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux';
 
 import { Card } from '../../components/Card';
 import { SwitchRow } from '../../components/SwitchRow';
-import { isolateLeftToRight } from '../../components/Text';
+import { formatAddress } from '../../components/Text';
 import { selectCardOwner } from '../../store/account/ownCard';
 
 /** `value` is the list of published field names. */
@@ -36,7 +36,7 @@ export function PublishedFieldSwitches({ value, onChange }) {
           key={field}
           icon={icon}
           title={title}
-          subtitle={text ? isolateLeftToRight(text) : t('publish.notAdded')}
+          subtitle={text ? formatAddress(text) : t('publish.notAdded')}
           value={value.includes(field)}
           onChange={() => onChange(xor(value, [field]))}
         />

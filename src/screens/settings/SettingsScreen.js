@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { isolateLeftToRight } from '../../components/Text';
+import { formatAddress } from '../../components/Text';
 import { useCountryOptions, useSectorOptions } from '../../hooks/useFieldOptions';
 import { selectAppearance } from '../../store/deviceSlice';
 import { selectUser } from '../../store/session/sessionSlice';
@@ -39,7 +39,7 @@ export function SettingsScreen({ navigation }) {
         <ListRow
           icon="email-outline"
           title={t('email.title')}
-          subtitle={isolateLeftToRight(user.email)}
+          subtitle={formatAddress(user.email)}
           onPress={() => navigation.navigate('ChangeEmail')}
         />
         <OptionSettingRow

@@ -14,7 +14,7 @@ import {
   selectLatestSearch,
   selectSearchResults,
 } from '../../../store/events/eventSearch';
-import { SPACING } from '../../../theme/tokens';
+import { LIST_PANE_MAX_WIDTH, SPACING } from '../../../theme/tokens';
 import { EventCard } from '../EventCard';
 import { EventList } from '../EventList';
 import { EventListSkeleton } from '../EventSkeletons';
@@ -61,7 +61,8 @@ function NoResults({ hasSearched, onAddEvent }) {
   );
 }
 
-export function FindView({ selectedEventId, onOpenEvent, onAddEvent }) {
+/** With `isFullWidth` the view spans both panes, and its form keeps the width of the list pane. */
+export function FindView({ selectedEventId, isFullWidth, onOpenEvent, onAddEvent }) {
   const { t } = useTranslation('events');
   const dispatch = useDispatch();
   const search = useEventSearch();
@@ -83,7 +84,7 @@ export function FindView({ selectedEventId, onOpenEvent, onAddEvent }) {
         />
       )}
       ListHeaderComponent={
-        <View style={styles.header}>
+        <View style={[styles.header, isFullWidth && styles.listColumn]}>
           <OfflineBanner
             message={t(results.length > 0 ? 'find.offline' : 'find.offlineWithoutResults')}
           />
@@ -93,7 +94,9 @@ export function FindView({ selectedEventId, onOpenEvent, onAddEvent }) {
       }
       ListEmptyComponent={
         search.isPending ? (
-          <EventListSkeleton />
+          <View style={isFullWidth && styles.listColumn}>
+            <EventListSkeleton />
+          </View>
         ) : (
           <NoResults hasSearched={Boolean(latestSearch)} onAddEvent={onAddEvent} />
         )
@@ -114,6 +117,7 @@ export function FindView({ selectedEventId, onOpenEvent, onAddEvent }) {
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  listColumn: { width: '50%', maxWidth: LIST_PANE_MAX_WIDTH - SPACING.lg, paddingEnd: SPACING.lg },
   resultsHeader: {
     flexDirection: 'row',
     flexWrap: 'wrap',

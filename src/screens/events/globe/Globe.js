@@ -23,6 +23,7 @@ export function Globe({
   events,
   size,
   isRotating = true,
+  hasLabels,
   onSelectEvent,
   onLongPress,
   onInteraction,
@@ -68,7 +69,7 @@ export function Globe({
           collapsable={false}
           style={{ width: size, height: size }}
         >
-          <GlobeScene scene={scene} />
+          <GlobeScene scene={scene} hasLabels={hasLabels} />
         </View>
       </GestureDetector>
       {clusterEvents && (

@@ -58,7 +58,7 @@ const MarkerShape = memo(function MarkerShape({
 });
 
 /** Draws one frame from `createSceneBuilder`. */
-export function GlobeScene({ scene }) {
+export function GlobeScene({ scene, hasLabels = true }) {
   const { size, discRadius, fontSize } = scene;
   return (
     <View aria-hidden style={[styles.square, { width: size, height: size }]}>
@@ -89,15 +89,16 @@ export function GlobeScene({ scene }) {
           <MarkerShape cluster={cluster} fontSize={fontSize} />
         </View>
       ))}
-      {scene.labels.map(({ id, ...label }) => (
-        <MapLabel
-          key={id}
-          {...label}
-          fontSize={fontSize}
-          color={GLOBE_COLORS.label}
-          shadowColor={GLOBE_COLORS.background}
-        />
-      ))}
+      {hasLabels &&
+        scene.labels.map(({ id, ...label }) => (
+          <MapLabel
+            key={id}
+            {...label}
+            fontSize={fontSize}
+            color={GLOBE_COLORS.label}
+            shadowColor={GLOBE_COLORS.background}
+          />
+        ))}
     </View>
   );
 }

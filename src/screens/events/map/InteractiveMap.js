@@ -3,11 +3,17 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useWheelZoom } from '../../../hooks/useWheelZoom';
-import { SPACING } from '../../../theme/tokens';
+import { SPACING, TOUCH_TARGET } from '../../../theme/tokens';
 import { ZoomButtons } from '../ZoomButtons';
 import { MapCanvas } from './MapCanvas';
 import { useMapCamera } from './useMapCamera';
 import { VenuePin } from './VenuePin';
+
+const ZOOM_BUTTON_AREA = {
+  width: SPACING.md + TOUCH_TARGET,
+  height: SPACING.md + 2 * TOUCH_TARGET,
+  signY: 1,
+};
 
 /**
  * A gesture only transforms two drawings: the whole map at its smallest scale, and on top of it a
@@ -51,7 +57,7 @@ export function InteractiveMap({ map, size, label, pinLabel }) {
               hasLabels={false}
             />
             <View style={[styles.layer, { transform: viewportTransform }]}>
-              <MapCanvas map={map} {...size} {...settledCamera} />
+              <MapCanvas map={map} {...size} {...settledCamera} controlArea={ZOOM_BUTTON_AREA} />
             </View>
           </Animated.View>
           <Animated.View style={[styles.layer, pinStyle]}>

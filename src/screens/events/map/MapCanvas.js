@@ -2,7 +2,8 @@ import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Path, Svg } from 'react-native-svg';
 
-import { MAP_LABEL_FONT_SIZE, isLabelInside, selectMapLabels } from '../../../domain/maps/labels';
+import { MAP_LABEL_FONT_SIZE, isLabelVisible, selectMapLabels } from '../../../domain/maps/labels';
+import { useIsRightToLeft } from '../../../hooks/useIsRightToLeft';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { MapLabel } from '../MapLabel';
 import { useLabelScale } from '../useLabelScale';
@@ -23,7 +24,10 @@ function MapLayer({ path, layer: { fill, stroke, units, points }, colors, scale 
   );
 }
 
-/** Draws the part of `map` around `x`, `y` (map units) at `scale` points per unit. */
+/**
+ * Draws the part of `map` around `x`, `y` (map units) at `scale` points per unit. Labels avoid
+ * `controlArea`, `{ width, height, signY }` at the end side's top (-1) or bottom (1) corner.
+ */
 export const MapCanvas = memo(function MapCanvas({
   map,
   width,
@@ -32,8 +36,10 @@ export const MapCanvas = memo(function MapCanvas({
   x = 0,
   y = 0,
   hasLabels = true,
+  controlArea,
 }) {
   const colors = MAP_COLORS[useTheme().isDark ? 'dark' : 'light'];
+  const signX = useIsRightToLeft() ? -1 : 1;
   const textScale = useLabelScale();
   const fontSize = MAP_LABEL_FONT_SIZE * textScale;
   const labels = useMemo(
@@ -47,7 +53,7 @@ export const MapCanvas = memo(function MapCanvas({
     y: (label.y - y) * scale + label.offsetEm * fontSize,
   });
   const visibleLabels = labels.filter((label) =>
-    isLabelInside(projectLabel(label), { width, height }),
+    isLabelVisible(projectLabel(label), { width, height }, { ...controlArea, signX }),
   );
   const viewBox = [x - width / scale / 2, y - height / scale / 2, width / scale, height / scale];
   const backgroundColor = map.isRegional ? colors.water : colors.ground;

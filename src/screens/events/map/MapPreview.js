@@ -8,7 +8,7 @@ import { Touchable } from '../../../components/Touchable';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { createStyles } from '../../../theme/ThemeProvider';
-import { RADIUS, SPACING } from '../../../theme/tokens';
+import { RADIUS, SPACING, TOUCH_TARGET } from '../../../theme/tokens';
 import { useEventText } from '../useEventText';
 import { MapAttribution } from './MapAttribution';
 import { MapCanvas } from './MapCanvas';
@@ -18,6 +18,7 @@ import { VenuePin } from './VenuePin';
 const HEIGHT = 190;
 const WIDE_HEIGHT = 260;
 const VISIBLE_MAP_FRACTION = 0.8;
+const EXPAND_ICON_AREA = { width: TOUCH_TARGET, height: TOUCH_TARGET, signY: -1 };
 
 export function MapPreview({ event }) {
   const { t } = useTranslation('events');
@@ -40,6 +41,7 @@ export function MapPreview({ event }) {
             <MapCanvas
               map={map}
               {...size}
+              controlArea={EXPAND_ICON_AREA}
               scale={size.width / (2 * map.radius * VISIBLE_MAP_FRACTION)}
             />
             <VenuePin label={map.isRegional && formatCityName(event)} />

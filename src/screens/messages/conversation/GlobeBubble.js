@@ -21,7 +21,13 @@ export function GlobeBubble({ content: { period, events }, isOwn, peerName, styl
   return (
     <ThemeProvider isDark>
       <View style={[style, styles.bubble]}>
-        <Globe events={events} size={GLOBE_SIZE} isRotating={false} onSelectEvent={openStreetMap} />
+        <Globe
+          events={events}
+          size={GLOBE_SIZE}
+          isRotating={false}
+          hasLabels={false}
+          onSelectEvent={openStreetMap}
+        />
         <ListRow
           title={title}
           subtitle={t('globe.caption', { count: events.length })}

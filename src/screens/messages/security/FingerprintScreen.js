@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Badge } from '../../../components/Badge';
@@ -21,15 +21,13 @@ import { FingerprintCard } from './FingerprintCard';
 import { ScanFingerprintSheet } from './ScanFingerprintSheet';
 import { useFingerprint } from './useFingerprint';
 
-// The desktop camera does not decode codes live; a phone can still scan the desktop's code.
-const CAN_SCAN = Platform.OS !== 'web';
 const OFFLINE_ERROR = { reason: 'unreachable' };
 
 function VerificationActions({ peerId, fingerprint, isVerified }) {
   const { t } = useTranslation('messages');
   const dispatch = useDispatch();
   const showToast = useToast();
-  const { haptics } = useAdapters();
+  const { camera, haptics } = useAdapters();
   const [isScanning, setIsScanning] = useState(false);
   const [hasMismatch, setHasMismatch] = useState(false);
 
@@ -55,7 +53,7 @@ function VerificationActions({ peerId, fingerprint, isVerified }) {
       {hasMismatch && (
         <Banner tone="error" icon="shield-alert-outline" message={t('fingerprint.mismatch')} />
       )}
-      {CAN_SCAN && (
+      {camera.hasLiveScanner && (
         <Button
           label={t('fingerprint.scan')}
           icon="qrcode-scan"
@@ -63,7 +61,7 @@ function VerificationActions({ peerId, fingerprint, isVerified }) {
         />
       )}
       <Button
-        variant={CAN_SCAN || isVerified ? 'outline' : 'accent'}
+        variant={camera.hasLiveScanner || isVerified ? 'outline' : 'accent'}
         label={isVerified ? t('fingerprint.clearVerified') : t('fingerprint.markVerified')}
         onPress={() => saveVerification(!isVerified)}
       />
