@@ -5,17 +5,24 @@
  * An operation is `{ id, position, changes, snapshots, blockedReason, revision }`. `revision` is set
  * once it is uploaded. `blockedReason` is `refused`, `scanLimit`, `contactDeleted` or null.
  */
-import groupBy from 'lodash/groupBy';
+import { appendToList } from '@metwell/core/network/appendToList';
 import sortBy from 'lodash/sortBy';
 
+import { memoizeByObject } from '../domain/caching/memoizeByObject';
 import { applyChange } from './applyChange';
 import { getRecordKey } from './changes';
 
+const listChangeEntries = memoizeByObject(({ changes, revision }) =>
+  changes.map((change) => ({ recordKey: getRecordKey(change), change, revision })),
+);
+
 function indexVisibleChanges(operations) {
-  const entries = operations
+  const changesByKey = new Map();
+  operations
     .filter(({ blockedReason }) => !blockedReason || blockedReason === 'refused')
-    .flatMap(({ changes, revision }) => changes.map((change) => ({ change, revision })));
-  return groupBy(entries, ({ change }) => getRecordKey(change));
+    .flatMap(listChangeEntries)
+    .forEach((entry) => appendToList(changesByKey, entry.recordKey, entry));
+  return changesByKey;
 }
 
 /**
@@ -31,9 +38,10 @@ export function createReplica({ accountStorage, stored, onChange }) {
 
   function getVisibleRecord(recordKey) {
     const confirmed = confirmedRecords.get(recordKey) ?? null;
-    if (!changesByKey[recordKey]) return confirmed;
+    if (!changesByKey.has(recordKey)) return confirmed;
     const isDownloaded = (revision) => revision !== null && revision <= confirmed?.revision;
-    return changesByKey[recordKey]
+    return changesByKey
+      .get(recordKey)
       .filter(({ revision }) => !isDownloaded(revision))
       .reduce((record, { change }) => applyChange(record, change), confirmed);
   }
@@ -77,7 +85,7 @@ export function createReplica({ accountStorage, stored, onChange }) {
     meta.set(key, value);
   }
 
-  publishChange([...confirmedRecords.keys(), ...Object.keys(changesByKey)]);
+  publishChange([...confirmedRecords.keys(), ...changesByKey.keys()]);
   return {
     getOperations: () => operations,
     getMeta: (key) => meta.get(key),

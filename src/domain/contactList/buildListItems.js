@@ -12,17 +12,25 @@ const LETTER = /^\p{L}/u;
 
 const getNameKey = memoizeByObject(({ fullName }) => foldText(fullName));
 
-const compareByName = (first, second) => compareText(first.nameKey, second.nameKey);
 const compareNewestFirst = (first, second) =>
   compareText(second.at, first.at) || compareText(first.nameKey, second.nameKey);
 
-function createSection(kind, id, rows) {
-  const isByDate = kind === 'event' || kind === 'noEvent';
+function orderByDate(rows) {
   const sortedRows = rows
     .map((row) => ({ id: row.id, nameKey: getNameKey(row), at: row.metAt ?? '' }))
-    .sort(isByDate ? compareNewestFirst : compareByName);
-  const contactIds = sortedRows.map((row) => row.id);
-  return { key: `${kind}/${id}`, kind, id, contactIds, latestAt: isByDate ? sortedRows[0].at : '' };
+    .sort(compareNewestFirst);
+  return { contactIds: sortedRows.map((row) => row.id), latestAt: sortedRows[0].at };
+}
+
+/** Sorts plain strings, because without a JIT a comparison function is several times slower. */
+function orderByName(rows) {
+  const sortKeys = rows.map((row) => `${getNameKey(row)}\0${row.id}`).sort();
+  return { contactIds: sortKeys.map((key) => key.slice(key.lastIndexOf('\0') + 1)), latestAt: '' };
+}
+
+function createSection(kind, id, rows) {
+  const orderRows = kind === 'event' || kind === 'noEvent' ? orderByDate : orderByName;
+  return { key: `${kind}/${id}`, kind, id, ...orderRows(rows) };
 }
 
 const cachedSectionsByFirstRow = new WeakMap();
