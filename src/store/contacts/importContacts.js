@@ -20,7 +20,7 @@ import { saveChanges } from '../sync/syncThunks';
 import { createEntryChanges, resolveImportNames } from './createImportChanges';
 
 // A larger save blocks the thread for longer; a smaller one reruns the selectors more often.
-const ENTRIES_PER_SAVE = 400;
+const ENTRIES_PER_SAVE = 650;
 const DELETIONS_PER_SAVE = 1_000;
 
 /** Local records of the latest import: its `summary`, and the checksums of each saved chunk. */
