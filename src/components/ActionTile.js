@@ -50,7 +50,7 @@ export function ActionTileRow({ children }) {
 
 const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', gap: SPACING.sm },
-  largeRow: { columnGap: SPACING.xxl },
+  largeRow: { justifyContent: 'center', columnGap: SPACING.lg },
   tile: { alignItems: 'center', gap: 6 },
   square: {
     width: 48,

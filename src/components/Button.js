@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useIsTextLarge } from '../hooks/useTextScale';
 import { useTheme } from '../theme/ThemeProvider';
 import { SPACING, TOUCH_TARGET } from '../theme/tokens';
 import { Icon } from './Icon';
@@ -26,6 +27,8 @@ export function Button({
   const { colors } = useTheme();
   const { color, background, border } = VARIANTS[variant];
   const isLink = variant === 'link';
+  // A wrapped label fills the pill, and would push the icon to its edge.
+  const isIconHidden = useIsTextLarge() && variant === 'accent';
   const shapeStyle = isLink
     ? styles.link
     : [styles.pill, { backgroundColor: colors[background], borderColor: colors[border] }];
@@ -39,7 +42,9 @@ export function Button({
       {...props}
     >
       {isLoading && <ActivityIndicator aria-hidden size="small" color={colors[color]} />}
-      {icon && !isLoading && <Icon name={icon} size={isLink ? 17 : 20} color={color} />}
+      {icon && !isLoading && !isIconHidden && (
+        <Icon name={icon} size={isLink ? 17 : 20} color={color} />
+      )}
       <Text
         variant={isLink ? 'label' : 'section'}
         weight={700}

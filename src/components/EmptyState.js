@@ -6,12 +6,23 @@ import { Button } from './Button';
 import { Illustration } from './Illustration';
 import { Text } from './Text';
 
-/** An illustration, one sentence and the next step. An action holds the props of a `Button`. */
-export function EmptyState({ icon, title, message, action, secondaryAction, style }) {
+/**
+ * An illustration, one sentence and the next step. An action holds the props of a `Button`.
+ * `isIllustrationOptional` omits the illustration in a short layout, to keep the action in view.
+ */
+export function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+  secondaryAction,
+  isIllustrationOptional = false,
+  style,
+}) {
   const isShortLayout = useIsShortLayout();
   return (
     <View style={[styles.state, isShortLayout && styles.compact, style]}>
-      <Illustration icon={icon} />
+      {!(isShortLayout && isIllustrationOptional) && <Illustration icon={icon} />}
       <Text
         role="heading"
         aria-level={2}
@@ -47,5 +58,5 @@ const styles = StyleSheet.create({
   },
   compact: { gap: SPACING.sm, padding: SPACING.sm },
   actions: { gap: SPACING.md, marginTop: SPACING.sm },
-  compactActions: { gap: SPACING.sm, marginTop: SPACING.xs, marginHorizontal: SPACING.sm },
+  compactActions: { gap: SPACING.sm, marginTop: SPACING.sm, marginHorizontal: SPACING.sm },
 });

@@ -52,7 +52,7 @@ export function Screen({
           <View style={[columnStyle, styles.fill]}>{children}</View>
         )}
         {footer && (
-          <View style={[styles.footer, isOverflowing && styles.dividedFooter]}>
+          <View style={[styles.footer, (isOverflowing || !isScrollable) && styles.dividedFooter]}>
             <View style={[columnStyle, styles.footerContent, { paddingBottom: bottomInset }]}>
               {footer}
             </View>

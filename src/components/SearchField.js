@@ -1,22 +1,31 @@
+import { estimateTextWidth } from '@metwell/core/globe/estimateTextWidth';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useLayoutSize } from '../hooks/useLayoutSize';
+import { useTextScale } from '../hooks/useTextScale';
 import { createStyles } from '../theme/ThemeProvider';
-import { RADIUS, SPACING, TOUCH_TARGET } from '../theme/tokens';
+import { RADIUS, SPACING, TEXT_VARIANTS, TOUCH_TARGET } from '../theme/tokens';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 
+/** `placeholder` is also the accessible name. Where it would be clipped, "Search" is shown. */
 export function SearchField({ value, onChangeText, placeholder, trailing, style, ...inputProps }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const [inputSize, handleInputLayout] = useLayoutSize({ width: Infinity });
+  const fontSize = TEXT_VARIANTS.body.fontSize * useTextScale();
+  const isPlaceholderClipped = estimateTextWidth(placeholder, fontSize) > inputSize.width;
+
   return (
     <View style={[styles.field, style]}>
       <Icon name="magnify" size={22} color="textSecondary" />
       <Input
         role="searchbox"
         aria-label={placeholder}
-        placeholder={placeholder}
+        placeholder={isPlaceholderClipped ? t('actions.search') : placeholder}
+        onLayout={handleInputLayout}
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"

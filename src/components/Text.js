@@ -6,10 +6,16 @@ import { getTextStyle, TEXT_ALIGNMENTS } from './textStyles';
 
 // Hebrew and Arabic.
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u06FF]/;
+const ZERO_WIDTH_SPACE = '\u200b';
 
 /** Keeps a phone number, e-mail address or link in its own order inside a right-to-left layout. */
 export function isolateLeftToRight(text) {
   return `\u2066${text}\u2069`;
+}
+
+/** Isolates an e-mail address or link, and lets it wrap before each `@` and `.`. */
+export function formatAddress(address) {
+  return isolateLeftToRight(address.replace(/[@.]/g, `${ZERO_WIDTH_SPACE}$&`));
 }
 
 /** `variant` is a key of `TEXT_VARIANTS`; `color` is a theme colour's name or a colour value. */

@@ -1,6 +1,9 @@
+import noop from 'lodash/noop';
 import { useImperativeHandle, useRef, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
+import { useIsTextLarge } from '../hooks/useTextScale';
 import { FIELD_PADDING, FieldFrame, FieldLabel } from './FieldFrame';
 import { Input } from './Input';
 
@@ -14,6 +17,21 @@ const KINDS = {
   url: { ...LITERAL_TEXT, inputMode: 'url' },
   code: { ...LITERAL_TEXT, inputMode: 'numeric', autoComplete: 'one-time-code' },
 };
+
+/** Input props that wrap a single-line value where it would be clipped, and keep line breaks out. */
+function useWrappingProps({ onChangeText, onSubmitEditing, submitBehavior = 'blurAndSubmit' }) {
+  const isTextLarge = useIsTextLarge();
+  const isNarrowLayout = useIsNarrowLayout();
+  if (!isTextLarge && !isNarrowLayout) return null;
+  return {
+    multiline: true,
+    scrollEnabled: false,
+    submitBehavior,
+    // Without this handler, react-native-web inserts a line break on Enter.
+    onSubmitEditing: onSubmitEditing ?? noop,
+    onChangeText: (text) => onChangeText(text.replace(/[\r\n]+/g, ' ')),
+  };
+}
 
 /** `kind` chooses the keyboard; `trailing` sits at the end of the field. Other props go to the input. */
 export function TextField({
@@ -34,6 +52,7 @@ export function TextField({
 }) {
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
+  const wrappingProps = useWrappingProps(inputProps);
   useImperativeHandle(ref, () => inputRef.current);
 
   function handleFocus() {
@@ -75,6 +94,7 @@ export function TextField({
           style={inputStyle}
           {...KINDS[kind]}
           {...inputProps}
+          {...(!multiline && kind !== 'code' && wrappingProps)}
         />
       </Pressable>
       {trailing}

@@ -10,7 +10,7 @@ test('a scanned card becomes a contact with the selected event and a follow-up d
   await scanCard(device);
   await device.fill('We talked about', 'battery storage');
   await device.press('Choose an event');
-  await device.fill('Find an event or name your own', 'Energy Week');
+  await device.fill('Find or add an event', 'Energy Week');
   await device.press('Create “Energy Week”');
   await device.findByRole('button', { name: 'Energy Week' });
   await device.press('Save');

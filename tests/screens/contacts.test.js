@@ -349,3 +349,15 @@ describe('files', () => {
     );
   });
 });
+
+test.each([
+  [260, 'Name, company or a note'],
+  [150, 'Search'],
+])('a search input %i wide has the placeholder "%s"', async (width, expectedPlaceholder) => {
+  const { device } = await launchWithContacts();
+  const input = device.getByLabelText('Name, company or a note');
+
+  await fireEvent(input, 'layout', { nativeEvent: { layout: { width, height: 44 } } });
+
+  expect(input).toHaveProp('placeholder', expectedPlaceholder);
+});

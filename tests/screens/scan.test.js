@@ -166,7 +166,7 @@ describe('the review form', () => {
     const device = await launchApp({ user });
     await scanCard(device);
     await device.press('Choose an event');
-    await device.fill('Find an event or name your own', 'Rooftop mixer');
+    await device.fill('Find or add an event', 'Rooftop mixer');
     await device.press('Create “Rooftop mixer”');
     await device.findByText('Rooftop mixer');
 

@@ -1,3 +1,6 @@
+import { act } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
 import { createEmailAddress, readMail } from '../support/backend';
 import { backend, launchApp } from '../support/launchApp';
 
@@ -42,6 +45,26 @@ test('the form stays filled when the function is unreachable', async () => {
 
   expect(await device.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   expect(device.getByLabelText('Email')).toHaveDisplayValue(email);
+});
+
+describe('with 200% text', () => {
+  const defaultWindow = Dimensions.get('window');
+  beforeEach(() => Dimensions.set({ window: { ...defaultWindow, fontScale: 2 } }));
+  afterEach(() => act(() => Dimensions.set({ window: defaultWindow })));
+
+  test('the e-mail field wraps its value', async () => {
+    const device = await launchApp();
+
+    expect(await device.findByLabelText('Email')).toHaveProp('multiline', true);
+  });
+
+  test('a pasted line break does not enter the e-mail field', async () => {
+    const device = await launchApp();
+
+    await device.fill('Email', 'noor@example.com\n');
+
+    expect(device.getByLabelText('Email')).toHaveProp('value', 'noor@example.com ');
+  });
 });
 
 test('the user stays signed in after a restart without a network', async () => {

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ErrorBanner } from '../../components/Banner';
+import { BROWSER_TEXT_SCALE } from '../../components/browserTextScale';
 import { Button } from '../../components/Button';
-import { isolateLeftToRight, Text } from '../../components/Text';
+import { formatAddress, Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useToast } from '../../components/ToastProvider';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -35,7 +36,7 @@ export function CodeForm({ email, onSubmit, onResend }) {
     <>
       <Text color="textSecondary" align="center">
         {t('code.instructions', {
-          email: isolateLeftToRight(email),
+          email: formatAddress(email),
           minutes: CODE_LIFETIME_MINUTES,
         })}
       </Text>
@@ -68,5 +69,10 @@ export function CodeForm({ email, onSubmit, onResend }) {
 }
 
 const styles = StyleSheet.create({
-  code: { fontSize: 26, letterSpacing: 10, textAlign: 'center', minHeight: 44 },
+  code: {
+    fontSize: 26 * BROWSER_TEXT_SCALE,
+    letterSpacing: 10,
+    textAlign: 'center',
+    minHeight: 44,
+  },
 });

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { FormTextField } from '../../components/FormFields';
 import { ListField } from '../../components/ListField';
-import { useIsTextLarge } from '../../hooks/useTextScale';
 import { SPACING } from '../../theme/tokens';
 
 const FIELDS = [
@@ -20,7 +19,6 @@ const FIELDS = [
 /** What a card holds. Each of `lowConfidenceFields` is marked until the user edits it. */
 export function ContactFields({ form: { control, setFocus }, lowConfidenceFields = [] }) {
   const { t } = useTranslation('scan');
-  const isTextLarge = useIsTextLarge();
   const { dirtyFields } = useFormState({ control });
   const badge = (
     <Badge
@@ -42,10 +40,6 @@ export function ContactFields({ form: { control, setFocus }, lowConfidenceFields
       trailing: isMarked && badge,
       // Autofill would offer the user's own details.
       autoComplete: 'off',
-      // Large text wraps, so that the whole value can be checked.
-      multiline: isTextLarge,
-      valueWeight: 600,
-      submitBehavior: 'blurAndSubmit',
       ...(nextField && {
         enterKeyHint: 'next',
         submitBehavior: 'submit',

@@ -14,6 +14,11 @@ import { useOpenReports } from '../reports/useOpenReports';
 import { PeopleView } from './list/PeopleView';
 
 const SEGMENT_VIEWS = { people: PeopleView, map: NetworkMapView, insights: InsightsView };
+const SEGMENT_ICONS = {
+  people: 'account-multiple-outline',
+  map: 'graph-outline',
+  insights: 'chart-bar',
+};
 
 export function ConnectScreen({ navigation }) {
   const { t } = useTranslation('contacts');
@@ -66,6 +71,7 @@ export function ConnectScreen({ navigation }) {
           options={Object.keys(SEGMENT_VIEWS).map((value) => ({
             value,
             label: t(`segments.${value}`),
+            icon: SEGMENT_ICONS[value],
           }))}
           value={segment}
           onChange={setSegment}

@@ -8,6 +8,7 @@ import { useAdapters } from '../../hooks/useAdapters';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsShortLayout } from '../../hooks/useIsShortLayout';
+import { useIsTextLarge } from '../../hooks/useTextScale';
 import { saveFollowUp } from '../../store/followUps/draftThunks';
 import { selectOutboxEntry } from '../../store/followUps/followUpSelectors';
 import { markFollowUpSent } from '../../store/followUps/sendThunks';
@@ -45,6 +46,8 @@ export function DraftEditor({ followUp, notice, onFinished, ...screenProps }) {
   const dispatch = useDispatch();
   const { haptics } = useAdapters();
   const isShortLayout = useIsShortLayout();
+  // With large text on a phone, a footer with both buttons would hide much of the mail.
+  const hasInlineActions = useIsTextLarge() && isShortLayout;
   const { draft, saveError, editText, saveDraft } = useDraft(followUp);
   const rewriting = useDraftRewriting({ draft, saveDraft });
   const contacts = useRecipients(draft);
@@ -84,7 +87,7 @@ export function DraftEditor({ followUp, notice, onFinished, ...screenProps }) {
   );
 
   return (
-    <Screen maxWidth={FORM_MAX_WIDTH} footer={!isShortLayout && sendActions} {...screenProps}>
+    <Screen maxWidth={FORM_MAX_WIDTH} footer={!hasInlineActions && sendActions} {...screenProps}>
       {isShortLayout && notice}
       <DeliveryErrorBanner followUpId={draft.id} onMarkSent={markSent.run} />
       <ErrorBanner error={saveError} onRetry={retrySave.run} />
@@ -92,14 +95,14 @@ export function DraftEditor({ followUp, notice, onFinished, ...screenProps }) {
         <RecipientRow
           key={contact.id}
           contact={contact}
-          trailing={index === 0 && !isShortLayout && skipButton}
+          trailing={index === 0 && !hasInlineActions && skipButton}
         />
       ))}
       <DraftSettings draft={draft} onChange={rewriting.changeSettings} />
       <DraftTools draft={draft} contact={contacts[0]} meeting={meeting} rewriting={rewriting} />
       <DraftFields draft={draft} isReadOnly={rewriting.isRewriting} onEdit={editText} />
-      {isShortLayout && sendActions}
-      {isShortLayout && skipButton}
+      {hasInlineActions && sendActions}
+      {hasInlineActions && skipButton}
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
-import { isolateLeftToRight } from '../../components/Text';
+import { formatAddress } from '../../components/Text';
 import { useIsTextLarge } from '../../hooks/useTextScale';
 
 export function RecipientRow({ contact, trailing }) {
@@ -14,7 +14,7 @@ export function RecipientRow({ contact, trailing }) {
     <ListRow
       leading={!isTextLarge && <Avatar name={contact.fullName} />}
       title={contact.fullName}
-      subtitle={email ? isolateLeftToRight(email) : t('editor.noEmail')}
+      subtitle={email ? formatAddress(email) : t('editor.noEmail')}
       trailing={trailing}
       style={styles.row}
     />

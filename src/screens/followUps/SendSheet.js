@@ -9,7 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Sheet } from '../../components/Sheet';
 import { SwitchRow } from '../../components/SwitchRow';
-import { isolateLeftToRight, Text } from '../../components/Text';
+import { formatAddress, Text } from '../../components/Text';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import {
@@ -50,13 +50,9 @@ export function SendSheet({ recipients, isEdited, onSend, onClose }) {
         <ListRow
           icon="email-outline"
           title={t('send.to')}
-          subtitle={recipients.map(isolateLeftToRight).join('\n')}
+          subtitle={recipients.map(formatAddress).join('\n')}
         />
-        <ListRow
-          icon="reply-outline"
-          title={t('send.replyTo')}
-          subtitle={isolateLeftToRight(email)}
-        />
+        <ListRow icon="reply-outline" title={t('send.replyTo')} subtitle={formatAddress(email)} />
         <SwitchRow
           icon="content-copy"
           title={t('send.copyMe')}

@@ -15,6 +15,7 @@ export function CameraUnavailable({ permission, onRetry }) {
     <ScrollView contentContainerStyle={styles.content}>
       <EmptyState
         icon="camera-off-outline"
+        isIllustrationOptional
         title={isDenied ? t('camera.deniedTitle') : t('camera.failedTitle')}
         message={isDenied ? t('camera.deniedMessage') : t('camera.failedMessage')}
         action={

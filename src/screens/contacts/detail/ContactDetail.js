@@ -29,10 +29,10 @@ export function ContactDetail({ contact }) {
       <MeetingCard contact={contact} onEdit={setEditedEntry} />
       <FollowUpCard contact={contact} />
       <CompanyCard contact={contact} />
+      <ContactHistory contact={contact} onEdit={setEditedEntry} />
       <ContactChips contact={contact} />
       <ContactDetailsCard contact={contact} />
       <PrivateNoteCard notes={contact.notes} />
-      <ContactHistory contact={contact} onEdit={setEditedEntry} />
       {editedEntry && (
         <HistoryEntrySheet
           contact={contact}

@@ -6,7 +6,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
-import { isolateLeftToRight, Text } from '../../../components/Text';
+import { formatAddress, Text } from '../../../components/Text';
 import { useToast } from '../../../components/ToastProvider';
 import {
   formatEmailUrl,
@@ -17,9 +17,6 @@ import { useAdapters } from '../../../hooks/useAdapters';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { SPACING } from '../../../theme/tokens';
 import { useOpenUrl } from './useOpenUrl';
-
-// Lets a long address wrap before its domain.
-const ZERO_WIDTH_SPACE = '\u200b';
 
 function LinkRow({ icon, text, url }) {
   const { t } = useTranslation('contacts');
@@ -37,7 +34,7 @@ function LinkRow({ icon, text, url }) {
         role="link"
         icon={icon}
         aria-label={text}
-        title={isolateLeftToRight(text.replace('@', `${ZERO_WIDTH_SPACE}@`))}
+        title={formatAddress(text)}
         trailing={null}
         onPress={() => openUrl(url)}
         style={styles.fill}

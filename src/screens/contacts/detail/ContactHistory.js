@@ -9,9 +9,10 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { capitalizeTopic } from '../../../domain/contactHistory/capitalizeTopic';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useTextScale } from '../../../hooks/useTextScale';
 import { selectEvent } from '../../../store/events/eventCache';
 import { selectContactInteractions } from '../../../store/recordSelectors';
-import { SPACING, TOUCH_TARGET } from '../../../theme/tokens';
+import { SPACING, TEXT_VARIANTS, TOUCH_TARGET } from '../../../theme/tokens';
 import { PagedRows } from '../PagedRows';
 
 const ICONS = {
@@ -24,6 +25,7 @@ const ICONS = {
 function HistoryRow({ interaction, onEdit }) {
   const { t } = useTranslation('contacts');
   const { formatDay } = useFormatters();
+  const titleLineHeight = TEXT_VARIANTS.row.lineHeight * useTextScale();
   const { kind, at, eventId, topic, nextStep, note } = interaction;
   const event = useSelector((state) => selectEvent(state, eventId)?.name);
   const details = [
@@ -38,7 +40,9 @@ function HistoryRow({ interaction, onEdit }) {
       onPress={() => onEdit(interaction)}
       style={styles.row}
     >
-      <Icon name={ICONS[kind]} size={22} color="textSecondary" />
+      <View style={[styles.icon, { height: titleLineHeight }]}>
+        <Icon name={ICONS[kind]} size={22} color="textSecondary" />
+      </View>
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <Text variant="row" style={styles.title}>
@@ -71,7 +75,6 @@ export function ContactHistory({ contact, onEdit }) {
       <SectionHeader title={t('history.title')} action={addAction} />
       <PagedRows
         items={orderBy(interactions, 'at', 'desc')}
-        initialCount={10}
         renderItem={(interaction) => (
           <HistoryRow key={interaction.id} interaction={interaction} onEdit={onEdit} />
         )}
@@ -87,6 +90,7 @@ export function ContactHistory({ contact, onEdit }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md, minHeight: TOUCH_TARGET, paddingVertical: 10 },
+  icon: { justifyContent: 'center' },
   texts: { flex: 1 },
   titleLine: {
     flexDirection: 'row',

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { OfflineBanner } from '../../../components/Banner';
 import { DownloadGate } from '../../../components/DownloadGate';
@@ -8,6 +9,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { SyncRefreshControl } from '../../../components/SyncRefreshControl';
 import { useBottomInset } from '../../../hooks/useBottomInset';
+import { selectIsOffline } from '../../../store/sync/syncSelectors';
 import { LIST_PANE_MAX_WIDTH, SPACING } from '../../../theme/tokens';
 import { SyncBanners } from '../../sync/SyncBanners';
 
@@ -16,6 +18,7 @@ export function NoContactsView() {
   const { t } = useTranslation('contacts');
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
+  const isOffline = useSelector(selectIsOffline);
   const scanAction = {
     icon: 'credit-card-scan-outline',
     label: t('add.scan'),
@@ -38,6 +41,7 @@ export function NoContactsView() {
         offlineMessage={t('list.offlineFirstDownload')}
       >
         <EmptyState
+          isIllustrationOptional={isOffline}
           title={t('list.emptyTitle')}
           message={t('list.emptyMessage')}
           action={scanAction}

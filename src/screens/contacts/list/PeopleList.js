@@ -123,6 +123,7 @@ export function PeopleList({ activeId, onOpen }) {
         ListEmptyComponent={
           <EmptyState
             icon="account-search-outline"
+            isIllustrationOptional
             title={t('list.noMatchesTitle')}
             message={t('list.noMatchesMessage')}
             secondaryAction={{ label: t('list.showEveryone'), onPress: showEveryone }}

@@ -12,6 +12,7 @@ import { Sheet } from '../../../components/Sheet';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsTextLarge } from '../../../hooks/useTextScale';
 
 const REMINDER_HOUR = 9;
 const PRESET_DURATIONS = {
@@ -60,6 +61,7 @@ export function ReminderSheet({ value, onSelect, onClose }) {
   const { t } = useTranslation('contacts');
   const { formatDate } = useFormatters();
   const currentTime = useCurrentTime();
+  const isTextLarge = useIsTextLarge();
   const [isCustom, setIsCustom] = useState(false);
 
   function handleSelect(time) {
@@ -69,12 +71,13 @@ export function ReminderSheet({ value, onSelect, onClose }) {
 
   function renderPreset(preset) {
     const time = getPresetTime(currentTime, preset);
+    const timeText = formatDate(time, 'dateTime');
     return (
       <ListRow
         key={preset}
         icon="alarm"
         title={t(`reminders.presets.${preset}`)}
-        value={formatDate(time, 'dateTime')}
+        {...(isTextLarge ? { subtitle: timeText } : { value: timeText })}
         trailing={null}
         onPress={() => handleSelect(time)}
       />
