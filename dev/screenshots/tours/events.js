@@ -169,6 +169,8 @@ export const tours = [
       await press(t('actions.retry'));
       await waitForText(t('events:detail.missingTitle'));
       await capture('detail-missing');
+      await press(t('events:find.action'));
+      await waitForText(t('events:find.introTitle'));
       await captureRequestStates(controls, 'links', /listGlobeLinks/, () =>
         openPath('/live-links'),
       );

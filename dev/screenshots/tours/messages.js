@@ -5,6 +5,7 @@ import { deriveDemoKeyPair } from '../../demo/demoKeyPairs.js';
 import { seedConversation, seedDevice } from '../../demo/seedConversation.js';
 import { seedRecords } from '../../demo/seedRecords.js';
 import { captureRequestStates } from '../captureRequestStates.js';
+import { VARIANTS } from '../variants.js';
 
 function addTablet(dependencies, user) {
   const { publicKey } = deriveDemoKeyPair(`${user.id}/tablet`);
@@ -24,7 +25,8 @@ export const tours = [
       await press(t('tabs.messages'));
       await waitForText('Coffee next time?');
       await capture('chats');
-      await page.evaluate('metwellAutomation.camera.hasLiveScanner = true');
+      const hasLiveScanner = page.viewportSize().width < VARIANTS.desktop.viewport.width;
+      await page.evaluate(`metwellAutomation.camera.hasLiveScanner = ${hasLiveScanner}`);
       await press('Jonas Lindqvist');
       await waitForText('Likewise!');
       await capture('thread');
@@ -44,6 +46,7 @@ export const tours = [
       await press(t('messages:thread.encrypted'));
       await waitForText(t('messages:fingerprint.unverified'));
       await capture('fingerprint');
+      if (!hasLiveScanner) return;
       await press(t('messages:fingerprint.scan'));
       await page.waitForFunction("document.querySelector('video')?.currentTime > 0");
       await capture('fingerprint-scanner');

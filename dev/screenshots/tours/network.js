@@ -56,8 +56,11 @@ export const tours = [
     async run({ page, t, press, openPath, waitForText, capture }) {
       await press(t('contacts:segments.insights'));
       await press(t('reports:entry.title'));
+      // The route holds the request, and `unroute` releases it.
+      await page.route(/generateReport/, () => {});
       await press(t('reports:create'));
       await capture('report-progress');
+      await page.unroute(/generateReport/);
       await waitForText(t('reports:preview.download'));
       await capture('report-preview');
       await scrollDown(page, 2200);
@@ -85,7 +88,7 @@ export const tours = [
     name: 'first-contacts',
     account: 'empty',
     async run({ page, t, press, openPath, waitForText, capture, dependencies, user }) {
-      await waitForText(t('contacts:segments.insights'));
+      await page.getByRole('tab', { name: t('contacts:segments.insights') }).waitFor();
       await openPath('/reports');
       await waitForText(t('reports:emptyTitle'));
       await capture('reports-empty');

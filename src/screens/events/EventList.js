@@ -7,7 +7,11 @@ export function EventList(props) {
     <VirtualList
       keyExtractor={(item) => item.id}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom: useBottomInset() }}
+      contentContainerStyle={{
+        flexGrow: 1,
+        paddingHorizontal: SPACING.lg,
+        paddingBottom: useBottomInset(),
+      }}
       {...props}
     />
   );

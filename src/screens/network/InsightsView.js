@@ -3,14 +3,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { OfflineBanner } from '../../components/Banner';
-import { ListSkeleton } from '../../components/Skeleton';
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { selectEventsById } from '../../store/events/eventCache';
 import { selectInsights, selectQuietContacts } from '../../store/network/networkSelectors';
-import { SPACING } from '../../theme/tokens';
+import { RADIUS, SPACING } from '../../theme/tokens';
 import { useOpenContacts } from '../contacts/useOpenContacts';
 import { BarList } from './insights/BarList';
 import { createCountBars } from './insights/createCountBars';
@@ -104,11 +104,27 @@ function Insights() {
   );
 }
 
+function InsightsSkeleton() {
+  const figureProps = { width: 'auto', height: 76, radius: RADIUS.card, style: styles.fill };
+  return (
+    <Skeleton>
+      <View style={[styles.stack, styles.columns]}>
+        <SkeletonBlock {...figureProps} />
+        <SkeletonBlock {...figureProps} />
+        <SkeletonBlock {...figureProps} />
+      </View>
+      <SkeletonBlock height={190} radius={RADIUS.card} />
+      <SkeletonBlock height={64} radius={RADIUS.card} />
+      <SkeletonBlock height={150} radius={RADIUS.card} />
+    </Skeleton>
+  );
+}
+
 export function InsightsView() {
   const { t } = useTranslation('network');
   return (
     <NetworkStates
-      skeleton={<ListSkeleton rowCount={3} cardHeight={150} />}
+      skeleton={<InsightsSkeleton />}
       emptyState={{
         icon: 'chart-bar',
         title: t('insights.emptyTitle'),

@@ -1,4 +1,5 @@
 import { hasCoordinates } from '@metwell/core/events/globeEvents';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -89,6 +90,9 @@ function EventContent({ event, isBesideList, onReload, onDeleted }) {
 
 function UnavailableEvent({ query: { currentData, error, isFetching, refetch } }) {
   const { t } = useTranslation('events');
+  const navigation = useNavigation();
+  const showEvents = () =>
+    navigation.navigate('Tabs', { screen: 'Events', params: { segment: 'find' } }, { pop: true });
   if (error && !isFetching) return <ErrorState error={error} onRetry={refetch} />;
   if (currentData?.event !== null) return <EventDetailSkeleton />;
   return (
@@ -96,6 +100,7 @@ function UnavailableEvent({ query: { currentData, error, isFetching, refetch } }
       icon="calendar-remove-outline"
       title={t('detail.missingTitle')}
       message={t('detail.missingMessage')}
+      action={{ label: t('find.action'), onPress: showEvents }}
     />
   );
 }

@@ -47,6 +47,7 @@ function NoResults({ hasSearched, onAddEvent }) {
   const { t } = useTranslation('events');
   return hasSearched ? (
     <EmptyState
+      isIllustrationOptional
       icon="calendar-remove-outline"
       title={t('find.emptyTitle')}
       message={t('find.emptyMessage')}
@@ -54,6 +55,7 @@ function NoResults({ hasSearched, onAddEvent }) {
     />
   ) : (
     <EmptyState
+      isIllustrationOptional
       icon="calendar-search"
       title={t('find.introTitle')}
       message={t('find.introMessage')}

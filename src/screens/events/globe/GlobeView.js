@@ -8,6 +8,7 @@ import { DownloadGate } from '../../../components/DownloadGate';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { SIDE_PANEL_WIDTH, useHasSidePanel } from '../../../hooks/useHasSidePanel';
+import { useIsShortLayout } from '../../../hooks/useIsShortLayout';
 import { FORM_MAX_WIDTH, SPACING } from '../../../theme/tokens';
 import { EventList } from '../EventList';
 import { GlobeEventRow } from './GlobeEventRow';
@@ -56,6 +57,10 @@ export function GlobeView({ period, onPeriodChange, onShare, onFindEvents }) {
   const events = useGlobeEvents(period);
   const openMap = (event) => navigation.navigate('StreetMap', { event });
 
+  // In a short layout, the globe would push the empty state's action out of view.
+  const isSummaryFirst = useIsShortLayout() && events.length === 0;
+  const summary = <GlobeSummary events={events} period={period} onFindEvents={onFindEvents} />;
+
   // The key turns the globe back to the events whenever they change.
   const globe = (
     <GlobeWithControls
@@ -79,8 +84,9 @@ export function GlobeView({ period, onPeriodChange, onShare, onFindEvents }) {
             <View style={styles.header}>
               <OfflineBanner message={t('globe.offline')} />
               <PeriodChips value={period} onChange={onPeriodChange} />
+              {isSummaryFirst && summary}
               {!hasSidePanel && globe}
-              <GlobeSummary events={events} period={period} onFindEvents={onFindEvents} />
+              {!isSummaryFirst && summary}
             </View>
           }
         />

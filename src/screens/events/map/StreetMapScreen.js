@@ -50,14 +50,6 @@ function MapArea({ event, map }) {
           <SkeletonBlock height="100%" radius={0} />
         </Skeleton>
       )}
-      {map?.isRegional && (
-        <View style={styles.notice}>
-          <Badge
-            icon="information-outline"
-            label={t(event.isApproximate ? 'map.approximate' : 'map.regional')}
-          />
-        </View>
-      )}
     </View>
   );
 }
@@ -89,6 +81,14 @@ export function StreetMapScreen({ route }) {
 
   return (
     <Screen title={event.name} isScrollable={false} maxWidth="100%" footer={footer}>
+      {map?.isRegional && (
+        <View style={styles.notice}>
+          <Badge
+            icon="information-outline"
+            label={t(event.isApproximate ? 'map.approximate' : 'map.regional')}
+          />
+        </View>
+      )}
       {error ? (
         <ErrorState error={error} onRetry={retryLoading} />
       ) : (
@@ -100,13 +100,6 @@ export function StreetMapScreen({ route }) {
 
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: 'hidden' },
-  notice: {
-    position: 'absolute',
-    top: SPACING.md,
-    start: SPACING.lg,
-    end: SPACING.lg,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
+  notice: { alignItems: 'center', paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   footer: { alignSelf: 'center', width: '100%', maxWidth: FORM_MAX_WIDTH, gap: SPACING.sm },
 });

@@ -59,7 +59,11 @@ export function ScheduleView({ selectedEventId, onOpenEvent, onAddEvent, onFindE
       getItemType={(row) => (row.event ? 'event' : 'section')}
       renderItem={renderRow}
       refreshControl={<SyncRefreshControl />}
-      ListHeaderComponent={<OfflineBanner message={t('schedule.offline')} style={styles.spaced} />}
+      ListHeaderComponent={
+        rows.length > 0 ? (
+          <OfflineBanner message={t('schedule.offline')} style={styles.spaced} />
+        ) : null
+      }
       ListEmptyComponent={
         <DownloadGate skeleton={<EventListSkeleton />}>
           <EmptyState

@@ -24,7 +24,7 @@ const OFFLINE_ERROR = { reason: 'unreachable' };
 
 function ThreadSkeleton() {
   return (
-    <Skeleton style={styles.inset}>
+    <Skeleton style={styles.skeleton}>
       <SkeletonBlock width="70%" height={64} radius={RADIUS.card} />
       <SkeletonBlock width="55%" height={42} radius={RADIUS.card} style={styles.own} />
       <SkeletonBlock width="45%" height={42} radius={RADIUS.card} />
@@ -87,6 +87,7 @@ export function Thread({ peer, onCompareCodes }) {
 
 const styles = StyleSheet.create({
   inset: { marginHorizontal: SPACING.lg },
+  skeleton: { margin: SPACING.lg },
   own: { alignSelf: 'flex-end' },
   placeholder: { flexGrow: 1 },
 });
