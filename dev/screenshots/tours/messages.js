@@ -111,6 +111,7 @@ export const tours = [
         email: 'yusuf@anadolu.example',
         name: 'Yusuf Demir',
         company: 'Anadolu Solar',
+        region: 'TR',
         card: { phone },
       });
       await updateMemberIdentifiers(dependencies, member.id);

@@ -9,6 +9,12 @@ import { Touchable } from '../../components/Touchable';
 import { createStyles } from '../../theme/ThemeProvider';
 import { RADIUS, TOUCH_TARGET } from '../../theme/tokens';
 
+const LAYOUT_ICONS = {
+  classic: 'card-account-details-outline',
+  centered: 'format-align-center',
+  bold: 'format-bold',
+};
+
 function ColorSwatch({ color, isSelected, onPress }) {
   const { t } = useTranslation('account');
   const styles = useStyles();
@@ -32,7 +38,11 @@ export function CardStyleFields({ control }) {
   const styles = useStyles();
   const { field: colorField } = useController({ control, name: 'color' });
   const { field: layoutField } = useController({ control, name: 'layout' });
-  const layoutOptions = CARD_LAYOUTS.map((value) => ({ value, label: t(`layouts.${value}`) }));
+  const layoutOptions = CARD_LAYOUTS.map((value) => ({
+    value,
+    label: t(`layouts.${value}`),
+    icon: LAYOUT_ICONS[value],
+  }));
 
   return (
     <>

@@ -36,7 +36,9 @@ export function WatchTile({ runWhenPublished }) {
     if (isAccepted) await dispatch(openWalletPass('google'));
   }
 
-  const send = useAsyncAction(watchConnectivity.isSupported ? sendToAppleWatch : offerGooglePass);
+  const send = useAsyncAction(() =>
+    watchConnectivity.isSupported ? sendToAppleWatch() : offerGooglePass(),
+  );
 
   return (
     <ActionTile

@@ -90,7 +90,7 @@ export function Conversation({ peerId, isBesideList = false }) {
 
   return (
     <Screen
-      title={peer.name}
+      title={peer.name || t('tabs.messages')}
       leading={isBesideList ? null : 'back'}
       actions={peer.isDeleted ? [] : headerActions}
       isScrollable={false}

@@ -46,6 +46,7 @@ export function UpdatesView() {
       }
       emptyState={
         <EmptyState
+          isIllustrationOptional
           icon="bullhorn-outline"
           title={t('updates.emptyTitle')}
           message={t('updates.emptyMessage')}
