@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { OfflineBanner } from '../../components/Banner';
 import { Illustration } from '../../components/Illustration';
 import { Screen } from '../../components/Screen';
-import { formatAddress, Text } from '../../components/Text';
+import { isolateLeftToRight, Text } from '../../components/Text';
 import { useToast } from '../../components/ToastProvider';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsShortLayout } from '../../hooks/useIsShortLayout';
@@ -32,7 +32,7 @@ export function ChangeEmailScreen({ navigation }) {
       <OfflineBanner message={t('settings.needsConnection')} />
       {!isKeyboardVisible && !isShortLayout && <Illustration icon="email-sync-outline" />}
       <EmailConfirmationForm
-        introduction={t('email.introduction', { email: formatAddress(user.email) })}
+        introduction={t('email.introduction', { email: isolateLeftToRight(user.email) })}
         label={t('email.label')}
         onRequestCode={(email) => dispatch(requestEmailChange(email))}
         onConfirm={handleConfirm}
