@@ -1,8 +1,13 @@
+export const QUERY_URL = /:runQuery/;
+
 export const SERVER_ERROR_RESPONSE = {
   status: 400,
   headers: { 'access-control-allow-origin': '*' },
   json: { error: { status: 'FAILED_PRECONDITION' } },
 };
+
+/** Leaves every request that matches `urlPattern` unanswered. */
+export const holdRequests = (page, urlPattern) => page.route(urlPattern, () => {});
 
 /**
  * Calls `openScreen` while the requests that match `urlPattern` are held, and captures

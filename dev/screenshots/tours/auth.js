@@ -1,5 +1,7 @@
 import { randomInt } from 'node:crypto';
 
+import { holdRequests } from '../captureRequestStates.js';
+
 export const tours = [
   {
     name: 'sign-in',
@@ -15,6 +17,15 @@ export const tours = [
       await fill(t('auth:code.label'), '123456');
       await waitForText(t('errors.invalidCode'));
       await capture('code-error');
+    },
+  },
+  {
+    name: 'startup',
+    account: 'paid',
+    preparePage: (page) => holdRequests(page, /Firestore\/Listen|\/documents/),
+    async run({ page, t, capture }) {
+      await page.getByLabel(t('states.loading')).waitFor();
+      await capture('startup');
     },
   },
   {

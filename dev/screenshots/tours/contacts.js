@@ -1,5 +1,5 @@
 import { seedRecords } from '../../demo/seedRecords.js';
-import { SERVER_ERROR_RESPONSE } from '../captureRequestStates.js';
+import { holdRequests, QUERY_URL, SERVER_ERROR_RESPONSE } from '../captureRequestStates.js';
 
 const ATTENDEES_CSV = `Energy Week attendees
 
@@ -39,7 +39,12 @@ async function waitForDownload({ page, t, waitForText }) {
   await page.getByText(t('contacts:list.downloading', { count: 42 })).waitFor({ state: 'hidden' });
 }
 
-const QUERY_URL = /:runQuery/;
+/** Opens a sheet with the control that is named `label`, captures it and closes it. */
+async function captureSheet({ t, press, capture }, label, name) {
+  await press(label);
+  await capture(name);
+  await press(t('actions.close'));
+}
 
 async function captureFirstDownload({ page, t, press, waitForText, capture }) {
   await waitForText(t('states.errorTitle'));
@@ -75,14 +80,29 @@ export const tours = [
       await press(t('contacts:import.submit', { count: 3 }));
       await waitForText(t('contacts:import.undo'));
       await capture('import-result');
+      await captureSheet(controls, t('contacts:import.undo'), 'import-undo');
+    },
+  },
+  {
+    name: 'offline',
+    account: 'paid',
+    preparePage: (page) => holdRequests(page, QUERY_URL),
+    async run({ page, t, waitForText, capture }) {
+      await waitForText(t('contacts:segments.people'));
+      await page.context().setOffline(true);
+      await waitForText(t('contacts:list.offlineFirstDownload'));
+      await capture('download-offline');
     },
   },
   {
     name: 'list',
     account: 'paid',
-    async run({ page, t, press, fill, waitForText, capture }) {
-      await waitForDownload({ page, t, waitForText });
+    async run(controls) {
+      const { page, t, press, fill, capture } = controls;
+      await waitForDownload(controls);
       await capture('list');
+      await captureSheet(controls, t('contacts:groupings.event'), 'grouping');
+      await captureSheet(controls, 'Energy Week Essen', 'section-menu');
       await swipeRow(page, 'Amara Okafor');
       await capture('swipe');
       await fill(t('contacts:list.search'), 'nordwnd');
@@ -90,6 +110,7 @@ export const tours = [
       await fill(t('contacts:list.search'), 'zzzz');
       await capture('no-matches');
       await press(t('actions.clear'));
+      await captureSheet(controls, t('fields.company'), 'company-filter');
       await press(t('contacts:list.options'));
       await capture('options');
       await press(t('contacts:selection.start'));
@@ -101,6 +122,7 @@ export const tours = [
       await press(t('contacts:list.options'));
       await press(t('contacts:groups.title'));
       await capture('groups');
+      await captureSheet(controls, t('actions.more'), 'group-menu');
       await press('Investors');
       await capture('subset');
       await press(t('actions.back'));
@@ -111,8 +133,9 @@ export const tours = [
   {
     name: 'detail',
     account: 'paid',
-    async run({ page, t, press, waitForText, capture }) {
-      await waitForDownload({ page, t, waitForText });
+    async run(controls) {
+      const { page, t, press, capture } = controls;
+      await waitForDownload(controls);
       await press('Amara Okafor');
       await capture('detail');
       await scrollTo(page, t('contacts:history.title'));
@@ -121,6 +144,7 @@ export const tours = [
       await press(t('contacts:history.kinds.meeting'));
       await capture('history-entry');
       await press(t('actions.close'));
+      await capture('discard');
       await press(t('actions.discard'));
       await press(t('contacts:reminders.remindMe'));
       await capture('reminder');
@@ -129,7 +153,7 @@ export const tours = [
       await press(t('actions.close'));
       await press(t('actions.more'));
       await capture('menu');
-      await press(t('actions.close'));
+      await captureSheet(controls, t('contacts:detail.changeGroup'), 'group-picker');
       await press(t('actions.edit'));
       await capture('edit');
     },
@@ -140,17 +164,20 @@ export const tours = [
     async run(controls) {
       const { page, t, press, waitForText, capture } = controls;
       await press(t('contacts:add.title'));
+      await capture('add');
       await press(t('contacts:import.title'));
       await capture('import');
       await chooseFile(controls, 'attendees.xlsx', 'PK\x03\x04');
       await waitForText(t('contacts:errors.spreadsheetFile'));
       await capture('import-error');
-      await press(t('actions.retry'));
+      await press(t('actions.back'));
       await chooseFile(controls, 'attendees.csv', ATTENDEES_CSV);
       await waitForText('Ingrid Solberg');
       await capture('import-preview');
       await scrollTo(page, t('contacts:import.duplicates'));
       await capture('import-columns');
+      await captureSheet(controls, 'Amara Okafor', 'import-duplicate');
+      await captureSheet(controls, 'Stand', 'import-column-field');
       await scrollTo(page, t('contacts:import.skippedRows'));
       await capture('import-problems');
     },

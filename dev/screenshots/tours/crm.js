@@ -80,6 +80,9 @@ export const tours = [
       await press(t('tabs.me'));
       await press(t('account:me.integrations'));
       await capture('integrations');
+      await press('Zoho CRM');
+      await capture('disconnect');
+      await press(t('actions.close'));
       await page.context().setOffline(true);
       await waitForText(t('crm:integrations.offline'));
       await capture('integrations-offline');

@@ -1,6 +1,9 @@
+import { getCalendarDate } from '@metwell/core/events/calendarDates';
+import { TIER_LIMITS } from '@metwell/core/tiers';
+
 import { createDemoRecords } from '../../demo/createDemoRecords.js';
 import { seedRecords } from '../../demo/seedRecords.js';
-import { SERVER_ERROR_RESPONSE } from '../captureRequestStates.js';
+import { holdRequests, QUERY_URL, SERVER_ERROR_RESPONSE } from '../captureRequestStates.js';
 
 function createRecords({ dependencies, user }) {
   const records = createDemoRecords({
@@ -29,11 +32,28 @@ async function captureSingleMails({ page, t, waitForText, openPath, capture, ...
   await page.context().setOffline(false);
   await waitForText(t('errors.unexpected'));
   await capture('send-error');
-  await openPath('/follow-ups/deleted');
-  await capture('missing-contact');
+}
+
+async function captureSendingDialogs({ page, t, press, waitForText, capture, dependencies, user }) {
+  const limit = TIER_LIMITS.free.emailsPerDay;
+  const day = getCalendarDate(dependencies.getCurrentTime(), user.timeZone);
+  await seedRecords(dependencies, user, { usage: [{ id: 'mails', day, mailCount: limit }] });
+  await press(t('followUps:send.withService'));
+  await waitForText(t('followUps:errors.mailLimitReached', { limit }));
+  await capture('mail-limit');
+  await press(t('actions.close'));
+  // Keeps the `mailto:` link from starting the system's mail client.
+  await page.evaluate('window.open = () => null');
+  await press(t('followUps:send.openMailApp'));
+  await waitForText(t('followUps:send.didSendTitle'));
+  await capture('sent-confirmation');
+  await press(t('followUps:send.didNotSend'));
 }
 
 async function captureEditingDialogs({ page, t, press, capture }) {
+  await press('English');
+  await capture('language');
+  await press(t('actions.close'));
   await press(t('followUps:meeting.title'));
   await capture('meeting');
   await press(t('actions.close'));
@@ -50,7 +70,7 @@ export const tours = [
     account: 'empty',
     seed,
     async run(controls) {
-      const { page, t, press, waitForText, capture } = controls;
+      const { page, t, press, waitForText, openPath, capture } = controls;
       await press(t('followUps:banner.ready', { count: 3 }));
       await capture('editor');
       await captureEditingDialogs(controls);
@@ -74,6 +94,19 @@ export const tours = [
       await waitForText(t('followUps:summary.emptyTitle'));
       await capture('empty');
       await captureSingleMails(controls);
+      await captureSendingDialogs(controls);
+      await openPath('/follow-ups/deleted');
+      await capture('missing-contact');
+    },
+  },
+  {
+    name: 'loading',
+    account: 'paid',
+    preparePage: (page) => holdRequests(page, QUERY_URL),
+    async run({ t, waitForText, openPath, capture }) {
+      await waitForText(t('contacts:segments.people'));
+      await openPath('/follow-ups');
+      await capture('loading');
     },
   },
 ];

@@ -76,6 +76,9 @@ async function captureBatch(controls) {
   await page.context().setOffline(true);
   await capture('batch-offline');
   await page.context().setOffline(false);
+  await press(t('scan:review.addNote'));
+  await capture('batch-note');
+  await press(t('actions.close'));
   await press(t('scan:batch.review', { total: 3 }));
   await capture('batch-review');
   await press(t('scan:batch.statuses.lowConfidence'));
@@ -107,7 +110,7 @@ async function seedLimitAndConflict({ page, t, dependencies, user }) {
   await page.getByText(t('scan:allowance', { remaining: 0, limit: 15 }), { exact: true }).waitFor();
 }
 
-async function captureLimit({ t, press, waitForText, capture }) {
+async function captureLimit({ page, t, press, waitForText, capture }) {
   await press(t('scan:duplicate.keepBoth'));
   await waitForText(t('actions.notNow'));
   await capture('limit');
@@ -117,6 +120,17 @@ async function captureLimit({ t, press, waitForText, capture }) {
   await capture('sync-banners');
   await press(t('sync:review'));
   await capture('sync-issues');
+  await page.getByText('VP Storage').evaluate((element) => element.scrollIntoView());
+  await capture('sync-conflict');
+  await press(t('actions.back'));
+}
+
+async function captureCardText({ t, press, fill, capture }) {
+  await fill(t('contacts:list.search'), CARD_NAME);
+  await press(CARD_NAME);
+  await press(t('actions.more'));
+  await press(t('contacts:detail.cardText'));
+  await capture('card-text');
 }
 
 export const tours = [
@@ -131,6 +145,7 @@ export const tours = [
       await seedLimitAndConflict(controls);
       await captureBatch(controls);
       await captureLimit(controls);
+      await captureCardText(controls);
     },
   },
   {

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { ErrorBanner } from '../../components/Banner';
 import { BROWSER_TEXT_SCALE } from '../../components/browserTextScale';
 import { Button } from '../../components/Button';
-import { formatAddress, Text } from '../../components/Text';
+import { isolateLeftToRight, Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useToast } from '../../components/ToastProvider';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -36,7 +36,7 @@ export function CodeForm({ email, onSubmit, onResend }) {
     <>
       <Text color="textSecondary" align="center">
         {t('code.instructions', {
-          email: formatAddress(email),
+          email: isolateLeftToRight(email),
           minutes: CODE_LIFETIME_MINUTES,
         })}
       </Text>

@@ -13,6 +13,7 @@ import {
 } from '../../store/followUps/followUpSelectors';
 import { selectRecord } from '../../store/recordSelectors';
 import { selectHasDownloaded, selectIsOffline } from '../../store/sync/syncSelectors';
+import { FORM_MAX_WIDTH } from '../../theme/tokens';
 import { MissingContactScreen } from '../contacts/detail/MissingContactScreen';
 import { DraftEditor } from './DraftEditor';
 import { OutgoingMail } from './OutgoingMail';
@@ -24,7 +25,7 @@ const selectIsDownloading = (state) => !selectHasDownloaded(state) && !selectIsO
 function LoadingScreen() {
   const { t } = useTranslation('followUps');
   return (
-    <Screen title={t('titles.followUp')}>
+    <Screen title={t('titles.followUp')} maxWidth={FORM_MAX_WIDTH}>
       <ListSkeleton rowCount={1} />
       <ListSkeleton rowCount={1} cardHeight={320} />
     </Screen>
