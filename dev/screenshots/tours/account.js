@@ -162,7 +162,7 @@ export const tours = [
   {
     name: 'settings',
     account: 'paid',
-    async run({ t, press, capture }) {
+    async run({ page, t, press, capture }) {
       await press(t('tabs.me'));
       await press(t('account:settings.title'));
       await capture('settings');
@@ -174,6 +174,11 @@ export const tours = [
         await capture(screen);
         await press(t('actions.back'));
       }
+      await press(t('account:licenses.title'));
+      await page.getByRole('button', { name: 'chardet' }).click();
+      await capture('license-notice');
+      await press(t('actions.close'));
+      await press(t('actions.back'));
       await press(t('account:signOut.action'));
       await capture('sign-out');
       await press(t('actions.cancel'));

@@ -2,6 +2,17 @@ import { randomInt } from 'node:crypto';
 
 import { holdRequests } from '../captureRequestStates.js';
 
+/** Runs in the page. */
+function storeNewerFormatVersion(userId) {
+  return new Promise((resolve) => {
+    indexedDB.open('metwell').onsuccess = ({ target }) => {
+      const transaction = target.result.transaction('entries', 'readwrite');
+      transaction.objectStore('entries').put('999', `metwell/${userId}/meta/formatVersion`);
+      transaction.oncomplete = () => resolve();
+    };
+  });
+}
+
 export const tours = [
   {
     name: 'sign-in',
@@ -26,6 +37,17 @@ export const tours = [
     async run({ page, t, capture }) {
       await page.getByLabel(t('states.loading')).waitFor();
       await capture('startup');
+    },
+  },
+  {
+    name: 'startup-error',
+    account: 'empty',
+    async run({ page, t, user, waitForText, capture }) {
+      await waitForText(t('contacts:list.emptyTitle'));
+      await page.evaluate(storeNewerFormatVersion, user.id);
+      await page.reload();
+      await waitForText(t('errors.appOutdated'));
+      await capture('startup-error');
     },
   },
   {
