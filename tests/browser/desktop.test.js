@@ -24,7 +24,8 @@ async function openDesktopApp(userFields) {
     customToken: await backend.dependencies.auth.createCustomToken(user.id),
     viewport: { width: 1280, height: 800 },
   });
-  await app.waitForText('Amara Okafor');
+  // The rows move under this heading when the event is downloaded.
+  await app.page.getByText('Energy Week Essen', { exact: true }).waitFor();
   return { ...app, user };
 }
 
@@ -139,8 +140,8 @@ describe('on desktop', () => {
     const { page } = await openDesktopApp({ locale: 'ar' });
 
     const tabBox = await page.getByRole('tab', { name: 'تواصل' }).boundingBox();
-    const nameBox = await page.getByText('Amara Okafor').first().boundingBox();
+    const searchBox = await page.getByRole('searchbox').boundingBox();
 
-    expect(tabBox.x).toBeGreaterThan(nameBox.x);
+    expect(tabBox.x).toBeGreaterThan(searchBox.x);
   });
 });
