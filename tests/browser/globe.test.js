@@ -2,6 +2,7 @@ import { launchBrowser } from '../../dev/browser/launchBrowser.js';
 import { openWebApp } from '../../dev/browser/openWebApp.js';
 import { addGlobeLink } from '../../functions/src/services/events/globeLinks.js';
 import { connectBackend } from '../support/backend.js';
+import { measureElement } from '../support/measureElement.js';
 
 const EVENT = {
   id: 'dinner',
@@ -23,7 +24,7 @@ afterEach(() => Promise.all(browser.contexts().map((context) => context.close())
 afterAll(() => browser.close());
 
 async function dragFromCenter(locator, offsetX) {
-  const { x, y, width, height } = await locator.boundingBox();
+  const { x, y, width, height } = await measureElement(locator);
   const { mouse } = locator.page();
   await mouse.move(x + width / 2, y + height / 2);
   await mouse.down();
@@ -49,7 +50,7 @@ async function openGlobe(contextOptions) {
   await press('Globe');
   const globe = page.getByRole('img', { name: 'Globe with 1 event' });
   const label = globe.getByText('Lagos');
-  return { page, globe, label, startX: (await label.boundingBox()).x };
+  return { page, globe, label, startX: (await measureElement(label)).x };
 }
 
 test('the globe rotates by itself', async () => {
@@ -63,13 +64,13 @@ test("a marker opens the event's map, which a drag pans and the wheel zooms", as
   await globe.click();
   const map = page.getByRole('img', { name: 'Map of Lagos' });
   const pinLabel = map.getByText('Lagos');
-  const { x: startX } = await pinLabel.boundingBox();
+  const { x: startX } = await measureElement(pinLabel);
 
   await dragFromCenter(map, 80);
 
   expect(await waitForMovement(pinLabel, startX, 50)).toBe(true);
 
-  const { x: draggedX } = await pinLabel.boundingBox();
+  const { x: draggedX } = await measureElement(pinLabel);
   await map.hover({ position: { x: 10, y: 200 } });
   await page.mouse.wheel(0, -100);
 
@@ -94,7 +95,7 @@ test('a drag turns the globe, and a pinch magnifies it', async () => {
   await dragFromCenter(globe, 40);
   expect(await waitForMovement(label, startX, 25)).toBe(true);
 
-  const { x, y, width } = await globe.boundingBox();
+  const { x, y, width } = await measureElement(globe);
   const session = await page.context().newCDPSession(page);
 
   for (let spread = 20; spread <= 140; spread += 10) {

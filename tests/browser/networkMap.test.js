@@ -2,6 +2,7 @@ import { launchBrowser } from '../../dev/browser/launchBrowser.js';
 import { openWebApp } from '../../dev/browser/openWebApp.js';
 import { seedNetworkRecords } from '../../dev/demo/seedNetworkRecords.js';
 import { connectBackend } from '../support/backend.js';
+import { measureElement } from '../support/measureElement.js';
 
 const backend = connectBackend();
 let browser;
@@ -29,7 +30,7 @@ test('a zoomed map follows a vertical drag', async () => {
   await page.keyboard.up('Control');
   await page.getByRole('button', { name: 'Show the whole map' }).waitFor();
   const centerLabel = page.getByTestId('network-map').getByText('You', { exact: true });
-  const { x, y } = await centerLabel.boundingBox();
+  const { x, y } = await measureElement(centerLabel);
 
   await page.mouse.down();
   await page.mouse.move(x + 22, y + 100, { steps: 10 });
@@ -37,7 +38,7 @@ test('a zoomed map follows a vertical drag', async () => {
 
   const hasMovedDown = ([element, top]) => element.getBoundingClientRect().top > top + 50;
   await page.waitForFunction(hasMovedDown, [await centerLabel.elementHandle(), y]);
-  expect((await centerLabel.boundingBox()).x).toBeCloseTo(x, 0);
+  expect((await measureElement(centerLabel)).x).toBeCloseTo(x, 0);
 });
 
 test('the wheel zooms the map on a desktop', async () => {
