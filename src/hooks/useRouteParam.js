@@ -10,9 +10,3 @@ export function useRouteParam(name) {
   );
   return [useRoute().params?.[name], setValue];
 }
-
-/** The chosen one of a tab's `segments`, by default the first, and its setter. */
-export function useSegment(segments) {
-  const [segment, setSegment] = useRouteParam('segment');
-  return [segments.includes(segment) ? segment : segments[0], setSegment];
-}

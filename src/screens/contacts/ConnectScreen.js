@@ -6,7 +6,7 @@ import { ActionSheet } from '../../components/ActionSheet';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
-import { useSegment } from '../../hooks/useRouteParam';
+import { useSegments } from '../../hooks/useSegments';
 import { LIST_PANE_MAX_WIDTH, SPACING } from '../../theme/tokens';
 import { InsightsView } from '../network/InsightsView';
 import { NetworkMapView } from '../network/NetworkMapView';
@@ -24,7 +24,7 @@ export function ConnectScreen({ navigation }) {
   const { t } = useTranslation('contacts');
   const openReports = useOpenReports();
   const isWideLayout = useIsWideLayout();
-  const [segment, setSegment] = useSegment(Object.keys(SEGMENT_VIEWS));
+  const { segment, setSegment, segmentOptions } = useSegments('contacts', SEGMENT_ICONS);
   const [isAdding, setIsAdding] = useState(false);
   const SegmentView = SEGMENT_VIEWS[segment];
   const headerActions = {
@@ -67,15 +67,7 @@ export function ConnectScreen({ navigation }) {
       maxWidth="100%"
     >
       <View style={[styles.segments, isWideLayout && styles.wideSegments]}>
-        <SegmentedControl
-          options={Object.keys(SEGMENT_VIEWS).map((value) => ({
-            value,
-            label: t(`segments.${value}`),
-            icon: SEGMENT_ICONS[value],
-          }))}
-          value={segment}
-          onChange={setSegment}
-        />
+        <SegmentedControl options={segmentOptions} value={segment} onChange={setSegment} />
       </View>
       <SegmentView />
       <ActionSheet

@@ -7,7 +7,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
-import { useRouteParam, useSegment } from '../../hooks/useRouteParam';
+import { useRouteParam } from '../../hooks/useRouteParam';
+import { useSegments } from '../../hooks/useSegments';
 import { selectSearchResults } from '../../store/events/eventSearch';
 import { selectScheduleEntries } from '../../store/events/schedule';
 import { createStyles } from '../../theme/ThemeProvider';
@@ -17,14 +18,13 @@ import { FindView } from './find/FindView';
 import { GlobeView } from './globe/GlobeView';
 import { ScheduleView } from './schedule/ScheduleView';
 
-const SEGMENTS = ['find', 'schedule', 'globe'];
 const SEGMENT_ICONS = { find: 'magnify', schedule: 'calendar-check', globe: 'earth' };
 
 export function EventsScreen({ navigation }) {
   const { t } = useTranslation('events');
   const styles = useStyles();
   const isWideLayout = useIsWideLayout();
-  const [segment, setSegment] = useSegment(SEGMENTS);
+  const { segment, setSegment, segmentOptions } = useSegments('events', SEGMENT_ICONS);
   const [period, setPeriod] = useState('year');
   const [selectedEventId, setSelectedEventId] = useRouteParam('eventId');
   const selectListItems = segment === 'find' ? selectSearchResults : selectScheduleEntries;
@@ -64,15 +64,7 @@ export function EventsScreen({ navigation }) {
       maxWidth="100%"
     >
       <View style={[styles.segments, isWideLayout && styles.wideSegments]}>
-        <SegmentedControl
-          options={SEGMENTS.map((value) => ({
-            value,
-            label: t(`segments.${value}`),
-            icon: SEGMENT_ICONS[value],
-          }))}
-          value={segment}
-          onChange={setSegment}
-        />
+        <SegmentedControl options={segmentOptions} value={segment} onChange={setSegment} />
       </View>
       <View style={styles.panes}>
         <View style={[styles.pane, hasDetailPane && styles.listPane]}>

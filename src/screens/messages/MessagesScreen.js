@@ -9,7 +9,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
-import { useRouteParam, useSegment } from '../../hooks/useRouteParam';
+import { useRouteParam } from '../../hooks/useRouteParam';
+import { useSegments } from '../../hooks/useSegments';
 import { useIsTextLarge } from '../../hooks/useTextScale';
 import { selectChats, selectContactsByMemberId } from '../../store/messages/conversationSelectors';
 import { CONTENT_MAX_WIDTH, SPACING } from '../../theme/tokens';
@@ -20,7 +21,6 @@ import { RecipientSheet } from './chats/RecipientSheet';
 import { Conversation } from './conversation/ConversationScreen';
 import { UpdatesView } from './updates/UpdatesView';
 
-const SEGMENTS = ['chats', 'communities', 'updates'];
 const SEGMENT_ICONS = { chats: 'message-text', communities: 'account-group', updates: 'bullhorn' };
 
 function ConversationPane({ peerId }) {
@@ -55,7 +55,7 @@ function CommunityPane({ communityId, onClose }) {
 
 export function MessagesScreen({ navigation }) {
   const { t } = useTranslation('messages');
-  const [segment, setSegment] = useSegment(SEGMENTS);
+  const { segment, setSegment, segmentOptions } = useSegments('messages', SEGMENT_ICONS);
   const [selectedPeerId, setSelectedPeerId] = useRouteParam('userId');
   const [selectedCommunityId, setSelectedCommunityId] = useRouteParam('communityId');
   const [isRecipientSheetVisible, setIsRecipientSheetVisible] = useState(false);
@@ -112,11 +112,7 @@ export function MessagesScreen({ navigation }) {
         >
           <View style={isWideLayout && !isSplit && styles.listPane}>
             <SegmentedControl
-              options={SEGMENTS.map((value) => ({
-                value,
-                label: t(`segments.${value}`),
-                icon: SEGMENT_ICONS[value],
-              }))}
+              options={segmentOptions}
               value={segment}
               onChange={setSegment}
               style={styles.segments}
