@@ -11,6 +11,10 @@ const MILLISECONDS_PER_YEAR = 365 * 24 * 60 * 60 * 1000;
 
 const chooseItem = (items, choice) => items[choice % items.length];
 
+function createLedgerEntry() {
+  return { isDeleted: false, titles: new Set(), emails: new Set(), interactionIds: [] };
+}
+
 /** Runs `step` on one of the device's contacts, if it has any. */
 const withContact = (step) => (context) => {
   const contact = chooseItem(context.device.listRecords('contacts'), context.choice);
@@ -27,13 +31,16 @@ export const SIMULATION_STEPS = {
         scanDay: '2027-02-16',
       }),
     ]);
-    ledger.set(token, {
-      isDeleted: false,
-      titles: new Set(),
-      emails: new Set(),
-      interactionIds: [],
-    });
+    ledger.set(token, createLedgerEntry());
   },
+
+  importContacts: ({ device, ledger, token }) =>
+    device.runBulkSave(async (saveChunk) => {
+      for (const id of [`${token}-first`, `${token}-second`]) {
+        await saveChunk([createRecord('contacts', { id, fullName: id, source: 'import' })]);
+        ledger.set(id, createLedgerEntry());
+      }
+    }),
 
   editTitle: withContact(async ({ device, contact, entry, token }) => {
     await device.save([updateRecord('contacts', contact, { title: token })]);

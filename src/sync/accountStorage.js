@@ -101,5 +101,12 @@ export function createAccountStorage(storage, userId) {
     await removeKeys(`${prefix}records/`);
   }
 
-  return { load, write, close, eraseDownloads, eraseAll: () => removeKeys(prefix) };
+  return {
+    load,
+    write,
+    close,
+    isClosed: () => isClosed,
+    eraseDownloads,
+    eraseAll: () => removeKeys(prefix),
+  };
 }

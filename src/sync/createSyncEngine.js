@@ -66,12 +66,27 @@ export function createSyncEngine({
     };
   }
 
+  /**
+   * Resolves to the result of `task(saveChunk)`. Each chunk is stored at once, and all are published
+   * together when the task ends, because every publication reruns the selectors over all records.
+   */
+  async function runBulkSave(task) {
+    try {
+      return await task((changes) => replica.storeOperations({ saved: buildOperations(changes) }));
+    } finally {
+      // After a sign-out the store belongs to no account, or to the next one.
+      if (!accountStorage.isClosed()) replica.publishChanges();
+      uploadWorker.schedule();
+    }
+  }
+
   publishStatus(null);
   return {
     /** Resolves once the changes are stored on the device. */
     save: (changes, blockedReason) =>
       writeOperations({ saved: buildOperations(changes, blockedReason) }),
     saveUndoable,
+    runBulkSave,
     /** Saves `changes` in place of blocked operations. */
     replaceOperations: (removed, changes) =>
       writeOperations({ saved: buildOperations(changes), removed }),

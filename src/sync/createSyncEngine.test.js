@@ -46,6 +46,37 @@ test('a save that storage refuses does not become visible', async () => {
   expect(listNames(device)).toEqual([]);
 });
 
+describe('a bulk save', () => {
+  test('is not visible before it ends', async () => {
+    const visibleNames = await device.runBulkSave(async (saveChunk) => {
+      await saveChunk([createContact('Amara')]);
+      return listNames(device);
+    });
+
+    expect(visibleNames).toEqual([]);
+  });
+
+  test('that fails shows the chunks that were stored', async () => {
+    const result = device.runBulkSave(async (saveChunk) => {
+      await saveChunk([createContact('Amara')]);
+      device.storage.isFull = true;
+      await saveChunk([createContact('Bo')]);
+    });
+
+    await expect(result).rejects.toMatchObject({ reason: 'storageFailed' });
+    expect(listNames(device)).toEqual(['Amara']);
+  });
+
+  test('shows nothing once the account is closed', async () => {
+    await device.runBulkSave(async (saveChunk) => {
+      await saveChunk([createContact('Amara')]);
+      await device.stop();
+    });
+
+    expect(listNames(device)).toEqual([]);
+  });
+});
+
 test('an action larger than a batch and a page reaches a second device whole', async () => {
   await saveAndSync(
     device,

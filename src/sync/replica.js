@@ -16,8 +16,7 @@ const listChangeEntries = memoizeByObject(({ changes, revision }) =>
   changes.map((change) => ({ recordKey: getRecordKey(change), change, revision })),
 );
 
-function indexVisibleChanges(operations) {
-  const changesByKey = new Map();
+function indexVisibleChanges(operations, changesByKey = new Map()) {
   operations
     .filter(({ blockedReason }) => !blockedReason || blockedReason === 'refused')
     .flatMap(listChangeEntries)
@@ -35,6 +34,7 @@ export function createReplica({ accountStorage, stored, onChange }) {
   const { records: confirmedRecords, meta } = stored;
   let operations = sortBy([...stored.operations.values()], 'position');
   let changesByKey = indexVisibleChanges(operations);
+  let unpublishedRecords = [];
 
   function getVisibleRecord(recordKey) {
     const confirmed = confirmedRecords.get(recordKey) ?? null;
@@ -46,24 +46,41 @@ export function createReplica({ accountStorage, stored, onChange }) {
       .reduce((record, { change }) => applyChange(record, change), confirmed);
   }
 
-  function publishChange(recordKeys) {
-    onChange({ operations, records: recordKeys.map((key) => [key, getVisibleRecord(key)]) });
+  function markChanged(recordKeys) {
+    const records = recordKeys.map((key) => [key, getVisibleRecord(key)]);
+    unpublishedRecords = unpublishedRecords.concat(records);
   }
 
-  /** Adds or replaces the `saved` operations and drops the `removed` ones. */
-  async function writeOperations({ saved = [], removed = [] }) {
+  function publishChanges() {
+    onChange({ operations, records: unpublishedRecords.splice(0) });
+  }
+
+  /**
+   * Adds or replaces the `saved` operations and drops the `removed` ones. `onChange` receives the
+   * result with the next `publishChanges`.
+   */
+  async function storeOperations({ saved = [], removed = [] }) {
     await accountStorage.write([
       ...saved.map((operation) => ({ section: 'operations', key: operation.id, value: operation })),
       ...removed.map(({ id }) => ({ section: 'operations', key: id, value: null })),
     ]);
+    const lastPosition = operations.at(-1)?.position ?? 0;
+    const isAppend = removed.length === 0 && saved.every(({ position }) => position > lastPosition);
     const affected = [...saved, ...removed];
     const affectedIds = new Set(affected.map(({ id }) => id));
     operations = sortBy(
       [...operations.filter(({ id }) => !affectedIds.has(id)), ...saved],
       'position',
     );
-    changesByKey = indexVisibleChanges(operations);
-    publishChange(affected.flatMap(({ changes }) => changes.map(getRecordKey)));
+    changesByKey = isAppend
+      ? indexVisibleChanges(saved, changesByKey)
+      : indexVisibleChanges(operations);
+    markChanged(affected.flatMap(({ changes }) => changes.map(getRecordKey)));
+  }
+
+  async function writeOperations(update) {
+    await storeOperations(update);
+    publishChanges();
   }
 
   async function writeDownloadedRecords(collection, records) {
@@ -77,7 +94,8 @@ export function createReplica({ accountStorage, stored, onChange }) {
       if (value) confirmedRecords.set(key, value);
       else confirmedRecords.delete(key);
     }
-    publishChange(entries.map(({ key }) => key));
+    markChanged(entries.map(({ key }) => key));
+    publishChanges();
   }
 
   async function writeMeta(key, value) {
@@ -85,11 +103,14 @@ export function createReplica({ accountStorage, stored, onChange }) {
     meta.set(key, value);
   }
 
-  publishChange([...confirmedRecords.keys(), ...changesByKey.keys()]);
+  markChanged([...confirmedRecords.keys(), ...changesByKey.keys()]);
+  publishChanges();
   return {
     getOperations: () => operations,
     getMeta: (key) => meta.get(key),
     getVisibleRecord,
+    storeOperations,
+    publishChanges,
     writeOperations,
     writeDownloadedRecords,
     writeMeta,

@@ -1,7 +1,6 @@
 import chunk from 'lodash/chunk';
 
 import { createId, deleteRecord, isContactCreation } from '../../sync/changes';
-import { WRITABLE_COLLECTIONS } from '../../sync/collections';
 import {
   removeLocalRecords,
   saveLocalRecords,
@@ -10,18 +9,16 @@ import {
 } from '../localRecords';
 import {
   selectContact,
-  selectContactFollowUps,
-  selectContactInteractions,
   selectContacts,
   selectInteractions,
   selectRecord,
 } from '../recordSelectors';
-import { saveChanges } from '../sync/syncThunks';
+import { runBulkSave, saveChanges } from '../sync/syncThunks';
+import { getCreationChecksum, selectContactChecksum } from './contactChecksum';
 import { createEntryChanges, resolveImportNames } from './createImportChanges';
 
-// A larger save blocks the thread for longer; a smaller one reruns the selectors more often.
-const ENTRIES_PER_SAVE = 650;
-const DELETIONS_PER_SAVE = 1_000;
+// The thread is blocked while one chunk is prepared.
+const CONTACTS_PER_CHUNK = 250;
 
 /** Local records of the latest import: its `summary`, and the checksums of each saved chunk. */
 const IMPORT_LOG = 'importLog';
@@ -37,36 +34,12 @@ const clearImportLog = () => (dispatch, getState) =>
     ),
   );
 
-function serializeRecord(collection, record) {
-  return Object.keys(WRITABLE_COLLECTIONS[collection].defaults)
-    .map((field) => record[field])
-    .join('\n');
-}
-
-/** FNV-1a over all that the user can change about a contact: its fields, history and mails. */
-function getChecksum(state, contactId) {
-  const text = [
-    serializeRecord('contacts', selectContact(state, contactId)),
-    ...selectContactInteractions(state, contactId)
-      .map((entry) => serializeRecord('interactions', entry))
-      .sort(),
-    selectContactFollowUps(state, contactId).some(
-      ({ isEdited, status }) => isEdited || status === 'sent',
-    ),
-  ].join('\n');
-  let checksum = 0x811c9dc5;
-  for (let index = 0; index < text.length; index += 1) {
-    checksum = Math.imul(checksum ^ text.charCodeAt(index), 0x01000193);
-  }
-  return checksum;
-}
-
-const saveEntries = (entries, context) => async (dispatch, getState) => {
-  const changes = entries.flatMap((entry) => createEntryChanges(getState(), entry, context));
-  await dispatch(saveChanges(changes));
-  const checksums = changes
-    .filter(isContactCreation)
-    .map(({ id }) => [id, getChecksum(getState(), id)]);
+const saveEntries = (entries, context, saveChunk) => async (dispatch, getState) => {
+  const changeLists = entries.map((entry) => createEntryChanges(getState(), entry, context));
+  await saveChunk(changeLists.flat());
+  const checksums = changeLists
+    .filter(([contactChange]) => isContactCreation(contactChange))
+    .map((changes) => [changes[0].id, getCreationChecksum(changes)]);
   await dispatch(saveLocalRecords(IMPORT_LOG, [{ id: createId(), checksums }]));
 };
 
@@ -97,11 +70,15 @@ export const importContacts =
     const timeZone = adapters.deviceLocale.getTimeZone();
     const context = { ...idsByName, importId, eventId, createsDrafts, currentTime, timeZone };
     let count = savedCount;
-    for (const entryChunk of chunk(entries.slice(savedCount), ENTRIES_PER_SAVE)) {
-      await dispatch(saveEntries(entryChunk, context));
-      count += entryChunk.length;
-      onProgress(count);
-    }
+    await dispatch(
+      runBulkSave(async (saveChunk) => {
+        for (const entryChunk of chunk(entries.slice(savedCount), CONTACTS_PER_CHUNK)) {
+          await dispatch(saveEntries(entryChunk, context, saveChunk));
+          count += entryChunk.length;
+          onProgress(count);
+        }
+      }),
+    );
   };
 
 function listUnusedRecords(state, namedRecords) {
@@ -121,16 +98,19 @@ export const undoImport = () => async (dispatch, getState) => {
     .flatMap(({ checksums = [] }) => checksums)
     .filter(([id]) => selectContact(getState(), id));
   let removedCount = 0;
-  for (const contactChunk of chunk(createdContacts, DELETIONS_PER_SAVE)) {
-    const deletions = contactChunk
-      .filter(
-        ([id, checksum]) =>
-          selectContact(getState(), id) && getChecksum(getState(), id) === checksum,
-      )
-      .map(([id]) => deleteRecord('contacts', { id }));
-    await dispatch(saveChanges(deletions));
-    removedCount += deletions.length;
-  }
+  const isUnedited = ([id, checksum]) =>
+    selectContact(getState(), id) && selectContactChecksum(getState(), id) === checksum;
+  await dispatch(
+    runBulkSave(async (saveChunk) => {
+      for (const contactChunk of chunk(createdContacts, CONTACTS_PER_CHUNK)) {
+        const deletions = contactChunk
+          .filter(isUnedited)
+          .map(([id]) => deleteRecord('contacts', { id }));
+        await saveChunk(deletions);
+        removedCount += deletions.length;
+      }
+    }),
+  );
 
   const unusedRecords = listUnusedRecords(getState(), selectLatestImport(getState()).namedRecords);
   await dispatch(

@@ -109,6 +109,12 @@ test('undo removes only the unedited contacts that the import created', async ()
   expect(getContacts().map(({ fullName }) => fullName)).toEqual(['Earlier', 'Edited', 'Annotated']);
 });
 
+test('undo removes a contact that was imported with a meeting and a draft', async () => {
+  await importCsv('Name,Date Met\nAnn Lee,2026-03-14', { createsDrafts: true });
+
+  expect(await store.dispatch(undoImport())).toEqual({ removedCount: 1, keptCount: 0 });
+});
+
 test('undo removes a group that the import created', async () => {
   await importCsv('Name,Group\nAnn Lee,Buyers\nBo Ek,buyers');
   expect(selectGroups(store.getState())).toMatchObject([{ name: 'Buyers' }]);

@@ -12,6 +12,12 @@ export const saveUndoableChanges =
   (dispatch, getState, { session }) =>
     session.syncEngine.saveUndoable(changes);
 
+/** Runs `task(saveChunk)`, which saves an action too large for one block of the thread. */
+export const runBulkSave =
+  (task) =>
+  (dispatch, getState, { session }) =>
+    session.syncEngine.runBulkSave(task);
+
 /** Uploads what is pending and downloads what changed. Rejects when the server is unreachable. */
 export const synchronize =
   () =>
