@@ -10,6 +10,8 @@ const SUFFIXES = new Set([...LEGAL_SUFFIXES, ...AMBIGUOUS_LEGAL_SUFFIXES].map(fo
 const PREFIXES = new Set(['the', ...LEGAL_PREFIXES].map(foldText));
 const CJK_FORMS = CJK_LEGAL_FORMS.map(foldText);
 const CONJUNCTIONS = new Set(['and', 'und', 'et']);
+// What people type into a required field for "no company".
+const PLACEHOLDER = /^\W*(?:n[/.]a|k\. ?a|none|null|unknown|not applicable|no company|tbd)\W*$/i;
 const CJK_CHARACTER = /[\u1100-\u11ff\u3040-\ud7ff]/;
 const WORD = /[\p{L}\p{M}\p{N}]+/gu;
 // "S. de R.L. de C.V." has seven words.
@@ -29,10 +31,11 @@ function countFormWords(words, isLegalForm) {
 
 /**
  * Returns the comparison key of a company name: no case, accents, punctuation, spaces or legal
- * form. "The Müller & Söhne GmbH & Co. KG" gives "mullersohne"; an empty name gives "".
+ * form. "The Müller & Söhne GmbH & Co. KG" gives "mullersohne"; an empty name or "N/A" gives "".
  */
 export function normalizeCompanyName(name) {
-  const allWords = removeCjkForms(foldText(name ?? '')).match(WORD) ?? [];
+  if (!name || PLACEHOLDER.test(name)) return '';
+  const allWords = removeCjkForms(foldText(name)).match(WORD) ?? [];
   const words = allWords.filter((word, index) => index === 0 || !CONJUNCTIONS.has(word));
   const isSuffix = (count) => SUFFIXES.has(words.slice(-count).join(''));
   const isPrefix = (count) => PREFIXES.has(words.slice(0, count).join(''));

@@ -9,10 +9,18 @@ import { getCompanyKey } from '../companies/getCompanyKey.js';
 const NAME_AFFIXES = new Set(['dr', 'prof', 'mr', 'mrs', 'ms', 'phd', 'mba', 'esq']);
 const WORD = /[\p{L}\p{M}\p{N}]+/gu;
 
-/** "Müller" has the spellings "Müller" and "Mueller", so it matches "Muller" and "Mueller". */
+/**
+ * "Müller" has the spellings "Müller" and "Mueller", so it matches "Muller" and "Mueller". People
+ * also transliterate one word only, as in "Juergen Muller".
+ */
 function getSpellings(text) {
   const composedText = (text ?? '').normalize('NFC');
-  return uniq([composedText, transliterateText(composedText)]);
+  const transliteratedText = transliterateText(composedText);
+  if (transliteratedText === composedText) return [composedText];
+  const mixedSpellings = composedText
+    .split(' ')
+    .map((word) => composedText.replace(word, transliterateText));
+  return uniq([composedText, transliteratedText, ...mixedSpellings]);
 }
 
 /** The keys ignore spacing ("Mary Ann", "Maryann") and word order ("Okafor, Amara"). */

@@ -23,6 +23,14 @@ test.each([
     ['Dr. Jurgen Muller', 'Orbis'],
   ],
   [
+    ['Jürgen Müller', 'Orbis'],
+    ['Juergen Muller', 'Orbis'],
+  ],
+  [
+    ['Asha Rao', 'Deccan Tools (P) Ltd.'],
+    ['Asha Rao', 'Deccan Tools Private Limited'],
+  ],
+  [
     ['Okafor, Amara', 'Nord-Wind'],
     ['Amara Okafor', 'Nordwind'],
   ],
@@ -54,6 +62,10 @@ test.each([
   [
     ['Ann Lee', ''],
     ['Ann Lee', ''],
+  ],
+  [
+    ['Ann Lee', 'N/A'],
+    ['Ann Lee', 'n/a'],
   ],
   [
     ['', 'Orbis'],
