@@ -1,4 +1,4 @@
-/** Unsent messages wait on the device, and are encrypted at upload for the devices active then. */
+/** Unsent messages are encrypted local records. An upload encrypts one for the devices active then. */
 import { getConversationId } from '@metwell/core/messages/identifiers';
 import { messageContentSchema } from '@metwell/core/messages/messageSchemas';
 

@@ -2,6 +2,7 @@ import { clearCredentials } from '../../services/authService';
 import { callFunction } from '../../services/callFunction';
 import { api } from '../api';
 import { deleteDeviceKey } from '../messages/deviceThunks';
+import { deleteRecordSecret } from '../recordSecret';
 import { sessionClosed, sessionClosing } from './sessionSlice';
 
 export const ACTIVE_USER_KEY = 'metwell/activeUserId';
@@ -53,6 +54,7 @@ const closeSession =
       if (isAccountDeleted) await dispatch(deleteDeviceKey(userId));
       await adapters.storage.removeItem(ACTIVE_USER_KEY);
       await clearSystemData(adapters, userId);
+      if (!canResume) await dispatch(deleteRecordSecret(userId));
     } finally {
       dispatch(api.util.resetApiState());
       dispatch(sessionClosed(canResume ? 'sessionExpired' : null));

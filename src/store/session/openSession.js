@@ -5,7 +5,7 @@ import { subscribeToDocument } from '../../services/documents';
 import { createAccountStorage } from '../../sync/accountStorage';
 import { createSyncEngine } from '../../sync/createSyncEngine';
 import { BACKGROUND_TASKS } from '../backgroundTasks';
-import { localRecordsChanged } from '../localRecords';
+import { localRecordsChanged, restoreLocalEntries } from '../localRecords';
 import { replicaChanged, syncStatusChanged } from '../sync/syncSlice';
 import { watchSelector } from '../watchSelector';
 import {
@@ -76,6 +76,7 @@ export const openSession =
     dispatch(sessionOpening());
     try {
       const stored = await accountStorage.load();
+      const localEntries = await dispatch(restoreLocalEntries([...stored.local]));
       if ((await adapters.storage.getItem(ACTIVE_USER_KEY)) !== userId) {
         await adapters.storage.setItem(ACTIVE_USER_KEY, userId);
       }
@@ -83,7 +84,7 @@ export const openSession =
         session.userId !== userId || session.accountStorage !== accountStorage;
       if (wasClosedMeanwhile) return;
 
-      dispatch(localRecordsChanged([...stored.local]));
+      dispatch(localRecordsChanged(localEntries));
       dispatch(startSyncEngine(stored));
       dispatch(sessionOpened({ userId, user: stored.meta.get('user') ?? null }));
       dispatch(startListeners());

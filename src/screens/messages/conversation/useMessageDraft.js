@@ -2,9 +2,18 @@ import debounce from 'lodash/debounce';
 import { useEffect, useMemo, useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 
-import { saveLocalRecords, selectLocalRecord } from '../../../store/localRecords';
+import {
+  removeLocalRecords,
+  saveLocalRecords,
+  selectLocalRecord,
+} from '../../../store/localRecords';
 
 const SAVE_DELAY_MS = 500;
+
+const writeDraft = (peerId, text) =>
+  text
+    ? saveLocalRecords('messageDrafts', [{ id: peerId, text }])
+    : removeLocalRecords('messageDrafts', [peerId]);
 
 /** The text in a conversation's composer, which outlasts leaving the screen and a restart. */
 export function useMessageDraft(peerId) {
@@ -17,9 +26,7 @@ export function useMessageDraft(peerId) {
   const saveDraft = useMemo(
     () =>
       debounce((draftText) => {
-        dispatch(saveLocalRecords('messageDrafts', [{ id: peerId, text: draftText }])).catch(
-          console.error,
-        );
+        dispatch(writeDraft(peerId, draftText)).catch(console.error);
       }, SAVE_DELAY_MS),
     [dispatch, peerId],
   );
