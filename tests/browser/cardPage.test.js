@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { launchBrowser } from '../../dev/browser/launchBrowser.js';
 import { getOrCreateCardUrl, replaceCardUrl } from '../../functions/src/services/card/cardLinks.js';
 import { parseContactFile } from '../../src/domain/contactFiles/parseContactFile.js';
-import { connectBackend } from '../support/backend.js';
+import { connectBackend, SITE_URL } from '../support/backend.js';
 
 const CARD = {
   email: 'lena@voltaro.example',
@@ -76,10 +76,30 @@ test('markup in a name stays text in the page and in the vCard', async () => {
   expect(await saveContact(page)).toMatchObject([{ fullName: name }]);
 });
 
-test('the page is a single request', async () => {
-  const { url, requestedUrls } = await openCardPage();
+/** Resolves to the families of the web fonts that the page has loaded. */
+function waitForFonts(page) {
+  return page.evaluate(async () => {
+    const fonts = Array.from(await document.fonts.ready);
+    return fonts.filter(({ status }) => status === 'loaded').map(({ family }) => family);
+  });
+}
 
-  expect(requestedUrls).toEqual([url]);
+test('the page loads one subset of Montserrat and nothing else', async () => {
+  const { page, url, requestedUrls } = await openCardPage({ javaScriptEnabled: true });
+
+  expect(await waitForFonts(page)).toEqual(['Montserrat']);
+  expect(requestedUrls).toEqual([url, `${SITE_URL}/fonts/montserrat-latin.woff2`]);
+});
+
+test('a long surname stays on one line on a narrow phone', async () => {
+  const { page } = await openCardPage({
+    profile: { name: 'Brzęczyszczykiewicz' },
+    viewport: { width: 320, height: 568 },
+    javaScriptEnabled: true,
+  });
+  await waitForFonts(page);
+
+  expect(await page.locator('h1 bdi').evaluate((name) => name.getClientRects().length)).toBe(1);
 });
 
 test('the page follows the visitor’s direction and theme', async () => {

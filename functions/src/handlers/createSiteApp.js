@@ -1,3 +1,6 @@
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
 import express from 'express';
 import * as logger from 'firebase-functions/logger';
 
@@ -8,6 +11,7 @@ import { createEventsRouter } from './events/router.js';
 import { getClientAddress } from './getClientAddress.js';
 import { createIntegrationsRouter } from './integrations/router.js';
 
+const FONT_DIRECTORY = path.resolve(fileURLToPath(import.meta.url), '../../renderers/pages/fonts');
 const MAX_BODY_BYTES = 100_000;
 // A speaker's whole audience can open a card from one IP address.
 export const REQUEST_LIMIT = { name: 'siteRequests', maxCount: 3_000, windowSeconds: 60 };
@@ -38,6 +42,7 @@ function handleError(error, request, response, next) {
 export function createSiteApp(dependencies) {
   return express()
     .disable('x-powered-by')
+    .use('/fonts', express.static(FONT_DIRECTORY, { maxAge: '1y', immutable: true }))
     .use(createRequestGuard(dependencies))
     .use(createAccountRouter(dependencies))
     .use(createBillingRouter(dependencies))

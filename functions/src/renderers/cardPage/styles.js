@@ -5,13 +5,15 @@ export function formatCardPageStyles(color) {
   const [startColor, endColor] = CARD_GRADIENTS[color];
   return `
 .card {
-  display: flex; gap: 16px; align-items: center; justify-content: space-between; min-height: 180px;
-  padding: 24px; border-radius: 24px; color: #ffffff;
+  display: flex; flex-wrap: wrap-reverse; gap: 16px; align-items: center; min-height: 180px;
+  padding: 24px 20px; border-radius: 24px; color: #ffffff;
   background: ${startColor} linear-gradient(135deg, ${startColor}, ${endColor});
 }
-.card.centered { flex-direction: column-reverse; justify-content: center; text-align: center; }
+.card > div { flex: 1; max-width: 100%; overflow-wrap: break-word; }
+.card.centered { justify-content: center; text-align: center; }
+.card.centered > div { flex-basis: 100%; }
 .card.bold { align-items: end; }
-.card.bold h1 { font-size: 2.125rem; }
+.card.bold h1 { font-size: 1.875rem; }
 .card.bold .initials { display: none; }
 .initials {
   display: grid; flex: none; place-items: center; width: 64px; height: 64px; border-radius: 50%;

@@ -21,7 +21,7 @@ body {
   font: 500 1rem/1.45 Montserrat, system-ui, -apple-system, 'Segoe UI', Roboto, sans-serif;
 }
 main { display: grid; gap: 16px; max-width: 560px; margin-inline: auto; padding: 24px 16px; }
-h1 { font-size: 1.5rem; line-height: 1.25; }
+h1 { font-size: 1.375rem; line-height: 1.25; }
 h2 { font-size: 1.125rem; }
 a { color: var(--accent); }
 :focus-visible { outline: 3px solid var(--primary); outline-offset: 2px; }

@@ -4,6 +4,7 @@ import { getTextDirection } from '@metwell/core/languages';
 
 import { BASE_STYLES } from './baseStyles.js';
 import { compileTemplate } from './compileTemplate.js';
+import { formatFontFaces } from './formatFontFaces.js';
 
 const renderDocument = compileTemplate(`<!doctype html>
 <html lang="{{language}}" dir="{{direction}}">
@@ -43,6 +44,7 @@ function buildContentSecurityPolicy({ styleSheet, moduleUrl }) {
     "default-src 'none'",
     `style-src 'sha256-${hash('sha256', styleSheet, 'base64')}'`,
     `script-src ${moduleUrl ? "'self'" : "'none'"}`,
+    "font-src 'self'",
     "img-src 'self' data:",
     "form-action 'self'",
     "base-uri 'none'",
@@ -62,7 +64,8 @@ function buildContentSecurityPolicy({ styleSheet, moduleUrl }) {
  * @param {{ property?: string, name?: string, content: string }[]} [page.metaTags]
  */
 export function sendPage(response, { status = 200, language, styles = '', moduleUrl, ...content }) {
-  const styleSheet = BASE_STYLES + styles;
+  const [pagePath] = response.req.originalUrl.split('?');
+  const styleSheet = formatFontFaces(pagePath) + BASE_STYLES + styles;
   const direction = getTextDirection(language);
   response
     .status(status)
