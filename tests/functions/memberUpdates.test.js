@@ -86,6 +86,14 @@ describe('roles', () => {
     ]);
   });
 
+  test('the author deletes a role update', async () => {
+    await updateUser(server, jonas, { title: 'Managing Partner' });
+
+    await server.callFunction('deleteRoleUpdate', {}, jonas);
+
+    expect(await readUpdates(lena)).toEqual([]);
+  });
+
   test('the profile questions after a provider sign-in publish nothing', async () => {
     const user = await server.createUser({ title: '', company: '', region: null });
 

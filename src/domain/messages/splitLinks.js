@@ -1,5 +1,5 @@
-// Printable ASCII only, so that a link ends where text in a script without spaces resumes.
-const LINK_PATTERN = /(https?:\/\/[!-~]*[\w/=#-])/i;
+// ASCII and the scripts up to Devanagari, so that a link ends where text in a script without spaces resumes.
+const LINK_PATTERN = /(https?:\/\/[!-~\u00C0-\u097F]+(?<=[\p{L}\p{M}\p{N}_/=#-]))/iu;
 
 /** Splits `text` into `{ text, isLink }` segments. Only http and https URLs are links. */
 export function splitLinks(text) {

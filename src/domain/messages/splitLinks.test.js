@@ -4,6 +4,8 @@ test.each([
   ['See https://fjord.example/deck?page=2.', ['https://fjord.example/deck?page=2']],
   ['(http://a.example), https://b.example/', ['http://a.example', 'https://b.example/']],
   ['请看https://fjord.example。谢谢', ['https://fjord.example']],
+  ['Jobs: https://müller.example/zespół!', ['https://müller.example/zespół']],
+  ['انظر https://shams.example/فريق، شكرًا', ['https://shams.example/فريق']],
   ['javascript:alert(1) and https://', []],
 ])('the links in %s are found and no text is lost', (text, expectedLinks) => {
   const segments = splitLinks(text);

@@ -14,7 +14,7 @@ export const {
   useRefreshMatchesMutation,
   useListMemberUpdatesInfiniteQuery,
   useCreateUpdatePostMutation,
-  useDeleteUpdatePostMutation,
+  useDeleteUpdateMutation,
 } = api.enhanceEndpoints({ addTagTypes: ['Devices', 'MemberUpdates'] }).injectEndpoints({
   endpoints: (build) => ({
     getMemberProfile: build.query({
@@ -42,8 +42,11 @@ export const {
       query: createCallableQuery('createUpdatePost'),
       invalidatesTags: invalidateOnSuccess('MemberUpdates'),
     }),
-    deleteUpdatePost: build.mutation({
-      query: createCallableQuery('deleteUpdatePost'),
+    deleteUpdate: build.mutation({
+      query: ({ kind, postId }) =>
+        kind === 'role'
+          ? createCallableQuery('deleteRoleUpdate')({})
+          : createCallableQuery('deleteUpdatePost')({ postId }),
       invalidatesTags: invalidateOnSuccess('MemberUpdates'),
     }),
   }),

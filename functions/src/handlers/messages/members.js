@@ -11,6 +11,7 @@ import {
   deletePost,
   publishAttendanceUpdate,
   publishPost,
+  withdrawRoleUpdate,
 } from '../../services/members/publishUpdates.js';
 import { readUpdateFeed } from '../../services/members/readUpdateFeed.js';
 import { defineCallable } from '../defineCallable.js';
@@ -44,6 +45,10 @@ export const createUpdatePost = defineCallable({
 export const deleteUpdatePost = defineCallable({
   schema: z.object({ postId: documentIdSchema }),
   handler: (dependencies, { user, input }) => deletePost(dependencies, user.id, input.postId),
+});
+
+export const deleteRoleUpdate = defineCallable({
+  handler: (dependencies, { user }) => withdrawRoleUpdate(dependencies, user.id),
 });
 
 export function processUserChange(dependencies) {

@@ -28,9 +28,13 @@ async function deleteUpdate(dependencies, userId, key) {
   await getUpdateReference(dependencies, userId, key).delete();
 }
 
+export function withdrawRoleUpdate(dependencies, userId) {
+  return deleteUpdate(dependencies, userId, 'role');
+}
+
 /** A member has one role update, so a corrected typo replaces the first version. */
 export function publishRoleUpdate(dependencies, { id, title, company }) {
-  if (!title && !company) return deleteUpdate(dependencies, id, 'role');
+  if (!title && !company) return withdrawRoleUpdate(dependencies, id);
   return writeUpdate(dependencies, id, 'role', { kind: 'role', title, company });
 }
 

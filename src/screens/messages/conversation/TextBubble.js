@@ -1,44 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { Text as NativeText, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { splitLinks } from '../../../domain/messages/splitLinks';
-import { useAdapters } from '../../../hooks/useAdapters';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { createStyles } from '../../../theme/ThemeProvider';
 import { SPACING } from '../../../theme/tokens';
-
-function Link({ url }) {
-  const styles = useStyles();
-  const { run: openUrl } = useAsyncAction(useAdapters().browser.openUrl);
-  return (
-    <NativeText role="link" onPress={() => openUrl(url)} style={styles.link}>
-      {url}
-    </NativeText>
-  );
-}
-
-function renderLinks(text) {
-  const segments = splitLinks(text);
-  if (!segments.some(({ isLink }) => isLink)) return text;
-  return segments.map((segment, index) =>
-    segment.isLink ? <Link key={index} url={segment.text} /> : segment.text,
-  );
-}
+import { LinkedText } from '../LinkedText';
 
 export function TextBubble({ text, isOwn, peerName, areLinksEnabled, style }) {
   const { t } = useTranslation('messages');
   const styles = useStyles();
   return (
     <View style={[style, styles.bubble, isOwn ? styles.own : styles.received]}>
-      <Text
-        selectable
+      <LinkedText
+        text={text}
+        areLinksEnabled={areLinksEnabled}
         accessibilityHint={isOwn ? t('updates.you') : peerName}
         color={isOwn ? 'onPrimary' : 'text'}
-      >
-        {areLinksEnabled ? renderLinks(text) : text}
-      </Text>
+      />
     </View>
   );
 }
@@ -60,7 +39,6 @@ const useStyles = createStyles((colors) => ({
   bubble: { maxWidth: '82%', paddingHorizontal: 14, paddingVertical: 10 },
   own: { backgroundColor: colors.primary },
   received: { backgroundColor: colors.fill },
-  link: { textDecorationLine: 'underline' },
   unreadable: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,21 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { Card } from '../../../components/Card';
 import { DIRECTION_STYLES } from '../../../components/directionStyles';
 import { Text } from '../../../components/Text';
 import { formatFingerprintCode } from '../../../domain/encryption/fingerprint';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { useIsTextLarge } from '../../../hooks/useTextScale';
 import { LIGHT_COLORS, SPACING } from '../../../theme/tokens';
 import { CodeFrame } from '../../profile/CardCode';
 
 const CODE_SIZE = 176;
-const NARROW_WINDOW_WIDTH = 360;
 
 export function FingerprintCard({ fingerprint, peerName }) {
   const { t } = useTranslation('messages');
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowLayout();
   const groupStyle = [styles.group, useIsTextLarge() && styles.wideGroup];
 
   return (

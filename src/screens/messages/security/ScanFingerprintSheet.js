@@ -1,7 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '../../../components/Banner';
+import { EmptyState } from '../../../components/EmptyState';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { compareFingerprintCode } from '../../../domain/encryption/fingerprint';
@@ -14,8 +15,10 @@ export function ScanFingerprintSheet({ fingerprint, onResult, onClose }) {
   const { t } = useTranslation('messages');
   const { browser, camera } = useAdapters();
   const { permission } = useCameraPermission();
+  const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const isDenied = permission !== null && permission !== 'granted';
   const settingsAction = { label: t('actions.openSettings'), onPress: browser.openSystemSettings };
+  const retryAction = { label: t('actions.retry'), onPress: () => setHasCameraFailed(false) };
 
   function handleCode(payload) {
     const result = compareFingerprintCode(payload, fingerprint);
@@ -24,16 +27,21 @@ export function ScanFingerprintSheet({ fingerprint, onResult, onClose }) {
 
   return (
     <Sheet title={t('fingerprint.scan')} onClose={onClose}>
-      {isDenied ? (
-        <Banner
-          tone="warning"
+      {isDenied || hasCameraFailed ? (
+        <EmptyState
+          isIllustrationOptional
           icon="camera-off-outline"
+          title={isDenied ? t('scan:camera.deniedTitle') : t('scan:camera.failedTitle')}
           message={t('fingerprint.cameraDenied')}
-          action={settingsAction}
+          action={isDenied ? settingsAction : retryAction}
         />
       ) : (
         <>
-          <View style={styles.preview}>{permission && <camera.Preview onCode={handleCode} />}</View>
+          <View style={styles.preview}>
+            {permission && (
+              <camera.Preview onCode={handleCode} onError={() => setHasCameraFailed(true)} />
+            )}
+          </View>
           <Text color="textSecondary" align="center">
             {t('fingerprint.scanHint')}
           </Text>

@@ -11,15 +11,15 @@ import { Card } from '../../../components/Card';
 import { useConfirm } from '../../../components/ConfirmProvider';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
-import { Text } from '../../../components/Text';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useUndoableSave } from '../../../hooks/useUndoableSave';
 import { selectContactsByMemberId } from '../../../store/messages/conversationSelectors';
-import { useDeleteUpdatePostMutation } from '../../../store/messages/membersApi';
+import { useDeleteUpdateMutation } from '../../../store/messages/membersApi';
 import { selectUserId } from '../../../store/session/sessionSlice';
 import { updateRecord } from '../../../sync/changes';
 import { SPACING } from '../../../theme/tokens';
 import { useEventText } from '../../events/useEventText';
+import { LinkedText } from '../LinkedText';
 import { MessageButton } from '../MessageButton';
 import { PersonRow } from '../PersonRow';
 import { useRecentTimeFormatter } from '../useRecentTimeFormatter';
@@ -75,26 +75,26 @@ function AttendanceBody({ update: { event } }) {
 }
 
 function PostBody({ update }) {
-  return <Text selectable>{update.text}</Text>;
+  return <LinkedText text={update.text} />;
 }
 
 const KINDS = {
-  role: { Body: RoleBody, labelKey: 'updates.newRole' },
+  role: { Body: RoleBody, labelKey: 'updates.newRole', isDeletable: true },
   attendance: { Body: AttendanceBody, labelKey: 'updates.going' },
-  post: { Body: PostBody },
+  post: { Body: PostBody, isDeletable: true },
 };
 
-function DeletePostButton({ postId }) {
+function DeleteButton({ update }) {
   const { t } = useTranslation('messages');
   const confirm = useConfirm();
-  const [deletePost, { isLoading }] = useDeleteUpdatePostMutation();
+  const [deleteUpdate, { isLoading }] = useDeleteUpdateMutation();
   const { run: handleDelete } = useAsyncAction(async () => {
     const question = {
       title: t('updates.deleteTitle'),
       confirmLabel: t('actions.delete'),
       isDestructive: true,
     };
-    if (await confirm(question)) await deletePost({ postId }).unwrap();
+    if (await confirm(question)) await deleteUpdate(update).unwrap();
   });
   return (
     <IconButton
@@ -113,7 +113,7 @@ export function UpdateCard({ update }) {
   const formatRecentTime = useRecentTimeFormatter();
   const contact = useSelector((state) => selectContactsByMemberId(state)[update.authorId]);
   const isOwn = useSelector(selectUserId) === update.authorId;
-  const { Body, labelKey } = KINDS[update.kind];
+  const { Body, labelKey, isDeletable } = KINDS[update.kind];
   const name = contact?.fullName ?? update.authorName;
   const subtitle = [labelKey && t(labelKey), formatRecentTime(update.createdAt)]
     .filter(Boolean)
@@ -133,7 +133,7 @@ export function UpdateCard({ update }) {
           style={styles.author}
         />
         {!isOwn && <MessageButton userId={update.authorId} name={name} />}
-        {isOwn && update.postId && <DeletePostButton postId={update.postId} />}
+        {isOwn && isDeletable && <DeleteButton update={update} />}
       </View>
       <Body update={update} contact={contact} />
     </Card>

@@ -16,7 +16,10 @@ const SKELETON_HEIGHT = 132;
 export function UpdatesView() {
   const { t } = useTranslation('messages');
   const navigation = useNavigation();
-  const query = useListMemberUpdatesInfiniteQuery(undefined, { refetchOnReconnect: true });
+  const query = useListMemberUpdatesInfiniteQuery(undefined, {
+    refetchOnFocus: true,
+    refetchOnReconnect: true,
+  });
   const { data, error, refetch } = query;
   const composeAction = {
     label: t('updates.compose'),
