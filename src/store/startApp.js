@@ -68,7 +68,9 @@ export const startApp =
       dispatch(handleConnectionChange(isConnected)),
     );
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') dispatch(resumeSync());
+      if (appState !== 'active') return;
+      dispatch(resumeSync());
+      dispatch(api.internalActions.onFocus());
     });
     const restored = dispatch(restoreSession());
     const unsubscribeFromUser = subscribeToUserId(firebase, async (userId) => {

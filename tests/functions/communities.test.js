@@ -5,6 +5,7 @@ import { exportCommunityData } from '../../functions/src/services/communities/ex
 import { BAN_LIMIT } from '../../functions/src/services/communities/memberships.js';
 import { consumeRateLimit } from '../../functions/src/services/rateLimits.js';
 import { createTestServer, matchRefusal } from '../support/functions.js';
+import { updateUser } from '../support/members.js';
 
 jest.mock('firebase-functions/logger');
 
@@ -55,6 +56,16 @@ describe('membership', () => {
     await callAs(member, 'joinCommunity');
 
     expect(await readCommunity()).toMatchObject({ moderatorId: moderator.id, memberCount: 2 });
+  });
+
+  test('the member list follows a profile change', async () => {
+    const profile = { name: 'Lena Nowak', title: 'CEO', company: 'Fjord' };
+
+    await updateUser(server, member, profile);
+
+    expect(await readSubcollection('members')).toContainEqual(
+      expect.objectContaining({ ...profile, userId: member.id }),
+    );
   });
 
   test('creating a community counts as joining one', async () => {

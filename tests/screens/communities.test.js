@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { FlashList } from '@shopify/flash-list';
-import { fireEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { backend, launchApp } from '../support/launchApp';
 import { requireOutsideJest } from '../support/requireOutsideJest';
@@ -142,6 +143,37 @@ test('the moderator removes a member', async () => {
 
   expect(await device.findByText('Member removed')).toBeOnTheScreen();
   await device.waitForRemoval('Lena Fischer');
+});
+
+test('a removed member who opens the community gets its preview', async () => {
+  const member = await createMember();
+  const device = await openCommunities(member);
+  await memberships.banMember(backend.dependencies, moderator, { ...community, userId: member.id });
+
+  await device.press(new RegExp(community.name));
+
+  expect(await device.findByText('Join to read the posts.')).toBeOnTheScreen();
+});
+
+test('the feed reads new posts when the app returns to the foreground', async () => {
+  AppState.addEventListener.mockClear();
+  const device = await openCommunity(moderator);
+  await device.findByText('No posts yet.');
+  await createPost(moderator, 'Welcome');
+
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+
+  expect(await device.findByText('Welcome')).toBeOnTheScreen();
+});
+
+test('a link in a post opens in the browser', async () => {
+  const url = 'https://nordwind.example/tender';
+  await createPost(moderator, `See ${url}.`);
+  const device = await openCommunity(moderator);
+
+  await device.press(url);
+
+  await waitFor(() => expect(device.adapters.browser.openedUrls).toEqual([url]));
 });
 
 test("a blocked member's posts are hidden", async () => {

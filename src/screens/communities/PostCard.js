@@ -7,6 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { SPACING } from '../../theme/tokens';
+import { LinkedText } from '../messages/LinkedText';
 import { PersonRow } from '../messages/PersonRow';
 
 export function PostCard({ post, onOpenMenu, children }) {
@@ -26,7 +27,7 @@ export function PostCard({ post, onOpenMenu, children }) {
   return (
     <Card>
       <PersonRow person={post.author} trailing={menuButton} style={styles.author} />
-      <Text selectable>{post.text}</Text>
+      <LinkedText text={post.text} />
       <Text variant="small" weight={500} color="textSecondary">
         {timeText}
       </Text>

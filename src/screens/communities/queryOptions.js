@@ -1,2 +1,6 @@
-/** Communities have no listeners, so a screen reads again when it opens and when the connection returns. */
-export const QUERY_OPTIONS = { refetchOnMountOrArgChange: true, refetchOnReconnect: true };
+/** Communities have no listeners, so a screen reads again when it opens, and when the app or the connection returns. */
+export const QUERY_OPTIONS = {
+  refetchOnMountOrArgChange: true,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+};

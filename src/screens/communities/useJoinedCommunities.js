@@ -5,18 +5,14 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useGetJoinedCommunitiesQuery } from '../../store/communities/communitiesApi';
 import { selectUser } from '../../store/session/sessionSlice';
 import { useUpgradeSheet } from '../billing/useUpgradeSheet';
-
-const MAX_CACHE_AGE_SECONDS = 30;
+import { QUERY_OPTIONS } from './queryOptions';
 
 /** The user's `communities` (undefined until loaded) and the tier's `limit`. */
 export function useJoinedCommunities() {
   const user = useSelector(selectUser);
   const showUpgradeSheet = useUpgradeSheet();
   const limit = getTierLimits(user, useCurrentTime()).communityCount;
-  const { data, error, refetch } = useGetJoinedCommunitiesQuery(user.id, {
-    refetchOnMountOrArgChange: MAX_CACHE_AGE_SECONDS,
-    refetchOnReconnect: true,
-  });
+  const { data, error, refetch } = useGetJoinedCommunitiesQuery(user.id, QUERY_OPTIONS);
 
   /** Runs `action`, which adds a membership, at once or after an upgrade. */
   function runWithinLimit(action) {

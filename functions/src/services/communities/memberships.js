@@ -1,6 +1,7 @@
 import { getTierLimits } from '@metwell/core/tiers';
 import { FieldValue } from 'firebase-admin/firestore';
 
+import { getMemberProfile } from '../members/memberProfiles.js';
 import { consumeRateLimit } from '../rateLimits.js';
 import { ServiceError } from '../ServiceError.js';
 import {
@@ -31,9 +32,7 @@ async function addMember(dependencies, transaction, references, user) {
   });
   transaction.set(references.members.doc(user.id), {
     userId: user.id,
-    name: user.name,
-    title: user.title,
-    company: user.company,
+    ...getMemberProfile(user),
     joinedAt: currentTime.toISOString(),
   });
 }

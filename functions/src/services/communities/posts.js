@@ -1,5 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
+import { getMemberProfile } from '../members/memberProfiles.js';
 import { consumeRateLimit } from '../rateLimits.js';
 import { ServiceError } from '../ServiceError.js';
 import { assertMember, assertModerator, getCommunityReferences } from './communityDocuments.js';
@@ -24,7 +25,7 @@ export async function createPost(dependencies, user, input) {
     if (post.exists) return;
     transaction.set(post.ref, {
       authorId: user.id,
-      author: { name: user.name, title: user.title, company: user.company },
+      author: getMemberProfile(user),
       text: input.text,
       createdAt: dependencies.getCurrentTime().toISOString(),
       removed: false,

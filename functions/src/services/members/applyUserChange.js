@@ -1,6 +1,7 @@
 import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
 
+import { updateMemberProfiles } from '../communities/updateMemberProfiles.js';
 import { ignoreDeletedAccount } from '../records.js';
 import { readUser } from '../users.js';
 import { createEmailLinks } from './emailLinks.js';
@@ -39,6 +40,7 @@ export async function applyUserChange(dependencies, { userId, before, after }) {
   if (isDiscoverableMember(user) && getDiscoverableEmail(before) !== getDiscoverableEmail(after)) {
     await linkHeldCards(dependencies, user);
   }
+  if (user && hasChanged(['name', ...ROLE_FIELDS])) await updateMemberProfiles(dependencies, user);
   // The profile questions set `region` with the first title and company, which are no new role.
   if (user && before?.region && hasChanged(ROLE_FIELDS)) {
     await publishRoleUpdate(dependencies, user);
