@@ -347,10 +347,14 @@ describe('devices', () => {
 });
 
 describe('fingerprint', () => {
-  async function scanCode(device, fingerprint) {
+  async function openScanner(device) {
     await device.press(/Compare codes/);
     await device.press('Scan their code');
     await waitFor(() => expect(device.adapters.camera.previewProps).not.toBeNull());
+  }
+
+  async function scanCode(device, fingerprint) {
+    await openScanner(device);
     act(() => device.adapters.camera.showCode(formatFingerprintCode(fingerprint)));
   }
 
@@ -388,6 +392,17 @@ describe('fingerprint', () => {
           .filter((type) => type !== 'day'),
       ).toEqual(['message', 'keyChange', 'message']),
     );
+  });
+
+  test('a camera that fails to start is explained in the scanner', async () => {
+    const [lena, jonas] = await createMutualContacts();
+    const device = await launchMessagesTab(lena);
+    await openChat(device, jonas);
+    await openScanner(device);
+
+    act(() => device.adapters.camera.previewProps.onError());
+
+    expect(await device.findByText("The camera didn't start")).toBeOnTheScreen();
   });
 
   test('scanning a different code shows a warning', async () => {

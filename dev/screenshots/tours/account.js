@@ -23,6 +23,13 @@ const WATCH_STATES = {
   'watch-other-devices': { isSupported: false },
 };
 
+const PICKER_TITLE_KEYS = {
+  sector: 'fields.sector',
+  region: 'fields.region',
+  language: 'fields.language',
+  appearance: 'account:settings.appearance',
+};
+
 const REPLIES = [
   {
     fullName: 'Amara Okafor',
@@ -166,9 +173,11 @@ export const tours = [
       await press(t('tabs.me'));
       await press(t('account:settings.title'));
       await capture('settings');
-      await press(t('fields.language'));
-      await capture('language');
-      await press(t('actions.close'));
+      for (const [name, titleKey] of Object.entries(PICKER_TITLE_KEYS)) {
+        await press(t(titleKey));
+        await capture(name);
+        await press(t('actions.close'));
+      }
       for (const screen of ['email', 'privacy', 'licenses', 'deletion']) {
         await press(t(`account:${screen}.title`));
         await capture(screen);

@@ -1,5 +1,6 @@
 import { updateMemberIdentifiers } from '../../../functions/src/services/members/memberIdentifiers.js';
 import { publishDevice } from '../../../functions/src/services/messages/devices.js';
+import { formatFingerprintCode } from '../../../src/domain/encryption/fingerprint.js';
 import { createAccount } from '../../demo/createAccount.js';
 import { deriveDemoKeyPair } from '../../demo/demoKeyPairs.js';
 import { seedConversation, seedDevice } from '../../demo/seedConversation.js';
@@ -14,6 +15,17 @@ function addTablet(dependencies, user) {
     platform: 'ios',
     model: 'iPad',
     authTime: 0,
+  });
+}
+
+/** Runs in the page. Replaces the camera with one that has `payload` in view. */
+function emulateCode(payload) {
+  Object.assign(globalThis.metwellAutomation.camera, {
+    getPermission: async () => 'granted',
+    Preview({ onCode }) {
+      setTimeout(onCode, 0, payload);
+      return null;
+    },
   });
 }
 
@@ -50,6 +62,17 @@ export const tours = [
       await press(t('messages:fingerprint.scan'));
       await page.waitForFunction("document.querySelector('video')?.currentTime > 0");
       await capture('fingerprint-scanner');
+      await press(t('actions.close'));
+      await page.evaluate(() => {
+        globalThis.metwellAutomation.camera.getPermission = async () => 'blocked';
+      });
+      await press(t('messages:fingerprint.scan'));
+      await capture('fingerprint-denied');
+      await press(t('actions.close'));
+      await page.evaluate(emulateCode, formatFingerprintCode('00000'));
+      await press(t('messages:fingerprint.scan'));
+      await waitForText(t('messages:fingerprint.mismatch'));
+      await capture('fingerprint-mismatch');
     },
   },
   {
@@ -80,14 +103,18 @@ export const tours = [
   {
     name: 'members',
     account: 'paid',
-    async run({ t, press, waitForText, capture }) {
+    async run({ t, press, fill, waitForText, capture }) {
       await press(t('tabs.messages'));
       await press(t('messages:segments.updates'));
       await waitForText(t('messages:updates.updateContact'));
       await capture('updates');
       await press(t('messages:updates.compose'));
       await capture('new-update');
-      await press(t('actions.close'));
+      await fill(t('messages:updates.field'), 'We are hiring: https://voltaro.example/jobs');
+      await press(t('messages:updates.submit'));
+      await press(t('messages:updates.deletePost'));
+      await capture('update-delete');
+      await press(t('actions.delete'));
       await press(t('messages:people.title'));
       await press(t('messages:people.checkAgain'));
       await capture('people');
