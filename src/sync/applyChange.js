@@ -16,7 +16,8 @@ function mergeLists(current, previous, edited) {
 
 function mergeField(field, current, previous, edited) {
   if (Array.isArray(edited)) return mergeLists(current ?? [], previous ?? [], edited);
-  if (field === 'lastInteractionAt' && current > (edited ?? '')) return current;
+  if (field === 'lastInteractionAt' && current !== previous && current > (edited ?? ''))
+    return current;
   if (field === 'status' && current === 'sent') return current;
   if (field === 'sentAt') return current ?? edited;
   return edited;

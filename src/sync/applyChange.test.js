@@ -37,17 +37,18 @@ test('lists keep the additions and removals of both devices', () => {
   ).toEqual(['4', '3']);
 });
 
-test('lastInteractionAt never decreases', () => {
+describe('lastInteractionAt', () => {
   const base = buildContact({ lastInteractionAt: '2026-10-14T10:00:00.000Z' });
+  const earlier = { lastInteractionAt: '2025-01-01T00:00:00.000Z' };
+  const later = { lastInteractionAt: '2026-10-15T10:00:00.000Z' };
 
-  const merged = mergeEdits(
-    'contacts',
-    base,
-    {},
-    { lastInteractionAt: '2025-01-01T00:00:00.000Z' },
-  );
+  test('can be lowered', () => {
+    expect(mergeEdits('contacts', base, {}, earlier)).toMatchObject(earlier);
+  });
 
-  expect(merged.lastInteractionAt).toBe('2026-10-14T10:00:00.000Z');
+  test("keeps another device's later time", () => {
+    expect(mergeEdits('contacts', base, later, earlier)).toMatchObject(later);
+  });
 });
 
 test('a sent follow-up stays sent', () => {

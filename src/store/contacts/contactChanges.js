@@ -1,4 +1,6 @@
 /** Each function returns the changes of one user action, for `saveChanges` or `useUndoableSave`. */
+import max from 'lodash/max';
+
 import { getFirstMeetingValues, listMeetings } from '../../domain/contactHistory/meetings';
 import { createRecord, deleteRecord, updateRecord } from '../../sync/changes';
 import { selectContact, selectContactInteractions, selectContacts } from '../recordSelectors';
@@ -36,7 +38,7 @@ export function createHistoryChanges(state, contact, { interaction, values }) {
   ].filter(Boolean);
   const contactUpdate = updateRecord('contacts', contact, {
     ...getFirstMeetingValues(contact, interactions, nextInteractions),
-    lastInteractionAt: values?.at,
+    lastInteractionAt: max(nextInteractions.map(({ at }) => at)) ?? null,
   });
   if (!values) return [deleteRecord('interactions', interaction), contactUpdate];
   if (!interaction)

@@ -1,6 +1,7 @@
 import { foldText } from '@metwell/core/text/foldText';
 import { lightFormat } from 'date-fns/lightFormat';
 import compact from 'lodash/compact';
+import max from 'lodash/max';
 import pick from 'lodash/pick';
 
 import { listMeetings } from '../../domain/contactHistory/meetings';
@@ -116,7 +117,7 @@ export function createEntryChanges(state, entry, context) {
   const values = {
     ...merged,
     metAt: times[0],
-    lastInteractionAt: meetings.length > 0 ? times.at(-1) : undefined,
+    lastInteractionAt: max([existing?.lastInteractionAt, ...meetings.map(({ at }) => at)]),
   };
   const meetingChanges = meetings.map((meeting) => createRecord('interactions', meeting));
   if (existing)
