@@ -7,7 +7,7 @@ import { buildContact, buildInteraction, buildRecord } from '../support/records'
 const currentTime = new Date('2027-02-16T12:00:00Z');
 const adapters = { clock: { getCurrentTime: () => currentTime } };
 
-const solar = buildRecord('customEvents', { name: 'Solar Europe' });
+const solar = buildRecord('customEvents', { name: 'Solar Europe', sector: 'energy' });
 const contacts = [
   { fullName: 'Amara Okafor', company: 'Fjord Capital', sector: 'finance', eventId: solar.id },
   { fullName: 'Jonas Lindqvist', company: 'Fjord Capital', sector: 'finance' },
@@ -17,7 +17,7 @@ const contacts = [
     sector: 'energy',
     metAt: '2027-01-15T12:00:00.000Z',
   },
-  { fullName: 'Kenji Tanaka', company: 'Hoshi', sector: 'energy', eventId: solar.id },
+  { fullName: 'Kenji Tanaka', company: 'Hoshi', sector: null, eventId: solar.id },
   { fullName: 'Priya Shah', company: 'Ledgerline', sector: 'technology', eventId: solar.id },
 ].map((fields, index) => buildContact({ id: `contact-${index}`, ...fields }));
 const records = {

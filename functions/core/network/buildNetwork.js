@@ -32,10 +32,10 @@ export function listEventIds(contact, interactions) {
  *
  * @param {Function} [getCompanyKey] pass the same one again to reuse its cache
  * @returns {object[]} each contact with `eventIds`, `companyKey`, `interactionCount`, `strength`,
- *   `isQuiet` and `isFollowedUp`
+ *   `isQuiet` and `isFollowedUp`. A contact without a `sector` gets that of its event.
  */
 export function buildNetwork(
-  { contacts, interactions, followUps, currentTime },
+  { contacts, interactions, followUps, eventsById = {}, currentTime },
   getCompanyKey = createCompanyKeyGetter(),
 ) {
   const interactionsByContact = groupByContact(interactions);
@@ -46,7 +46,7 @@ export function buildNetwork(
   return contacts.map((contact) => {
     const contactInteractions = interactionsByContact.get(contact.id) ?? [];
     const interactionCount = contactInteractions.length;
-    // The spread comes last, because adding properties after it is several times slower.
+    // New properties come before the spread, because adding them after it is several times slower.
     return {
       eventIds: listEventIds(contact, contactInteractions),
       companyKey: getCompanyKey(contact.company),
@@ -55,6 +55,7 @@ export function buildNetwork(
       isQuiet: isQuietContact(contact, { interactionCount, currentTime }),
       isFollowedUp: followedUpContactIds.has(contact.id),
       ...contact,
+      sector: contact.sector ?? eventsById[contact.eventId]?.sector ?? null,
     };
   });
 }

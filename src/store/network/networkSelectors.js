@@ -6,6 +6,7 @@ import { findQuietContacts } from '@metwell/core/network/findQuietContacts';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { getCompanyKey } from '../../domain/companies/getCompanyKey';
+import { selectEventsById } from '../events/eventCache';
 import {
   selectContacts,
   selectFollowUps,
@@ -18,9 +19,9 @@ const selectCurrentTime = (state, currentTime) => currentTime;
 export const selectDismissedSuggestions = (state) => selectRecords(state, 'dismissedSuggestions');
 
 export const selectNetwork = createSelector(
-  [selectContacts, selectInteractions, selectFollowUps, selectCurrentTime],
-  (contacts, interactions, followUps, currentTime) =>
-    buildNetwork({ contacts, interactions, followUps, currentTime }, getCompanyKey),
+  [selectContacts, selectInteractions, selectFollowUps, selectEventsById, selectCurrentTime],
+  (contacts, interactions, followUps, eventsById, currentTime) =>
+    buildNetwork({ contacts, interactions, followUps, eventsById, currentTime }, getCompanyKey),
 );
 
 export const selectInsights = createSelector(
