@@ -50,6 +50,11 @@ test('a search lists the upcoming events of the region and sector, soonest first
   expect(events.map((event) => event.startDate)).toEqual(expected.map((event) => event.startDate));
 });
 
+test('an area lists the events of all its countries', async () => {
+  const { events } = await searchEvents({ region: 'Benelux', sector: null });
+  expect(new Set(events.map(({ country }) => country))).toEqual(new Set(['BE', 'NL']));
+});
+
 test('an event is listed until its last day ends at the venue', async () => {
   const listFirstId = async () => (await searchEvents({ region: 'Essen' })).events[0]?.id;
 

@@ -60,6 +60,17 @@ describe('Find', () => {
     expect(await device.findByText(UPCOMING_EVENT.name)).toBeOnTheScreen();
   });
 
+  test('after a failed search, the earlier results name their region', async () => {
+    const device = await openSegment('Find');
+    await device.press('Search');
+    await device.findByText('12 events');
+
+    await device.fill('Region', 'Atlantisburg');
+    await device.press('Search');
+
+    expect(await device.findByText('12 events · Germany')).toBeOnTheScreen();
+  });
+
   test('a search past the allowance offers an upgrade', async () => {
     const device = await openSegment('Find', {
       usage: [{ id: 'searches', weekStart: '2027-01-04', searches: 10 }],

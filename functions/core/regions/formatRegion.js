@@ -3,6 +3,7 @@ import uniq from 'lodash/uniq.js';
 
 import { getCountryName } from '../countries.js';
 import { resolveLanguage } from '../languages.js';
+import { AREAS } from './areas.js';
 import { CONTINENT_NAMES } from './continentNames.js';
 import { getCityName } from './nameKeys.js';
 
@@ -23,7 +24,9 @@ export function formatCity({ city, country }, locale) {
 
 /** The text that shows `region` to a user. `resolveRegion` reads it back as the same region. */
 export function formatRegion({ kind, code, name, country }, locale) {
-  if (kind === 'continent') return CONTINENT_NAMES[resolveLanguage(locale)][code];
+  const language = resolveLanguage(locale);
+  if (kind === 'continent') return CONTINENT_NAMES[language][code];
+  if (kind === 'area') return AREAS[code].names[language] ?? AREAS[code].names.en;
   if (kind === 'country') return getCountryName(code, locale);
   return formatCity({ city: name, country }, locale);
 }

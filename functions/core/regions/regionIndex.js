@@ -1,10 +1,14 @@
-/** A region is `{ kind: 'continent' | 'country', code }` or `{ kind: 'city', name, country, lat, lng }`. */
+/**
+ * A region is `{ kind: 'continent' | 'area' | 'country', code }` or
+ * `{ kind: 'city', name, country, lat, lng }`.
+ */
 import { countries } from 'countries-list';
 import memoize from 'lodash/memoize.js';
 import once from 'lodash/once.js';
 
 import { COUNTRY_CODES, getCountryName } from '../countries.js';
 import { LANGUAGES } from '../languages.js';
+import { AREAS } from './areas.js';
 import { listCities } from './cities.js';
 import { CONTINENT_NAMES } from './continentNames.js';
 import { listCityNames, toNameKey } from './nameKeys.js';
@@ -26,11 +30,18 @@ export const CONTINENTS = Object.keys(CONTINENT_NAMES.en).map((code) => ({
   kind: 'continent',
   code,
 }));
+export const AREA_REGIONS = Object.keys(AREAS).map((code) => ({ kind: 'area', code }));
 export const COUNTRIES = COUNTRY_CODES.map((code) => ({ kind: 'country', code }));
-export const listRegions = once(() => [...CONTINENTS, ...COUNTRIES, ...listCities()]);
+export const listRegions = once(() => [
+  ...CONTINENTS,
+  ...COUNTRIES,
+  ...AREA_REGIONS,
+  ...listCities(),
+]);
 
 function listNames({ kind, code, name, country }) {
   if (kind === 'city') return listCityNames(name, country);
+  if (kind === 'area') return [...Object.values(AREAS[code].names), AREAS[code].alias];
   if (kind === 'continent') {
     const names = LANGUAGES.map((language) => CONTINENT_NAMES[language][code]);
     return [...names, ...(CONTINENT_ALIASES[code] ?? [])];

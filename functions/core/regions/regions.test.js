@@ -10,7 +10,8 @@ import { listRegions } from './regionIndex.js';
 import { listRegionKeys, resolveRegion } from './resolveRegion.js';
 import { suggestRegions } from './suggestRegions.js';
 
-const isMatch = (text, event) => listRegionKeys(event).includes(resolveRegion(text).regionKey);
+const isMatch = (text, event) =>
+  resolveRegion(text).regionKeys.some((key) => listRegionKeys(event).includes(key));
 const listSuggestions = (text, locale = 'en') =>
   suggestRegions(listRegions(), text, { locale, limit: 5 }).map((region) =>
     formatRegion(region, locale),
@@ -53,6 +54,11 @@ test.each([
   ['Husum', 'Husum', 'DE'],
   ['Husum, Germany', 'Husum', 'DE'],
   ['las vegas nv', 'Las Vegas', 'US'],
+  ['the Middle East', 'Dubai', 'AE'],
+  ['الشرق الأوسط', 'Riyadh', 'SA'],
+  ['LatAm', 'Mexico City', 'MX'],
+  ['South-East Asia', 'Bangkok', 'TH'],
+  ['D-A-CH', 'Zurich', 'CH'],
   ['北米', 'Las Vegas', 'US'],
 ])('"%s" matches an event in %s', (text, city, country) => {
   expect(isMatch(text, { city, country })).toBe(true);
@@ -102,11 +108,12 @@ test.each([
 
 test.each(LANGUAGES)('a suggested city in %s reads back with its country', (locale) => {
   const text = formatCity({ city: 'London', country: 'GB' }, locale);
-  expect(resolveRegion(text).regionKey).toBe('city:london:GB');
+  expect(resolveRegion(text).regionKeys).toEqual(['city:london:GB']);
 });
 
 test('any text resolves to a region key', () => {
-  const hasRegionKey = (text) => /^(continent|country|city):/.test(resolveRegion(text).regionKey);
+  const hasRegionKey = (text) =>
+    /^(continent|country|city):/.test(resolveRegion(text).regionKeys[0]);
   expect(
     fc.check(fc.property(fc.string({ unit: 'binary' }), hasRegionKey), { seed: 5 }).counterexample,
   ).toBeNull();
@@ -118,6 +125,8 @@ test.each([
   ['münc', 'en', 'Munich, Germany'],
   ['munic', 'de', 'München, Deutschland'],
   ['eur', 'de', 'Europa'],
+  ['middle e', 'de', 'Naher Osten'],
+  ['emea', 'ja', 'EMEA'],
   ['usa', 'fr', 'États-Unis'],
 ])('the first suggestion for "%s" in %s is %s', (text, locale, expected) => {
   expect(listSuggestions(text, locale)[0]).toBe(expected);

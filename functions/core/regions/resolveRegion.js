@@ -1,14 +1,16 @@
 /** Region keys join what a user types to the `regionKeys` that the catalogue stores per event. */
 import { countries } from 'countries-list';
 
+import { AREAS } from './areas.js';
 import { listCities } from './cities.js';
 import { COMMA_PATTERN } from './formatRegion.js';
 import { toCityKey, toNameKey } from './nameKeys.js';
-import { CONTINENTS, COUNTRIES, getNameKeys } from './regionIndex.js';
+import { AREA_REGIONS, CONTINENTS, COUNTRIES, getNameKeys } from './regionIndex.js';
 
 // Countries whose event cities people look for under two continents.
 const CONTINENT_OVERRIDES = { CY: ['AS', 'EU'], RU: ['AS', 'EU'], TR: ['AS', 'EU'] };
 const WORD_PATTERN = /[^\s,،、，()/]+/g;
+const ARTICLE_PATTERN = /^\s*the\s+/i;
 const STATE_CODE_PATTERN = /^[a-z]{2}$/i;
 
 function findRegions(regions, name) {
@@ -18,7 +20,7 @@ function findRegions(regions, name) {
 
 /** The ISO code for a country's code, name or common alias in any supported language. */
 export function findCountryCode(name) {
-  return findRegions(COUNTRIES, name.replace(/^\s*the\s+/i, ''))[0]?.code;
+  return findRegions(COUNTRIES, name.replace(ARTICLE_PATTERN, ''))[0]?.code;
 }
 
 export function listRegionKeys({ city, country }) {
@@ -58,19 +60,21 @@ function resolveCity(text) {
   const countryName = qualifiers.filter((part) => !STATE_CODE_PATTERN.test(part)).at(-1);
   const country = qualifiedCity?.country ?? findCountryCode(countryName ?? '');
   return {
-    regionKey: `city:${toNameKey(city?.name ?? name)}${country ? `:${country}` : ''}`,
+    regionKeys: [`city:${toNameKey(city?.name ?? name)}${country ? `:${country}` : ''}`],
     isKnown: Boolean(city),
   };
 }
 
 /**
- * Reads `text` as a continent, a country, or a city with or without its country. `isKnown` is false
- * for a name that is not bundled; it can still be a small town in the catalogue.
- * @returns {{ regionKey: string, isKnown: boolean }}
+ * Reads `text` as a continent, an area, a country, or a city with or without its country. `isKnown`
+ * is false for a name that is not bundled; it can still be a small town in the catalogue.
+ * @returns {{ regionKeys: string[], isKnown: boolean }} An event matches if it has any of the keys.
  */
 export function resolveRegion(text) {
   const [continent] = findRegions(CONTINENTS, text);
-  if (continent) return { regionKey: `continent:${continent.code}`, isKnown: true };
+  if (continent) return { regionKeys: [`continent:${continent.code}`], isKnown: true };
+  const [area] = findRegions(AREA_REGIONS, text.replace(ARTICLE_PATTERN, ''));
+  if (area) return { regionKeys: AREAS[area.code].regionKeys, isKnown: true };
   const country = findCountryCode(text);
-  return country ? { regionKey: `country:${country}`, isKnown: true } : resolveCity(text);
+  return country ? { regionKeys: [`country:${country}`], isKnown: true } : resolveCity(text);
 }

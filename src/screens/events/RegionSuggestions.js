@@ -10,7 +10,12 @@ import { mapInSlices } from '../../domain/scheduling/mapInSlices';
 import { useFormatters } from '../../hooks/useFormatters';
 
 const SUGGESTION_COUNT = 4;
-const ICONS = { continent: 'earth', country: 'flag-outline', city: 'city-variant-outline' };
+const ICONS = {
+  continent: 'earth',
+  area: 'earth',
+  country: 'flag-outline',
+  city: 'city-variant-outline',
+};
 
 /** Lists the matches of `text` in `listRegions()`. `onSelect` receives the region and its name. */
 export function RegionSuggestions({ text, listRegions, onSelect, style }) {

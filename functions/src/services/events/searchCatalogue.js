@@ -10,20 +10,20 @@ import { checkSearchAllowed, countSearch } from './searchUsage.js';
 
 const PAGE_SIZE = 20;
 
-function queryRegion({ firestore }, regionKey) {
-  return getEventCollection(firestore).where('regionKeys', 'array-contains', regionKey);
+function queryRegion({ firestore }, regionKeys) {
+  return getEventCollection(firestore).where('regionKeys', 'array-contains-any', regionKeys);
 }
 
-async function findRegionKey(dependencies, region) {
-  const { regionKey, isKnown } = resolveRegion(region);
-  if (!isKnown && (await queryRegion(dependencies, regionKey).limit(1).get()).empty) {
+async function findRegionKeys(dependencies, region) {
+  const { regionKeys, isKnown } = resolveRegion(region);
+  if (!isKnown && (await queryRegion(dependencies, regionKeys).limit(1).get()).empty) {
     throw new ServiceError('not-found', 'unknownRegion', 'region is no continent, country or city');
   }
-  return regionKey;
+  return regionKeys;
 }
 
-async function readPage(dependencies, { regionKey, sector, cursor }) {
-  let query = queryRegion(dependencies, regionKey).where(
+async function readPage(dependencies, { regionKeys, sector, cursor }) {
+  let query = queryRegion(dependencies, regionKeys).where(
     'endsAt',
     '>=',
     dependencies.getCurrentTime().toISOString(),
@@ -49,12 +49,12 @@ async function readPage(dependencies, { regionKey, sector, cursor }) {
  * it found events. Calls with the same `searchId`, region and sector count as one search.
  */
 export async function searchCatalogue(dependencies, user, { searchId, region, sector, cursor }) {
-  const regionKey = await findRegionKey(dependencies, region);
-  const searchKey = hash('sha256', `${searchId}|${regionKey}|${sector}`, 'base64url');
+  const regionKeys = await findRegionKeys(dependencies, region);
+  const searchKey = hash('sha256', `${searchId}|${regionKeys}|${sector}`, 'base64url');
   const search = { searchKey, isFirstPage: !cursor };
   const { usage, isCounted } = await checkSearchAllowed(dependencies, user, search);
 
-  const page = await readPage(dependencies, { regionKey, sector, cursor });
+  const page = await readPage(dependencies, { regionKeys, sector, cursor });
   if (page.events.length === 0) return { ...page, memberAttendees: {}, usage };
 
   const eventIds = page.events.map((event) => event.id);

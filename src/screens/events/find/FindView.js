@@ -22,7 +22,8 @@ import { SearchForm } from './SearchForm';
 import { useEventSearch } from './useEventSearch';
 import { useSearchAllowance } from './useSearchAllowance';
 
-function ResultsHeader({ count, hasMore }) {
+/** `region` names earlier results that are still shown after a failed search. */
+function ResultsHeader({ count, hasMore, region }) {
   const { t } = useTranslation('events');
   const { remainingCount } = useSearchAllowance();
   const title = count > 0 && t(hasMore ? 'find.firstResults' : 'find.resultCount', { count });
@@ -31,7 +32,7 @@ function ResultsHeader({ count, hasMore }) {
     <View style={styles.resultsHeader}>
       {title && (
         <Text role="heading" aria-level={2} variant="section" style={styles.title}>
-          {title}
+          {region ? `${title} · ${region}` : title}
         </Text>
       )}
       <Badge
@@ -91,7 +92,11 @@ export function FindView({ selectedEventId, isFullWidth, onOpenEvent, onAddEvent
             message={t(results.length > 0 ? 'find.offline' : 'find.offlineWithoutResults')}
           />
           <SearchForm error={search.error} isPending={search.isPending} onSearch={search.run} />
-          <ResultsHeader count={events.length} hasMore={hasMore} />
+          <ResultsHeader
+            count={events.length}
+            hasMore={hasMore}
+            region={search.error && latestSearch?.region}
+          />
         </View>
       }
       ListEmptyComponent={
@@ -100,7 +105,7 @@ export function FindView({ selectedEventId, isFullWidth, onOpenEvent, onAddEvent
             <EventListSkeleton />
           </View>
         ) : (
-          <NoResults hasSearched={Boolean(latestSearch)} onAddEvent={onAddEvent} />
+          <NoResults hasSearched={Boolean(latestSearch) && !search.error} onAddEvent={onAddEvent} />
         )
       }
       ListFooterComponent={

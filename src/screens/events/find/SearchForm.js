@@ -92,7 +92,7 @@ export function SearchForm({ error, isPending, onSearch }) {
       />
       {!isStacked && suggestions}
       <ErrorBanner
-        error={error}
+        error={region.issue ? null : error}
         onRetry={PERMANENT_ERROR_REASONS.includes(error?.reason) ? undefined : handleSubmit}
         style={styles.fullRow}
       />
