@@ -45,6 +45,7 @@ function buildContentSecurityPolicy({ styleSheet, moduleUrl }) {
     `style-src 'sha256-${hash('sha256', styleSheet, 'base64')}'`,
     `script-src ${moduleUrl ? "'self'" : "'none'"}`,
     "font-src 'self'",
+    "connect-src 'self'",
     "img-src 'self' data:",
     "form-action 'self'",
     "base-uri 'none'",
