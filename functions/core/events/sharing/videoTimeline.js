@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp.js';
 import times from 'lodash/times.js';
 
 import { getAngle, interpolateVectors, toCoordinates, toVector } from '../../globe/projection.js';
@@ -5,11 +6,14 @@ import { getFittedView } from '../../globe/view.js';
 import { selectHighlights } from './selectHighlights.js';
 
 export const FRAME_RATE = 24;
-/** Keeps the video under 30 s. */
-export const MAX_VIDEO_STOPS = 12;
+/** An event a week for a year. Keeps the video within 90 s. */
+export const MAX_VIDEO_STOPS = 52;
 
 const MIN_STOP_ZOOM = 2.5;
-const TRANSITION_FRAMES = 20;
+/** A caption's time never changes, but transitions get faster as they share this many frames. */
+const TOTAL_TRANSITION_FRAMES = 260;
+const MIN_TRANSITION_FRAMES = 10;
+const MAX_TRANSITION_FRAMES = 20;
 const HOLD_FRAMES = 30;
 
 /** Eases along the great circle, and zooms out on the way in proportion to the distance. */
@@ -40,10 +44,15 @@ export function listVideoStops(events) {
 export function listVideoFrames(events) {
   const overview = { view: getFittedView(events), event: null };
   const timeline = [overview, ...listVideoStops(events), overview];
+  const transitionFrames = clamp(
+    Math.floor(TOTAL_TRANSITION_FRAMES / (timeline.length - 1)),
+    MIN_TRANSITION_FRAMES,
+    MAX_TRANSITION_FRAMES,
+  );
   return timeline.flatMap(({ view, event }, index) => [
-    ...times(index === 0 ? 0 : TRANSITION_FRAMES, (frameIndex) => ({
-      view: interpolateViews(timeline[index - 1].view, view, frameIndex / TRANSITION_FRAMES),
-      event: frameIndex < TRANSITION_FRAMES / 2 ? timeline[index - 1].event : event,
+    ...times(index === 0 ? 0 : transitionFrames, (frameIndex) => ({
+      view: interpolateViews(timeline[index - 1].view, view, frameIndex / transitionFrames),
+      event: frameIndex < transitionFrames / 2 ? timeline[index - 1].event : event,
       repeatCount: 1,
     })),
     { view, event, repeatCount: HOLD_FRAMES },

@@ -1,20 +1,27 @@
+import range from 'lodash/range.js';
 import sumBy from 'lodash/sumBy.js';
 import times from 'lodash/times.js';
 
 import { FRAME_RATE, listVideoFrames } from './videoTimeline.js';
 
-const events = times(14, (index) => ({
-  id: index,
-  lat: 50,
-  lng: index * 10,
-  peopleCount: index === 0 ? 50 : index,
-}));
+function listFrames(eventCount) {
+  const createEvent = (index) => ({ id: index, lat: 50, lng: index, peopleCount: index || 99 });
+  return listVideoFrames(times(eventCount, createEvent));
+}
 
-test('the video captions the twelve events with the most people, in date order', () => {
-  const captionedIds = new Set(listVideoFrames(events).flatMap((frame) => frame.event?.id ?? []));
-  expect([...captionedIds]).toEqual([0, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13]);
+const listCaptionedIds = (frames) => [...new Set(frames.flatMap(({ event }) => event?.id ?? []))];
+
+test('the video captions each of 52 events, in date order', () => {
+  expect(listCaptionedIds(listFrames(52))).toEqual(range(52));
 });
 
-test('the longest video lasts under 30 seconds', () => {
-  expect(sumBy(listVideoFrames(events), 'repeatCount') / FRAME_RATE).toBeLessThan(30);
+test('of more events, it omits those with the fewest people', () => {
+  expect(listCaptionedIds(listFrames(54))).toEqual([0, ...range(3, 54)]);
+});
+
+test.each([
+  [12, 30],
+  [500, 90],
+])('the video of %i events lasts under %i seconds', (eventCount, maxSeconds) => {
+  expect(sumBy(listFrames(eventCount), 'repeatCount') / FRAME_RATE).toBeLessThan(maxSeconds);
 });
