@@ -17,6 +17,7 @@ const NAMES_IN_OTHER_SCRIPTS = [
   'ليلى حداد',
   'דוד כהן',
   'प्रिया शर्मा',
+  'கார்த்திக் ராஜா',
   '王小明',
   '山田さくら',
   '김민준',
@@ -125,7 +126,7 @@ describe('unusual data', () => {
     const eventName = 'International Conference on Renewable Energy Research and Applications';
     caller = await createUserWithContacts();
     await server.seedRecords(caller, {
-      contacts: [{ ...records.contacts[0], fullName: 'தமிழ்' }],
+      contacts: [{ ...records.contacts[0], fullName: 'ᏣᎳᎩ' }],
       customEvents: [{ ...records.customEvents[0], name: eventName }],
     });
   });

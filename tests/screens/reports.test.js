@@ -12,10 +12,14 @@ const EARLIER_REPORT = {
   createdAt: '2026-11-01T10:00:00.000Z',
 };
 
-async function launchWithContact({ tier = 'professional', reports = [] } = {}) {
+async function launchWithContact({
+  tier = 'professional',
+  reports = [],
+  company = 'Nordwind',
+} = {}) {
   const user = await backend.createUser({ tier });
   await backend.seedRecords(user, {
-    contacts: [buildContact({ notes: 'Prefers calls' })],
+    contacts: [buildContact({ company, notes: 'Prefers calls' })],
     reports,
   });
   const device = await launchApp({ user });
@@ -60,6 +64,14 @@ test('private notes appear when switched on', async () => {
   await device.press('Create report');
 
   expect(await device.findByText('Notes: Prefers calls')).toBeOnTheScreen();
+});
+
+test('the preview of a PDF warns of letters that it has no font for', async () => {
+  const device = await openReports(await launchWithContact({ company: 'ᏣᎳᎩ Trading' }));
+
+  await device.press('Create report');
+
+  expect(await device.findByText(/can't show some letters, as in “ᏣᎳᎩ”/)).toBeOnTheScreen();
 });
 
 test('an earlier report opens and prints offline', async () => {

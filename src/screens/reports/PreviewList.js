@@ -8,8 +8,8 @@ import { SPACING } from '../../theme/tokens';
 import { PreviewOverview } from './PreviewOverview';
 import { PreviewRow } from './PreviewRow';
 
-/** The content of a report, in the direction of the report's language. */
-export function PreviewList({ model }) {
+/** The content of a report, in the direction of the report's language, below `header`. */
+export function PreviewList({ model, header }) {
   const { tables, direction } = model;
   const items = useMemo(
     () =>
@@ -36,9 +36,12 @@ export function PreviewList({ model }) {
         </View>
       )}
       ListHeaderComponent={
-        <View {...containerProps}>
-          <PreviewOverview model={model} />
-        </View>
+        <>
+          {header}
+          <View {...containerProps}>
+            <PreviewOverview model={model} />
+          </View>
+        </>
       }
       contentContainerStyle={styles.content}
     />

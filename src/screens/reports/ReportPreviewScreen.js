@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
@@ -17,6 +18,15 @@ import { SPACING } from '../../theme/tokens';
 import { CreateReportButton } from './CreateReportButton';
 import { PreviewList } from './PreviewList';
 
+const isPdf = ({ mimeType }) => mimeType === REPORT_FORMATS.pdf.mimeType;
+
+function MissingFontWarning({ report, model: { unprintableWord } }) {
+  const { t } = useTranslation('reports');
+  if (!unprintableWord || !isPdf(report)) return null;
+  const message = t('preview.missingFont', { word: unprintableWord });
+  return <Banner tone="warning" message={message} style={styles.warning} />;
+}
+
 function ReportActions({ report }) {
   const { t } = useTranslation('reports');
   const { reportFiles } = useAdapters();
@@ -30,7 +40,7 @@ function ReportActions({ report }) {
 
   return (
     <View style={styles.actions}>
-      {report.mimeType === REPORT_FORMATS.pdf.mimeType && (
+      {isPdf(report) && (
         <Button
           variant="outline"
           icon="printer-outline"
@@ -54,7 +64,7 @@ export function ReportPreviewScreen({ navigation, route }) {
   if (preview) {
     return (
       <Screen title={title} isScrollable={false} footer={<ReportActions report={preview.report} />}>
-        <PreviewList model={preview.model} />
+        <PreviewList model={preview.model} header={<MissingFontWarning {...preview} />} />
       </Screen>
     );
   }
@@ -91,4 +101,5 @@ export function ReportPreviewScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   action: { flexGrow: 1 },
+  warning: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
 });

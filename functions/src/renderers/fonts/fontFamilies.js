@@ -8,12 +8,29 @@ function defineFamily(packageName, name, regularStyle = '400Regular') {
   return { name, regularPath: getPath(regularStyle), boldPath: getPath('700Bold') };
 }
 
+const NOTO_SCRIPTS = [
+  'Hebrew',
+  'Devanagari',
+  'Thai',
+  'Armenian',
+  'Bengali',
+  'Ethiopic',
+  'Georgian',
+  'Gujarati',
+  'Gurmukhi',
+  'Kannada',
+  'Khmer',
+  'Malayalam',
+  'Sinhala',
+  'Tamil',
+  'Telugu',
+];
 const ALPHABETIC_FAMILIES = [
   defineFamily('montserrat', 'Montserrat', '500Medium'),
   defineFamily('ibm-plex-sans-arabic', 'IBMPlexSansArabic'),
-  defineFamily('noto-sans-hebrew', 'NotoSansHebrew'),
-  defineFamily('noto-sans-devanagari', 'NotoSansDevanagari'),
-  defineFamily('noto-sans-thai', 'NotoSansThai'),
+  ...NOTO_SCRIPTS.map((script) =>
+    defineFamily(`noto-sans-${script.toLowerCase()}`, `NotoSans${script}`),
+  ),
   defineFamily('noto-sans', 'NotoSans'),
 ];
 const CHINESE = defineFamily('noto-sans-sc', 'NotoSansSC');

@@ -6,14 +6,9 @@ import { getTextDirection } from '@metwell/core/languages';
 import { Path2D } from '@napi-rs/canvas';
 
 import { getFontFamilies } from '../fonts/fontFamilies.js';
+import { hasMissingLetters } from '../fonts/missingLetters.js';
 import { getCanvasFont } from '../fonts/registerCanvasFonts.js';
-
-function truncateText(context, text, maxWidth) {
-  if (context.measureText(text).width <= maxWidth) return text;
-  const characters = [...text];
-  while (context.measureText(`${characters.join('')}…`).width > maxWidth) characters.pop();
-  return `${characters.join('').trimEnd()}…`;
-}
+import { truncateCanvasText } from '../fonts/truncateCanvasText.js';
 
 /**
  * Fills `canvas` with a `layout` of `globe` (from `describeGlobe`), turned to `view`. The optional
@@ -35,9 +30,10 @@ export function drawPoster(canvas, { globe, layout, view, focusedEvent }) {
   context.fill();
 
   for (const { text, x, y, size, isBold, color, maxWidth } of layout.texts) {
+    if (hasMissingLetters(text)) continue;
     context.font = getCanvasFont({ size, isBold, locale: language });
     context.fillStyle = color;
-    context.fillText(truncateText(context, text, maxWidth), x, y);
+    context.fillText(truncateCanvasText(context, text, maxWidth), x, y);
   }
 
   const scene = createSceneBuilder(events, layout.globeSize, { focusedEvent })(view);

@@ -35,6 +35,11 @@ test.each([
   expect([image.width, image.height]).toEqual([width, height]);
 });
 
+test('a name in a script without a font is omitted', async () => {
+  const bytes = await renderBytes('picture', { ownerName: 'ᏣᎳᎩ' });
+  expect(bytes.equals(await renderBytes('picture', { ownerName: '' }))).toBe(true);
+});
+
 test('the video is an MP4 with an H.264 track', async () => {
   const bytes = await renderBytes('video');
   expect(['ftyp', 'mdat', 'moov', 'avc1'].filter((boxType) => !bytes.includes(boxType))).toEqual(

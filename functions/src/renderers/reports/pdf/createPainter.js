@@ -1,16 +1,15 @@
 import sumBy from 'lodash/sumBy.js';
 
+import { getFontFinder } from '../../fonts/getFontFinder.js';
+import { replaceMissingLetters } from '../../fonts/missingLetters.js';
 import { COLORS } from '../reportTheme.js';
 import { getParagraphDirection } from '../text/bidirectionalText.js';
-import { createTextWrapper } from '../text/createTextWrapper.js';
-import { getFontFinder } from '../text/getFontFinder.js';
+import { createTextWrapper, INDIC_CHARACTER } from '../text/createTextWrapper.js';
 import { splitIntoGlyphRuns } from './splitIntoGlyphRuns.js';
 
 const LINE_HEIGHT_EM = 1.4;
 const BASELINE_EM = 1.05;
 const ALIGNMENT_FRACTIONS = { start: 0, center: 0.5, end: 1 };
-const NON_LATIN_LETTER = /[^\P{L}\p{Script=Latin}]/gu;
-const REORDERING_SCRIPT = /\p{Script=Devanagari}/u;
 
 function truncateLines(lines, maxLines = Infinity) {
   if (lines.length <= maxLines) return lines;
@@ -59,12 +58,6 @@ export function createPainter(document, { direction, locale, pageWidth }) {
     }
   }
 
-  /** A name in a script without a bundled font would otherwise leave an empty cell. */
-  function replaceMissingLetters(text) {
-    const findFont = getFontFinder({ locale });
-    return text.replace(NON_LATIN_LETTER, (letter) => (findFont(letter) ? letter : '\uFFFD'));
-  }
-
   function layOutText(originalText, style, width) {
     const text = replaceMissingLetters(originalText);
     const lines = text ? truncateLines(wrapText(text, style, width), style.maxLines) : [];
@@ -78,7 +71,7 @@ export function createPainter(document, { direction, locale, pageWidth }) {
     block.lines.forEach((line, index) => {
       const drawGlyphs = () =>
         drawLine(line, block, x, y + size * (BASELINE_EM + index * LINE_HEIGHT_EM));
-      if (REORDERING_SCRIPT.test(line)) drawWithActualText(document, line, drawGlyphs);
+      if (INDIC_CHARACTER.test(line)) drawWithActualText(document, line, drawGlyphs);
       else drawGlyphs();
     });
     return y + block.height;

@@ -1,4 +1,4 @@
-import { getFontFinder } from '../text/getFontFinder.js';
+import { getFontFinder } from '../../fonts/getFontFinder.js';
 import { splitIntoGlyphRuns } from './splitIntoGlyphRuns.js';
 
 const findFont = getFontFinder({ locale: 'en' });

@@ -1,10 +1,12 @@
 import memoize from 'lodash/memoize.js';
 import sumBy from 'lodash/sumBy.js';
 
-import { getFontFinder } from './getFontFinder.js';
+import { getFontFinder } from '../../fonts/getFontFinder.js';
 import { wrapText } from './wrapText.js';
 
-const JOINING_SCRIPT_WORD = /\p{Script=Arabic}+|\p{Script=Devanagari}+/gu;
+/** The Unicode blocks from Devanagari to Sinhala, and Khmer. */
+export const INDIC_CHARACTER = /[\u0900-\u0DFF\u1780-\u17FF]/u;
+const JOINING_SCRIPT_WORD = new RegExp(`\\p{Script=Arabic}+|${INDIC_CHARACTER.source}+`, 'gu');
 
 /** Measures in em. Advance widths are added up, except where shaping changes a word's width. */
 function createTextMeasurer(findFont) {

@@ -7,6 +7,7 @@ import cloneDeepWith from 'lodash/cloneDeepWith.js';
 import compact from 'lodash/compact.js';
 import keyBy from 'lodash/keyBy.js';
 
+import { hasMissingLetters } from '../../../renderers/fonts/missingLetters.js';
 import { buildActionTable } from './buildActionTable.js';
 import { buildCharts } from './buildCharts.js';
 import { buildCompanyTable } from './buildCompanyTable.js';
@@ -21,6 +22,14 @@ const joinParts = (parts) => compact(parts).join(' · ');
 function sanitizeText(value) {
   if (typeof value !== 'string') return undefined;
   return value.replace(/[\p{Cc}\p{Cs}\p{Zl}\p{Zp}\p{Noncharacter_Code_Point}]+/gu, ' ').normalize();
+}
+
+/** The first word of the cover or the tables that a PDF has no font for, or null. */
+function findUnprintableWord({ cover, tables }) {
+  const rows = tables.flatMap((table) => table.rows);
+  const texts = [Object.values(cover), rows.map(({ cells, remark }) => [cells, remark])];
+  const text = compact(texts.flat(Infinity)).find(hasMissingLetters);
+  return text?.split(' ').find(hasMissingLetters) ?? null;
 }
 
 function buildCover({ scope, author, currentTime, getName, formatter }, event) {
@@ -51,7 +60,7 @@ export async function buildReportModel(data, options) {
   const formatter = createReportFormatter(locale, timeZone);
   const records = { eventsById: keyBy(data.events, 'id'), groupsById: keyBy(data.groups, 'id') };
   const getName = (kind, id) => getAffiliationName({ kind, id }, records);
-  const network = buildNetwork({ ...data, currentTime });
+  const network = buildNetwork({ ...data, ...records, currentTime });
   const insights = computeInsights(network, { currentTime, getMonthKey: formatter.getMonthKey });
   const context = {
     ...options,
@@ -82,5 +91,5 @@ export async function buildReportModel(data, options) {
     orbit: buildOrbit(context),
     tables: tables.filter(({ rows }) => rows.length > 0),
   };
-  return cloneDeepWith(model, sanitizeText);
+  return cloneDeepWith({ ...model, unprintableWord: findUnprintableWord(model) }, sanitizeText);
 }

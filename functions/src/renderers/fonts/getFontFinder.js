@@ -1,7 +1,7 @@
 import { openSync } from 'fontkit';
 import memoize from 'lodash/memoize.js';
 
-import { getFontFamilies } from '../../fonts/fontFamilies.js';
+import { getFontFamilies } from './fontFamilies.js';
 
 const openFont = memoize((path) => openSync(path));
 
