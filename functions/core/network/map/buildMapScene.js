@@ -13,7 +13,7 @@ const MIN_SCALE_FOR_DOTS = 4;
 const CENTER_RADIUS = 22;
 const MIN_CLUSTER_RADIUS = 3;
 const MAX_NODE_RADIUS = 20;
-const MIN_BRIDGE_RADIUS = 5;
+const MIN_BRIDGE_RADIUS = 7;
 const MIN_BADGE_RADIUS = 7;
 const MAX_BADGE_RADIUS = 22;
 
@@ -37,7 +37,7 @@ function createProjection({ viewport: { x, y, scale }, frame, overscan = 0 }) {
 }
 
 /** The contacts and bridges to draw within `markBudget`; none when the map is too far away. */
-function selectContacts({ nodes, bridges = [] }, projection, scale, markBudget) {
+function selectContacts({ nodes, bridges }, projection, scale, markBudget) {
   const { projectPoint, isVisible } = projection;
   const visibleNodes = nodes.filter(isVisible);
   const minScale = visibleNodes.length <= markBudget ? MIN_SCALE_FOR_DOTS : CONTACT_SCALE;
@@ -49,9 +49,10 @@ function selectContacts({ nodes, bridges = [] }, projection, scale, markBudget) 
   const getRadius = ({ strength }) =>
     Math.min(MAX_NODE_RADIUS, scale * (hasInitials ? 0.44 : 0.3 + 0.16 * strength));
   const bridgeRadius = clamp(0.58 * scale, MIN_BRIDGE_RADIUS, 1.3 * MAX_NODE_RADIUS);
-  const bridgeNodes = bridges.map(({ node }) => node).filter(isVisible);
+  const bridgeNodes = bridges.filter(isVisible);
+  const bridgeContacts = bridges.map(({ contact }) => contact);
   const otherNodes = visibleNodes
-    .filter((node) => !bridgeNodes.includes(node))
+    .filter(({ contact }) => !bridgeContacts.includes(contact))
     .slice(0, markBudget - bridgeNodes.length);
 
   return {
@@ -81,7 +82,7 @@ function listBadges(clusters) {
     .filter(({ radius }) => radius >= MIN_BADGE_RADIUS);
 }
 
-/** Omits the clusters that lie under the label of another cluster, and their contacts. */
+/** Omits the clusters that lie under the label of another cluster, with their contacts and labels. */
 function omitCoveredMarks({ clusters, nodes }, labels) {
   const coveringLabels = labels.filter(({ isCovering }) => isCovering);
   const visibleClusters = clusters.filter(
@@ -93,7 +94,8 @@ function omitCoveredMarks({ clusters, nodes }, labels) {
   const visibleKeys = new Set(visibleClusters.map(({ cluster }) => cluster.key));
   return {
     clusters: visibleClusters,
-    nodes: nodes.filter(({ clusterKey }) => visibleKeys.has(clusterKey)),
+    nodes: nodes.filter(({ clusterKey, isBridge }) => isBridge || visibleKeys.has(clusterKey)),
+    labels: labels.filter(({ cluster }) => !cluster || visibleKeys.has(cluster.key)),
   };
 }
 
@@ -127,6 +129,5 @@ export function buildMapScene(layout, { maxMarks = MAX_MARKS, ...options }) {
     ...marks,
     ...omitCoveredMarks(marks, labels),
     ...buildMapLines(layout, marks, { scale, projectPoint: projection.projectPoint }),
-    labels,
   };
 }

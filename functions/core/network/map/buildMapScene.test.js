@@ -73,6 +73,13 @@ describe.each(['sector', 'company'])('5,000 contacts by %s', (clusterBy) => {
     checkRandomScenes((scene) => expect(listCoveredNodes(scene)).toHaveLength(0));
   });
 
+  test('every named cluster is drawn', () => {
+    checkRandomScenes(({ clusters, labels }) => {
+      const listKeys = (items) => items.flatMap(({ cluster }) => cluster?.key ?? []);
+      expect(listKeys(clusters)).toEqual(expect.arrayContaining(listKeys(labels)));
+    });
+  });
+
   test('the whole map shows labelled clusters and no contacts', () => {
     const { nodes, labels } = createScene(layout);
 
@@ -111,6 +118,13 @@ describe('150 contacts by sector, without zooming', () => {
   test('every cluster is named', () => {
     expect(scene.labels.filter(({ cluster }) => cluster)).toHaveLength(scene.clusters.length);
   });
+});
+
+test('a phone names at least three quarters of the companies of 60 contacts', async () => {
+  const { clusters, labels } = createScene(await createLayout(60, 'company'));
+  expect(labels.filter(({ cluster }) => cluster).length).toBeGreaterThanOrEqual(
+    0.75 * clusters.length,
+  );
 });
 
 test('marks the bridges', async () => {

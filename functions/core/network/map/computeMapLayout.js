@@ -4,13 +4,12 @@ import meanBy from 'lodash/meanBy.js';
 
 import { compareText } from '../../text/compareText.js';
 import { appendToList } from '../appendToList.js';
-import { positionClusters } from './positionClusters.js';
+import { getPolarPoint, GOLDEN_ANGLE, positionClusters } from './positionClusters.js';
 
-const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 const SPIRAL_SCALE = 0.6;
 const CLUSTER_PADDING = 0.75;
 /** A cluster's margin grows with it, which leaves space for labels at any size of the map. */
-const MARGIN_RATIO = 1.2;
+const MARGIN_RATIO = 1.1;
 /** Most companies stay within this number of contacts, so their growth needs no more space. */
 const MIN_CAPACITY = 3;
 
@@ -36,9 +35,7 @@ function groupContacts(network, field) {
 function createCluster(key, contacts, center, colorIndex) {
   const nodes = contacts.map((contact, index) => {
     const distance = SPIRAL_SCALE * Math.sqrt(index + 0.5);
-    const angle = (index + colorIndex) * GOLDEN_ANGLE;
-    const x = center.x + distance * Math.cos(angle);
-    const y = center.y + distance * Math.sin(angle);
+    const { x, y } = getPolarPoint((index + colorIndex) * GOLDEN_ANGLE, distance, center);
     return { contact, x, y, clusterKey: key, colorIndex };
   });
   const x = meanBy(nodes, 'x');
@@ -51,17 +48,16 @@ function createCluster(key, contacts, center, colorIndex) {
  * Lays out a `buildNetwork` result. Contacts without a sector or company form the cluster `''`.
  *
  * @param {'sector' | 'company'} clusterBy
- * @returns {{ clusters: object[], nodes: object[], orbitRadius: number, radius: number,
- *   halfHeight: number }} `clusters` are ordered largest first and `nodes` strongest first.
+ * @returns {{ clusters: object[], nodes: object[], bridges: [], radius: number,
+ *   orbitRadii: number[] }} `clusters` are ordered largest first and `nodes` strongest first.
  */
 export function computeMapLayout(network, clusterBy) {
   const groups = groupContacts(network, CLUSTER_FIELDS[clusterBy]);
-  const counts = groups.map(({ contacts }) => contacts.length);
-  const { centers, orbitRadius } = positionClusters(
-    counts.map((count) => MARGIN_RATIO * getSpiralRadius(Math.max(MIN_CAPACITY, count))),
+  const { centers, radius, orbitRadii } = positionClusters(
+    groups.map(
+      ({ contacts }) => MARGIN_RATIO * getSpiralRadius(Math.max(MIN_CAPACITY, contacts.length)),
+    ),
   );
-  const getExtent = (getDistance) =>
-    max(centers.map((center, index) => getDistance(center) + getSpiralRadius(counts[index]))) ?? 1;
   const clusters = groups
     .map(({ key, contacts }, index) => createCluster(key, contacts, centers[index], index))
     .sort((first, second) => second.nodes.length - first.nodes.length);
@@ -71,8 +67,8 @@ export function computeMapLayout(network, clusterBy) {
     nodes: clusters
       .flatMap(({ nodes }) => nodes)
       .sort((first, second) => second.contact.strength - first.contact.strength),
-    orbitRadius,
-    radius: getExtent(({ x, y }) => Math.hypot(x, y)),
-    halfHeight: getExtent(({ y }) => Math.abs(y)),
+    bridges: [],
+    radius,
+    orbitRadii,
   };
 }

@@ -2,18 +2,19 @@ import clamp from 'lodash/clamp.js';
 
 import { estimateTextWidth } from '../../globe/estimateTextWidth.js';
 
-export const LABEL_LINE_HEIGHT_EM = 1.4;
+export const LABEL_LINE_HEIGHT_EM = 1.25;
 
-const PADDING_EM = 0.7;
+const PADDING_EM = 0.4;
 const MAX_WIDTH_EM = 14;
-const ANCHOR_GAP = 2;
+const ANCHOR_GAP = 1;
 
 /** The box that a label is drawn in. Text is truncated to it, so an estimate is safe. */
-function measureLabel({ text, fontSize }, frame) {
-  const widthEm = Math.min(MAX_WIDTH_EM, estimateTextWidth(text, 1) + PADDING_EM);
+function measureLabel({ lines, fontSize }, frame) {
+  const lineWidths = lines.map((line) => estimateTextWidth(line, 1));
+  const widthEm = Math.min(MAX_WIDTH_EM, Math.max(...lineWidths) + PADDING_EM);
   return {
     width: Math.min(frame.width, widthEm * fontSize),
-    height: LABEL_LINE_HEIGHT_EM * fontSize,
+    height: lines.length * LABEL_LINE_HEIGHT_EM * fontSize,
   };
 }
 
@@ -50,7 +51,7 @@ function isInsideFrame({ x, y, width = 0, height = 0 }, frame) {
  * and clear of earlier labels, of `reservedBoxes` and of its `obstacles` (circles). Omits the rest.
  * Candidates with one `key` are alternatives.
  *
- * @param {object[]} candidates each with `key`, `text`, `fontSize`, `anchor`, `bearings`, `obstacles`
+ * @param {object[]} candidates each with `key`, `lines`, `fontSize`, `anchor`, `bearings`, `obstacles`
  * @returns {object[]} the candidates' other fields with `x`, `y`, `width` and `height`
  */
 export function positionLabels(candidates, { frame, maxCount, reservedBoxes = [] }) {

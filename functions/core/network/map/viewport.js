@@ -7,27 +7,20 @@ export const CONTACT_SCALE = 12;
 /** From this scale on, contacts have initials and names. */
 export const NAME_SCALE = 27;
 
-const MAX_FITTED_SCALE = 46;
-const FRAME_MARGIN = { horizontal: 22, vertical: 28 };
+/** The part of the frame's shorter side that a fitted circle spans. The rest is for labels. */
+const FITTED_FRACTION = 0.84;
 
-function getFittedScale(halfWidth, halfHeight, { width, height }) {
-  return Math.min(
-    (width / 2 - FRAME_MARGIN.horizontal) / halfWidth,
-    (height / 2 - FRAME_MARGIN.vertical) / halfHeight,
-  );
+function getFittedScale(radius, { width, height }) {
+  return (FITTED_FRACTION * Math.min(width, height)) / (2 * radius);
 }
 
-/** Shows the whole map with the user in the middle. Fitting its radius keeps the corners free. */
-export function getFittedViewport({ radius, halfHeight }, frame) {
-  return {
-    x: 0,
-    y: 0,
-    scale: Math.min(MAX_FITTED_SCALE, getFittedScale(radius, halfHeight, frame)),
-  };
+/** Shows the whole map with the user in the middle. */
+export function getFittedViewport({ radius }, frame) {
+  return { x: 0, y: 0, scale: getFittedScale(radius, frame) };
 }
 
 /** Fills the frame with one cluster of the layout. */
 export function getClusterViewport({ x, y, radius }, frame) {
-  const scale = clamp(getFittedScale(radius, radius, frame), CONTACT_SCALE, MAX_SCALE);
+  const scale = clamp(getFittedScale(radius, frame), CONTACT_SCALE, MAX_SCALE);
   return { x: -x * scale, y: -y * scale, scale };
 }

@@ -2,13 +2,17 @@ import { getClusterColor } from '@metwell/core/network/map/clusterColors';
 import { getDiamondPath } from '@metwell/core/network/map/getDiamondPath';
 import { createCanvas, Path2D } from '@napi-rs/canvas';
 
+import { hasMissingLetters } from '../fonts/missingLetters.js';
 import { getCanvasFont } from '../fonts/registerCanvasFonts.js';
+import { truncateCanvasText } from '../fonts/truncateCanvasText.js';
 import { createArc, paintPath } from './canvasPaths.js';
 import { COLORS } from './reportTheme.js';
 
 /** About 300 dots per inch at the width of a page. */
 const PIXEL_RATIO = 3;
 const JPEG_QUALITY = 92;
+/** A label's width is an estimate, so slightly wider text is condensed instead of truncated. */
+const MAX_CONDENSE_RATIO = 1.15;
 
 function drawNode(context, node) {
   const color = getClusterColor(node.colorIndex);
@@ -32,22 +36,32 @@ function drawAuthor(context, { x, y, radius }) {
   paintPath(context, createArc({ x, y: y + 11, radius: 10 }, Math.PI), { fill: COLORS.white });
 }
 
-function drawText(context, text, { x, y, maxWidth }, font) {
+function drawText(context, text, { x, y, maxWidth }, { color = COLORS.text, ...font }) {
   Object.assign(context, {
     font: getCanvasFont(font),
-    fillStyle: COLORS.text,
+    fillStyle: color,
     textAlign: 'center',
     textBaseline: 'middle',
   });
-  context.fillText(text, x, y, maxWidth);
+  context.fillText(
+    truncateCanvasText(context, text, MAX_CONDENSE_RATIO * maxWidth),
+    x,
+    y,
+    maxWidth,
+  );
 }
 
-function drawLabel(context, { x, y, width, height, text, kind, fontSize }, locale) {
+function drawLabel(context, { x, y, width, height, lines, kind, fontSize, cluster }, locale) {
+  const lineHeight = height / lines.length;
   const background = new Path2D();
-  background.roundRect(x, y, width, height, height / 2);
-  if (kind === 'cluster') paintPath(context, background, { fill: COLORS.white, opacity: 0.85 });
-  const position = { x: x + width / 2, y: y + height / 2, maxWidth: width };
-  drawText(context, text, position, { size: fontSize, isBold: kind !== 'name', locale });
+  background.roundRect(x, y, width, height, lineHeight / 2);
+  if (kind === 'cluster' || kind === 'bridge')
+    paintPath(context, background, { fill: COLORS.white, opacity: 0.85 });
+  const color = kind === 'compact' ? getClusterColor(cluster.colorIndex) : COLORS.text;
+  lines.forEach((line, index) => {
+    const position = { x: x + width / 2, y: y + (index + 0.5) * lineHeight, maxWidth: width };
+    drawText(context, line, position, { size: fontSize, isBold: kind !== 'name', color, locale });
+  });
 }
 
 /** Draws a scene from `buildMapScene` as a JPEG. */
@@ -85,6 +99,8 @@ export function renderOrbitImage(scene, { frame, locale }) {
   }
   scene.nodes.forEach((node) => drawNode(context, node));
   drawAuthor(context, scene.center);
-  scene.labels.forEach((label) => drawLabel(context, label, locale));
+  scene.labels
+    .filter(({ lines }) => !lines.some(hasMissingLetters))
+    .forEach((label) => drawLabel(context, label, locale));
   return canvas.toBuffer('image/jpeg', JPEG_QUALITY);
 }

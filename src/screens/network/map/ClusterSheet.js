@@ -1,4 +1,3 @@
-import { getClusterColor } from '@metwell/core/network/map/clusterColors';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,14 +6,14 @@ import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { VirtualList } from '../../../components/VirtualList';
-import { useTheme } from '../../../theme/ThemeProvider';
 import { SPACING } from '../../../theme/tokens';
 import { useOpenContacts } from '../../contacts/useOpenContacts';
+import { useClusterColors } from './useClusterColors';
 
 /** The map's legend and its text equivalent. */
 export function ClusterSheet({ clusters, getClusterName, getClusterIcon, onClose }) {
   const { t } = useTranslation('network');
-  const colorScheme = useTheme().isDark ? 'dark' : 'light';
+  const getColor = useClusterColors();
   const openContacts = useOpenContacts();
 
   function handlePress(cluster) {
@@ -40,7 +39,7 @@ export function ClusterSheet({ clusters, getClusterName, getClusterIcon, onClose
             leading={
               <Icon
                 name={getClusterIcon(cluster) ?? 'circle-medium'}
-                color={getClusterColor(cluster.colorIndex, colorScheme)}
+                color={getColor(cluster.colorIndex)}
               />
             }
             title={getClusterName(cluster)}

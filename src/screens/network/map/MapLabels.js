@@ -1,4 +1,3 @@
-import { getClusterColor } from '@metwell/core/network/map/clusterColors';
 import { LABEL_LINE_HEIGHT_EM } from '@metwell/core/network/map/positionLabels';
 import { getInitials } from '@metwell/core/text/getInitials';
 import { useTranslation } from 'react-i18next';
@@ -7,22 +6,27 @@ import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { createStyles, useTheme } from '../../../theme/ThemeProvider';
+import { createStyles } from '../../../theme/ThemeProvider';
 import { RADIUS } from '../../../theme/tokens';
+import { useClusterColors } from './useClusterColors';
 
 const BACKGROUND_ALPHA = 'D9';
+/** Tall scripts are clipped in a lower line, so lines have this height and overlap. */
+const GLYPH_HEIGHT_EM = 1.5;
 const MIN_COUNT_FONT_SIZE = 10;
-const FONT_WEIGHTS = { cluster: 700, badge: 600, name: 500 };
+const FONT_WEIGHTS = { cluster: 700, compact: 600, bridge: 600, name: 500 };
+const KINDS_WITH_BACKGROUND = ['cluster', 'bridge'];
 
 /** `fontSize` already includes the system's text size, because the label's box was sized for it. */
 function MapText({ fontSize, lineHeight = fontSize * LABEL_LINE_HEIGHT_EM, ...props }) {
+  const glyphHeight = fontSize * GLYPH_HEIGHT_EM;
   return (
     <Text
       allowFontScaling={false}
       numberOfLines={1}
       align="center"
       weight={700}
-      style={{ fontSize, lineHeight }}
+      style={{ fontSize, lineHeight: glyphHeight, marginVertical: (lineHeight - glyphHeight) / 2 }}
       {...props}
     />
   );
@@ -41,12 +45,12 @@ function CircleLabel({ circle: { x, y, radius }, ...textProps }) {
 function ClusterBadge({ badge: { x, y, radius, colorIndex, cluster }, icon }) {
   const styles = useStyles();
   const { formatNumber } = useFormatters();
-  const color = getClusterColor(colorIndex, useTheme().isDark ? 'dark' : 'light');
+  const getColor = useClusterColors();
   const fontSize = Math.max(MIN_COUNT_FONT_SIZE, 0.68 * radius);
   const box = { left: x - 3 * radius, top: y - 2 * radius, width: 6 * radius, height: 4 * radius };
   return (
     <View style={[styles.box, styles.badge, box]}>
-      {icon && <Icon name={icon} size={1.15 * radius} color={color} />}
+      {icon && <Icon name={icon} size={1.15 * radius} color={getColor(colorIndex)} />}
       <MapText fontSize={fontSize} lineHeight={1.2 * fontSize}>
         {formatNumber(cluster.nodes.length)}
       </MapText>
@@ -54,14 +58,19 @@ function ClusterBadge({ badge: { x, y, radius, colorIndex, cluster }, icon }) {
   );
 }
 
-function Label({ label: { x, y, width, height, text, kind, fontSize } }) {
+/** A compact label is close to several clusters, so it has the color of its own. */
+function Label({ label: { x, y, width, height, lines, kind, fontSize, cluster } }) {
   const styles = useStyles();
+  const getColor = useClusterColors();
+  const color = kind === 'compact' ? getColor(cluster.colorIndex) : 'text';
   const box = { left: x, top: y, width, height };
   return (
-    <View style={[styles.box, kind === 'cluster' && styles.background, box]}>
-      <MapText fontSize={fontSize} weight={FONT_WEIGHTS[kind]}>
-        {text}
-      </MapText>
+    <View style={[styles.box, KINDS_WITH_BACKGROUND.includes(kind) && styles.background, box]}>
+      {lines.map((line, index) => (
+        <MapText key={index} fontSize={fontSize} weight={FONT_WEIGHTS[kind]} color={color}>
+          {line}
+        </MapText>
+      ))}
     </View>
   );
 }

@@ -1,10 +1,10 @@
-import { getClusterColor } from '@metwell/core/network/map/clusterColors';
 import { getDiamondPath } from '@metwell/core/network/map/getDiamondPath';
 import { StyleSheet } from 'react-native';
 import { interpolateColor } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { useTheme } from '../../../theme/ThemeProvider';
+import { useClusterColors } from './useClusterColors';
 import { OVERSCAN } from './useMapCamera';
 
 /** A dashed circle costs time in proportion to its length, also where it is off screen. */
@@ -46,8 +46,8 @@ function NodeShape({ node, color }) {
 }
 
 export function MapShapes({ scene, frame }) {
-  const { colors, isDark } = useTheme();
-  const getColor = (colorIndex) => getClusterColor(colorIndex, isDark ? 'dark' : 'light');
+  const { colors } = useTheme();
+  const getColor = useClusterColors();
   const width = frame.width + 2 * OVERSCAN;
   const height = frame.height + 2 * OVERSCAN;
 

@@ -23,9 +23,8 @@ function moveCamera(
   const zoom = clamp(camera.zoom * factor, 1, bounds.maxZoom);
   const x = focusX + ((camera.x - focusX) * zoom) / camera.zoom + deltaX;
   const y = focusY + ((camera.y - focusY) * zoom) / camera.zoom + deltaY;
-  const maxX = bounds.halfWidth * zoom;
-  const maxY = bounds.halfHeight * zoom;
-  return { x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY), zoom };
+  const maxOffset = bounds.radius * zoom;
+  return { x: clamp(x, -maxOffset, maxOffset), y: clamp(y, -maxOffset, maxOffset), zoom };
 }
 
 function hasDrifted(camera, sceneCamera) {
@@ -46,11 +45,7 @@ export function useMapCamera(layout, frame) {
   const liveCamera = useSharedValue(HOME_CAMERA);
   const sceneCamera = useSharedValue(HOME_CAMERA);
   const fittedScale = getFittedViewport(layout, frame).scale;
-  const bounds = {
-    maxZoom: MAX_SCALE / fittedScale,
-    halfWidth: layout.radius * fittedScale,
-    halfHeight: layout.halfHeight * fittedScale,
-  };
+  const bounds = { maxZoom: MAX_SCALE / fittedScale, radius: layout.radius * fittedScale };
 
   function rebuildScene() {
     'worklet';
