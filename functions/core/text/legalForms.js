@@ -5,7 +5,7 @@ import { splitList } from './splitList.js';
 /** Forms that follow the name and mean nothing else. */
 export const LEGAL_SUFFIXES = splitList(`
   inc incorporated corp corporation ltd limited llc llp lllp pllc plc pvt pty pte coltd pvtltd pltd
-  privatelimited ptyltd pteltd sdnbhd bhd berhad tbk gmbh ggmbh mbh gesmbh kgaa ohg gbr partg
+  limitedpartnership privatelimited ptyltd pteltd sdnbhd bhd berhad tbk gmbh ggmbh mbh gesmbh kgaa ohg gbr partg
   haftungsbeschränkt sarl sàrl sasu eurl selarl scop sprl bvba cvba vzw asbl srl srls ltda eireli
   lda unipessoal sadecv sderl sderldecv sapi spzoo sro spolsro doo kft zrt nyrt oyj aps uab ood
   eood jsc ojsc cjsc pjsc ojsco ltdşti şti fze fzc fzco fzllc dmcc wll saog saoc psc tnhh ооо оао

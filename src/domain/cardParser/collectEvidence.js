@@ -8,7 +8,7 @@ const MAX_ADDRESS_COUNT = 3;
 
 /**
  * Returns what the card's addresses say about its other fields: `mailboxes` (the letters of
- * personal local parts) match the name, and `domainLabels` match the company.
+ * personal local parts) match the name, and `domainLabels` and `brandLabels` match the company.
  */
 export function collectEvidence(allEmails, websites) {
   const emails = allEmails.slice(0, MAX_ADDRESS_COUNT);
@@ -27,5 +27,14 @@ export function collectEvidence(allEmails, websites) {
     .filter((mailbox) => !ROLE_MAILBOXES.has(mailbox) && !domainLabels.includes(mailbox));
   // A domain that was read twice in the same spelling was read correctly.
   const isDomainRepeated = labels.lastIndexOf(labels[0]) > 0;
-  return { emails, mailboxes, domainLabels, mainDomainLabel: labels[0], isDomainRepeated };
+  // A business that uses a mail provider often has its own name before the "@".
+  const brandLabels = emailLabels.length > 0 ? domainLabels : [...domainLabels, ...mailboxes];
+  return {
+    emails,
+    mailboxes,
+    domainLabels,
+    brandLabels,
+    mainDomainLabel: labels[0],
+    isDomainRepeated,
+  };
 }

@@ -20,6 +20,8 @@ describe('e-mail addresses', () => {
     ['janet@orbis.cokr', 'janet@orbis.co.kr'],
     ['janet.wilson 1 5@example.com', 'janet.wilson15@example.com'],
     ['Email: jan et@example.com', 'janet@example.com'],
+    ['janet@orbis.ne jp', 'janet@orbis.ne.jp'],
+    ['janet12egmail.com', 'janet12@gmail.com'],
     ['j@gmall.com', 'j@gmail.com'],
     ['j@ymail.com', 'j@ymail.com'],
     ['j@grail.example', 'j@grail.example'],
@@ -57,6 +59,13 @@ describe('phones', () => {
     ['Tel/Fax: (415) 555-0134', ['+14155550134']],
     ['Tel 4155550134 4', ['+14155550134']],
     ['0. 4155550134', ['+14155550134']],
+    ['2 (415) 555-0134 2', ['+14155550134']],
+    ['(415} 555-0134', ['+14155550134']],
+    ['+91 98765 432 10 1', ['+919876543210']],
+    ['+82,2,555,0134', ['+8225550134']],
+    ['+94 11 2550134-36', ['+94112550134']],
+    ['415-555-0134 (0) 415-555-0135', ['+14155550134', '+14155550135']],
+    ['+84 (28) 3555 0130/31/32/33/34', ['+842835550130']],
     ['P: 4l5-555-O134', ['+14155550134']],
     ['+44 (0)20 7946 0321', ['+442079460321']],
     ['Tel: +91 44 28475500, 28475501', ['+914428475500', '+914428475501']],
@@ -70,6 +79,17 @@ describe('phones', () => {
   test("the card's country comes before the default", () => {
     const card = parseCard(['London EC1A 1BB', '020 7946 0321'], { defaultCountry: 'DE' });
     expect(card.phones).toEqual(['+442079460321']);
+  });
+
+  test("the domain's country is not used when the address is in the default country", () => {
+    const card = parseCard(['Hanoi, Vietnam', '(04) 3555 0134', 'janet@example.com.au'], {
+      defaultCountry: 'VN',
+    });
+    expect(card).toMatchObject({ phones: [], unusedLines: ['Hanoi, Vietnam', '(04) 3555 0134'] });
+  });
+
+  test.each(['Fax', 'Tax Code'])('the number under the label "%s" is no phone', (label) => {
+    expect(parseCard([label, '415 555 0135']).phones).toEqual([]);
   });
 
   test('the default country applies when the card names none', () => {
@@ -102,6 +122,10 @@ test.each([
   ['Web: orbis.example', 'orbis.example'],
   ['www._example. com', 'www.example.com'],
   ['website-example.com', 'example.com'],
+  ['http:/ /example.org', 'example.org'],
+  ['www.example.orkr', 'www.example.or.kr'],
+  ['janet.github.io', 'janet.github.io'],
+  ['www.faccbook.com/janet', ''],
   ['github.com/janet', ''],
   ['E: janetcexample.org', ''],
   ['linkedin.com/in/janet', ''],

@@ -53,6 +53,7 @@ describe('name', () => {
     ['Seok Won, Pyo', 'Seok Won Pyo'],
     ['Ty Rasmus', 'Ty Rasmus'],
     ['Sam Whitlock Ill', 'Sam Whitlock III'],
+    ['Mary A. Okonski- Wilson', 'Mary A. Okonski-Wilson'],
     ['Call Darren', 'Darren'],
     ['Orbis Systems AG Tavish Okonski', 'Tavish Okonski'],
     ['陳 大 文 博士', '陳大文'],
@@ -82,6 +83,13 @@ describe('name', () => {
     const card = parseCard(['Orbis Ltd', '12 Harbor Road,', 'Thirunelvely,', 'Nallur']);
     expect(card.fullName).toBe('');
   });
+
+  test.each(['Aurora, IL', 'Atlanta GA', 'Chuyên Viên Kinh Doanh', '마케팅부 부장'])(
+    'is not taken from "%s"',
+    (text) => {
+      expect(parseCard([text, 'Tel 415 555 0134']).fullName).toBe('');
+    },
+  );
 
   test('is not one word of a legal name', () => {
     expect(parseCard([['JANET Enterprises Ltd', 60], 'janetent@gmail.com']).fullName).toBe('');
@@ -141,6 +149,12 @@ describe('title', () => {
     [['General Manager', '(Marketing)'], 'General Manager (Marketing)'],
     [['General Manager', 'Overseas Sales Division'], 'General Manager'],
     [['Product Manager,', 'Mobile Search'], 'Product Manager, Mobile Search'],
+    [['Owner & Lead Web', 'Designer'], 'Owner & Lead Web Designer'],
+    [['Directeur Finance &', 'Développement'], 'Directeur Finance & Développement'],
+    [['Ky su co khi'], 'Ky su co khi'],
+    [['代表 社員'], '代表社員'],
+    [['Harbor Teacher Training College'], ''],
+    [['Near Police Commissioner Residence'], ''],
     [['Dir. of IT'], 'Dir. of IT'],
     [['Specialist in :'], ''],
     [['General Mana ger'], 'General Manager'],
@@ -205,6 +219,10 @@ describe('company', () => {
   test.each([
     [['Orbis Enterprises', 'Private Limited'], 'Orbis Enterprises Private Limited'],
     [['Industries Ltd.', 'www.orbisindustries.example'], 'Orbis Industries Ltd.'],
+    [['Global Services', 'www.orbisglobalservices.example'], 'Orbis Global Services'],
+    [['Orbis', 'Bangladesh Ltd'], 'Orbis Bangladesh Ltd'],
+    [['Janet Wilson', 'Designer', 'Wilson Janet'], ''],
+    [['Janet Wilson', 'www.janwilson.example'], ''],
     [['Janet Wilson', 'Partner, 5th Harbor Ventures'], '5th Harbor Ventures'],
     [['NORDWLND', 'info@nordwind.example', 'www.nordwind.example'], 'NORDWIND'],
     [['Norddwind', 'info@nordwind.example', 'www.nordwind.example'], 'Nordwind'],
@@ -253,6 +271,8 @@ describe('company', () => {
 test.each([
   ['Janet Wilson, Founder at Orbis', ['Janet Wilson', 'Founder', 'Orbis']],
   ['Janet Wilson | CTO | Orbis Ltd', ['Janet Wilson', 'CTO', 'Orbis Ltd']],
+  ['Janet Wilson PhD Software Engineer', ['Janet Wilson', 'Software Engineer', '']],
+  ['Janet Wilson PhD Student', ['Janet Wilson', 'PhD Student', '']],
   ['Qiu Zhenlan Vice General Manager', ['Qiu Zhenlan', 'Vice General Manager', '']],
   ['欧阳子墨 销售总监', ['欧阳子墨', '销售总监', '']],
   ['대표 이수진', ['이수진', '대표', '']],

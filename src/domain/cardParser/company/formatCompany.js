@@ -19,11 +19,11 @@ function repairLegalForm(text) {
 }
 
 /** Returns the "Acme" of acmetools.com for "Tools Ltd", which is what an unreadable logo leaves. */
-function findMissingBrand({ words }, domainLabels) {
-  const [word, ...otherWords] = words;
-  if (!isGeneric(words) || !otherWords.every((other) => COMPANY_SUFFIXES.has(other))) return '';
-  const label = domainLabels.find((text) => text.indexOf(word) > 2);
-  return label ? formatLabel(label.slice(0, label.indexOf(word))) : '';
+function findMissingBrand({ words }, brandLabels) {
+  if (!isGeneric(words)) return '';
+  const key = words.filter((word, index) => index === 0 || !COMPANY_SUFFIXES.has(word)).join('');
+  const label = brandLabels.find((text) => text.indexOf(key) > 1);
+  return label ? formatLabel(label.slice(0, label.indexOf(key))) : '';
 }
 
 /** Corrects a brand that differs from the start of `label` in one letter, other than its last. */
@@ -47,13 +47,13 @@ function hasExtraLetter({ words, key }, label) {
 }
 
 /** Repairs the printed name with the domain's spelling, where a logo was misread or not read. */
-export function formatCompany(content, { domainLabels, isDomainRepeated }) {
+export function formatCompany(content, { domainLabels, brandLabels, isDomainRepeated }) {
   const [label = ''] = domainLabels;
   const isGarbled = /\w[¥£¢§€%^~=\\]\w/.test(content.text);
   if (isGarbled && getSimilarity(content.key, label) >= 0.7) return formatLabel(label);
   if (isDomainRepeated && hasExtraLetter(content, label)) return formatLabel(label);
   const text = isDomainRepeated ? correctSpelling(content, label) : content.text;
-  return `${findMissingBrand(content, domainLabels)} ${repairLegalForm(text)}`.trim();
+  return `${findMissingBrand(content, brandLabels)} ${repairLegalForm(text)}`.trim();
 }
 
 /** Decides whether the right line may still have been read wrongly or in part. */

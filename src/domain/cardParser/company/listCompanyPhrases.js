@@ -20,7 +20,10 @@ function replaceText(segment, text) {
 function removeLogoNoise(segment) {
   const trim = segment.legalName ? trimLeadingNoise : trimNoise;
   const text = segment.text
-    .replace(/[®©]|^(?:at|AT|by|BY|of|bei|chez|@) | (?:Headquarters|HEADQUARTERS)\b/g, '')
+    .replace(
+      /[®©]|^(?:at|AT|(?:[Pp]owered |[Bb]rokered )?by|BY|of|bei|chez|@) | (?:Headquarters|HEADQUARTERS)\b/g,
+      '',
+    )
     .replace(LEADING_DEGREE, '');
   return replaceText(segment, trim(text, segment.line));
 }

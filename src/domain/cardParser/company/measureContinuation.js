@@ -9,7 +9,9 @@ const MIN_HEADING_PROMINENCE = 0.45;
 /** "Bank of" / "Elmira", or "Acme" / "Tools Ltd" */
 function isWrappedName(upper, lower) {
   const lastWord = upper.words.at(-1);
-  const longWords = lower.words.filter((word, index) => index === 0 || word.length > 3);
+  const longWords = lower.words.filter(
+    (word, index) => (index === 0 || word.length > 3) && !lower.places.includes(word),
+  );
   const isLegalEnding =
     (lower.legalName !== null || COMPANY_SUFFIXES.has(lower.words[0])) && isGeneric(longWords);
   return (

@@ -15,7 +15,7 @@ const WEIGHTS = {
   hasOrganizationType: 3.4,
   hasTrade: 1.8,
   domainMatch: 5.5,
-  mailboxMatch: 3,
+  mailboxMatch: 4,
   prominence: 2,
   continuation: 1.5,
   isRepeated: 0.5,

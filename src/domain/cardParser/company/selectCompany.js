@@ -1,3 +1,4 @@
+import { measureMailboxMatch } from '../name/measureMailboxMatch.js';
 import { selectBestCandidate } from '../text/candidates.js';
 import { splitWords } from '../text/words.js';
 import { findEponymousSegment, listTradeNames } from './eponymousCompanies.js';
@@ -14,13 +15,9 @@ const INFERRED_NAME_SCORE = 2.8;
 function getDomainName(label, name) {
   if (!label) return null;
   const nameWords = splitWords(name?.value ?? '').filter((word) => word.length > 2);
-  if (nameWords.length > 1 && nameWords.every((word) => label.includes(word))) return null;
-  return formatLabel(label);
-}
-
-/** A business that uses a mail provider often has its own name before the "@". */
-function listBrandLabels({ domainLabels, mailboxes }) {
-  return domainLabels.length > 0 ? domainLabels : mailboxes;
+  const isPersonal =
+    nameWords.every((word) => label.includes(word)) || measureMailboxMatch(nameWords, label) > 0.9;
+  return nameWords.length > 1 && isPersonal ? null : formatLabel(label);
 }
 
 /** A legal name that the domain confirms outscores any text without a legal form. */
@@ -34,16 +31,19 @@ function selectPossibleSegments(segments, domainLabels) {
 /** Returns the best candidate for the company, or null. */
 export function selectCompany(allSegments, evidence, { name, title }) {
   const { domainLabels, mainDomainLabel, isBadge } = evidence;
-  // A badge repeats the given name in large letters.
-  const [givenName] = splitWords(name?.value ?? '');
+  const nameWords = splitWords(name?.value ?? '');
+  // A badge repeats the given name in large letters, and a social profile the whole name.
+  const isRepeatedName = ({ words }) =>
+    words.every((word) => nameWords.includes(word)) &&
+    (words.length > 1 ? words[0] !== nameWords[0] : isBadge && words[0] === nameWords[0]);
   const eponymousSegment = findEponymousSegment(name);
   const segments = allSegments
-    .filter(({ key }) => !isBadge || key !== givenName)
+    .filter((segment) => !isRepeatedName(segment))
     .map((segment) => (segment.line === eponymousSegment?.line ? eponymousSegment : segment));
   const card = summarizeCard(segments, evidence, { name, title });
   const domainName = getDomainName(mainDomainLabel, name);
   const possibleSegments = selectPossibleSegments(segments, domainLabels);
-  const phrases = listCompanyPhrases(possibleSegments, listBrandLabels(evidence));
+  const phrases = listCompanyPhrases(possibleSegments, evidence.brandLabels);
   const candidates = phrases.map((phrase) => ({
     content: phrase.content,
     sources: phrase.sources,

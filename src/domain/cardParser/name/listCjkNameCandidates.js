@@ -22,7 +22,7 @@ const WEIGHTS = {
   isBesideRole: 2,
   isWordFragment: -2,
   hasNonNameWord: -5,
-  isInCompanyName: -5,
+  isInCompanyName: -7.5,
   isInAddress: -6,
   titleProximity: 3,
   prominence: 2.5,
@@ -40,7 +40,7 @@ function measureFamilyName(name) {
 
 /** Lists the first and last three characters of a word, which noise or other text may adjoin. */
 function listFragments(word) {
-  if (word.length <= 3) return [];
+  if (word.length <= 3 || CJK_DEPARTMENT.test(word) || CJK_ORGANIZATION.test(word)) return [];
   return [word.slice(0, 3), word.slice(-3)].filter((text) => SHORT_FAMILY_NAMES.has(text[0]));
 }
 

@@ -9,6 +9,8 @@ import { createNameTokens, isNamePrefix } from './nameTokens.js';
 
 const MAX_NAME_TOKEN_COUNT = 6;
 const MAX_PART_TOKEN_COUNT = 12;
+// The degree in "PhD Student" belongs to the title.
+const ACADEMIC_ROLE = /^(?:student|candidate|researcher|scholar|fellow)$/;
 
 function canStartName(token) {
   const isUnknownWord = token.isBusinessWord && !token.isName;
@@ -68,7 +70,10 @@ function listPartSpans(segment, part, nextPart) {
       const spanTokens = tokens.slice(start, end);
       if (!isPlausibleSpan(spanTokens, tokens, part)) continue;
       const before = tokens.slice(0, start);
-      const usedTokens = before.every(isNamePrefix) ? tokens.slice(0, end) : spanTokens;
+      const usedTokens = tokens.slice(
+        before.every(isNamePrefix) ? 0 : start,
+        tokens[end]?.isCredential && !ACADEMIC_ROLE.test(tokens[end + 1]?.key) ? end + 1 : end,
+      );
       spans.push({
         tokens: spanTokens,
         before,

@@ -114,7 +114,7 @@ function repairPunctuation(text) {
 /** Splits `text` at spaces and describes each token as a possible word of a name. */
 export function createNameTokens(text) {
   return (/[.'’]/.test(text) ? repairPunctuation(text) : text)
-    .replace(/^[A-Za-z]{6,}$/, splitAttachedNames)
+    .replace(/^[A-Za-z]{6,}$|^[A-Z][a-z]{3,}[A-Z][a-z]{3,}/, splitAttachedNames)
     .replace(/\b(?:l[a-z]{2,}|[lI]{2,3}$)\b/, restoreCapitalI)
     .split(' ')
     .map(createToken);

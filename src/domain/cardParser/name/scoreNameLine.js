@@ -1,5 +1,6 @@
 import { sumWeights } from '../text/candidates.js';
-import { FREQUENT_ROLE } from '../vocabularies/jobTitles.js';
+import { listPhrases } from '../text/vocabularyMatches.js';
+import { FREQUENT_ROLE, ROLES } from '../vocabularies/jobTitles.js';
 import { AMBIGUOUS_COMPANY_SUFFIXES, COMPANY_SUFFIXES } from '../vocabularies/organizations.js';
 import { CREDENTIALS, INVOCATION, LEADING_DEGREE } from '../vocabularies/personNames.js';
 import { countCutWords } from './countCutWords.js';
@@ -16,9 +17,10 @@ const WEIGHTS = {
   shortEdgeCount: -1,
   isShortAmidNoise: -2,
   isInCompanyName: -3.5,
-  isInAddress: -4,
+  isInAddress: -5.4,
   isInInvocation: -6,
   isInTitle: -3,
+  isInRolePhrase: -6,
 };
 
 function isLegalForm({ key, casing }) {
@@ -91,6 +93,15 @@ function isBesideEnglishTitle(tokens, otherTokens) {
   );
 }
 
+/** The words of a role such as "chuyên viên" are names when they stand alone. */
+function isInRolePhrase({ tokens, before, part }) {
+  const roleWords = listPhrases(part.words)
+    .filter((phrase) => phrase.includes('_') && ROLES.has(phrase))
+    .flatMap((phrase) => phrase.split('_'));
+  const hasRoleWord = (someTokens) => someTokens.some(({ key }) => roleWords.includes(key));
+  return hasRoleWord(tokens) || (hasRoleWord(before) && !tokens.some(({ isName }) => isName));
+}
+
 /** Scores a span of tokens by the rest of its line. */
 export function scoreNameLine(span) {
   const { tokens, before, after, part, nextPart, sources } = span;
@@ -116,6 +127,7 @@ export function scoreNameLine(span) {
     shortEdgeCount: part.line.isOnNoisyCard ? countShortEdges(tokens) : 0,
     isInCompanyName: !hasRoleBeside && !isOwnColumn(span) && isInCompanyName(span, otherTokens),
     isInAddress: part.isAddress ? 1 : 0.7 * isAddress,
+    isInRolePhrase: part.hasRole && isInRolePhrase(span),
     isInInvocation: part.words.length > 2 && INVOCATION.test(part.words.join(' ')),
     isInTitle:
       hasRoleBeside &&

@@ -90,6 +90,14 @@ function countNoiseWords(words) {
   return isSyllable ? 0.4 : noiseWords.length;
 }
 
+/** "New York", "Atlanta GA" */
+function isPlace(tokens) {
+  const { text, isName } = tokens.at(-1);
+  const hasStateCode = /^[A-Z]{2}$/.test(text) && !isName && tokens[0].casing === 'title';
+  const placeTokens = hasStateCode ? tokens.slice(0, -1) : tokens;
+  return COUNTRIES_BY_PLACE.has(placeTokens.map((token) => token.key).join('_'));
+}
+
 function describeShape(tokens, words) {
   const [firstToken, lastToken] = [tokens[0], tokens.at(-1)];
   const isOuterLetter = (token) =>
@@ -105,7 +113,7 @@ function describeShape(tokens, words) {
     isLowerCase: firstToken.casing === 'lower',
     hasDanglingEnd:
       isBareInitial(lastToken) || (lastToken.isParticle && !words.includes(lastToken)),
-    isPlace: COUNTRIES_BY_PLACE.has(tokens.map((token) => token.key).join('_')),
+    isPlace: isPlace(tokens),
   };
 }
 

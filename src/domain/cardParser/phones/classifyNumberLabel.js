@@ -11,7 +11,7 @@ import {
 const NUMBER_WORDS = new Set(['no', 'nr', 'nos', 'number', 'n']);
 // "Tel/Fax" is also a voice line.
 const SHARED_LINE_LABEL =
-  /(?:\b(?:t|p|ph|tel|tél|phone|fone|telefon|telp)|тел|電話|电话)\.? ?(?:[/&+,-]|and|i) ?(?:f|факс|傳真|传真)|\bf(?:ax)?\.? ?[/&] ?(?:t|ph)/;
+  /(?:\b(?:t|p|ph|tel|tél|phone|fone|telefon|telp)|тел|電話|电话|座机)\.? ?(?:[/&+,-]|and|i) ?(?:f|факс|傳真|传真)|\bf(?:ax)?\.? ?[/&] ?(?:t|ph)/;
 
 /** Returns `phone`, `fax`, `identifier` or null for the label at the end of `text`. */
 export function classifyNumberLabel(text) {

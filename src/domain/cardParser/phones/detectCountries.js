@@ -40,12 +40,15 @@ function getDomainCountry(domain) {
 /** Returns the countries in which to read national numbers: the card's own, then the default. */
 export function detectCountries({ lines, domains, phoneCountries, defaultCountry }) {
   const cardText = lines.map((line) => line.text).join('\n');
-  const cardCountries = [
+  const printedCountries = [
     ...PATTERNS_BY_COUNTRY.filter(([, pattern]) => pattern.test(cardText)).map(([code]) => code),
     ...phoneCountries,
     ...lines.flatMap(findPlaceCountries),
-    ...domains.map(getDomainCountry),
-  ];
+  ].filter(Boolean);
+  // A foreign office has the domain of its headquarters.
+  const cardCountries = printedCountries.includes(defaultCountry)
+    ? printedCountries
+    : [...printedCountries, ...domains.map(getDomainCountry)];
   const countries = cardCountries.includes(defaultCountry)
     ? [defaultCountry, ...cardCountries]
     : [...cardCountries, defaultCountry];

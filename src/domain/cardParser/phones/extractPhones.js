@@ -10,6 +10,7 @@ const EXTENSION =
 const OTHER_NUMBERS = Object.values({
   postalCode: /^(?:\d{5}-\d{3,4}|\d{3}-?\d{4})$/,
   houseNumberAndPostalCode: /^[1-9]\d{0,2}(?:[/-]\d{1,2})? \D{0,2}(?:\d{5}|\d\d-\d{3})$/,
+  houseNumberAndSpacedPostalCode: /^[1-9]\d{0,3} - \d{3} \d\d$/,
   date: /^\d\d[./]\d\d[./]\d{4}$/,
   yearRange: /^(?:19|20)\d\d ?- ?20\d\d$/,
   openingHours: /^\d\d?\.\d\d ?- ?\d\d?\.\d\d$/,
@@ -20,7 +21,8 @@ const MAX_COUNTRY_COUNT = 4;
 function completeListItem(run, previousNumber) {
   const digits = run.text.replace(/\D/g, '');
   const isShortened = digits.length >= 6 && digits.length < previousNumber.nationalNumber.length;
-  if (!isShortened) return null;
+  const isListOfEndings = /\d\/\d\d?\b/.test(run.text);
+  if (!isShortened || isListOfEndings || previousNumber.getType() === 'MOBILE') return null;
   const [callingCode, areaCode] = previousNumber.formatInternational().split(' ');
   return (
     parseValidNumber(callingCode + areaCode + digits, []) ??

@@ -17,7 +17,9 @@ const DIGITS_BY_LOOKALIKE = {
 const MISREAD_GROUP = /(^|[^A-Za-z\d])([\dOoDQIliZASGB]{2,})(?![A-Za-z\d])/g;
 const KEYPAD_DIGITS = '22233344455566677778889999';
 const VANITY_NUMBER = /(\b8(?:00|88|77|66|55|44|33)\)?[-. ])([A-Z\d][A-Z\d.-]{6,12})\b/g;
-const NUMBER_RUN = /(?:[([] ?)?(?:\+ ?)?[([]?\d(?:[ ./()[\]·•~_-]{0,4}\d)*\)?/g;
+const NUMBER_RUN = /(?:[([] ?)?(?:\+ ?)?[([]?\d(?:[ ./(){}[\]·•~_-]{0,4}\d)*\)?/g;
+// "+82,2,555,0134"
+const MISREAD_DOTS = /\+\d{1,3}(?:[.,]\d{1,4}){3}/g;
 const POSSIBLE_NUMBER = /\d(?:\D{0,4}\d){4}|8\d\d\W/;
 const MIN_DIGIT_COUNT = 6;
 
@@ -43,7 +45,8 @@ function convertVanityNumbers(text) {
 /** Returns each run of digits and separators with its position. Later steps set the last three properties. */
 export function findNumberRuns(lineText) {
   if (!POSSIBLE_NUMBER.test(lineText)) return [];
-  return [...repairDigits(convertVanityNumbers(lineText)).matchAll(NUMBER_RUN)]
+  const dottedText = lineText.replace(MISREAD_DOTS, (number) => number.replace(/,/g, '.'));
+  return [...repairDigits(convertVanityNumbers(dottedText)).matchAll(NUMBER_RUN)]
     .filter(([text]) => countDigits(text) >= MIN_DIGIT_COUNT)
     .map(({ 0: text, index: start }) => ({
       text,

@@ -1,15 +1,24 @@
 import { FIELD_GAP, isLabelOnly } from '../text/segments.js';
 import { splitWords } from '../text/words.js';
+import { IDENTIFIER_LABELS } from '../vocabularies/labels.js';
 import { classifyNumberLabel } from './classifyNumberLabel.js';
 
 const TRAILING_LABEL = /^[ ([|:-]*([^\s\d()[\]|:,]+)/;
 // A label with a colon or digits after it belongs to a later, unreadable number.
 const NEXT_FIELD = /^[^\d\t]{0,12}:|^\W*\w+\W*\d/;
 
-/** Returns the label that the recognizer put in a line of its own, before `line`. */
+/** Returns the line before `line` in its row, or else the one that stands alone over it. */
+function findLabelLine({ index, beforeIndex }, lines) {
+  const upperLine = lines[index - 1];
+  const isHeading = upperLine?.belowIndex === index && upperLine.beforeIndex === undefined;
+  return lines[beforeIndex] ?? (isHeading ? upperLine : null);
+}
+
+/** Returns the label that the recognizer put in a line of its own. */
 function getDetachedLabel(line, lines) {
-  const text = lines[line.beforeIndex]?.text ?? '';
-  return !text.includes(FIELD_GAP) && isLabelOnly({ words: splitWords(text) }) ? text : '';
+  const text = findLabelLine(line, lines)?.text ?? '';
+  const words = splitWords(text).filter((word) => !IDENTIFIER_LABELS.has(word));
+  return !text.includes(FIELD_GAP) && isLabelOnly({ words }) ? text : '';
 }
 
 /** Sets each run's `kind` from its label. Labels either all precede or all follow the numbers. */

@@ -1,6 +1,7 @@
 import { getCountryCallingCode } from 'libphonenumber-js/max';
 
 const NORTH_AMERICAN_FORMAT = /^(?:1[-. ])?(?:\(\d{3}\) ?|\d{3}[-./ ])\d{3}[-. ]\d{4}$/;
+const NORTH_AMERICAN_WITH_TAIL = /^\(?\d{3}\D+\d{3}[-.]\d{4} \d/;
 
 // Cards in these countries always print the leading 0, so a number without it is foreign.
 const TRUNK_PREFIX_COUNTRIES = new Set('AT BE CH DE FI FR GB JP NL SE'.split(' '));
@@ -18,7 +19,7 @@ export function listReadings(text, countries) {
   const digits = text.replace(/(\d\D*)\(0\)/, '$1').replace(/\D/g, '');
   if (text.includes('+')) {
     // A bullet before a national number is often read as a plus sign.
-    const isBullet = /\+ |\+\(?0[1-9]|\+\(?\d{3}\D+\d{3}\D\d{4}$/.test(text);
+    const isBullet = /\+ |\+\(?0[1-9]|^\+\(?\d{3}\D+\d{3}\D\d{4}$/.test(text);
     const international = [`+${digits.replace(/^00?/, '')}`];
     return isBullet ? [international, [digits, countries[0]]] : [international];
   }
@@ -36,6 +37,8 @@ export function listReadings(text, countries) {
   if (/^0[1-9]/.test(digits)) readings.push([digits.slice(1), countries[0]]);
   if (digits.startsWith('00')) readings.unshift([`+${digits.slice(2)}`]);
   if (NORTH_AMERICAN_FORMAT.test(text)) readings.push([digits, 'US']);
-  if (digits.length >= 10 && /^\(?[1-9]\d{0,2}\D/.test(text)) readings.push([`+${digits}`]);
+  const mayStartWithCallingCode =
+    /^\(?[1-9]\d{0,2}\D/.test(text) && !NORTH_AMERICAN_WITH_TAIL.test(text);
+  if (digits.length >= 10 && mayStartWithCallingCode) readings.push([`+${digits}`]);
   return readings;
 }

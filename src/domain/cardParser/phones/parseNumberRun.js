@@ -48,8 +48,11 @@ function listSplitPositions(text) {
   const positions = [...text.slice(0, MAX_NUMBER_LENGTH).matchAll(DIGIT_GROUP)]
     .slice(1)
     .map((match) => match.index);
-  const isStrong = (position) => /[/·•]| [-.] | \(/.test(text.slice(position - 2, position + 2));
-  const isWeak = (position) => !isStrong(position) && text[position] === ' ';
+  const isStrong = (position) => /[/,·•]| [-.] | \(/.test(text.slice(position - 2, position + 2));
+  // "5550134-36" is a range of numbers.
+  const isRangeEnd = (position) => /\d{4}-\d\d?$/.test(text) && !/\D/.test(text.slice(position));
+  const isWeak = (position) =>
+    !isStrong(position) && (text[position] === ' ' || isRangeEnd(position));
   return [...positions.filter(isStrong), ...positions.filter(isWeak)];
 }
 
@@ -62,27 +65,31 @@ function sliceRun(run, start, end = run.text.length) {
   };
 }
 
-/**
- * Splits a run of digits into phone numbers. Returns runs, with a `phoneNumber` where it is valid.
- */
-export function parseNumberRun(run, countries) {
+/** Returns the runs of `run` if a valid number starts it, or null. */
+function splitAfterNumber(run, countries) {
   const phoneNumber = parseValidNumber(run.text, countries);
   if (phoneNumber) return [{ ...run, phoneNumber }];
 
-  const positions = listSplitPositions(run.text);
-  for (const position of positions) {
+  for (const position of listSplitPositions(run.text)) {
     const head = sliceRun(run, 0, position);
-    const tail = sliceRun(run, position);
-    // Where spaces separate all groups, a short tail means a misread number.
-    const hasOnlySpaces = !/[/(.-]|\d{7}/.test(run.text.slice(position - 7, position + 2));
-    if (countDigits(tail.text) < 4 && hasOnlySpaces) continue;
     const headNumber = parseValidNumber(head.text, countries);
-    if (headNumber)
-      return [{ ...head, phoneNumber: headNumber }, ...parseNumberRun(tail, countries)];
+    if (!headNumber) continue;
+    const tail = sliceRun(run, position);
+    // A few digits after a space are a misread icon, or the end of a misread number.
+    const isRepaired = run.isRepaired || /^ \d{1,3}$/.test(tail.text);
+    return [{ ...head, phoneNumber: headNumber, isRepaired }, ...parseNumberRun(tail, countries)];
   }
-  // A postal code, or an icon that was read as a digit, can precede the number.
-  const [prefix] = /^(?:\d|\d{4,6}|\d{5}-\d{4})[).]? [ ./·•-]*/.exec(run.text) ?? [];
+  return null;
+}
+
+/** A postal code, or an icon that was read as a digit, can precede the number. */
+function splitAfterPrefix(run, countries) {
+  const [prefix] = /^ ?\(?(?:\d|\d{4,6}|\d{5}-\d{4})[).]? [ ./·•-]*/.exec(run.text) ?? [];
   const tail = prefix && sliceRun(run, prefix.length);
-  const tailNumber = tail && countDigits(tail.text) >= 9 && parseValidNumber(tail.text, countries);
-  return [tailNumber ? { ...tail, phoneNumber: tailNumber } : run];
+  return tail && countDigits(tail.text) >= 9 ? splitAfterNumber(tail, countries) : null;
+}
+
+/** Splits a run of digits into phone numbers. Returns runs, with a `phoneNumber` where it is valid. */
+export function parseNumberRun(run, countries) {
+  return splitAfterNumber(run, countries) ?? splitAfterPrefix(run, countries) ?? [run];
 }

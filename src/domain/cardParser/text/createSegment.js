@@ -1,6 +1,8 @@
 import {
   ADDRESS_WORDS,
+  CITY_AND_STATE,
   CJK_ADDRESS,
+  LANDMARK_START,
   STREET_ENDING,
   STREET_TYPES,
 } from '../vocabularies/addresses.js';
@@ -25,10 +27,11 @@ import { CJK_CHARACTER, getTextKey, splitWords } from './words.js';
 
 const EDGE_SYMBOLS =
   /^[^\w\u00c0-\u1fff\u3005\u3041-\ud7af(@]+|[^\w\u00c0-\u1fff\u3005\u3041-\ud7af).!$+]+$/g;
+// A postal code, or the house number that starts a list: "B-17, Green Acres, Pune".
+const ADDRESS_NUMBER = /\d{4}|\d\d-\d{3}|\d{3} \d{2}|^\S*\d\d\S*, .+,/;
 const CLOSING_QUOTES = { '"': '"', '«': '»' };
 // "C.E.O.", but not the initials of "G.M. Rao".
 const DOTTED_ABBREVIATION = /^(?:[A-Z]\. ?){1,3}[A-Z]\b(?!\.? ?[A-Z][A-Za-z]{2})/;
-const LANDMARK_START = /^(?:near|opp|opposite|behind)\b./i;
 
 /** Removes the symbols that icons and rules leave at either end of `text`. */
 function trimSymbols(text) {
@@ -45,19 +48,26 @@ function hasEntry(phrases, vocabulary) {
   return phrases.some((phrase) => vocabulary.has(phrase));
 }
 
+/** "Essen, Germany", "Innsbruck, AT", "Aurora, IL" */
+function isPlaceList(text, words, places) {
+  const lastWord = words.at(-1);
+  if (!text.includes(',')) return false;
+  if (places.some((place) => place.endsWith(lastWord))) return true;
+  return lastWord.length === 2 && (places.includes(words.at(-2)) || CITY_AND_STATE.test(text));
+}
+
 function isAddressText(text, words, places) {
   if (/\d/.test(text)) {
     return (
       places.length > 0 ||
-      /\d{4}|\d\d-\d{3}|\d{3} \d{2}/.test(text) ||
+      ADDRESS_NUMBER.test(text) ||
       words.some((word) => ADDRESS_WORDS.has(word) || STREET_ENDING.test(word))
     );
   }
   if (words.length < 2) return false;
   const lastWord = words.at(-1);
   if (STREET_TYPES.has(lastWord)) return words.length > 2 || !words.every(isKnownName);
-  const isPlaceList = text.includes(',') && places.some((place) => place.endsWith(lastWord));
-  return isPlaceList || LANDMARK_START.test(text);
+  return isPlaceList(text, words, places) || LANDMARK_START.test(text);
 }
 
 /** "Head" and "Lead" are roles beside a field of work, but not in "Head Office" or "Hilton Head". */

@@ -1,6 +1,7 @@
 /** A segment is the text between the contact details of a line. Its parts lie between its separators. */
-import { ROLES } from '../vocabularies/jobTitles.js';
+import { CJK_ROLES, ROLES } from '../vocabularies/jobTitles.js';
 import { CJK_LABEL } from '../vocabularies/labels.js';
+import { FAMILY_NAMES } from '../vocabularies/personNames.js';
 import { createSegment } from './createSegment.js';
 import { splitColumns } from './splitColumns.js';
 import { isNoiseText } from './trimNoise.js';
@@ -16,6 +17,8 @@ const TRAILING_LABEL =
 const MISREAD_INITIAL = /^((?:[A-Z][A-Za-z.]+ ){1,2}[A-Z]), (?=[A-Z][A-Za-z]{2})/;
 // "Danie! Lee"
 const MISREAD_FINAL_L = /\b([A-Z][a-z]{2,})[!1|\]](?= [A-Z]|$)/g;
+// "Lee- Wilson"
+const HALF_SPACED_HYPHEN = /([A-Za-z]+)- ([A-Za-z]+)$/;
 // Punctuation, and "at" except in "Attorney at Law" and "Editor at Large".
 const PART_SEPARATOR =
   /( ?[|•·¦;] ?|, ?| ?: (?!\d)| [-/*~=@«»] | (?:at(?! [Ll]a(?:w|rge))|AT(?! LA(?:W|RGE))|bei|chez) )/;
@@ -39,6 +42,7 @@ function removeTrailingLabel(text) {
 /** A recognizer can put a space inside a role: "Mana ger". */
 function isSplitRole(firstWord, secondWord) {
   const role = (firstWord + secondWord).toLowerCase();
+  if (secondWord && CJK_ROLES.has(role)) return true;
   if (role.length <= 5 || !ROLES.has(role)) return false;
   const words = [firstWord.toLowerCase(), secondWord.toLowerCase()];
   return !words.some(isRoleWord) && !words.every(isDictionaryWord);
@@ -49,6 +53,12 @@ function restoreFinalL(word, stem) {
   return isKnownName(`${key}l`) && !isDictionaryWord(key) ? `${stem}l` : word;
 }
 
+function joinDoubleName(text, firstWord, secondWord) {
+  const [first, second] = [firstWord, secondWord].map(getTextKey);
+  const isDoubleName = FAMILY_NAMES.has(second) && !isDictionaryWord(first) && !isRoleWord(first);
+  return isDoubleName ? `${firstWord}-${secondWord}` : text;
+}
+
 function repairText(text) {
   const words = text.split(' ');
   const index = words.findIndex((word, position) => isSplitRole(word, words[position + 1] ?? ''));
@@ -56,7 +66,10 @@ function repairText(text) {
     index < 0
       ? text
       : text.replace(`${words[index]} ${words[index + 1]}`, words[index] + words[index + 1]);
-  return joinedText.replace(MISREAD_INITIAL, '$1. ').replace(MISREAD_FINAL_L, restoreFinalL);
+  return joinedText
+    .replace(MISREAD_INITIAL, '$1. ')
+    .replace(MISREAD_FINAL_L, restoreFinalL)
+    .replace(HALF_SPACED_HYPHEN, joinDoubleName);
 }
 
 /** Returns the segments between the field gaps of `text`, without noise and lone labels. */

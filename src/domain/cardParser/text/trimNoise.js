@@ -1,5 +1,5 @@
 import { ENGLISH_WORDS } from '../vocabularies/englishWords.js';
-import { TITLE_ABBREVIATIONS } from '../vocabularies/jobTitles.js';
+import { ROLES, TITLE_ABBREVIATIONS } from '../vocabularies/jobTitles.js';
 import {
   AMBIGUOUS_COMPANY_SUFFIXES,
   COMPANY_PREFIXES,
@@ -56,7 +56,7 @@ function isNoiseToken(token, neighbor) {
   const key = getTextKey(token);
   if (key.length > MAX_NOISE_LENGTH || CJK_CHARACTER.test(token) || /^[&+]$/.test(neighbor))
     return false;
-  if (/^\d?$/.test(key) || NOISE_SYMBOL.test(token)) return true;
+  if (/^\d?$/.test(key) || NOISE_SYMBOL.test(token) || /^\(\w$/.test(token)) return true;
   if (/[.&/()]|^[ei][A-Z]{2}$|^\d(?:st|nd|rd|th)$/.test(token)) return false;
   if (/^(?:of|and|for|the)$/.test(key)) return false;
   const casing = getCasing(token.replace(/^\d+/, ''));
@@ -74,6 +74,7 @@ function isNoiseToken(token, neighbor) {
 function isTitleNoise(token, neighbor) {
   const word = token.toLowerCase();
   if (isTitleWord(word) || TITLE_ABBREVIATIONS.has(word) || isRoleWord(word)) return false;
+  if (ROLES.has(splitWords(`${token} ${neighbor}`).join('_'))) return false;
   if (neighbor === '&' && /^[A-Z]+$/.test(token)) return false;
   if (/^[A-Za-z\d]{1,2}$|^[A-Za-z][.,]$|^[a-z]{1,3}\)$/.test(token)) return true;
   const isUnknownWord = /^[A-Za-z]{2}[a-z]$/.test(token) && !isDictionaryWord(word);

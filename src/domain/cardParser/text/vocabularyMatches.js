@@ -91,13 +91,13 @@ export function isOrganizationCompound(word) {
 /** Decides whether `word` is no known word, and one edit from a role: "Manaqer". */
 export function isMisreadRole(word) {
   if (word.length < MIN_MISREAD_ROLE_LENGTH || word.endsWith('s')) return false;
+  if (isDictionaryWord(word) || ROLES.has(word) || isKnownName(word)) return false;
   const isMisread = (role) =>
     Math.abs(role.length - word.length) <= 1 && distance(role, word) === 1;
-  const isNearRole = Boolean(
+  return Boolean(
     LONG_ROLES_BY_START.get(word.slice(0, 3))?.some(isMisread) ||
     LONG_ROLES_BY_END.get(word.slice(-3))?.some(isMisread),
   );
-  return isNearRole && !ROLES.has(word) && !isKnownName(word) && !isDictionaryWord(word);
 }
 
 /** Also accepts compounds ("Vertriebsleiter") and misread roles. */

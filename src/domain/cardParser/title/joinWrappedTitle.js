@@ -24,13 +24,14 @@ function hasConnector(upper, lower) {
   return (
     (CONNECTORS.has(lastWord) && lastWord.length > 1) ||
     /^(?:(?:of|and|for|de|für|ds\.?) |d['’][a-z])/i.test(lower.text) ||
+    (upper.line.text.endsWith('&') && upper.hasRole && lower.words.length === 1) ||
     (hasPunctuation &&
       hasTitleWord(upper) &&
       (hasTitleWord(lower) || (upper.parts.length === 1 && isFieldOfWork(lower))))
   );
 }
 
-/** "Senior Software" / "Engineer", "Chief Executive" / "Officer" */
+/** "Senior Software" / "Engineer", "Chief Executive" / "Officer", "Owner & Web" / "Designer" */
 function isSplitRole(upper, lower) {
   if (!lower.hasRole || upper.isDepartment) return false;
   const { words } = upper;
@@ -40,6 +41,7 @@ function isSplitRole(upper, lower) {
   if (isTranslation || isRoleWord(words.at(-1))) return false;
   if (words.every(isTitleWord))
     return ROLE_MODIFIERS.has(words[0]) || (lower.words.length === 1 && words.length > 1);
+  if (upper.hasRole && lower.words.length === 1 && / (?:&|and) /i.test(upper.text)) return true;
   return RANKS.has(words.at(-1)) || (RANKS.has(words[0]) && !upper.hasRole);
 }
 

@@ -8,7 +8,7 @@ import { CREDENTIALS } from '../vocabularies/personNames.js';
 
 const EMPLOYER_SEPARATOR = /^ (?:at|@|bei|chez) $/i;
 // A department, or a logo in Latin letters.
-const CJK_TITLE_PREFIX = /^.{2,}[部課课处處室팀] ?|^[A-Z][a-z]+ /;
+const CJK_TITLE_PREFIX = /^.{2,}[部課课处處室팀] ?|^(?:[A-Z][a-z]+|[A-Za-z]) /;
 // "Assistant to the CEO", "Manager US Sales"
 const TITLE_CONTINUATION = /^(?:to|on|is|us|member)$/;
 const MISREAD_AMPERSAND = /([a-z]) 8 (?=[a-z]{2})/i;
@@ -20,26 +20,27 @@ const hasRoleWord = (token) => splitWords(token).some(isRoleWord);
 const isLogoToken = (token, titleToken) =>
   token.length > 5 && getCasing(token) === 'upper' && getCasing(titleToken) === 'title';
 
-function isEmployer(part, domainLabels) {
+function isEmployer(part, brandLabels) {
   if (part.hasRole) return false;
   const isOrganization =
     !part.isDepartment && (part.hasOrganizationType || part.words.some(isTrade));
   return (
     EMPLOYER_SEPARATOR.test(part.separator) ||
     part.legalName !== null ||
-    measureDomainMatch(part.words, domainLabels) >= DOMAIN_MATCH.abbreviated ||
+    measureDomainMatch(part.words, brandLabels) >= DOMAIN_MATCH.abbreviated ||
     (isOrganization && part.words.some(isBrandWord))
   );
 }
 
 /** Joins the part at `roleIndex` with the parts around it that describe the same job. */
-function joinTitleParts({ parts }, roleIndex, domainLabels) {
+function joinTitleParts({ parts }, roleIndex, brandLabels) {
   if (parts.length === 1) return parts[0].text;
   const isFunction = (part) =>
     part.words.every((word) => JOB_FUNCTIONS.has(word) || AMBIGUOUS_ROLES.has(word));
   const isOtherField = (part, nextPart) =>
-    isEmployer(part, domainLabels) ||
+    isEmployer(part, brandLabels) ||
     /\d{2}/.test(part.text) ||
+    (part.places.length > 0 && / [A-Z]{2}$/.test(part.text)) ||
     (CREDENTIALS.has(part.key) && !part.text.includes('&')) ||
     /^(?:inc|llc|ltd)$/.test(nextPart?.key);
   let start = roleIndex;
@@ -55,7 +56,7 @@ function joinTitleParts({ parts }, roleIndex, domainLabels) {
 }
 
 /** Decides whether the tokens after the last role are a logo, a company or recognizer noise. */
-function isForeignTail(head, tail, segment, domainLabels) {
+function isForeignTail(head, tail, segment, brandLabels) {
   const tailWords = splitWords(tail.join(' '));
   if (NOISE_SYMBOL.test(tail[0])) return true;
   if (segment.parts.length === 1 && tail.length > 1 && segment.legalName) return true;
@@ -71,12 +72,12 @@ function isForeignTail(head, tail, segment, domainLabels) {
   return (
     (isEnglish && (followsIcon || startsSentence)) ||
     (isLogoToken(tail[0], head.at(-1)) && isBrandWord(getTextKey(tail[0]))) ||
-    measureDomainMatch(tailWords, domainLabels) >= DOMAIN_MATCH.complete
+    measureDomainMatch(tailWords, brandLabels) >= DOMAIN_MATCH.complete
   );
 }
 
 /** Counts the leading tokens that belong to a logo or an address in the column beside the title. */
-function countForeignHead(tokens, domainLabels) {
+function countForeignHead(tokens, brandLabels) {
   let start = tokens.findIndex(hasRoleWord);
   const isTitleToken = (token) =>
     !isLogoToken(token, tokens[start]) &&
@@ -87,7 +88,7 @@ function countForeignHead(tokens, domainLabels) {
   const isForeign =
     (start > 1 ? /\d\d|^\d/ : /^\d+$/).test(head) ||
     isLogoToken(head, tokens[start]) ||
-    measureDomainMatch(splitWords(head), domainLabels) >= DOMAIN_MATCH.complete;
+    measureDomainMatch(splitWords(head), brandLabels) >= DOMAIN_MATCH.complete;
   return isForeign ? start : 0;
 }
 
@@ -115,16 +116,16 @@ function removeTextBeforeBrackets(text) {
 }
 
 /** Returns the job title in `segment`, without the employer, licence numbers and noise. */
-export function readTitleText(segment, roleIndex, domainLabels) {
-  const text = removeNumbers(joinTitleParts(segment, roleIndex, domainLabels));
+export function readTitleText(segment, roleIndex, brandLabels) {
+  const text = removeNumbers(joinTitleParts(segment, roleIndex, brandLabels));
   if (segment.isCjk && CJK_ROLE.test(text)) return trimCjkTitle(text);
 
   const tokens = trimTitleNoise(removeTextBeforeBrackets(text)).split(' ');
-  tokens.splice(0, countForeignHead(tokens, domainLabels));
+  tokens.splice(0, countForeignHead(tokens, brandLabels));
 
   const roleEnd = tokens.map(hasRoleWord).lastIndexOf(true) + 1;
   const [head, tail] = [tokens.slice(0, roleEnd), tokens.slice(roleEnd)];
-  if (roleEnd > 0 && tail.length > 0 && isForeignTail(head, tail, segment, domainLabels)) {
+  if (roleEnd > 0 && tail.length > 0 && isForeignTail(head, tail, segment, brandLabels)) {
     return head.join(' ');
   }
   return tokens.join(' ');

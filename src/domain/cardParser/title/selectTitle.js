@@ -12,6 +12,7 @@ import {
   isTitleWord,
 } from '../text/vocabularyMatches.js';
 import { splitWords } from '../text/words.js';
+import { LANDMARK_START } from '../vocabularies/addresses.js';
 import { AMBIGUOUS_ROLES, ATTRIBUTIVE_ROLES } from '../vocabularies/jobTitles.js';
 import { CONNECTORS } from '../vocabularies/organizations.js';
 import { joinWrappedTitle } from './joinWrappedTitle.js';
@@ -30,7 +31,7 @@ const WEIGHTS = {
   isPlace: -2,
   hasOrganizationType: -1,
   isDepartment: -1.5,
-  isAddress: -4,
+  isAddress: -5.4,
   isSentence: -2,
   isSlogan: -5,
   hasDistantMisreadRole: -2,
@@ -45,6 +46,8 @@ const OCCUPATION_ENDING =
 // Claims about the business that contain a role: "Your partner in print", "Orbis Gold Partner".
 const SLOGAN =
   /^(?:your|our|we|all) |^specialists? in$|^(?:the|an?|world) (?:\w+ )?(?:leader|partner|member) (?:in|for|of)\b|(?:gold|platinum|certified|authori[sz]ed) partner$/;
+
+const INSTITUTION = /^(?:academy|agency|association|club|college|institute|school|society|union)$/;
 
 const hasAmbiguousRole = ({ words }) =>
   words.at(-1) !== 'office' && words.some((word) => AMBIGUOUS_ROLES.has(word));
@@ -65,23 +68,36 @@ function isOrganizationName({ words, hasOrganizationType, line }) {
   );
 }
 
-function isCompany(part, domainLabels) {
-  const matchesDomain =
-    !part.words.every((word) => isRoleWord(word) || CONNECTORS.has(word)) &&
-    measureDomainMatch(part.words, domainLabels) >= DOMAIN_MATCH.abbreviated;
-  return matchesDomain || part.legalName !== null || isOrganizationName(part);
+/** "Harbor Teacher Training College", but not "Director of the Business School". */
+function isInstitutionName({ words }) {
+  return (
+    INSTITUTION.test(words.at(-1)) &&
+    !isRoleWord(words[0]) &&
+    !isTitleWord(words[0]) &&
+    !words.some((word) => CONNECTORS.has(word))
+  );
 }
 
-function createCandidate(segment, nameProximity, domainLabels) {
+function isCompany(part, brandLabels) {
+  const matchesDomain =
+    !part.words.every((word) => isRoleWord(word) || CONNECTORS.has(word)) &&
+    measureDomainMatch(part.words, brandLabels) >= DOMAIN_MATCH.abbreviated;
+  return (
+    matchesDomain || part.legalName !== null || isOrganizationName(part) || isInstitutionName(part)
+  );
+}
+
+function createCandidate(segment, nameProximity, brandLabels) {
   const roleIndex = Math.max(
     0,
     segment.parts.findIndex((part) => part.hasRole),
   );
   const part = segment.parts[roleIndex];
-  const text = readTitleText(segment, roleIndex, domainLabels);
+  const text = readTitleText(segment, roleIndex, brandLabels);
   const words = part.words.filter((word) => !CONNECTORS.has(word));
   const lastWord = words.at(-1) ?? '';
   const isWholePart = text.includes(part.text);
+  const isSpelledByDomain = measureDomainMatch(part.words, brandLabels) > DOMAIN_MATCH.complete;
   const score = sumWeights(WEIGHTS, {
     hasRole: part.hasRole,
     hasAmbiguousRole:
@@ -90,14 +106,15 @@ function createCandidate(segment, nameProximity, domainLabels) {
     hasOccupationEnding: !part.hasRole && OCCUPATION_ENDING.test(lastWord),
     // A title on the name's own line is as near as one under it.
     nameProximity: part.hasRole && nameProximity === SAME_LINE_PROXIMITY ? 1 : nameProximity,
-    isCompany: isWholePart && isCompany(part, domainLabels),
+    isCompany: (isWholePart || isSpelledByDomain) && isCompany(part, brandLabels),
     isPlace: part.places.includes(words.join('_')),
     hasOrganizationType:
       part.hasOrganizationType && !isRoleWord(lastWord) && !words.every(isTitleWord)
         ? 2 - part.hasRole
         : 0,
     isDepartment: !part.hasRole && part.isDepartment,
-    isAddress: /\d{2}/.test(text) || (segment.isAddress && nameProximity === 0),
+    isAddress:
+      /\d{2}/.test(text) || (segment.isAddress && nameProximity === 0) || LANDMARK_START.test(text),
     isSentence: part.isSentence && !isRoleWord(lastWord),
     isSlogan: SLOGAN.test(segment.words.join(' ')),
     hasDistantMisreadRole:
@@ -124,7 +141,7 @@ export function selectTitle(segments, evidence, name) {
     const isPossible = segment.parts.some(
       (part) => part.hasRole || nameProximity >= SAME_LINE_PROXIMITY,
     );
-    if (isPossible) candidates.push(createCandidate(segment, nameProximity, evidence.domainLabels));
+    if (isPossible) candidates.push(createCandidate(segment, nameProximity, evidence.brandLabels));
   }
   const title = selectBestCandidate(candidates, THRESHOLDS);
   if (!title) return null;

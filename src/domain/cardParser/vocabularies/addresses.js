@@ -24,11 +24,18 @@ export const STREET_TYPES = createVocabulary(`
 export const STREET_ENDING =
   /.{3}(?:strasse|strabe|str|platz|weg|gasse|allee|damm|straat|laan|gracht|plein|gatan|vagen|gade|vej|veien|katu)$/;
 
+export const LANDMARK_START = /^(?:near|opp|opposite|behind|beside|next to|in front of)\b./i;
+
 export const CJK_ADDRESS =
   /〒|地址|住所|주소|丁目|番地|\d ?[号號楼樓階层층호]|[市县縣県].{0,12}[区區町村路街镇鎮]|[시도군구] .{0,16}[로길동] ?\d/;
 
 const US_STATES =
   'A[LKZR]|C[AOT]|D[EC]|FL|GA|HI|I[DLNA]|K[SY]|LA|M[EDAINSOT]|N[EVHJMYCD]|O[HKR]|PA|RI|S[CD]|T[NX]|UT|V[TA]|W[AVIY]';
+
+/** "Aurora, IL". After two words, which may be a name, some states are degrees or legal forms. */
+export const CITY_AND_STATE = new RegExp(
+  `^[A-Z][a-z]+(?:, | [A-Z][a-z]+, (?!C[AO]|DC|M[ADST]|ND|PA|SC))(?:${US_STATES})$`,
+);
 
 /** Postal codes whose form identifies the country. */
 export const POSTAL_CODES_BY_COUNTRY = {

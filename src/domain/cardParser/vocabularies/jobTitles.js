@@ -3,7 +3,7 @@ import { createAlternation, createEndingTest, createVocabulary } from './createV
 const ROLES_BY_LANGUAGE = {
   // The last five have a misread O.
   abbreviations: `ceo cto cfo coo cio cmo cso cco cpo cro cdo ciso chro vp svp evp avp gm agm dgm
-    mgr mngr engr exec pdg drh daf dsi sde swe sdr bdr bdm ce0 ceq cf0 c00 ct0`,
+    mgr mngr supdt engr exec pdg drh daf dsi sde swe sdr bdr bdm ce0 ceq cf0 c00 ct0`,
   english: `accountant actor actress actuary adjuster administrator adviser advisor advocate agent
     ambassador analyst anchor animator announcer apprentice appraiser arbitrator arborist architect
     archivist artisan artist assessor assistant associate attache attorney auctioneer auditor author
@@ -80,7 +80,7 @@ const ROLES_BY_LANGUAGE = {
     corretor gestor gestora proprietário professora pesquisador pesquisadora assistente dentista
     cirurgião nutricionista jornalista responsável comprador consultora estagiário corretora
     cabeleireiro cabeleireira eletricista esteticista despachante encarregado superintendente
-    contabilista produtor palestrante`,
+    colaborador colaboradora contabilista produtor palestrante`,
   italian: `direttore direttrice amministratore amministratrice responsabile titolare fondatore
     ingegnere avvocato architetto consulente commercialista geometra dirigente ricercatore
     ricercatrice professore professoressa docente progettista sviluppatore addetto addetta
@@ -104,7 +104,7 @@ const ROLES_BY_LANGUAGE = {
     dosen staf analis pimpinan pengurus pengarah pegawai eksekutif jurutera giám trưởng_phòng
     phó_phòng chủ_tịch nhân_viên chuyên_viên kỹ_sư quản_lý kế_toán luật_sư giảng_viên bác_sĩ
     trưởng_đại_diện trưởng_ban trưởng_khoa trưởng_nhóm trưởng_bộ_phận hiệu_trưởng viện_trưởng trợ_lý
-    cán_bộ chuyên_gia kiến_trúc_sư`,
+    lập_trình_viên kỹ_thuật_viên tư_vấn_viên giáo_viên cán_bộ chuyên_gia kiến_trúc_sư`,
   cyrillicAndGreek: `директор менеджер руководитель начальник президент инженер специалист
     заместитель основатель консультант бухгалтер юрист адвокат партнер разработчик аналитик
     председатель представитель керівник інженер засновник управител διευθυντής σύμβουλος μηχανικός`,
@@ -189,21 +189,22 @@ export const JOB_FUNCTIONS = createVocabulary(`
   administrativo financeiro atendimento amministrazione
 `);
 
-export const CJK_ROLE = new RegExp(
-  `(?:副|부|総|總|总)?${createAlternation(`
-    代表取締役 取締役 執行役員 代表社員 代表 社長 会長 専務 常務 監査役 本部長 事業部長 部長 次長 課長 係長
-    室長 所長 支店長 店長 工場長 局長 院長 主任 主査 主幹 主事 参事 顧問 理事長 理事 担当 補佐 代行 班長 教授 准教授
-    助教 講師 研究員 技師 弁護士 税理士 弁理士 会計士 建築士 行政書士 医師 記者 マネージャー マネージャ
-    マネジャー ディレクター エンジニア コンサルタント デザイナー プロデューサー リーダー スペシャリスト
-    プランナー アナリスト アドバイザー アーキテクト コーディネーター チーフ センター長 グループ長
-    管理者 責任者 支配人 支社長 編集長 館長 学長 技術士 司法書士 診断士 フェロー エキスパート オーナー 執行秘書 總幹事 站長 站长 技师 藥師 营养师 營養師 攝影師 摄影师
-    行长 主理人
-    董事长 董事長 董事 总裁 總裁 经理 經理 副理 協理 襄理 总监 總監 主管 主席 执行官 執行長 營運長 技術長
-    財務長 创始人 創辦人 合伙人 合夥人 负责人 負責人 工程师 工程師 设计师 設計師 分析师 分析師 架构师 建築師
-    管理師 規劃師 会计师 會計師 律师 律師 医师 醫師 顾问 专员 專員 助理 特助 秘书 秘書 秘书长 秘書長 处长 處長
-    科长 科長 组长 組長 厂长 廠長 部长 院长 所长 局长 店长 会长 會長 研究员 讲师 业务员 業務員 专家 主筆 主編 主编 總編輯 总编辑 營業員 技術員 技术员 校長 校长
-    대표이사 대표 회장 사장 전무 상무 이사장 이사 본부장 센터장 지점장 지사장 부장 차장 과장 대리 주임 사원
-    팀장 실장 소장 원장 국장 점장 교수 연구원 연구위원 책임 선임 수석 매니저 엔지니어 디자이너 컨설턴트
-    개발자 변호사 변리사 세무사 회계사 공인중개사 주무관 사무관 기자 경사 경위 경감 경장 계장 단장 총장 교사 강사 고문 위원 프로
-  `)}+`,
-);
+const CJK_ROLE_LIST = `
+  代表取締役 取締役 執行役員 代表社員 代表 社長 会長 専務 常務 監査役 本部長 事業部長 部長 次長 課長 係長
+  室長 所長 支店長 店長 工場長 局長 院長 主任 主査 主幹 主事 参事 顧問 理事長 理事 担当 補佐 代行 班長 教授 准教授
+  助教 講師 研究員 技師 弁護士 税理士 弁理士 会計士 建築士 行政書士 医師 記者 マネージャー マネージャ
+  マネジャー ディレクター エンジニア コンサルタント デザイナー プロデューサー リーダー スペシャリスト
+  プランナー アナリスト アドバイザー アーキテクト コーディネーター チーフ センター長 グループ長
+  管理者 責任者 支配人 支社長 編集長 館長 学長 技術士 司法書士 診断士 フェロー エキスパート オーナー 執行秘書 總幹事 站長 站长 技师 藥師 营养师 營養師 攝影師 摄影师
+  行长 主理人
+  董事长 董事長 董事 总裁 總裁 经理 經理 副理 協理 襄理 总监 總監 主管 主席 执行官 執行長 營運長 技術長
+  財務長 创始人 創辦人 合伙人 合夥人 负责人 負責人 工程师 工程師 设计师 設計師 分析师 分析師 架构师 建築師
+  管理師 規劃師 会计师 會計師 律师 律師 医师 醫師 顾问 专员 專員 助理 特助 秘书 秘書 秘书长 秘書長 处长 處長
+  科长 科長 组长 組長 厂长 廠長 部长 院长 所长 局长 店长 会长 會長 研究员 讲师 业务员 業務員 专家 主筆 主編 主编 總編輯 总编辑 營業員 技術員 技术员 校長 校长
+  대표이사 대표 회장 사장 전무 상무 이사장 이사 본부장 센터장 지점장 지사장 부장 차장 과장 대리 주임 사원
+  팀장 실장 소장 원장 국장 점장 교수 연구원 연구위원 책임 선임 수석 매니저 엔지니어 디자이너 컨설턴트
+  개발자 변호사 변리사 세무사 회계사 공인중개사 공인노무사 노무사 법무사 관리사 기술사 건축사 행정사 설계사 주무관 사무관 기자 경사 경위 경감 경장 계장 단장 총장 교사 강사 고문 위원 프로
+`;
+
+export const CJK_ROLES = createVocabulary(CJK_ROLE_LIST);
+export const CJK_ROLE = new RegExp(`(?:副|부|総|總|总)?${createAlternation(CJK_ROLE_LIST)}+`);

@@ -25,7 +25,7 @@ export const IDENTIFIER_LABELS = createVocabulary(`
 `);
 
 export const OTHER_LABELS = createVocabulary(`
-  e mail email web website url internet homepage site www http https no nr number free ext name
+  e mail email web website url internet homepage site www http https no nr number code free ext name
   twitter facebook instagram linkedin skype telegram wechat correo courriel
 `);
 

@@ -45,13 +45,13 @@ export const ORGANIZATION_TYPES = createVocabulary(`
   fondation laboratoire clinique ministère chambre éditions universidad universitat grupo banco
   instituto fundación asociación agencia estudio clínica colegio ministerio servicios soluciones
   sistemas industrias consultores asociados abogados constructora distribuidora corporación compañía
-  restaurante centro universidade faculdade fundação associação escola serviços soluções indústria
+  restaurante centro escritorio bufete despacho danışmanlık mühendislik universidade faculdade fundação associação escola serviços soluções indústria
   comércio consultoria advogados associados advocacia imobiliária università politecnico istituto
   gruppo banca fondazione associazione agenzia azienda ristorante trattoria universiteit hogeschool
   groep stichting universitet yliopisto uniwersytet politechnika akademia instytut kancelaria biuro
   grupa firma zakład przedsiębiorstwo centrum fundacja gabinet pracownia hurtownia sklep szkoła
-  univerzita egyetem universitatea üniversitesi bankası sanayi ticaret san_tic associati government şirketi grubu bakanlığı
-  hastanesi universitas universiti yayasan kementerian koperasi công_ty cty tập_đoàn ngân_hàng đại_học
+  univerzita egyetem universitatea üniversitesi bankası sanayi ticaret san_tic associati government govt şirketi grubu bakanlığı
+  hastanesi universitas universiti yayasan perbadanan lembaga jabatan majlis syarikat dinas badan kementerian koperasi công_ty cty tập_đoàn ngân_hàng đại_học
   компания группа банк университет институт завод агентство центр компанія شركة مجموعة مؤسسة بنك
   جامعة وزارة مكتب مصنع مستشفى هيئة חברת קבוצת בנק אוניברסיטת משרד מכון טכנולוגיות מערכות कंपनी बैंक
   विश्वविद्यालय संस्थान उद्योग समूह इंटरप्राइजेज ट्रेडर्स
@@ -105,7 +105,7 @@ export const CJK_ORGANIZATION = new RegExp(
   createAlternation(`
     会社 公司 集团 集團 银行 銀行 大学 大學 学院 學院 研究所 研究院 事务所 事務所 医院 醫院 病院 診所 协会 協會 協会
     基金会 基金會 法人 科技 电子 電子 電機 電信 工业 工業 産業 实业 實業 企業社 商事 商会 商店 商行 製作所
-    工作室 酒店 飯店 保险 保險 人壽 証券 證券 证券 機構 不動産 房屋 雜誌 杂志 傳媒 传媒 出版社 旅行社 建設 新聞 ホテル ホールディングス クリニック
+    加盟店 汽車 汽车 國際 国际 工作室 酒店 飯店 保险 保險 人壽 証券 證券 证券 機構 不動産 房屋 雜誌 杂志 傳媒 传媒 出版社 旅行社 建設 新聞 ホテル ホールディングス クリニック
     회사 그룹 은행 대학교 연구소 병원 의원 협회 재단 법인 공사 공단 산업 전자 건설 상사 물산 기업 테크 증권 보험
     사무소 시스템 솔루션 코리아 진흥원 경찰청 경찰서 시청 구청 학원 조합
   `),

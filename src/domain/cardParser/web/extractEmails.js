@@ -12,9 +12,10 @@ const POSSIBLE_ADDRESS = /@|at?[)\]}]|^(?!.*www).*\.[a-z]{2}/i;
 const AT_SIGN = / ?(?:[(©®]?@[)©®]?|[([{]at[)\]}]|\(a\)) ?/gi;
 // "ann©acme.com"
 const MISREAD_AT_SIGN = /([a-z0-9]) ?(?:[©®€&#]|\(a|\(d) ?(?=[a-z0-9-]{2,}\.[a-z]{2})/;
-// "annQacme.com", "annagmail.com"
-const MISREAD_AT_LETTER =
-  /([a-z0-9])[QGOBC](?=[a-z][a-z0-9-]+\.[a-z]{2})|([a-z0-9])[ae0](?=(?:gmail|yahoo|hotmail|outlook)\.)/;
+// "annQacme.com"
+const MISREAD_AT_LETTER = /([a-z0-9])[QGOBC](?=[a-z][a-z0-9-]+\.[a-z]{2})/;
+// "annagmail.com"
+const MISREAD_AT_PROVIDER = /(\w{2})[aeo0QGOBC](?=(?:gmail|yahoo|hotmail|outlook)\.)/;
 const EMAIL_LABEL = /\be?-?mai[l1i]\b|^e ?[:.]/i;
 // "Email.ann@", "E-ann@"
 const ATTACHED_LABEL =
@@ -43,12 +44,13 @@ function isSocialHandle(lineText, localPart, domain) {
 function restoreAtSigns(text) {
   const restoredText = text.replace(AT_SIGN, '@');
   if (restoredText.includes('@') || /www|http/i.test(text)) return restoredText;
+  if (MISREAD_AT_PROVIDER.test(text)) return text.replace(MISREAD_AT_PROVIDER, '$1@');
   const hasLabel = EMAIL_LABEL.test(text);
   if (!hasLabel && / [©®€&#]/.test(text) && !/^\S+ \S+$/.test(text)) return text;
   const repairedText = text.replace(MISREAD_AT_SIGN, '$1@');
   if (repairedText !== text || !(hasLabel || /^[a-z]+\.[a-z]+[QGOBC]/.test(text)))
     return repairedText;
-  return text.replace(MISREAD_AT_LETTER, '$1$2@');
+  return text.replace(MISREAD_AT_LETTER, '$1@');
 }
 
 /** Decides whether a word before the local part was split from it, as in "ann. lee@". */

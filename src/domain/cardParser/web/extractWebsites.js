@@ -1,12 +1,18 @@
 import deburr from 'lodash/deburr.js';
 
 import { FIELD_GAP } from '../text/segments.js';
-import { MAIL_PROVIDERS, SOCIAL_NETWORKS, TOP_LEVEL_DOMAINS } from '../vocabularies/domains.js';
+import { getSimilarity } from '../text/words.js';
+import {
+  MAIL_PROVIDERS,
+  SITE_BUILDERS,
+  SOCIAL_NETWORKS,
+  TOP_LEVEL_DOMAINS,
+} from '../vocabularies/domains.js';
 import { getOwnerLabels, readDomain } from './readDomain.js';
 
 const POSSIBLE_URL = /\.[a-z]{2}|[.,] ?(?:com|net|org)|w ?w|[wv]{3}|h[tl]{2}p|\.c om/i;
 // Both patterns include misreadings, such as "http:ll" and "vvww,".
-const SCHEME = 'h[tl]{2}ps? ?[:;]? ?[/|l1i\\\\]{2} ?|https?:/? ?';
+const SCHEME = 'h[tl]{2}ps? ?[:;]? ?[/|l1i\\\\]{2} ?|https?: ?/ / ?|https?:/? ?';
 const WWW = '[wv]{3,5} ?[.,:] ?|ww\\.|w ?w ?w ?\\. ?|www[ -]?';
 const URL_PREFIX = new RegExp(`(?:${SCHEME})(${WWW})?|(www\\. ?|\\b(?:${WWW}))`, 'i');
 const BARE_DOMAIN =
@@ -19,7 +25,10 @@ const PRINTER_CREDIT = /(?:designed|printed|powered|made) by|vistaprint|\bmoo\.c
 function isBareDomain(match, text) {
   const ending = match[1] ?? match[2];
   const precedingText = text.slice(0, match.index);
-  if (/mail\W*$|\be ?[:.] ?$|@$/i.test(precedingText) || /^(?:asp|vb|pvt|co|com)\./i.test(match[0]))
+  if (
+    /mail\W*$|\be ?[:.] ?$|@$|\w[&©®]$/i.test(precedingText) ||
+    /^(?:asp|vb|pvt|co|com)\./i.test(match[0])
+  )
     return false;
   if (WEBSITE_LABEL.test(precedingText) || /\.(?:com|net|org|edu)\b/i.test(match[0])) return true;
   return TOP_LEVEL_DOMAINS.has(ending) && /[a-z][\w-]{2}/i.test(match[0].slice(0, -ending.length));
@@ -59,9 +68,18 @@ function extractLineUrls(lineText) {
   return { urls, text };
 }
 
-function isOwnWebsite({ domain, hasPrefix }) {
-  const [mainLabel] = getOwnerLabels(domain);
-  return !SOCIAL_NETWORKS.has(mainLabel) && (hasPrefix || !MAIL_PROVIDERS.has(mainLabel));
+/** A link with a path may also have a misread name: "faccbook.com/ann". */
+function isSocialProfile(url, mainLabel) {
+  const isSimilar = (network) => getSimilarity(network, mainLabel) > 0.8;
+  return (
+    SOCIAL_NETWORKS.has(mainLabel) || (url.includes('/') && [...SOCIAL_NETWORKS].some(isSimilar))
+  );
+}
+
+function isOwnWebsite({ url, domain, hasPrefix }) {
+  const [mainLabel = '', subdomain] = getOwnerLabels(domain);
+  if (subdomain && SITE_BUILDERS.has(mainLabel)) return true;
+  return !isSocialProfile(url, mainLabel) && (hasPrefix || !MAIL_PROVIDERS.has(mainLabel));
 }
 
 /** Restores a line that spells `domain` in capitals or without its dots: "ACME.CH", "acme ch". */

@@ -6,7 +6,7 @@ const MISREAD_COM = /^(?:corn|c0m|con|cam|eom|oom|cont|comm|coin|cor|ccm)$/;
 const MISREAD_COUNTRY_DOMAINS = { ip: 'jp', pi: 'pl', p1: 'pl', n1: 'nl', '1n': 'in', ln: 'in' };
 // "acmecom", "acmecouk"
 const ATTACHED_ENDING =
-  /^(.{3,}?)\.?(com|net|org|co(?=uk|jp|kr|in|za|nz))(uk|jp|kr|in|za|nz|br|au|cn|tw)?$/;
+  /^(.{3,}?)\.?(com|net|org|co(?=uk|jp|kr|in|za|nz)|\b(?:or|ne|ac|go)(?=jp|kr|uk))(uk|jp|kr|in|za|nz|br|au|cn|tw)?$/;
 const FREQUENT_COUNTRY = /^(?:ar|au|br|cn|hk|mx|my|np|pk|pl|sg|tr|tw|vn)$/;
 const MAX_LABEL_COUNT = 6;
 
@@ -38,11 +38,11 @@ function isTopLevel(name) {
 /** Decides whether `label` belongs to a domain that could already end at `previousLabel`. */
 function isContinuation(label, previousLabel, text) {
   if (label.separator === '.') return true;
-  const isLastWord = !/^ ?[:.+(\d]/.test(text.slice(label.end));
+  const isLastWord = !/^ ?(?:[:.+(]|\d[\d -])/.test(text.slice(label.end));
   const isCountryCode = label.name.length === 2 && TOP_LEVEL_DOMAINS.has(label.name);
   // "acme.com br" has lost a dot, but "acme.com ee" ends in noise.
-  if (label.separator === ' ' && previousLabel.name !== 'co' && !FREQUENT_COUNTRY.test(label.name))
-    return false;
+  const needsCountry = previousLabel.name.length === 2;
+  if (label.separator === ' ' && !needsCountry && !FREQUENT_COUNTRY.test(label.name)) return false;
   return isLastWord && isCountryCode && SECOND_LEVEL_DOMAINS.has(previousLabel.name);
 }
 
