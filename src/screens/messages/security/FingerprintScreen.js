@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Badge } from '../../../components/Badge';
-import { Banner, OfflineBanner } from '../../../components/Banner';
+import { OfflineBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ErrorState } from '../../../components/ErrorState';
 import { Screen } from '../../../components/Screen';
@@ -29,16 +29,12 @@ function VerificationActions({ peerId, fingerprint, isVerified }) {
   const showToast = useToast();
   const { camera, haptics } = useAdapters();
   const [isScanning, setIsScanning] = useState(false);
-  const [hasMismatch, setHasMismatch] = useState(false);
 
-  const { run: saveVerification } = useAsyncAction((isMatch) => {
-    if (isMatch) setHasMismatch(false);
-    return dispatch(saveVerifiedFingerprint(peerId, isMatch ? fingerprint : null));
-  });
+  const { run: saveVerification } = useAsyncAction((isMatch) =>
+    dispatch(saveVerifiedFingerprint(peerId, isMatch ? fingerprint : null)),
+  );
 
   function handleScanResult(isMatch) {
-    setIsScanning(false);
-    setHasMismatch(!isMatch);
     saveVerification(isMatch);
     if (isMatch) {
       haptics.signalSuccess();
@@ -50,9 +46,6 @@ function VerificationActions({ peerId, fingerprint, isVerified }) {
 
   return (
     <>
-      {hasMismatch && (
-        <Banner tone="error" icon="shield-alert-outline" message={t('fingerprint.mismatch')} />
-      )}
       {camera.hasLiveScanner && (
         <Button
           label={t('fingerprint.scan')}

@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
@@ -11,7 +13,7 @@ import { useCameraPermission } from '../../../hooks/useCameraPermission';
 import { DARK_COLORS, RADIUS } from '../../../theme/tokens';
 
 /** Calls `onResult(isMatch)` for the first fingerprint code in view. Other codes are ignored. */
-export function ScanFingerprintSheet({ fingerprint, onResult, onClose }) {
+function FingerprintScanner({ fingerprint, onResult }) {
   const { t } = useTranslation('messages');
   const { browser, camera } = useAdapters();
   const { permission } = useCameraPermission();
@@ -25,27 +27,54 @@ export function ScanFingerprintSheet({ fingerprint, onResult, onClose }) {
     if (result !== 'unrelated') onResult(result === 'match');
   }
 
+  if (isDenied || hasCameraFailed) {
+    return (
+      <EmptyState
+        isIllustrationOptional
+        icon="camera-off-outline"
+        title={isDenied ? t('scan:camera.deniedTitle') : t('scan:camera.failedTitle')}
+        message={t('fingerprint.cameraDenied')}
+        action={isDenied ? settingsAction : retryAction}
+      />
+    );
+  }
   return (
-    <Sheet title={t('fingerprint.scan')} onClose={onClose}>
-      {isDenied || hasCameraFailed ? (
-        <EmptyState
-          isIllustrationOptional
-          icon="camera-off-outline"
-          title={isDenied ? t('scan:camera.deniedTitle') : t('scan:camera.failedTitle')}
-          message={t('fingerprint.cameraDenied')}
-          action={isDenied ? settingsAction : retryAction}
-        />
+    <>
+      <View style={styles.preview}>
+        {permission && (
+          <camera.Preview onCode={handleCode} onError={() => setHasCameraFailed(true)} />
+        )}
+      </View>
+      <Text color="textSecondary" align="center">
+        {t('fingerprint.scanHint')}
+      </Text>
+    </>
+  );
+}
+
+/** Closes on a match, and explains a mismatch. Both call `onResult(isMatch)`. */
+export function ScanFingerprintSheet({ fingerprint, onResult, onClose }) {
+  const { t } = useTranslation('messages');
+  const [hasMismatch, setHasMismatch] = useState(false);
+
+  function handleResult(isMatch) {
+    if (isMatch) onClose();
+    else setHasMismatch(true);
+    onResult(isMatch);
+  }
+
+  return (
+    <Sheet
+      title={t('fingerprint.scan')}
+      onClose={onClose}
+      footer={
+        hasMismatch && <Button label={t('actions.retry')} onPress={() => setHasMismatch(false)} />
+      }
+    >
+      {hasMismatch ? (
+        <Banner tone="error" icon="shield-alert-outline" message={t('fingerprint.mismatch')} />
       ) : (
-        <>
-          <View style={styles.preview}>
-            {permission && (
-              <camera.Preview onCode={handleCode} onError={() => setHasCameraFailed(true)} />
-            )}
-          </View>
-          <Text color="textSecondary" align="center">
-            {t('fingerprint.scanHint')}
-          </Text>
-        </>
+        <FingerprintScanner fingerprint={fingerprint} onResult={handleResult} />
       )}
     </Sheet>
   );
