@@ -258,6 +258,17 @@ describe('requests', () => {
     expect(await device.findByText('This person is no longer on Metwell.')).toBeOnTheScreen();
   });
 
+  test("a deleted account's messages are removed from the recipient's device", async () => {
+    const { lena, jonas, device } = await openRequest();
+    const hasStoredPage = () =>
+      device.adapters.storage.entries.has(`metwell/${lena.id}/local/messagePages/${jonas.id}`);
+    await waitFor(() => expect(hasStoredPage()).toBe(true));
+
+    await lockAccount(backend.dependencies, jonas.id);
+
+    await waitFor(() => expect(hasStoredPage()).toBe(false));
+  });
+
   test('a report blocks the sender and discloses messages on request', async () => {
     const { lena, jonas, device } = await openRequest();
 

@@ -2,6 +2,7 @@ import { selectUser } from '../session/sessionSlice';
 import { startWorkerTask } from '../startWorkerTask';
 import { registerDevice } from './deviceThunks';
 import { linkChangedContacts, selectContactsRevision } from './memberLinks';
+import { removeOrphanedPages, selectOrphanedPageIds } from './orphanedPages';
 import { selectNextOutgoingMessage, uploadNextMessage } from './outbox';
 import { selectPendingReadMarkers, uploadReadMarkers } from './readMarkers';
 
@@ -13,4 +14,5 @@ export const messagesTasks = [
   () => startWorkerTask(selectNextOutgoingMessage, uploadNextMessage),
   () => startWorkerTask(selectPendingReadMarkers, uploadReadMarkers),
   () => startWorkerTask(selectContactsRevision, linkChangedContacts),
+  () => startWorkerTask(selectOrphanedPageIds, removeOrphanedPages),
 ];
