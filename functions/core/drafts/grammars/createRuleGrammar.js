@@ -13,13 +13,17 @@ const CLOCK_TIME = /\d ?(?::\d\d|h\b|Uhr|時|点|시|बजे)/;
 
 /**
  * Returns rewrites that insert the article of each known noun that follows `prefix` at the start of
- * a step. `nounsByArticle` maps an article, with its trailing space, to comma-separated nouns.
+ * a step, or is listed after such a noun. `nounsByArticle` maps an article, with its trailing space, to comma-separated nouns.
  */
 export function createArticleRewrites(prefix, nounsByArticle) {
-  return Object.entries(nounsByArticle).map(([article, nouns]) => [
-    new RegExp(`^(${prefix})(${joinAlternatives(nouns)})(?=$|[ ,])`, 'i'),
-    `$1${article}$2`,
-  ]);
+  const knownNoun = joinAlternatives(Object.values(nounsByArticle).join(', '));
+  const listPrefix = `${prefix}(?:\\S+ ){0,2}(?:l')?${knownNoun} (?:und|y|et|e) `;
+  return [listPrefix, prefix].flatMap((start) =>
+    Object.entries(nounsByArticle).map(([article, nouns]) => [
+      new RegExp(`^(${start})(${joinAlternatives(nouns)})(?=$|[ ,])`, 'i'),
+      `$1${article}$2`,
+    ]),
+  );
 }
 
 /** Matches an article or a number after a word that is not a connective, and is thus a verb. */

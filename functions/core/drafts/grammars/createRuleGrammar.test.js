@@ -17,6 +17,8 @@ test.each([
   ['es', 'agendar demo', 'me gustaría agendar una demo. ¿Cuándo'],
   ['fr', 'lui envoyer devis', 'je vais vous envoyer un devis.'],
   ['fr', 'Je vous enverrai la plaquette demain', 'je vous enverrai la plaquette.'],
+  ['fr', 'envoyer plaquette et tarifs', 'envoyer la plaquette et les tarifs.'],
+  ['zh', '下个月发报价', '我会在下个月发报价。'],
   ['de', 'Angebot schicken', 'werde ich Ihnen ein Angebot schicken.'],
   ['de', 'Ich schicke ihm die Unterlagen', 'Wie besprochen schicke ich Ihnen die Unterlagen.'],
   ['de', 'send the deck', 'habe ich mir notiert: „send the deck“.'],

@@ -12,7 +12,7 @@ export const ja = createRuleGrammar({
   topic: {
     leadIn: /(?:について(?:話した|話しました)?|の件|の話)$/,
     rules: [
-      ['recipientStatement', /(?:[てで]いる|たい|がある|あり|検討中|予定|課題)$/],
+      ['recipientStatement', /(?:[てで]いる|たい|がある|あり|検討中|予定|(?<!の)課題)$/],
       ['note', /(?:[るたいだうくす]|なし|済み?)$/],
     ],
   },

@@ -16,7 +16,7 @@ const PRIVATE_REMARK = createTermPattern(`seem(?:s|ed), no budget, (?:hot|warm|c
   (?:not )?(?:a|the) decision.?maker, (?:low|high) prio(?:rity)?$, not (?:very |really )?interested,
   t[iy]re.?kicker, time.?waster, waste of time, long shot, not worth, boring, annoying, arrogant,
   pushy, rude, clueless, talks too much, nice (?:guy|lady), (?:don't|do not) mention, off the record,
-  sucks?, flaky, useless, idiot, sketchy, creepy, drunk, (?:too|very|bit|quite) junior, weak (?:team|candidate|on),
+  sucks?, flaky(?! \\w), useless, idiot, sketchy, creepy, drunk, (?:too|very|bit|quite) junior, weak (?:team|candidate|on),
   (?:not a|bad|poor|no) (?:good )?fit, pass for now, ^pass$, ^reject$, who signs, no authority, gatekeeper,
   (?:wrong|not the right) (?:person|contact),
   just (?:browsing|collecting|looking$|wanted), (?:only|just) (?:here|there|came) for,

@@ -29,8 +29,10 @@ export const zh = createRuleGrammar({
       [
         'promise',
         new RegExp(
-          `^${TIME}(?:发(?![布票展])|寄|把|给|向|提供|分享|介绍|准备|整理|确认|联系|跟进|回复|邀请)`,
+          `^${TIME}(?=发(?![布票展])|寄|把|给|向|提供|分享|介绍|准备|整理|确认|联系|跟进|回复|邀请)`,
         ),
+        // After 我会, a date takes 在.
+        (time) => (['', '尽快'].includes(time) ? time : `在${time}`),
       ],
       ['sentence', /^我[们司方]/],
     ],

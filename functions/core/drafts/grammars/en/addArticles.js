@@ -35,14 +35,25 @@ const UNCOUNTABLE_SENSE = /^(?:industry|product|review|budget|code|video)$|train
 const NO_ARTICLE_BOUNDARY = new RegExp(
   `^ (?:${TIME_WORD}|and|or|by|via|per|of|that|I|we|you|when|once|if|so)$`,
 );
+const FIXED_PHRASE = new RegExp(
+  `^${joinAlternatives(`on (?:paper|site|budget|schedule|call|video|trial|offer), in (?:store|line|order),
+    to (?:market|order|spec), under (?:NDA|contract|embargo|warranty|licen[cs]e), at (?:launch|scale)`)}$`,
+);
+// The subject of a subordinate clause: "if plant has capacity".
+const SUBORDINATE_SUBJECT = new RegExp(
+  `(?<=\\b(?:if|whether|once|when) )(?:[\\w-]+ ){0,2}?[\\w-]+(?= ${AUXILIARY} )`,
+);
+// "name of charter company".
+const ATTRIBUTE_OWNER =
+  /(?<=\b(?:name|address|details|copy|photos?|summary|recording) of )[a-z]+(?: [a-z]+)?$/;
 const NAME_HEAD = /(?:^| )[A-Z]\S*$/;
 const TENTATIVE_PHRASE =
   /^(?:possible|potential|joint|paid|free|quick|short|second|third|\d+[ -](?:day|week|month|year)) .*[^s]$/;
 const DETERMINED_PHRASE = new RegExp(
-  `(?:^| )(?:${DETERMINER}|${AUXILIARY}|you|me|us|it|I|we|how|what|who|why|whether|if)(?: |$)|'s |^\\d+ .*s$`,
+  `(?:^| )(?:${DETERMINER}|${AUXILIARY}|you|me|us|it|I|we|how|what|who|why|whether|if)(?: (?!(?:day|week|month|year) )|$)|'s |^\\d+ .*s$`,
 );
 const PHRASE_BOUNDARY = new RegExp(
-  `((?:^| )(?:${PREPOSITION}|${TIME_WORD}|and|or|that|so|if|I|we|you|online(?=$|,| (?:${PREPOSITION}|${TIME_WORD}|and)\\b)|internally)(?= |$|,)| \\d+[/:]\\d+|[,;:](?= )| \\(| [-–—](?= ))`,
+  `((?:^| )(?:${PREPOSITION}|${TIME_WORD}|and|or|that|so|if|I|we|you|online(?=$|,| (?:${PREPOSITION}|${TIME_WORD}|and)\\b)|internally|first$)(?= |$|,)| \\d+[/:]\\d+|[,;:](?= )| \\(| [-–—](?= ))`,
 );
 const VERB_GROUP = new RegExp(
   `^(?:(?:also|just|then|\\w+(?<!app|rep|supp)ly) )?\\S+(?: and ${VERB}(?= ))?(?: (?:you|me|us)(?= |$))?(?: (?:up|out|over|back|together|through|along|across|off)(?= |$))?`,
@@ -77,6 +88,7 @@ function chooseArticle(phrase, { possessive = '', isIndefinite = false }) {
   if (INDEFINITE_HEAD.test(phrase) || /^(?:possible|potential) .*(?<!s|ing)$/.test(phrase)) {
     return indefiniteArticle;
   }
+  if (/^(?:second|third) (?!half|party|hand)/.test(phrase) && isBareSingular(phrase)) return 'a';
   if (!phrase.startsWith('new ') || !isBareSingular(phrase)) return '';
   return isIndefinite ? 'a' : 'the';
 }
@@ -89,6 +101,10 @@ function addArticle(segment, options) {
     options.shouldSkipPlurals && /[^s]s$/.test(phrase) && !phrase.endsWith('thesis');
   const article = isBareNounPhrase && !isSkipped ? chooseArticle(phrase, options) : '';
   return article ? segment.replace(/^ ?/, (space) => `${space}${article} `) : segment;
+}
+
+function addDefiniteArticle(phrase) {
+  return addArticle(phrase, { shouldSkipPlurals: true }) === phrase ? phrase : `the ${phrase}`;
 }
 
 /** Splits `text` at prepositions, conjunctions and times, which it omits. */
@@ -122,12 +138,15 @@ export function addArticles(text, options = {}) {
       const sharesDeterminer = boundary === 'and' && DETERMINED_PHRASE.test(segments[index - 2]);
       const isInfinitive =
         boundary === 'to' && (segments[index + 1] === ' you' || LONE_VERB.test(segment));
-      if (isBoundary || isModified || sharesDeterminer || isInfinitive) return segment;
+      const isFixed = FIXED_PHRASE.test(boundary + segment);
+      if (isBoundary || isModified || sharesDeterminer || isInfinitive || isFixed) return segment;
 
       const verb = boundary === 'to' ? (segment.match(INFINITIVE)?.[0] ?? '') : '';
       return verb + addArticle(segment.slice(verb.length), options);
     })
-    .join('');
+    .join('')
+    .replace(SUBORDINATE_SUBJECT, addDefiniteArticle)
+    .replace(ATTRIBUTE_OWNER, (owner) => (isBareSingular(owner) ? `the ${owner}` : owner));
 }
 
 /** Applies `addArticles` to what follows the verb of `verbPhrase`. */
@@ -154,6 +173,7 @@ export function hasBareSingular(verbPhrase) {
       index % 2 === 0 &&
       !NO_ARTICLE_BOUNDARY.test(segments[index - 1]) &&
       !(segments[index - 1] === ' to' && LONE_VERB.test(segment)) &&
+      !FIXED_PHRASE.test(`${segments[index - 1]}${segment}`.trim()) &&
       isBareSingular(segment.trim()),
   );
 }

@@ -1,5 +1,12 @@
 import { joinAlternatives } from '../../patterns.js';
-import { AUXILIARY, DETERMINER, IRREGULAR_PAST, PREPOSITION, UNAMBIGUOUS_VERB } from './lexicon.js';
+import {
+  AUXILIARY,
+  DETERMINER,
+  IRREGULAR_PAST,
+  PREPOSITION,
+  UNAMBIGUOUS_VERB,
+  VERB,
+} from './lexicon.js';
 
 const CONNECTIVE = joinAlternatives(`${PREPOSITION}, and, or, like, near, against, among, beyond,
   including, outside, inside, towards?, up, out, off, down, all, both, \\w+ing`);
@@ -18,6 +25,8 @@ const CLAUSE_SIGNALS = [
   new RegExp(`(?:^| )(?:${AUXILIARY}|${IRREGULAR_PAST}|(?:do|does|is|ca|wo|did)nt)(?= |$|,)`),
   new RegExp(`(?:^|(?<! to) )${UNAMBIGUOUS_VERB}s?(?= |$|,)`),
   / (?:starts|ends|opens|goes|runs|uses|needs(?! (?:for|of|and|in) )|lacks|moves|works|launches|likes|loves|plans(?= to)) /,
+  // A participle with its date: "rebrand launching in autumn".
+  /\w (?:launching|starting|ending|expiring|closing|coming) (?:in|on|next|this) /,
   // A judgement or a state: "price too high", "line down again".
   /(?:^| )(?:not?|never|too|very|really|still|already|just|only|maybe|also|but|so|because|again|yet|me|him|us|out of (?:control|stock|date|order)|on hold|(?:over|under) budget|behind schedule)(?= |$|,)/,
   / (?:up|down|due|late|ready|broken|slow|high|low|ok|fine|good|great|bad|(?:un)?happy|frozen|done|open|overdue|pending|unclear|expensive|tight|poor|(?:un)?available|possible|keen|free)(?=$|[,;]| (?:\d|[A-Z]|(?:in|on|by|to|for|with|until|next|this|since) ))/,
@@ -29,6 +38,8 @@ const CLAUSE_SIGNALS = [
   new RegExp(
     `(?:^| )(?!${S_MODIFIER} )[a-z]+s (?!(?:${CONNECTIVE}|next|this|last|abroad)\\b)[\\w$€£]`,
   ),
+  // A quantifier as the subject: "half go electric".
+  new RegExp(`(?:^|, )(?:half|most|many|all|none) ${VERB} `),
   // A measurement without its verb: "lead time 8 weeks".
   new RegExp(
     `(?:^| )(?!(?:${CONNECTIVE}|${DETERMINER}|first) )[a-z]+ \\d+(?:%| (?:day|week|month|year)s)`,

@@ -20,7 +20,7 @@ export const UNAMBIGUOUS_VERB =
 export const VERB = joinAlternatives(`${DELIVERY_VERB}, ${UNAMBIGUOUS_VERB},
   answer, arrange, book, build, calculate, call, catch, chase, chat, check, circle, co-\\w+,
   collaborate, compare, complete, connect, contact, coordinate, demo, dig, discuss, do,
-  double-check, drop, estimate, figure, fill, finali[sz]e, finish, fix, follow, go, grab, have,
+  double-check, drop, estimate, figure, file(?= \S+ (?:request|report|ticket)), fill, finali[sz]e, finish, fix, follow, go, grab, have,
   help, hold, hop, host, intro, introduce, investigate, invite, jump, kick, let, line, look, loop, meet,
   message, mock, nominate, offer, order, organi[sz]e, outline, pass, phone, pick, ping, pitch, plan, play,
   point, post, present, propose, pull, put, quote, raise, reach, read, recommend, reconnect,
@@ -39,14 +39,14 @@ export const MEETING_NOUN = joinAlternatives(`call, meeting, demo, demonstration
   briefing, conversation, discussion, consultation, training, tasting`);
 
 export const PERSONAL_DOCUMENT = joinAlternatives(
-  'CV, r[eé]sum[eé], portfolio, application, transcript, cover letter, availability, bio',
+  'CV, r[eé]sum[eé], portfolio, application, transcript, cover letter, availability, bio, GitHub',
 );
 
 /** Things that do not exist until someone makes them, so they take "a". */
 export const NEW_DOCUMENT = joinAlternatives(`quote, quotation, proposal, offer, estimate, sample,
   invite, invitation, summary, overview, update, draft, comparison, outline, breakdown, copy, list,
   recap, reminder, note, e-?mail, message, account, licen[cs]e, mock-?up, prototype, reference,
-  recommendation`);
+  recommendation, request, ticket, sandbox`);
 
 export const EXISTING_DOCUMENT = joinAlternatives(`deck, slides, presentation, results, report,
   (?:white ?)?paper, preprint, article, study, link, contract, agreement, NDA, MOU, SOW, LOI, RFP,

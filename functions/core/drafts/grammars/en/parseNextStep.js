@@ -2,7 +2,7 @@ import capitalize from 'lodash/capitalize.js';
 
 import { applyRewrites, createPrefixPattern } from '../../patterns.js';
 import { addressRecipient } from './addressRecipient.js';
-import { MEETING_NOUN, MONTH, STATE_VERB, VERB, WEEKDAY } from './lexicon.js';
+import { AUXILIARY, MEETING_NOUN, MONTH, STATE_VERB, VERB, WEEKDAY } from './lexicon.js';
 import { expandShorthand, removeInitialCapital } from './normalizeSpelling.js';
 import { parseStepClause } from './parseStepClause.js';
 import { updateRelativeTimes } from './updateRelativeTimes.js';
@@ -44,6 +44,11 @@ const INTERNAL_TASK =
   (?:CRM|Salesforce|HubSpot|pipeline|\\w* ?sequence), qualify, nurture, upsell, research your?,
   (?:pass|hand)(?: you| lead)?(?: on| over| off)? to sales, look you up, keep (?:you )?warm, mark as, flag as, ignore$, tb[acd]$, no rush$, not urgent$, urgent$`);
 
+// A condition without its verb: "once PO approved".
+const VERBLESS_CONDITION = new RegExp(
+  `\\b((?:if|whether|once|when)(?: (?!(?:${AUXILIARY}|I|we|you|not|still|gets?|looks?|\\w+ly) )[\\w-]+){1,3}) (?=(?:possible|feasible|available|ready|approved|signed|confirmed|in stock)$)`,
+);
+
 function toBaseVerb(gerund) {
   const stem = gerund.replace(/ing$/, '');
   return [stem, `${stem}e`, stem.slice(0, -1)].find((verb) => BASE_VERB.test(verb));
@@ -58,8 +63,13 @@ const IDIOM_REWRITES = [
     /^you(?:'re| are|'ll be| will be)? (?!going|looking|planning|thinking|working|having)([a-z]+ing)\b/,
     (match, gerund) => (toBaseVerb(gerund) ? `you will ${toBaseVerb(gerund)}` : match),
   ],
+  [
+    VERBLESS_CONDITION,
+    (match, subject) => `${subject} ${/(?:[^s]s|they)$/.test(subject) ? 'are' : 'is'} `,
+  ],
   [/^lets /, "let's "],
   [/^(?:needs|has) to /, 'you need to '],
+  [/^(?:I |we )?need (?=your )(.+?)(?: first)?$/, 'ask for $1'],
   [/^wants to /, 'you want to '],
   [/^(send|share|e-?mail):/, '$1'],
   [/^(?:ping|nudge)(?: you)?(?= (?:in|after|next|on|about|again) )/, 'check in with you'],
@@ -73,7 +83,7 @@ const IDIOM_REWRITES = [
     /^(zoom|teams)\b( call| meeting| demo)?/i,
     (match, product, noun) => `${capitalize(product)}${noun ?? ' call'}`,
   ],
-  [new RegExp(`^we(?:'d (?!like|love)| (?!${STATE_VERB} |have |do )(?=${VERB} ))`), "we'll "],
+  [new RegExp(`^we(?:'d (?!like|love)| (?!${STATE_VERB} |have |do )(?=${VERB}(?: |$)))`), "we'll "],
   [/^call (?=with (?:an? )?(?:price|pricing|quote|answer|update)s?\b)/, 'call you '],
   // Only the contact can "call me" or "get back to me".
   [new RegExp(`^(?=${VERB}(?: back to)? me\\b)`), 'you will '],

@@ -12,6 +12,18 @@ function parseStep(typedText, { fullName = 'Amara Okafor', currentTime = TUESDAY
 test.each([
   ['Send deck', 'promise', 'send the deck'],
   ['send her the case study by fri', 'promise', 'send you the case study by Friday'],
+  ['check if 5k units possible', 'action', 'check if 5k units are possible'],
+  ['ship samples once PO approved', 'promise', 'ship samples once the PO is approved'],
+  ['send slides when ready', 'promise', 'send the slides when ready'],
+  ['find out if Leeds plant has capacity', 'action', 'find out if the Leeds plant has capacity'],
+  ['share our numbers under embargo', 'promise', 'share our numbers under embargo'],
+  [
+    'need their load profile first',
+    'sentence',
+    'I would be grateful for your load profile when you have a moment',
+  ],
+  ['sign NDA first', 'action', 'sign the NDA first'],
+  ['send name of charter company', 'promise', 'send the name of the charter company'],
   ['read her paper', 'action', 'read your paper'],
   ['read her 2025 paper', 'action', 'read your 2025 paper'],
   ['run the numbers on their fleet', 'action', 'run the numbers on your fleet'],

@@ -1,6 +1,6 @@
 import { applyRewrites, createPrefixPattern, joinAlternatives } from '../../patterns.js';
 import { conjugateForYou } from './addressRecipient.js';
-import { AUXILIARY, STATE_VERB, VERB } from './lexicon.js';
+import { AUXILIARY, STATE_VERB, UNAMBIGUOUS_VERB, VERB } from './lexicon.js';
 
 const LEAD_IN = createPrefixPattern(`about, regarding, re:, topics?:, q:, question:,
   (?:we )?(?:mostly |mainly |briefly |also )?(?:discussed|covered|went over):?,
@@ -25,7 +25,7 @@ const FRAGMENT_REWRITES = [
   [/^(?=both \w+ing(?:$| (?!and )))/, 'we are '],
   [
     new RegExp(
-      `^(?:${STATE_VERB}s|need(?! for| to)|want|has(?= an? | \\d| no ))(?= (?!of |and |assessment|analysis))`,
+      `^(?:${STATE_VERB}s|need(?! for| to)|want|has(?= an? | \\d| no ))(?= (?!of |and |assessment|analysis|(?:${AUXILIARY}|${UNAMBIGUOUS_VERB}) ))`,
     ),
     (verb) => `you ${conjugateForYou(verb)}`,
   ],
