@@ -1,3 +1,5 @@
+import { shortenCompanyName } from '@metwell/core/drafts/wording/shortenCompanyName';
+
 /** An extension is dialled after a pause. */
 export function formatPhoneUrl(phone) {
   return `tel:${phone.replace(/ext\.?/i, ',').replace(/[^\d+,]/g, '')}`;
@@ -12,7 +14,8 @@ export function formatWebsiteUrl(website) {
   return /^https?:\/\//i.test(website) ? website : `https://${website}`;
 }
 
+/** The search requires every word, and a profile rarely has the company's legal form. */
 export function formatLinkedInSearchUrl({ fullName, company }) {
-  const keywords = encodeURIComponent(`${fullName} ${company}`.trim());
+  const keywords = encodeURIComponent(`${fullName} ${shortenCompanyName(company)}`.trim());
   return `https://www.linkedin.com/search/results/people/?keywords=${keywords}`;
 }

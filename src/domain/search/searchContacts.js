@@ -3,6 +3,8 @@ import { joinDigitGroups, splitQuery } from './searchTokens.js';
 import { findTokenIds } from './vocabulary.js';
 
 const MAX_QUERY_LENGTH = 200;
+// A pasted link carries these, and the stored value may not.
+const URI_PREFIX = /\b(?:(?:tel|sms|mailto):|https?:\/\/|www\.)(?=.)/gi;
 const MATCH_QUALITY = { wholeWord: 3, prefix: 2, approximate: 1 };
 
 /** Raises each contact's entry in `scores` to its best match among `tokenIds`. */
@@ -50,7 +52,7 @@ function rankContacts({ contacts }, scoresByTerm) {
  * order of the index. Typos and matches inside a word count only when nothing else matches.
  */
 export function searchContacts(searchIndex, query) {
-  const boundedQuery = (query ?? '').trim().slice(0, MAX_QUERY_LENGTH);
+  const boundedQuery = (query ?? '').trim().slice(0, MAX_QUERY_LENGTH).replace(URI_PREFIX, '');
   const terms = splitQuery(joinDigitGroups(boundedQuery));
   if (terms.length === 0) return boundedQuery ? [] : [...searchIndex.contactIndexesById.keys()];
 
