@@ -24,7 +24,7 @@ function getSpellings(text) {
 }
 
 /** The keys ignore spacing ("Mary Ann", "Maryann") and word order ("Okafor, Amara"). */
-function getNameKeys(fullName) {
+export function getNameKeys(fullName) {
   const keys = getSpellings(fullName).flatMap((spelling) => {
     const allWords = foldText(spelling).match(WORD) ?? [];
     const nameWords = allWords.filter((word) => !NAME_AFFIXES.has(word));
@@ -35,7 +35,7 @@ function getNameKeys(fullName) {
   return uniq(keys).filter(Boolean);
 }
 
-const getCompanyKeys = memoize((company) =>
+export const getCompanyKeys = memoize((company) =>
   getSpellings(company).map(getCompanyKey).filter(Boolean),
 );
 getCompanyKeys.cache = new Map();

@@ -33,6 +33,20 @@ test('a newer card replaces the old values, which go into the notes', () => {
   });
 });
 
+describe('two spellings of one name and company', () => {
+  const CARD = { fullName: 'Zoë Brückner', company: 'Nordwind Energie' };
+  const BADGE = { fullName: 'Zoe Brueckner', company: 'NORDWIND ENERGIE GMBH' };
+
+  test.each([
+    ['badge', CARD, BADGE],
+    ['card', BADGE, CARD],
+  ])('keep their accents and case when the %s is scanned second', (kind, first, second) => {
+    const merged = mergeContactFields(buildContact(first), second, { isIncomingNewer: true });
+
+    expect(merged).toMatchObject({ ...CARD, notes: '' });
+  });
+});
+
 test('e-mail addresses are joined without duplicates', () => {
   const merged = mergeContactFields(buildContact({ emails: ['a@x.example'] }), {
     emails: ['b@x.example', 'a@x.example'],
