@@ -35,13 +35,14 @@ export function Chip({ label, icon, isSelected, hasMenu = false, onPress, ...pro
 }
 
 /**
- * Wraps its chips. With `isScrollable` they stay on one line, which runs under the screen's padding,
- * except on a wide screen, where a mouse could not scroll it.
+ * Wraps its chips. With `isScrollable` they stay on one line, which runs under the screen's padding.
+ * A mouse cannot drag that line, so turn `wrapsWhenWide` off only if the chips are also offered elsewhere.
  */
-export function ChipRow({ isScrollable = false, style, children }) {
+export function ChipRow({ isScrollable = false, wrapsWhenWide = true, style, children }) {
   const styles = useStyles();
   const isWideLayout = useIsWideLayout();
-  if (!isScrollable || isWideLayout) return <View style={[styles.row, style]}>{children}</View>;
+  if (!isScrollable || (isWideLayout && wrapsWhenWide))
+    return <View style={[styles.row, style]}>{children}</View>;
   return (
     <ScrollView
       horizontal
@@ -79,5 +80,5 @@ const useStyles = createStyles((colors) => ({
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
-  scrollContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  scrollContent: { alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 }));

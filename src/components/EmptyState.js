@@ -32,7 +32,7 @@ export function EmptyState({
         {title}
       </Text>
       {Boolean(message) && (
-        <Text color="textSecondary" align="center">
+        <Text variant={isShortLayout ? 'caption' : 'body'} color="textSecondary" align="center">
           {message}
         </Text>
       )}

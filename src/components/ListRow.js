@@ -11,6 +11,7 @@ export function ListRow({
   leading,
   title,
   subtitle,
+  subtitleLineCount,
   value,
   trailing,
   isDestructive = false,
@@ -31,7 +32,7 @@ export function ListRow({
             {title}
           </Text>
           {Boolean(subtitle) && (
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
               {subtitle}
             </Text>
           )}

@@ -1,4 +1,5 @@
 import { foldText } from '@metwell/core/text/foldText';
+import sortBy from 'lodash/sortBy';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
@@ -26,17 +27,19 @@ export function OptionRow({ option, isSelected, onPress }) {
   );
 }
 
-function SearchableOptions({ options, renderOption }) {
+/** The option with `selectedValue` is listed first, so that it is in view. */
+function SearchableOptions({ options, selectedValue, renderOption }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const foldedLabels = useMemo(() => options.map(({ label }) => foldText(label)), [options]);
   const foldedQuery = foldText(query.trim());
+  const matches = options.filter((option, index) => foldedLabels[index].includes(foldedQuery));
 
   return (
     <>
       <SearchField value={query} onChangeText={setQuery} placeholder={t('actions.search')} />
       <FlatList
-        data={options.filter((option, index) => foldedLabels[index].includes(foldedQuery))}
+        data={sortBy(matches, ({ value }) => value !== selectedValue)}
         keyExtractor={({ value }) => String(value)}
         renderItem={({ item }) => renderOption(item)}
         keyboardShouldPersistTaps="handled"
@@ -71,7 +74,7 @@ export function OptionSheet({ options, value, onSelect, onClose, ...sheetProps }
   return (
     <Sheet isScrollable={!isSearchable} onClose={onClose} {...sheetProps}>
       {isSearchable ? (
-        <SearchableOptions options={options} renderOption={renderOption} />
+        <SearchableOptions options={options} selectedValue={value} renderOption={renderOption} />
       ) : (
         <View role="radiogroup">{options.map(renderOption)}</View>
       )}

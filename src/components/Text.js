@@ -13,9 +13,14 @@ export function isolateLeftToRight(text) {
   return `\u2066${text}\u2069`;
 }
 
-/** Isolates an e-mail address or link, and lets it wrap before each `@` and `.`. */
+/** Lets an e-mail address or link wrap before each `@` and `.`. */
+export function addBreakPoints(address) {
+  return address.replace(/[@.]/g, `${ZERO_WIDTH_SPACE}$&`);
+}
+
+/** Prepares an e-mail address or link for display on a line of its own. */
 export function formatAddress(address) {
-  return isolateLeftToRight(address.replace(/[@.]/g, `${ZERO_WIDTH_SPACE}$&`));
+  return isolateLeftToRight(addBreakPoints(address));
 }
 
 /** `variant` is a key of `TEXT_VARIANTS`; `color` is a theme colour's name or a colour value. */

@@ -6,6 +6,7 @@ import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { useIsTextLarge } from '../hooks/useTextScale';
 import { FIELD_PADDING, FieldFrame, FieldLabel } from './FieldFrame';
 import { Input } from './Input';
+import { addBreakPoints } from './Text';
 
 const LITERAL_TEXT = { autoCapitalize: 'none', autoCorrect: false, isLeftToRight: true };
 
@@ -19,17 +20,23 @@ const KINDS = {
 };
 
 /** Input props that wrap a single-line value where it would be clipped, and keep line breaks out. */
-function useWrappingProps({ onChangeText, onSubmitEditing, submitBehavior = 'blurAndSubmit' }) {
+function useWrappingProps(
+  { value, onChangeText, onSubmitEditing, submitBehavior = 'blurAndSubmit' },
+  { kind, isFocused },
+) {
   const isTextLarge = useIsTextLarge();
   const isNarrowLayout = useIsNarrowLayout();
   if (!isTextLarge && !isNarrowLayout) return null;
+  // During editing, the cursor would stop at each invisible break point.
+  const hasBreakPoints = isTextLarge && !isFocused && ['email', 'url'].includes(kind);
   return {
+    value: hasBreakPoints ? addBreakPoints(value) : value,
     multiline: true,
     scrollEnabled: false,
     submitBehavior,
     // Without this handler, react-native-web inserts a line break on Enter.
     onSubmitEditing: onSubmitEditing ?? noop,
-    onChangeText: (text) => onChangeText(text.replace(/[\r\n]+/g, ' ')),
+    onChangeText: (text) => onChangeText(text.replace(/[\r\n]+/g, ' ').replace(/\u200b/g, '')),
   };
 }
 
@@ -52,7 +59,7 @@ export function TextField({
 }) {
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
-  const wrappingProps = useWrappingProps(inputProps);
+  const wrappingProps = useWrappingProps(inputProps, { kind, isFocused });
   useImperativeHandle(ref, () => inputRef.current);
 
   function handleFocus() {

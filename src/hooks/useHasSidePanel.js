@@ -4,7 +4,7 @@ import { useIsWideLayout } from './useIsWideLayout';
 
 export const SIDE_PANEL_WIDTH = 410;
 
-/** True when a map or globe has its list beside it. An upright tablet has the list below. */
+/** True on a wide landscape screen, which fits two columns. An upright tablet stacks them. */
 export function useHasSidePanel() {
   const { width, height } = useWindowDimensions();
   return useIsWideLayout() && width > height;

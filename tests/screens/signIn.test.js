@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, fireEvent } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { createEmailAddress, readMail } from '../support/backend';
@@ -58,10 +58,19 @@ describe('with 200% text', () => {
     expect(await device.findByLabelText('Email')).toHaveProp('multiline', true);
   });
 
+  test('the e-mail field has break points while it is not edited', async () => {
+    const device = await launchApp();
+
+    await device.fill('Email', 'noor@example.com');
+
+    expect(device.getByLabelText('Email')).toHaveProp('value', 'noor\u200b@example\u200b.com');
+  });
+
   test('a pasted line break does not enter the e-mail field', async () => {
     const device = await launchApp();
 
     await device.fill('Email', 'noor@example.com\n');
+    fireEvent(device.getByLabelText('Email'), 'focus');
 
     expect(device.getByLabelText('Email')).toHaveProp('value', 'noor@example.com ');
   });

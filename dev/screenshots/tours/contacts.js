@@ -1,3 +1,4 @@
+import { createDemoRecords } from '../../demo/createDemoRecords.js';
 import { seedRecords } from '../../demo/seedRecords.js';
 import { holdRequests, QUERY_URL, SERVER_ERROR_RESPONSE } from '../captureRequestStates.js';
 
@@ -156,6 +157,23 @@ export const tours = [
       await captureSheet(controls, t('contacts:detail.changeGroup'), 'group-picker');
       await press(t('actions.edit'));
       await capture('edit');
+    },
+  },
+  {
+    name: 'addresses',
+    account: 'empty',
+    seed({ dependencies, user }) {
+      const currentTime = dependencies.getCurrentTime();
+      const records = createDemoRecords({ user, contactCount: 1, currentTime });
+      records.contacts[0].emails.push('amara.okafor@grid-storage.nordwind.example');
+      records.contacts[0].phones.push('+442079460458');
+      return seedRecords(dependencies, user, records);
+    },
+    async run(controls) {
+      const { t, press } = controls;
+      await press('Amara Okafor');
+      await captureSheet(controls, t('contacts:detail.email'), 'email-chooser');
+      await captureSheet(controls, t('contacts:detail.call'), 'phone-chooser');
     },
   },
   {

@@ -7,18 +7,21 @@ import { StyleSheet } from 'react-native';
 import { ErrorBanner } from '../../components/Banner';
 import { BROWSER_TEXT_SCALE } from '../../components/browserTextScale';
 import { Button } from '../../components/Button';
-import { isolateLeftToRight, Text } from '../../components/Text';
+import { formatAddress, isolateLeftToRight, Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useToast } from '../../components/ToastProvider';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsTextLarge } from '../../hooks/useTextScale';
 
 /** Asks for the code that was mailed to `email`. `onSubmit(code)` runs at the last digit. */
 export function CodeForm({ email, onSubmit, onResend }) {
   const { t } = useTranslation('auth');
   const showToast = useToast();
+  const isTextLarge = useIsTextLarge();
   const [code, setCode] = useState('');
   const submission = useAsyncAction(onSubmit, { isErrorInline: true });
   const isCodeRefused = submission.error?.reason === 'invalidCode';
+  const isCodeComplete = codeSchema.safeParse(code).success;
 
   const resend = useAsyncAction(async () => {
     await onResend();
@@ -36,7 +39,7 @@ export function CodeForm({ email, onSubmit, onResend }) {
     <>
       <Text color="textSecondary" align="center">
         {t('code.instructions', {
-          email: isolateLeftToRight(email),
+          email: isTextLarge ? formatAddress(email) : isolateLeftToRight(email),
           minutes: CODE_LIFETIME_MINUTES,
         })}
       </Text>
@@ -46,7 +49,7 @@ export function CodeForm({ email, onSubmit, onResend }) {
         label={t('code.label')}
         value={code}
         onChangeText={handleChangeText}
-        error={isCodeRefused ? t('errors.invalidCode') : undefined}
+        error={isCodeRefused && isCodeComplete ? t('errors.invalidCode') : undefined}
         inputStyle={styles.code}
       />
       {!isCodeRefused && (
@@ -54,7 +57,7 @@ export function CodeForm({ email, onSubmit, onResend }) {
       )}
       <Button
         label={t('actions.continue')}
-        isDisabled={!codeSchema.safeParse(code).success}
+        isDisabled={!isCodeComplete}
         isLoading={submission.isPending}
         onPress={() => submission.run(code)}
       />

@@ -51,14 +51,14 @@ function PurchaseTerms() {
   );
 }
 
-/** The last outcome, the purchase button and restore. `flow` is the result of `usePurchaseFlow`. */
-export function PurchaseActions({ flow, onDismiss }) {
+const hasPayment = ({ outcome }) => PAYMENT_OUTCOMES.includes(outcome);
+const canPurchase = (flow) => Boolean(flow.selectedOffer) && !hasPayment(flow);
+
+/** The last outcome and the purchase button. `flow` is the result of `usePurchaseFlow`. */
+export function PurchaseButton({ flow }) {
   const { t } = useTranslation('billing');
-  const { hasStore, selectedOffer, outcome, error, runningOperation, purchase, restore } = flow;
+  const { selectedOffer, outcome, error, runningOperation, purchase, restore } = flow;
   const retryAction = outcome === 'unverified' && { label: t('actions.retry'), onPress: restore };
-  const hasPayment = PAYMENT_OUTCOMES.includes(outcome);
-  const canPurchase = Boolean(selectedOffer) && !hasPayment;
-  const dismissLabel = hasPayment ? t('actions.done') : t('actions.notNow');
 
   return (
     <>
@@ -70,28 +70,38 @@ export function PurchaseActions({ flow, onDismiss }) {
         />
       )}
       <ErrorBanner error={error} />
-      <View>
-        {canPurchase && (
+      {canPurchase(flow) && (
+        <Button
+          label={t('purchase.continue', { plan: t(`tiers.${selectedOffer.tier}`) })}
+          isLoading={runningOperation === 'purchase'}
+          onPress={purchase}
+        />
+      )}
+    </>
+  );
+}
+
+/** Restore, the terms, and with `onDismiss` the link that declines. */
+export function PurchaseLinks({ flow, onDismiss }) {
+  const { t } = useTranslation('billing');
+  const { hasStore, runningOperation, restore } = flow;
+  const dismissLabel = hasPayment(flow) ? t('actions.done') : t('actions.notNow');
+
+  return (
+    <View>
+      <View style={[styles.links, hasStore && onDismiss && styles.spread]}>
+        {hasStore && (
           <Button
-            label={t('purchase.continue', { plan: t(`tiers.${selectedOffer.tier}`) })}
-            isLoading={runningOperation === 'purchase'}
-            onPress={purchase}
+            variant="link"
+            label={t('purchase.restore')}
+            isLoading={runningOperation === 'restore'}
+            onPress={restore}
           />
         )}
-        <View style={[styles.links, hasStore && onDismiss && styles.spread]}>
-          {hasStore && (
-            <Button
-              variant="link"
-              label={t('purchase.restore')}
-              isLoading={runningOperation === 'restore'}
-              onPress={restore}
-            />
-          )}
-          {onDismiss && <Button variant="link" label={dismissLabel} onPress={onDismiss} />}
-        </View>
-        {canPurchase && <PurchaseTerms />}
+        {onDismiss && <Button variant="link" label={dismissLabel} onPress={onDismiss} />}
       </View>
-    </>
+      {canPurchase(flow) && <PurchaseTerms />}
+    </View>
   );
 }
 

@@ -9,8 +9,9 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/ToastProvider';
 import { useActiveTier } from '../../hooks/useActiveTier';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { OfferList } from './OfferList';
-import { PurchaseActions } from './PurchaseActions';
+import { PurchaseButton, PurchaseLinks } from './PurchaseActions';
 import { usePurchaseFlow } from './usePurchaseFlow';
 
 /** Closes and calls `onUpgraded` when the tier rises, also through a purchase on another device. */
@@ -22,6 +23,8 @@ export function UpgradeSheet({ feature, contactName, onUpgraded, onClose }) {
   const isHigherTier = (otherTier) => getTierRank(otherTier) > getTierRank(initialTier);
   const flow = usePurchaseFlow(isHigherTier);
   const hasUpgraded = isHigherTier(tier);
+  const canUpgrade = PAID_TIERS.some(isHigherTier);
+  const isButtonInFooter = useIsShortLayout() && flow.hasStore && canUpgrade;
 
   const handleUpgrade = useEffectEvent(() => {
     onClose();
@@ -33,7 +36,11 @@ export function UpgradeSheet({ feature, contactName, onUpgraded, onClose }) {
   }, [hasUpgraded]);
 
   return (
-    <Sheet title={t(`upgrade.${feature}.title`, TIER_LIMITS[initialTier])} onClose={onClose}>
+    <Sheet
+      title={t(`upgrade.${feature}.title`, TIER_LIMITS[initialTier])}
+      footer={isButtonInFooter && <PurchaseButton flow={flow} />}
+      onClose={onClose}
+    >
       {contactName ? (
         <Banner
           tone="success"
@@ -43,11 +50,12 @@ export function UpgradeSheet({ feature, contactName, onUpgraded, onClose }) {
       ) : (
         !flow.outcome && <Text color="textSecondary">{t(`upgrade.${feature}.message`)}</Text>
       )}
-      {PAID_TIERS.some(isHigherTier) ? (
+      {canUpgrade ? (
         <>
           {!flow.error && <OfflineBanner message={t('offers.offline')} />}
           <OfferList flow={flow} />
-          <PurchaseActions flow={flow} onDismiss={onClose} />
+          {!isButtonInFooter && <PurchaseButton flow={flow} />}
+          <PurchaseLinks flow={flow} onDismiss={onClose} />
         </>
       ) : (
         <Button label={t('actions.done')} onPress={onClose} />

@@ -24,7 +24,7 @@ function formatFacts(t, { sector, industry, hq, size, domain }) {
   return facts.filter(Boolean).join(' · ') || isolateLeftToRight(domain);
 }
 
-/** What a contact's company says about itself on its own site. */
+/** What a contact's company says about itself on its own site: its facts, else its description. */
 export function CompanyCard({ contact }) {
   const { t } = useTranslation('company');
   const { browser } = useAdapters();
@@ -36,7 +36,7 @@ export function CompanyCard({ contact }) {
   const hasSite = Boolean(info?.domain);
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={styles.row}>
         <CompanyLogo name={name} logoUrl={info?.logoUrl} />
         <View style={styles.texts}>
@@ -71,7 +71,7 @@ export function CompanyCard({ contact }) {
           <Button variant="link" label={t('actions.retry')} onPress={retry} />
         )}
       </View>
-      {Boolean(info?.description) && (
+      {Boolean(info?.description) && !info.hq && !info.size && (
         <Text variant="caption" color="textSecondary">
           {info.description}
         </Text>
@@ -81,6 +81,7 @@ export function CompanyCard({ contact }) {
 }
 
 const styles = StyleSheet.create({
+  card: { paddingVertical: SPACING.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
   texts: { flex: 1, minWidth: '50%', gap: 2 },
   skeleton: { paddingVertical: SPACING.xs },

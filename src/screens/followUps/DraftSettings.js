@@ -5,16 +5,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '../../components/Chip';
 import { OptionSheet } from '../../components/OptionSheet';
-import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { LANGUAGE_OPTIONS } from '../../hooks/useFieldOptions';
 
 export function DraftSettings({ draft, onChange }) {
   const { t } = useTranslation('followUps');
-  const isNarrowLayout = useIsNarrowLayout();
   const [isLanguageOpen, setIsLanguageOpen] = useState(false);
 
   return (
-    <ChipRow isScrollable={isNarrowLayout}>
+    <ChipRow>
       {DRAFT_TONES.map((tone) => (
         <Chip
           key={tone}

@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { SPACING } from '../../theme/tokens';
 import { MeetingSheet } from './MeetingSheet';
 
-/** The links above the text: the meeting that it is written from, and Reword. */
+/** Two links: the meeting that `draft` is written from, and Reword. */
 export function DraftTools({ draft, contact, meeting, rewriting }) {
   const { t } = useTranslation('followUps');
   const [isMeetingOpen, setIsMeetingOpen] = useState(false);
@@ -47,8 +47,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
-    marginTop: -SPACING.md,
-    marginBottom: -SPACING.sm,
+    marginTop: -SPACING.sm,
+    marginBottom: -SPACING.xs,
   },
   endAligned: { justifyContent: 'flex-end' },
 });

@@ -54,6 +54,7 @@ export function FollowUpCard({ contact }) {
         leading={<Icon name={icon} color={color} />}
         title={t(`status.${status}`)}
         subtitle={followUp?.subject}
+        subtitleLineCount={2}
         trailing={isTextLarge ? undefined : actionLabel}
         onPress={() => navigation.navigate('FollowUpEditor', { contactId: contact.id })}
       />

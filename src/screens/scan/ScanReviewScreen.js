@@ -9,6 +9,8 @@ import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { useAdapters } from '../../hooks/useAdapters';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { useIsTextLarge } from '../../hooks/useTextScale';
 import { useToday } from '../../hooks/useToday';
 import { selectEvent } from '../../store/events/eventCache';
@@ -48,6 +50,8 @@ function useCapture(route) {
 
 export function ScanReviewScreen({ navigation, route }) {
   const { t } = useTranslation('scan');
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isShortLayout = useIsShortLayout();
   const capture = useCapture(route);
   const { scan, eventId, notes, priority } = capture;
   const isScan = Boolean(capture.recognition);
@@ -70,6 +74,7 @@ export function ScanReviewScreen({ navigation, route }) {
     onPress: () => navigation.navigate('ScanBack', { capture }),
   };
 
+  const filingChips = <FilingChips control={form.control} />;
   // With large text, two buttons above the keyboard would cover the form.
   const isSaveInContent = useIsTextLarge() && canScanNext;
   const saveButton = (
@@ -89,6 +94,8 @@ export function ScanReviewScreen({ navigation, route }) {
       maxWidth={FORM_MAX_WIDTH}
       footer={
         <>
+          {/* The chips stay mounted, because their sheets open the keyboard too. */}
+          {!isShortLayout && <View style={isKeyboardVisible && styles.hidden}>{filingChips}</View>}
           <ErrorBanner error={error} />
           <View style={styles.buttons}>
             {!isSaveInContent && saveButton}
@@ -107,7 +114,7 @@ export function ScanReviewScreen({ navigation, route }) {
         <ContactFields form={form} lowConfidenceFields={scan.lowConfidenceFields} />
         <UnusedLines lines={[...scan.unusedLines, ...unusedUrls]} form={form} />
         <MeetingFields control={form.control} />
-        <FilingChips control={form.control} />
+        {isShortLayout && filingChips}
       </View>
       {isSaveInContent && saveButton}
       {duplicatePrompt && <DuplicateSheet {...duplicatePrompt} />}
@@ -118,5 +125,6 @@ export function ScanReviewScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   button: { flexGrow: 1, maxWidth: '100%' },
+  hidden: { display: 'none' },
   sections: { gap: SPACING.xs },
 });

@@ -79,7 +79,7 @@ export function UnusedLines({ lines, form }) {
 
   if (visibleLines.length === 0) return null;
   return (
-    <ChipRow>
+    <ChipRow isScrollable>
       <Text variant="caption" color="textSecondary">
         {t('review.alsoOnCard')}
       </Text>

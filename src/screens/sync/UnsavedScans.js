@@ -52,10 +52,10 @@ export function UnsavedScans({ operations }) {
       <Text variant="caption" color="textSecondary">
         {t('unsavedScans.message')}
       </Text>
-      {operations.map(renderScan)}
       {duplicates.length < operations.length && (
         <Button label={t('unsavedScans.save')} isLoading={save.isPending} onPress={save.run} />
       )}
+      {operations.map(renderScan)}
     </>
   );
 }

@@ -25,7 +25,6 @@ export function ContactDetail({ contact }) {
       <ContactSyncBanner contactId={contact.id} />
       <ContactSummary contact={contact} />
       <ContactActions contact={contact} />
-      <CrmStatus contact={contact} />
       <MeetingCard contact={contact} onEdit={setEditedEntry} />
       <FollowUpCard contact={contact} />
       <CompanyCard contact={contact} />
@@ -33,6 +32,7 @@ export function ContactDetail({ contact }) {
       <ContactChips contact={contact} />
       <ContactDetailsCard contact={contact} />
       <PrivateNoteCard notes={contact.notes} />
+      <CrmStatus contact={contact} />
       {editedEntry && (
         <HistoryEntrySheet
           contact={contact}

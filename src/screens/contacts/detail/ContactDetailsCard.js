@@ -1,6 +1,7 @@
 import { formatPhoneNumber } from '@metwell/core/phoneNumbers';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
@@ -15,6 +16,7 @@ import {
 } from '../../../domain/contactList/contactLinks';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { selectEvent } from '../../../store/events/eventCache';
 import { SPACING } from '../../../theme/tokens';
 import { useOpenUrl } from './useOpenUrl';
 
@@ -50,8 +52,10 @@ function LinkRow({ icon, text, url }) {
   );
 }
 
-export function ContactDetailsCard({ contact: { emails, phones, website, sector } }) {
+export function ContactDetailsCard({ contact }) {
   const { t } = useTranslation('contacts');
+  const { emails, phones, website, eventId } = contact;
+  const sector = useSelector((state) => contact.sector ?? selectEvent(state, eventId)?.sector);
   if (emails.length + phones.length === 0 && !website && !sector) return null;
   return (
     <Card variant="list">

@@ -8,6 +8,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { capitalizeTopic } from '../../../domain/contactHistory/capitalizeTopic';
+import { listMeetings } from '../../../domain/contactHistory/meetings';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useTextScale } from '../../../hooks/useTextScale';
 import { selectEvent } from '../../../store/events/eventCache';
@@ -22,15 +23,16 @@ const ICONS = {
   note: 'note-text-outline',
 };
 
-function HistoryRow({ interaction, onEdit }) {
+/** The latest meeting omits its topic and next step, which `MeetingCard` shows. */
+function HistoryRow({ interaction, isLatestMeeting, onEdit }) {
   const { t } = useTranslation('contacts');
   const { formatDay } = useFormatters();
   const titleLineHeight = TEXT_VARIANTS.row.lineHeight * useTextScale();
   const { kind, at, eventId, topic, nextStep, note } = interaction;
   const event = useSelector((state) => selectEvent(state, eventId)?.name);
   const details = [
-    topic && capitalizeTopic(topic),
-    nextStep && t('detail.nextStep', { nextStep }),
+    !isLatestMeeting && topic && capitalizeTopic(topic),
+    !isLatestMeeting && nextStep && t('detail.nextStep', { nextStep }),
     note,
   ].filter(Boolean);
 
@@ -68,6 +70,7 @@ function HistoryRow({ interaction, onEdit }) {
 export function ContactHistory({ contact, onEdit }) {
   const { t } = useTranslation('contacts');
   const interactions = useSelector((state) => selectContactInteractions(state, contact.id));
+  const latestMeeting = listMeetings(interactions).at(-1);
   const addAction = { label: t('history.addNote'), onPress: () => onEdit({ kind: 'note' }) };
 
   return (
@@ -76,7 +79,12 @@ export function ContactHistory({ contact, onEdit }) {
       <PagedRows
         items={orderBy(interactions, 'at', 'desc')}
         renderItem={(interaction) => (
-          <HistoryRow key={interaction.id} interaction={interaction} onEdit={onEdit} />
+          <HistoryRow
+            key={interaction.id}
+            interaction={interaction}
+            isLatestMeeting={interaction === latestMeeting}
+            onEdit={onEdit}
+          />
         )}
       />
       {interactions.length === 0 && (

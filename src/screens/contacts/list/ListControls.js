@@ -39,7 +39,7 @@ function GroupingChip() {
 
 export function ListChips({ filters, onChange, isScrollable }) {
   return (
-    <ChipRow isScrollable={isScrollable}>
+    <ChipRow isScrollable={isScrollable} wrapsWhenWide={false}>
       <GroupingChip />
       <FilterChips filters={filters} onChange={onChange} />
     </ChipRow>

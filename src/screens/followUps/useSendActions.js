@@ -2,30 +2,29 @@ import { mailContentSchema } from '@metwell/core/drafts/draftSchemas';
 import uniq from 'lodash/uniq';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Button } from '../../components/Button';
 import { useConfirm } from '../../components/ConfirmProvider';
 import { useToast } from '../../components/ToastProvider';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { queueMail } from '../../store/followUps/sendThunks';
 import { selectIsOffline } from '../../store/sync/syncSelectors';
 import { AddEmailSheet } from './AddEmailSheet';
 import { OutcomeNotice } from './OutcomeNotice';
 import { SendSheet } from './SendSheet';
 
-/** The ways to send `draft`. Each one stores the text first, so the record holds what was sent. */
-export function SendActions({ draft, contacts, notice, saveDraft, onSent, onQueued }) {
+/**
+ * The ways to send `draft`. Each one stores the text first, so the record holds what was sent.
+ * Returns the props of two `Button`s, the notice that follows a copy, and the sheets to render.
+ */
+export function useSendActions({ draft, contacts, saveDraft, onSent, onQueued }) {
   const { t } = useTranslation('followUps');
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const showToast = useToast();
   const { clipboard, mailComposer } = useAdapters();
   const isOffline = useSelector(selectIsOffline);
-  const isKeyboardVisible = useIsKeyboardVisible();
   const [openSheet, setOpenSheet] = useState(null);
   const [isCopied, setIsCopied] = useState(false);
   const closeSheet = () => setOpenSheet(null);
@@ -67,64 +66,44 @@ export function SendActions({ draft, contacts, notice, saveDraft, onSent, onQueu
     onQueued(isOffline ? t('send.queued', { name }) : t('send.onItsWay', { name }));
   }
 
-  function renderButtons() {
-    if (isKeyboardVisible) {
-      return <Button variant="outline" label={t('actions.done')} onPress={Keyboard.dismiss} />;
-    }
-    return contactWithoutEmail ? (
-      <>
-        <Button
-          icon="email-plus-outline"
-          label={t('send.addEmail')}
-          onPress={() => setOpenSheet('addEmail')}
-        />
-        <Button
-          variant="outline"
-          icon="content-copy"
-          label={t('send.copyText')}
-          onPress={copyText.run}
-        />
-      </>
-    ) : (
-      <>
-        <Button
-          icon="send"
-          label={t('send.openMailApp')}
-          isDisabled={isDisabled}
-          onPress={openMailApp.run}
-        />
-        <Button
-          variant="outline"
-          label={t('send.withService')}
-          isDisabled={isDisabled}
-          onPress={() => setOpenSheet('send')}
-        />
-      </>
-    );
-  }
-
-  return (
-    <>
-      {isCopied && contactWithoutEmail ? (
+  if (contactWithoutEmail) {
+    return {
+      mainAction: {
+        icon: 'email-plus-outline',
+        label: t('send.addEmail'),
+        onPress: () => setOpenSheet('addEmail'),
+      },
+      secondaryAction: { icon: 'content-copy', label: t('send.copyText'), onPress: copyText.run },
+      copyNotice: isCopied && (
         <OutcomeNotice
           message={t('states.copied')}
           action={{ label: t('send.markSent'), onPress: onSent }}
         />
-      ) : (
-        notice
-      )}
-      {renderButtons()}
-      {openSheet === 'addEmail' && contactWithoutEmail && (
+      ),
+      sheets: openSheet === 'addEmail' && (
         <AddEmailSheet contact={contactWithoutEmail} onClose={closeSheet} />
-      )}
-      {openSheet === 'send' && !contactWithoutEmail && (
-        <SendSheet
-          recipients={recipients}
-          isEdited={draft.isEdited}
-          onSend={sendWithService}
-          onClose={closeSheet}
-        />
-      )}
-    </>
-  );
+      ),
+    };
+  }
+  return {
+    mainAction: {
+      icon: 'send',
+      label: t('send.openMailApp'),
+      isDisabled,
+      onPress: openMailApp.run,
+    },
+    secondaryAction: {
+      label: t('send.withService'),
+      isDisabled,
+      onPress: () => setOpenSheet('send'),
+    },
+    sheets: openSheet === 'send' && (
+      <SendSheet
+        recipients={recipients}
+        isEdited={draft.isEdited}
+        onSend={sendWithService}
+        onClose={closeSheet}
+      />
+    ),
+  };
 }
