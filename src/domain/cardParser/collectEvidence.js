@@ -1,6 +1,11 @@
 import uniq from 'lodash/uniq.js';
 
-import { MAIL_PROVIDERS, ROLE_MAILBOXES, SITE_BUILDERS } from './vocabularies/domains.js';
+import {
+  MAIL_PROVIDERS,
+  ROLE_MAILBOXES,
+  SITE_BUILDERS,
+  SOCIAL_NETWORKS,
+} from './vocabularies/domains.js';
 import { getOwnerLabels } from './web/readDomain.js';
 
 // Every candidate is compared with every address, so their count is limited.
@@ -17,6 +22,7 @@ export function collectEvidence(allEmails, websites) {
     .filter((labels) => !MAIL_PROVIDERS.has(labels[0]));
   const websiteLabels = websites
     .slice(0, MAX_ADDRESS_COUNT)
+    .filter(({ domain }) => !SOCIAL_NETWORKS.has(getOwnerLabels(domain)[0]))
     .flatMap(({ domain }) => getOwnerLabels(domain))
     .filter((label) => !SITE_BUILDERS.has(label));
   const labels = [...emailLabels.flat(), ...websiteLabels];

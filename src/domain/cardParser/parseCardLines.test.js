@@ -223,6 +223,7 @@ describe('company', () => {
     [['Orbis', 'Bangladesh Ltd'], 'Orbis Bangladesh Ltd'],
     [['Janet Wilson', 'Designer', 'Wilson Janet'], ''],
     [['Janet Wilson', 'www.janwilson.example'], ''],
+    [['Janet Wilson', 'pixelfox.github.io'], ''],
     [['Janet Wilson', 'Partner, 5th Harbor Ventures'], '5th Harbor Ventures'],
     [['NORDWLND', 'info@nordwind.example', 'www.nordwind.example'], 'NORDWIND'],
     [['Norddwind', 'info@nordwind.example', 'www.nordwind.example'], 'Nordwind'],

@@ -8,7 +8,7 @@ import { DOMAIN_MATCH, measureDomainMatch } from './measureDomainMatch.js';
 import { scoreCompanyPhrase } from './scoreCompanyPhrase.js';
 import { summarizeCard } from './summarizeCard.js';
 
-const THRESHOLDS = { minScore: 1.4, confidentScore: 4.2, confidentMargin: 1 };
+const THRESHOLDS = { minScore: 1.4, confidentScore: 5.2, confidentMargin: 1 };
 const INFERRED_NAME_SCORE = 2.8;
 
 /** Returns the company that the domain suggests, unless the domain is the person's own name. */

@@ -19,7 +19,7 @@ import { joinWrappedTitle } from './joinWrappedTitle.js';
 import { readTitleText } from './readTitleText.js';
 
 // A second title is usually a translation or another job, so it does not lower the confidence.
-const THRESHOLDS = { minScore: 3.2, confidentScore: 6, confidentMargin: 0 };
+const THRESHOLDS = { minScore: 3.2, confidentScore: 7, confidentMargin: 0 };
 
 const WEIGHTS = {
   hasRole: 5,
