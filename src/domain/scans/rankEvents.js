@@ -4,6 +4,7 @@ import sortBy from 'lodash/sortBy.js';
 const KILOMETERS_PER_DEGREE = 111;
 const MAX_DEFAULT_DISTANCE_KM = 100;
 const MAX_DEFAULT_DAY_OFFSET = 1;
+const MAX_NEARBY_DAY_OFFSET = 14;
 
 /** A flat-earth approximation, which is exact enough to order venues. */
 function estimateDistanceKm(position, { lat, lng }) {
@@ -40,14 +41,21 @@ function isLikelyEvent(event, context) {
   return isCurrentEvent(event, context) && (isOwnEvent(event, context) || isNearby(event, context));
 }
 
+/** 0 is the most relevant. */
+function getRelevanceRank(event, context) {
+  if (isLikelyEvent(event, context)) return 0;
+  if (isCurrentEvent(event, context) || isOwnEvent(event, context)) return 1;
+  const isAroundToday = getDayOffset(event, context.today) <= MAX_NEARBY_DAY_OFFSET;
+  return isAroundToday && isNearby(event, context) ? 2 : 3;
+}
+
 /**
  * Orders events by how likely the user is to be at them.
  * @param {{ today: string, position: object | null, region: string, attendanceById: object }} context
  */
 export function rankEvents(events, context) {
   return sortBy(events, [
-    (event) => !isLikelyEvent(event, context),
-    (event) => !isCurrentEvent(event, context) && !isOwnEvent(event, context),
+    (event) => getRelevanceRank(event, context),
     (event) => getDayOffset(event, context.today),
     (event) => !isOwnEvent(event, context),
     (event) => estimateDistanceKm(context.position, event),

@@ -39,3 +39,8 @@ test("the user's own event is listed before catalogue events that are not runnin
   const context = { today: '2027-02-10', position: null, region: 'DE', attendanceById: {} };
   expect(rankEvents([ESSEN, dinner], context)).toEqual([dinner, ESSEN]);
 });
+
+test("last week's event in the profile's region is listed before one abroad", () => {
+  const context = { today: '2027-02-25', position: null, region: 'DE', attendanceById: {} };
+  expect(rankEvents([LISBON, ESSEN], context)).toEqual([ESSEN, LISBON]);
+});
