@@ -4,7 +4,7 @@
  */
 import chunk from 'lodash/chunk';
 
-export const STORAGE_FORMAT_VERSION = 1;
+export const STORAGE_FORMAT_VERSION = 2;
 
 // AsyncStorage.multiGet takes time that is quadratic in its number of keys.
 const KEYS_PER_READ = 500;
@@ -76,7 +76,7 @@ export function createAccountStorage(storage, userId) {
         `Storage format ${formatVersion} is newer than ${STORAGE_FORMAT_VERSION}`,
       );
     }
-    if (!formatVersion) {
+    if (formatVersion !== STORAGE_FORMAT_VERSION) {
       await write([{ section: 'meta', key: 'formatVersion', value: STORAGE_FORMAT_VERSION }]);
     }
     return sections;

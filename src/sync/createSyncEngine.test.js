@@ -131,9 +131,17 @@ test('a device restored from a backup uploads although the original used its seq
 });
 
 test('storage in a newer format is not opened', async () => {
-  const storage = createFakeStorage([['metwell/user/meta/formatVersion', '2']]);
+  const storage = createFakeStorage([['metwell/user/meta/formatVersion', '99']]);
 
   await expect(startDevice(storage)).rejects.toMatchObject({ reason: 'appOutdated' });
+});
+
+test('storage in an older format is closed to older releases', async () => {
+  const storage = createFakeStorage([['metwell/user/meta/formatVersion', '1']]);
+
+  await startDevice(storage);
+
+  expect(await storage.getItem('metwell/user/meta/formatVersion')).toBe('2');
 });
 
 test('no stored value exceeds the 2 MB that Android can read', async () => {

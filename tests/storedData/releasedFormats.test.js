@@ -1,23 +1,29 @@
-/** format1/ holds what release 1.0.0 stored for an invented account. Never edit it: add a directory for a new format. */
+/**
+ * format1/ holds what release 1.0.0 stored for an invented account, and format2/ what 1.1.0 stores
+ * differently. Never edit them: add a directory for a new format.
+ */
 import { waitFor } from '@testing-library/react-native';
 
 import { createFakeSecureStorage } from '../../dev/fakes/createFakeSecureStorage';
 import { createFakeStorage } from '../../dev/fakes/createFakeStorage';
+import { openChat } from '../support/chat';
 import { backend, launchApp } from '../support/launchApp';
 import { requireOutsideJest } from '../support/requireOutsideJest';
 import sample from './format1/device.json';
+import format2Changes from './format2/device.json';
 
 const { seedDocuments } = requireOutsideJest('tests/support/seedDocuments.js');
 const user = { id: sample.userId };
 
 beforeAll(() => seedDocuments(backend.firestore, 'tests/storedData/format1/firestore.json'));
 
-function launchUpgradedDevice() {
-  const storage = createFakeStorage(Object.entries(sample.storage));
-  return launchApp({
-    user,
-    adapters: { storage, secureStorage: createFakeSecureStorage(sample.secureStorage) },
+function launchUpgradedDevice(changes = {}) {
+  const storage = createFakeStorage(Object.entries({ ...sample.storage, ...changes.storage }));
+  const secureStorage = createFakeSecureStorage({
+    ...sample.secureStorage,
+    ...changes.secureStorage,
   });
+  return launchApp({ user, adapters: { storage, secureStorage } });
 }
 
 test.each([
@@ -63,4 +69,13 @@ test('an upgraded device decrypts its earlier message', async () => {
   await device.press('Messages');
 
   expect(await device.findByText(/See you in Essen/)).toBeOnTheScreen();
+});
+
+test('a device in format 2 decrypts its message draft', async () => {
+  const device = await launchUpgradedDevice(format2Changes);
+
+  await device.press('Messages');
+  await openChat(device, { name: 'Jonas Lindqvist' });
+
+  expect(await device.findByDisplayValue('Which hall are you in?')).toBeOnTheScreen();
 });
