@@ -1,6 +1,7 @@
 import { launchBrowser } from '../../dev/browser/launchBrowser.js';
 import { openWebApp } from '../../dev/browser/openWebApp.js';
 import { addGlobeLink } from '../../functions/src/services/events/globeLinks.js';
+import { revokeShareLink } from '../../functions/src/services/shareLinks/shareLinks.js';
 import { connectBackend } from '../support/backend.js';
 import { measureElement } from '../support/measureElement.js';
 
@@ -77,9 +78,28 @@ test("a marker opens the event's map, which a drag pans and the wheel zooms", as
   expect(await waitForMovement(pinLabel, draggedX, 40)).toBe(true);
 });
 
-test('a drag turns the globe of a live link under its content security policy', async () => {
+async function createLiveLink() {
+  const user = await backend.createUser();
   const settings = { period: 'year', expiryDays: 30, pickedEventIds: [], hiddenEventIds: [] };
-  const { url } = await addGlobeLink(backend.dependencies, await backend.createUser(), settings);
+  const { id, url } = await addGlobeLink(backend.dependencies, user, settings);
+  return { userId: user.id, linkId: id, url };
+}
+
+test('an open page shows within a minute that its link was revoked', async () => {
+  const link = await createLiveLink();
+  const page = await browser.newPage({ reducedMotion: 'reduce' });
+  await page.clock.install();
+  await page.goto(link.url);
+
+  await revokeShareLink(backend.dependencies, link);
+  await page.clock.fastForward(60_000);
+
+  await page.getByText('Link no longer available').waitFor();
+  expect(await page.locator('canvas').count()).toBe(0);
+});
+
+test('a drag turns the globe of a live link under its content security policy', async () => {
+  const { url } = await createLiveLink();
   const page = await browser.newPage({ reducedMotion: 'reduce' });
   await page.goto(url);
   const canvas = page.getByRole('img');

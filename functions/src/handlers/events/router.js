@@ -6,7 +6,8 @@ import express, { Router } from 'express';
 import { PAGE_MODULE_PATH, sendGlobePage } from '../../renderers/globe/sendGlobePage.js';
 import { negotiateLanguage } from '../../renderers/pages/negotiateLanguage.js';
 import { sendLinkUnavailablePage } from '../../renderers/pages/sendLinkUnavailablePage.js';
-import { readPublicGlobe } from '../../services/events/globeLinks.js';
+import { PRIVATE_RESPONSE_HEADERS } from '../../renderers/pages/sendPage.js';
+import { findGlobeLink, readPublicGlobe } from '../../services/events/globeLinks.js';
 import { createRequestCounter } from '../../services/rateLimits.js';
 import { getClientAddress } from '../getClientAddress.js';
 
@@ -17,9 +18,11 @@ const MODULE_OPTIONS = { maxAge: '10m', etag: false, lastModified: false };
 
 // A view reads the owner's whole schedule.
 export const VIEW_LIMIT = { name: 'globeViews', maxCount: 120, windowSeconds: 60 };
+const STATUS_LIMIT = { ...VIEW_LIMIT, name: 'globeStatusChecks' };
 
 export function createEventsRouter(dependencies) {
   const countView = createRequestCounter(dependencies, VIEW_LIMIT);
+  const countStatusCheck = createRequestCounter(dependencies, STATUS_LIMIT);
   return Router({ strict: true })
     .use(
       '/globe/modules/core/globe',
@@ -27,6 +30,11 @@ export function createEventsRouter(dependencies) {
     )
     .get(`/globe/modules/${PAGE_MODULE_PATH}`, (request, response) => {
       response.sendFile(PAGE_MODULE_PATH, { ...MODULE_OPTIONS, root: FUNCTIONS_DIRECTORY });
+    })
+    .get('/globe/:token/status', async (request, response) => {
+      countStatusCheck(getClientAddress(request));
+      const link = await findGlobeLink(dependencies, request.params.token);
+      response.set(PRIVATE_RESPONSE_HEADERS).sendStatus(link ? 204 : 404);
     })
     .get('/globe/:token', async (request, response) => {
       countView(getClientAddress(request));

@@ -9,6 +9,7 @@ import {
 } from '../../../core/globe/view.js';
 
 const ZOOM_STEP = 1.5;
+const LINK_CHECK_INTERVAL_MS = 45_000;
 const DEFAULT_FONT_SIZE = 16;
 const KEY_OFFSETS = {
   ArrowLeft: { x: -24, y: 0 },
@@ -94,6 +95,13 @@ function focusEvent({ lng, lat }) {
   canvas.scrollIntoView({ block: 'nearest' });
 }
 
+/** Reloads the page once its link is revoked or expired. A failed request waits for the next check. */
+async function checkLink() {
+  if (document.hidden) return;
+  const response = await fetch(`${location.pathname}/status`).catch(() => null);
+  if (response?.status === 404) location.reload();
+}
+
 canvas.addEventListener('pointerdown', handlePointerDown);
 canvas.addEventListener('pointermove', handlePointerMove);
 canvas.addEventListener('lostpointercapture', ({ pointerId }) => pointers.delete(pointerId));
@@ -107,5 +115,8 @@ document
 document.querySelectorAll('.event').forEach((button, index) => {
   button.addEventListener('click', () => focusEvent(events[index]));
 });
+document.addEventListener('visibilitychange', checkLink);
+setInterval(checkLink, LINK_CHECK_INTERVAL_MS);
+document.fonts.addEventListener('loadingdone', drawFrame);
 new ResizeObserver(resizeCanvas).observe(canvas);
 scheduleRotation(performance.now());

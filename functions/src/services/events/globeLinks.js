@@ -60,9 +60,13 @@ async function readScheduleEntries(dependencies, { userId, pickedEventIds }) {
   }));
 }
 
+export function findGlobeLink(dependencies, token) {
+  return findActiveShareLink(dependencies, { token, kind: LINK_KIND });
+}
+
 /** What the page of `token` shows: `{ ownerName, period, events }`, or null for an inactive link. */
 export async function readPublicGlobe(dependencies, token) {
-  const link = await findActiveShareLink(dependencies, { token, kind: LINK_KIND });
+  const link = await findGlobeLink(dependencies, token);
   const user = link && (await readUser(dependencies, link.userId));
   if (!user) return null;
 
