@@ -35,6 +35,8 @@ export function createFakeTextRecognizer() {
       queuedOutcomes.push({ error });
     },
 
+    async loadEngines() {},
+
     async recognize(imageUri, { script = 'latin', onProgress } = {}) {
       calls.push({ imageUri, script });
       const outcome = queuedOutcomes.shift() ?? { result: createSampleResult(sampleCount++) };

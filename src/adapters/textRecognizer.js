@@ -28,6 +28,9 @@ async function readCodes(imageUri) {
 export const textRecognizer = {
   supportedScripts: Object.keys(ML_KIT_SCRIPTS),
 
+  /** The models are part of the app, so there is nothing to download. */
+  async loadEngines() {},
+
   /** Resolves to `{ lines: [{ text, frame }], codes }`; `codes` holds the QR payloads in the image. */
   async recognize(imageUri, { script = 'latin', onProgress } = {}) {
     const [lines, codes] = await Promise.all([readLines(imageUri, script), readCodes(imageUri)]);

@@ -1,4 +1,5 @@
 import { proxy, wrap } from 'comlink';
+import once from 'lodash/once';
 
 import { LANGUAGES_BY_SCRIPT } from '../domain/cardImages/recognizerLanguages';
 
@@ -9,19 +10,34 @@ let connection = null;
 
 function connectWorker() {
   const worker = new Worker(WORKER_PATH);
+  let disconnect;
   const failure = new Promise((resolve, reject) => {
-    worker.addEventListener('error', () => {
+    disconnect = once(() => {
       worker.terminate();
       connection = null;
       reject(new Error(`Worker ${WORKER_PATH} failed`));
     });
   });
-  return { failure, remote: wrap(worker) };
+  worker.addEventListener('error', disconnect);
+  return { disconnect, failure, remote: wrap(worker) };
 }
 
 /** Desktop recognition with Tesseract and ZXing, in a worker that loads only the app's own files. */
 export const textRecognizer = {
   supportedScripts: Object.keys(LANGUAGES_BY_SCRIPT),
+
+  /** Downloads and starts the engines for `script`, so that `recognize` needs no connection. */
+  async loadEngines(script) {
+    connection ??= connectWorker();
+    const { disconnect, failure, remote } = connection;
+    try {
+      await Promise.race([remote.loadEngines(script), failure]);
+    } catch (error) {
+      // An engine that failed to load does not try again in the same worker.
+      disconnect();
+      throw error;
+    }
+  },
 
   /** `imageUri` is a `blob:` or `data:` URI. Resolves to `{ lines: [{ text, frame }], codes }`. */
   async recognize(imageUri, { script = 'latin', onProgress } = {}) {

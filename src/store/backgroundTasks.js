@@ -5,6 +5,7 @@ import { contactsTasks } from './contacts/tasks';
 import { followUpsTasks } from './followUps/tasks';
 import { messagesTasks } from './messages/tasks';
 import { eventCacheTasks } from './events/eventCache';
+import { scanTasks } from './scans/tasks';
 import { sessionTasks } from './session/tasks';
 
 /** Thunk creators that run while an account is open. Each thunk returns the function that stops it. */
@@ -17,4 +18,5 @@ export const BACKGROUND_TASKS = [
   ...contactsTasks,
   ...followUpsTasks,
   ...messagesTasks,
+  ...scanTasks,
 ];

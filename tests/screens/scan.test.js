@@ -1,6 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 
 import { createFakeCamera } from '../../dev/fakes/createFakeCamera';
+import { createFakeTextRecognizer } from '../../dev/fakes/createFakeTextRecognizer';
 import { backend, launchApp } from '../support/launchApp';
 import { buildContact } from '../support/records';
 import { AMARA_CARD, captureCard, scanCard, seedCurrentEvent } from '../support/scanning';
@@ -27,6 +28,14 @@ async function openScan(adapters) {
   return device;
 }
 
+test('the recognizer is loaded before Scan opens', async () => {
+  const textRecognizer = { ...createFakeTextRecognizer(), loadEngines: jest.fn() };
+
+  await launchApp({ user, adapters: { textRecognizer } });
+
+  await waitFor(() => expect(textRecognizer.loadEngines).toHaveBeenCalledWith('latin'));
+});
+
 describe('the camera', () => {
   test('deletes the image and turns off once a card is read', async () => {
     const device = await launchApp({ user });
@@ -44,6 +53,15 @@ describe('the camera', () => {
 
     expect(await device.findByText(/Retake it in better light, or type it in/)).toBeOnTheScreen();
     expect(device.adapters.camera.imageUris.size).toBe(0);
+  });
+
+  test('explains a code that holds no contact details', async () => {
+    const device = await openScan();
+    device.adapters.textRecognizer.queueCodes(['A7F3-99120']);
+
+    await device.press('Take the photo');
+
+    expect(await device.findByText(/That code holds no contact details/)).toBeOnTheScreen();
   });
 
   test('links to Settings when it is denied', async () => {
@@ -223,6 +241,22 @@ describe('a duplicate', () => {
 
     await waitForRecords('contacts', [{ fullName: 'Amara Okafor' }, { fullName: 'Amara Okafor' }]);
   });
+});
+
+test('a second scan of the same meeting adds to its draft', async () => {
+  const device = await launchApp({ user });
+  await scanCard(device);
+  await device.fill('We talked about', 'battery storage');
+  await device.press('Save and scan next');
+  await captureCard(device, AMARA_CARD);
+  await device.fill('I said I would', 'send the pilot results');
+
+  await device.press('Save');
+  await device.press('Merge');
+
+  await waitForRecords('followUps', [
+    { status: 'draft', body: expect.stringMatching(/battery storage.*send the pilot results/s) },
+  ]);
 });
 
 test('a batch survives a restart, and its confident scans save with one press', async () => {

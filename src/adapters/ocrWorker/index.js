@@ -6,7 +6,7 @@ import { estimateTextAngle } from '../../domain/cardImages/estimateTextAngle';
 import { isolateInk } from '../../domain/cardImages/isolateInk';
 import { decodeImage, drawInk } from './canvases';
 import { readCodes } from './readCodes';
-import { readText } from './readText';
+import { getTesseract, readText } from './readText';
 
 const ROTATIONS_DEGREES = [0, 180, 90, 270];
 // Text in a wrong orientation rarely has this many characters in confidently read words.
@@ -42,13 +42,22 @@ async function recognizeImage(image, script, onProgress) {
   return { lines, codes: codes.map(({ text }) => text) };
 }
 
-// There is one Tesseract instance, so images are read one at a time.
+async function loadEngines(script) {
+  await Promise.all([getTesseract(script), readCodes(new ImageData(1, 1))]);
+}
+
+// There is one Tesseract instance, so calls run one at a time.
 let queue = Promise.resolve();
 
-expose({
-  recognizeImage(...parameters) {
-    const result = queue.then(() => recognizeImage(...parameters));
+function serializeCalls(operation) {
+  return (...parameters) => {
+    const result = queue.then(() => operation(...parameters));
     queue = Promise.allSettled([result]);
     return result;
-  },
+  };
+}
+
+expose({
+  loadEngines: serializeCalls(loadEngines),
+  recognizeImage: serializeCalls(recognizeImage),
 });

@@ -23,7 +23,7 @@ function createTesseract(script) {
   });
 }
 
-async function getTesseract(script) {
+export async function getTesseract(script) {
   if (engine?.script !== script) {
     const tesseract = await createTesseract(script);
     await tesseract.setParameters({

@@ -49,6 +49,7 @@ export function parseScan({ lines = [], codes = [] }, { defaultCountry, eventNam
   const isCoded = (name) =>
     coded[name]?.length > 0 && String(coded[name]) === String(contact[name]);
   const textLines = [...lines.map(({ text }) => text), ...(codePayload?.otherLines ?? [])];
+  const urls = payloads.flatMap(({ url }) => url ?? []);
   return {
     contact,
     cardText: textLines.join('\n').slice(0, CONTACT_LIMITS.cardText),
@@ -57,10 +58,10 @@ export function parseScan({ lines = [], codes = [] }, { defaultCountry, eventNam
       ...printed.lowConfidenceFields.filter((name) => !isCoded(name)),
     ],
     unusedLines: listUnusedLines(printed, contact),
-    urls: payloads.flatMap(({ url }) => url ?? []),
+    urls,
     isReadable:
       Boolean(contact.fullName || contact.website) ||
-      contact.emails.length + contact.phones.length > 0 ||
+      contact.emails.length + contact.phones.length + urls.length > 0 ||
       (contact.company !== '' && !printed.lowConfidenceFields.includes('company')),
   };
 }

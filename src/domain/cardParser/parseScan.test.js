@@ -43,6 +43,10 @@ describe('parseScan', () => {
     });
   });
 
+  test('a link alone is readable', () => {
+    expect(parseScan(createScan([], ['https://network.example/in/ann'])).isReadable).toBe(true);
+  });
+
   test('recognizer noise is not readable', () => {
     expect(parseScan(createScan(['~ ee', 'rr 1'])).isReadable).toBe(false);
   });

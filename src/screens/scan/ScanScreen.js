@@ -26,7 +26,7 @@ export function ScanScreen({ navigation }) {
   const event = useSelector((state) => selectScanEvent(state, today));
   const batchScans = useSelector(selectBatchScans);
   const [mode, setMode] = useState(batchScans.length > 0 ? 'batch' : 'single');
-  const [isUnreadable, setIsUnreadable] = useState(false);
+  const [problem, setProblem] = useState(null);
   const eventChoice = useAsyncAction((chosenId) => dispatch(chooseScanEvent(chosenId)));
   const eventId = event?.id ?? null;
 
@@ -39,9 +39,11 @@ export function ScanScreen({ navigation }) {
   async function handleRecognized(recognition) {
     const token = recognition.codes.map((code) => parseCardToken(code, siteUrl)).find(Boolean);
     const scan = dispatch(parseRecognition(recognition, eventId));
-    const isReadable = Boolean(token) || scan.isReadable;
-    setIsUnreadable(!isReadable);
-    if (!isReadable) return haptics.signalWarning();
+    if (!token && !scan.isReadable) {
+      setProblem(recognition.codes.length > 0 ? t('camera.opaqueCode') : t('camera.unreadable'));
+      return haptics.signalWarning();
+    }
+    setProblem(null);
 
     const capture = {
       recognition,
@@ -58,7 +60,7 @@ export function ScanScreen({ navigation }) {
   }
 
   function openManualEntry() {
-    setIsUnreadable(false);
+    setProblem(null);
     navigation.navigate('ScanReview');
   }
 
@@ -67,7 +69,7 @@ export function ScanScreen({ navigation }) {
     <CameraLayout
       title={t('tabs.scan')}
       event={event}
-      problem={isUnreadable && t('camera.unreadable')}
+      problem={problem}
       onRecognized={handleRecognized}
       onTypeInstead={openManualEntry}
       topContent={<EventChip eventId={eventId} onChange={eventChoice.run} />}

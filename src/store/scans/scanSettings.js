@@ -2,8 +2,10 @@
 import { getCalendarDate } from '@metwell/core/events/calendarDates';
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 
+import { chooseScript } from '../../domain/cardParser/chooseScript';
 import { findDefaultEvent, rankEvents } from '../../domain/scans/rankEvents';
 import { createRecord } from '../../sync/changes';
+import { selectLanguage } from '../deviceSlice';
 import { selectEvent, selectEvents } from '../events/eventCache';
 import { saveLocalRecords, selectLocalRecord } from '../localRecords';
 import { selectRecordsById } from '../recordSelectors';
@@ -26,7 +28,15 @@ const scanSlice = createSlice({
 }).injectInto(combinedReducer);
 
 export const { scriptChosen } = scanSlice.actions;
-export const { selectPosition, selectChosenScript } = scanSlice.selectors;
+export const { selectPosition } = scanSlice.selectors;
+
+/** The script that the user chose, else the one that cards at `event` most likely use. */
+export function selectScript(state, event) {
+  return (
+    scanSlice.selectors.selectChosenScript(state) ??
+    chooseScript({ eventCountry: event?.country, locale: selectLanguage(state) })
+  );
+}
 
 /** Today's date on this device. */
 export function getToday({ clock, deviceLocale }) {
