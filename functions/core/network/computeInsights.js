@@ -11,8 +11,9 @@ export function isAwaitingFollowUp({ source, eventIds, metAt, isFollowedUp }) {
 }
 
 function summarizeContacts(contacts) {
-  const awaitingContacts = contacts.filter(isAwaitingFollowUp);
-  const followedUpCount = contacts.filter(({ isFollowedUp }) => isFollowedUp).length;
+  const contactsWithoutFollowUp = contacts.filter(({ isFollowedUp }) => !isFollowedUp);
+  const awaitingContacts = contactsWithoutFollowUp.filter(isAwaitingFollowUp);
+  const followedUpCount = contacts.length - contactsWithoutFollowUp.length;
   const expectedCount = followedUpCount + awaitingContacts.length;
   return {
     contacts,
