@@ -8,7 +8,7 @@ import { buildMapScene } from './buildMapScene.js';
 import { computeMapLayout } from './computeMapLayout.js';
 import { findTapTarget } from './findTapTarget.js';
 import { doBoxesOverlap, doesBoxOverlapCircle } from './positionLabels.js';
-import { getClusterViewport, getFittedViewport, MAX_SCALE } from './viewport.js';
+import { getClusterViewport, getFittedViewport, getMapExtent, MAX_SCALE } from './viewport.js';
 
 const currentTime = '2027-01-01T00:00:00.000Z';
 const frame = { width: 390, height: 350 };
@@ -93,6 +93,13 @@ describe.each(['sector', 'company'])('5,000 contacts by %s', (clusterBy) => {
     expect(nodes.map(({ clusterKey }) => clusterKey)).toContain(cluster.key);
   });
 
+  test('every contact lies within the extent that can be panned to', () => {
+    const extent = getMapExtent(layout);
+    const isOutside = ({ x, y }) => Math.abs(x) > extent || Math.abs(y) > extent;
+
+    expect([...layout.nodes, ...layout.bridges].some(isOutside)).toBe(false);
+  });
+
   test('the weakest contact is named at the largest scale', () => {
     const node = layout.nodes.at(-1);
     const { labels } = createScene(layout, getNodeViewport(node, MAX_SCALE));
@@ -153,3 +160,25 @@ describe('findTapTarget', () => {
     expect(findTapTarget(scene, { x: -50, y: -50 })).toBeNull();
   });
 });
+
+test.each([
+  [150, 'sector'],
+  [150, 'company'],
+  [5000, 'sector'],
+])(
+  "zooming to a cluster of %i contacts by %s shows the cluster's bridges",
+  async (contactCount, clusterBy) => {
+    const { clusters, bridges } = await createLayout(contactCount, clusterBy);
+
+    function isInFrame(bridge) {
+      const cluster = clusters.find(({ key }) => key === bridge.clusterKey);
+      const { x, y, scale } = getClusterViewport(cluster, frame, bridges);
+      return (
+        Math.abs(x + bridge.x * scale) < frame.width / 2 &&
+        Math.abs(y + bridge.y * scale) < frame.height / 2
+      );
+    }
+
+    expect(new Set(bridges.map(isInFrame))).toEqual(new Set([true]));
+  },
+);

@@ -76,7 +76,7 @@ export function MapCanvas({
       navigation.navigate('ContactDetail', target);
       return;
     }
-    const clusterViewport = getClusterViewport(target.cluster, frame);
+    const clusterViewport = getClusterViewport(target.cluster, frame, layout.bridges);
     if (clusterViewport.scale > viewport.scale) camera.showViewport(clusterViewport);
   }
 

@@ -1,4 +1,4 @@
-import { getFittedViewport, MAX_SCALE } from '@metwell/core/network/map/viewport';
+import { getFittedViewport, getMapExtent, MAX_SCALE } from '@metwell/core/network/map/viewport';
 import { useMemo, useState } from 'react';
 import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -23,7 +23,7 @@ function moveCamera(
   const zoom = clamp(camera.zoom * factor, 1, bounds.maxZoom);
   const x = focusX + ((camera.x - focusX) * zoom) / camera.zoom + deltaX;
   const y = focusY + ((camera.y - focusY) * zoom) / camera.zoom + deltaY;
-  const maxOffset = bounds.radius * zoom;
+  const maxOffset = bounds.extent * zoom;
   return { x: clamp(x, -maxOffset, maxOffset), y: clamp(y, -maxOffset, maxOffset), zoom };
 }
 
@@ -45,7 +45,8 @@ export function useMapCamera(layout, frame) {
   const liveCamera = useSharedValue(HOME_CAMERA);
   const sceneCamera = useSharedValue(HOME_CAMERA);
   const fittedScale = getFittedViewport(layout, frame).scale;
-  const bounds = { maxZoom: MAX_SCALE / fittedScale, radius: layout.radius * fittedScale };
+  const extent = useMemo(() => getMapExtent(layout), [layout]);
+  const bounds = { maxZoom: MAX_SCALE / fittedScale, extent: extent * fittedScale };
 
   function rebuildScene() {
     'worklet';
