@@ -2,6 +2,7 @@
 export function truncateCanvasText(context, text, maxWidth) {
   if (context.measureText(text).width <= maxWidth) return text;
   const characters = [...text];
-  while (context.measureText(`${characters.join('')}…`).width > maxWidth) characters.pop();
+  const isTooWide = () => context.measureText(`${characters.join('')}…`).width > maxWidth;
+  while (characters.length > 0 && isTooWide()) characters.pop();
   return `${characters.join('').trimEnd()}…`;
 }

@@ -17,7 +17,11 @@ function queryRegion({ firestore }, regionKeys) {
 async function findRegionKeys(dependencies, region) {
   const { regionKeys, isKnown } = resolveRegion(region);
   if (!isKnown && (await queryRegion(dependencies, regionKeys).limit(1).get()).empty) {
-    throw new ServiceError('not-found', 'unknownRegion', 'region is no continent, country or city');
+    throw new ServiceError(
+      'not-found',
+      'unknownRegion',
+      'region is no continent, area, country or city',
+    );
   }
   return regionKeys;
 }
