@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '../../../components/ActionSheet';
 import { ActionTile, ActionTileRow } from '../../../components/ActionTile';
-import { isolateLeftToRight } from '../../../components/Text';
+import { formatAddress } from '../../../components/Text';
 import {
   formatEmailUrl,
   formatLinkedInSearchUrl,
@@ -20,7 +20,7 @@ function AddressTile({ icon, label, values, formatValue = String, formatUrl }) {
   const [isChoosing, setIsChoosing] = useState(false);
   const actions = values.map((value) => ({
     icon,
-    label: isolateLeftToRight(formatValue(value)),
+    label: formatAddress(formatValue(value)),
     onPress: () => openUrl(formatUrl(value)),
   }));
 
