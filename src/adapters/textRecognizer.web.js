@@ -1,5 +1,4 @@
 import { proxy, wrap } from 'comlink';
-import once from 'lodash/once';
 
 import { LANGUAGES_BY_SCRIPT } from '../domain/cardImages/recognizerLanguages';
 
@@ -10,16 +9,20 @@ let connection = null;
 
 function connectWorker() {
   const worker = new Worker(WORKER_PATH);
-  let disconnect;
   const failure = new Promise((resolve, reject) => {
-    disconnect = once(() => {
+    const disconnect = () => {
       worker.terminate();
       connection = null;
       reject(new Error(`Worker ${WORKER_PATH} failed`));
-    });
+    };
+    worker.addEventListener('error', disconnect, { once: true });
   });
-  worker.addEventListener('error', disconnect);
-  return { disconnect, failure, remote: wrap(worker) };
+  return { failure, remote: wrap(worker) };
+}
+
+function callWorker(call) {
+  connection ??= connectWorker();
+  return Promise.race([call(connection.remote), connection.failure]);
 }
 
 /** Desktop recognition with Tesseract and ZXing, in a worker that loads only the app's own files. */
@@ -27,26 +30,14 @@ export const textRecognizer = {
   supportedScripts: Object.keys(LANGUAGES_BY_SCRIPT),
 
   /** Downloads and starts the engines for `script`, so that `recognize` needs no connection. */
-  async loadEngines(script) {
-    connection ??= connectWorker();
-    const { disconnect, failure, remote } = connection;
-    try {
-      await Promise.race([remote.loadEngines(script), failure]);
-    } catch (error) {
-      // An engine that failed to load does not try again in the same worker.
-      disconnect();
-      throw error;
-    }
-  },
+  loadEngines: (script) => callWorker((remote) => remote.loadEngines(script)),
 
   /** `imageUri` is a `blob:` or `data:` URI. Resolves to `{ lines: [{ text, frame }], codes }`. */
   async recognize(imageUri, { script = 'latin', onProgress } = {}) {
     const image = await (await fetch(imageUri)).blob();
-    connection ??= connectWorker();
-    const { failure, remote } = connection;
     const reportProgress = proxy((fraction) => {
       onProgress?.(fraction);
     });
-    return Promise.race([remote.recognizeImage(image, script, reportProgress), failure]);
+    return callWorker((remote) => remote.recognizeImage(image, script, reportProgress));
   },
 };

@@ -27,17 +27,23 @@ beforeAll(async () => {
 afterEach(() => Promise.all(browser.contexts().map((context) => context.close())));
 afterAll(() => browser.close());
 
-/** Opens Scan for a new user. `requests` collects the HTTP requests of the page and its workers. */
-async function openScan() {
+const abortRequest = (route) => route.abort();
+
+/**
+ * Opens Scan for a new user. The first request for `failingUrl` fails.
+ * `requests` collects the HTTP requests of the page and its workers.
+ */
+async function openScan({ failingUrl } = {}) {
   const user = await backend.createUser();
   const requests = [];
   const app = await openWebApp(browser, {
     customToken: await backend.dependencies.auth.createCustomToken(user.id),
-    preparePage(page) {
+    async preparePage(page) {
       page.setDefaultTimeout(RECOGNITION_TIMEOUT_MS);
       page
         .context()
         .on('request', (request) => request.url().startsWith('http') && requests.push(request));
+      if (failingUrl) await page.context().route(failingUrl, abortRequest, { times: 1 });
     },
   });
   await app.press('Scan');
@@ -154,6 +160,36 @@ test('a file that is not an image does not stop the next photo from being read',
   const { page, waitForText } = await openScan();
   await dropPhoto(page, Buffer.from('not an image'));
   await waitForText("We couldn't read that card");
+
+  await dropPhoto(page, renderCardPhoto(CARD_LINES));
+
+  expect(await readReviewFields(page)).toEqual(CARD_FIELDS);
+});
+
+test.each(['zxing_reader.wasm', 'deu.traineddata.gz'])(
+  'a photo is read after the first download of %s has failed',
+  async (fileName) => {
+    const { page, requests } = await openScan({ failingUrl: `**/ocr/${fileName}` });
+
+    await dropPhoto(page, renderCardPhoto(CARD_LINES));
+
+    expect(await readReviewFields(page)).toEqual(CARD_FIELDS);
+    expect(requests.filter((request) => request.url().endsWith(fileName))).toHaveLength(2);
+  },
+);
+
+test('the loaded script is still read after another has failed to download', async () => {
+  const { page, press, waitForText } = await openScan();
+  await dropPhoto(page, renderCardPhoto([]));
+  await waitForText("We couldn't read that card");
+  await page.context().route('**/ocr/*', abortRequest);
+  await press('Writing on the card');
+  await Promise.all([
+    page.context().waitForEvent('requestfailed', (request) => request.url().includes('/ocr/')),
+    press('Korean'),
+  ]);
+  await press('Writing on the card');
+  await press('Latin');
 
   await dropPhoto(page, renderCardPhoto(CARD_LINES));
 

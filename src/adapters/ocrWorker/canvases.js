@@ -31,8 +31,8 @@ function erasePolygon(context, corners) {
   context.stroke();
 }
 
-/** Returns a canvas with `ink` rotated clockwise and the polygons in `masks` erased. */
-export function drawInk({ data, width, height }, { masks, rotationDegrees }) {
+/** Returns a canvas with the pixels rotated clockwise and the polygons in `masks` erased. */
+export function drawPixels({ data, width, height }, { masks = [], rotationDegrees }) {
   const source = createWhiteCanvas(width, height);
   source.putImageData(new ImageData(data, width, height), 0, 0);
   masks.forEach((corners) => erasePolygon(source, corners));
