@@ -1,8 +1,8 @@
 import { foldText } from '@metwell/core/text/foldText';
 import sortBy from 'lodash/sortBy';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
@@ -12,7 +12,7 @@ import { Text } from './Text';
 
 const MAX_UNSEARCHED_OPTION_COUNT = 25;
 
-export function OptionRow({ option, isSelected, onPress }) {
+export function OptionRow({ option, isSelected, ...rowProps }) {
   return (
     <ListRow
       role="radio"
@@ -22,7 +22,7 @@ export function OptionRow({ option, isSelected, onPress }) {
       title={option.label}
       subtitle={option.description}
       trailing={isSelected && <Icon name="check" color="accent" />}
-      onPress={onPress}
+      {...rowProps}
     />
   );
 }
@@ -56,10 +56,17 @@ function SearchableOptions({ options, selectedValue, renderOption }) {
 /** Picks one of `{ value, label, description?, icon?, leading? }` and closes. A long list gets a search field. */
 export function OptionSheet({ options, value, onSelect, onClose, ...sheetProps }) {
   const isSearchable = options.length > MAX_UNSEARCHED_OPTION_COUNT;
+  const scrollRef = useRef(null);
+  const windowHeight = useWindowDimensions().height;
 
   function handleSelect(option) {
     onClose();
     onSelect(option.value);
+  }
+
+  function scrollToRow({ nativeEvent: { layout } }) {
+    const y = Math.max(0, layout.y + layout.height - windowHeight / 2);
+    scrollRef.current?.scrollTo({ y, animated: false });
   }
 
   const renderOption = (option) => (
@@ -67,12 +74,13 @@ export function OptionSheet({ options, value, onSelect, onClose, ...sheetProps }
       key={String(option.value)}
       option={option}
       isSelected={option.value === value}
+      onLayout={option.value === value ? scrollToRow : undefined}
       onPress={() => handleSelect(option)}
     />
   );
 
   return (
-    <Sheet isScrollable={!isSearchable} onClose={onClose} {...sheetProps}>
+    <Sheet isScrollable={!isSearchable} scrollRef={scrollRef} onClose={onClose} {...sheetProps}>
       {isSearchable ? (
         <SearchableOptions options={options} selectedValue={value} renderOption={renderOption} />
       ) : (

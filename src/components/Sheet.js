@@ -48,7 +48,7 @@ function SheetHeader({ title, gesture, onClose }) {
   );
 }
 
-function SheetPanel({ title, onClose, isScrollable = true, footer, children }) {
+function SheetPanel({ title, onClose, isScrollable = true, scrollRef, footer, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
@@ -94,6 +94,7 @@ function SheetPanel({ title, onClose, isScrollable = true, footer, children }) {
           <SheetHeader title={title} gesture={drag.gesture} onClose={onClose} />
           {isScrollable ? (
             <ScrollView
+              ref={scrollRef}
               {...scrollViewProps}
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
@@ -105,7 +106,15 @@ function SheetPanel({ title, onClose, isScrollable = true, footer, children }) {
             <View style={[styles.content, styles.fill]}>{children}</View>
           )}
           {footer && (
-            <View style={[styles.footer, isOverflowing && styles.dividedFooter]}>{footer}</View>
+            <View
+              style={[
+                styles.footer,
+                isWideLayout && styles.dialogFooter,
+                isOverflowing && styles.dividedFooter,
+              ]}
+            >
+              {footer}
+            </View>
           )}
         </Animated.View>
       </Animated.View>
@@ -170,6 +179,7 @@ const useStyles = createStyles((colors) => ({
     borderTopWidth: 1,
     borderColor: 'transparent',
   },
+  dialogFooter: { paddingBottom: SPACING.sm },
   dividedFooter: { borderColor: colors.divider },
   fill: { flex: 1 },
 }));
