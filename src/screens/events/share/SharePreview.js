@@ -15,6 +15,7 @@ import { Poster } from './Poster';
 
 const PREVIEW_HEIGHT = 300;
 const BAR_HEIGHT = 24;
+const MAX_TOTAL_SEGMENT_GAP = 48;
 
 function PicturePreview({ globe, layOutPoster = layOutPicture }) {
   const { events } = globe;
@@ -39,6 +40,7 @@ function VideoPreview({ globe }) {
   const stops = listVideoStops(globe.events);
   if (stops.length === 0) return <PicturePreview globe={globe} />;
   const [{ view, event }] = stops;
+  const gap = Math.min(SPACING.xs, MAX_TOTAL_SEGMENT_GAP / stops.length);
   return (
     <View style={styles.preview}>
       <Poster
@@ -48,7 +50,7 @@ function VideoPreview({ globe }) {
         focusedEvent={event}
         height={PREVIEW_HEIGHT - BAR_HEIGHT}
       />
-      <View style={styles.bar}>
+      <View style={[styles.bar, { gap }]}>
         {stops.map((stop) => (
           <View
             key={stop.event.id}
