@@ -30,8 +30,8 @@ export function CommunityMembersScreen({ route }) {
       <View style={styles.actions}>
         {userId === moderatorId && (
           <IconButton
-            icon="account-remove-outline"
-            color="textSecondary"
+            icon="account-minus-outline"
+            color="error"
             label={t('removeMember.action', { name: member.name })}
             onPress={() => banMember({ communityId, userId: member.id }, member)}
           />

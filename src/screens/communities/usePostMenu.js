@@ -78,7 +78,7 @@ export function usePostMenu(community) {
         onPress: () => removePost(input),
       },
       {
-        icon: 'account-remove-outline',
+        icon: 'account-minus-outline',
         label: t('removeMember.action', { name: author.name }),
         isDestructive: true,
         onPress: () => banMember({ communityId: community.id, userId: authorId }, author),
