@@ -65,7 +65,7 @@ export function StreetMapScreen({ route }) {
   const footer = (
     <View style={styles.footer}>
       <MapAttribution map={map} />
-      <View>
+      <View style={styles.venue}>
         {Boolean(event.venueName) && <Text variant="section">{event.venueName}</Text>}
         <Text variant="caption" color="textSecondary">
           {formatSummary(event)}
@@ -102,4 +102,5 @@ const styles = StyleSheet.create({
   map: { flex: 1, overflow: 'hidden' },
   notice: { alignItems: 'center', paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   footer: { alignSelf: 'center', width: '100%', maxWidth: FORM_MAX_WIDTH, gap: SPACING.sm },
+  venue: { marginBottom: SPACING.sm },
 });

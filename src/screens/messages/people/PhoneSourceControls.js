@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
+import { SPACING } from '../../../theme/tokens';
 
 export function PhoneOptIn({ onOptIn }) {
   const { t } = useTranslation('messages');
@@ -13,7 +15,12 @@ export function PhoneOptIn({ onOptIn }) {
       <Text variant="caption" color="textSecondary">
         {t('people.optInMessage')}
       </Text>
-      <Button label={t('people.optIn')} icon="contacts-outline" onPress={onOptIn} />
+      <Button
+        label={t('people.optIn')}
+        icon="contacts-outline"
+        onPress={onOptIn}
+        style={styles.optIn}
+      />
     </Card>
   );
 }
@@ -31,3 +38,5 @@ export function PhoneOptOut({ hasNoMatches, onOptOut }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ optIn: { marginTop: SPACING.sm } });
