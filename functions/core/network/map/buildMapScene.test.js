@@ -134,6 +134,14 @@ test('a phone names at least three quarters of the companies of 60 contacts', as
   );
 });
 
+test("at 200% text no label covers a cluster's icon and count", async () => {
+  const layout = await createLayout(800);
+  const { badges, labels } = createScene(layout, getFittedViewport(layout, frame), 24);
+
+  expect(badges).not.toHaveLength(0);
+  expect(listCoveredNodes({ nodes: badges, labels })).toHaveLength(0);
+});
+
 test('marks the bridges', async () => {
   const { nodes } = createScene(await createLayout(100));
   const companies = nodes.filter(({ isBridge }) => isBridge).map(({ contact }) => contact.company);

@@ -15,7 +15,7 @@ const CLUSTER_BEARINGS = [0, 15, -15, 180, 165, 195, 35, 60, 90, 120, 145, -35, 
 /** A scene with more clusters has compact labels, which are smaller and have no count. */
 const MAX_FULL_LABELS = 12;
 const COMPACT_FONT_SCALE = 0.9;
-/** At a larger text size a cluster's name has no count, and is tried at this one if it fits nowhere. */
+/** The largest size of a compact label. A larger full label has no count, and falls back to this size. */
 const FALLBACK_FONT_SIZE = 14;
 /** A scene with more clusters is crowded. */
 const MAX_NAMED_CLUSTERS = 32;
@@ -89,6 +89,7 @@ function listClusterCandidates(scene, options) {
     ...clusters.slice(badges.length),
   ];
   const requiredClusters = listRequiredClusters(scene, coveringCount);
+  const compactFontSize = Math.min(options.fontSize * COMPACT_FONT_SCALE, FALLBACK_FONT_SIZE);
 
   return anchors.slice(0, MAX_NAMED_CLUSTERS).flatMap((anchor, index) => {
     const { cluster } = anchor;
@@ -96,7 +97,7 @@ function listClusterCandidates(scene, options) {
     const name = options.getClusterName(cluster);
     const fixedObstacles = [
       center,
-      { ...anchor, radius: anchor.radius / 2 },
+      badges[index] ?? { ...anchor, radius: anchor.radius / 2 },
       ...nodes.filter(({ clusterKey, isBridge }) => isBridge || clusterKey === cluster.key),
     ];
     const listObstacles = (marks) => [...fixedObstacles, ...omitCluster(marks, cluster.key)];
@@ -105,7 +106,7 @@ function listClusterCandidates(scene, options) {
       kind: isCompact ? 'compact' : 'cluster',
       lines: splitIntoTwoLines(name),
       cluster,
-      fontSize: options.fontSize * (isCompact ? COMPACT_FONT_SCALE : 1),
+      fontSize: isCompact ? compactFontSize : options.fontSize,
       anchor,
       bearings: isCompact ? COMPACT_BEARINGS : listOutwardBearings(anchor, center),
       obstacles: listObstacles(anchors),

@@ -7,13 +7,14 @@ export const LABEL_LINE_HEIGHT_EM = 1.25;
 const PADDING_EM = 0.4;
 const MAX_WIDTH_EM = 14;
 const ANCHOR_GAP = 1;
+const SIDE_MARGIN = 4;
 
 /** The box that a label is drawn in. Text is truncated to it, so an estimate is safe. */
 function measureLabel({ lines, fontSize }, frame) {
   const lineWidths = lines.map((line) => estimateTextWidth(line, 1));
   const widthEm = Math.min(MAX_WIDTH_EM, Math.max(...lineWidths) + PADDING_EM);
   return {
-    width: Math.min(frame.width, widthEm * fontSize),
+    width: Math.min(frame.width - 2 * SIDE_MARGIN, widthEm * fontSize),
     height: lines.length * LABEL_LINE_HEIGHT_EM * fontSize,
   };
 }
@@ -23,7 +24,11 @@ function getLabelBox(anchor, bearing, { width, height }, frame) {
   const getOffset = (direction, size) =>
     direction * (anchor.radius + ANCHOR_GAP) + ((clamp(2 * direction, -1, 1) - 1) * size) / 2;
   const angle = (bearing * Math.PI) / 180;
-  const x = clamp(anchor.x + getOffset(Math.sin(angle), width), 0, frame.width - width);
+  const x = clamp(
+    anchor.x + getOffset(Math.sin(angle), width),
+    SIDE_MARGIN,
+    frame.width - width - SIDE_MARGIN,
+  );
   return { x, y: anchor.y + getOffset(-Math.cos(angle), height), width, height };
 }
 
