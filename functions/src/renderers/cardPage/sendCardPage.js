@@ -23,7 +23,7 @@ const renderBody = compileTemplate(`
 <ul class="panel addresses">
   {{#each addresses}}
   <li><a href="{{href}}" rel="nofollow ugc">
-    {{#if label}}<small class="secondary">{{label}}</small>{{/if}}<bdi dir="ltr">{{text}}</bdi>
+    {{#if label}}<small class="secondary">{{label}}</small>{{/if}}<bdi dir="ltr">{{#each textParts}}{{this}}<wbr>{{/each}}</bdi>
   </a></li>
   {{/each}}
 </ul>
@@ -33,19 +33,22 @@ const renderBody = compileTemplate(`
 {{#unless isReplySent}}{{{replyForm}}}{{/unless}}
 <p class="stores">{{#each storeLinks}}<a href="{{href}}">{{text}}</a>{{/each}}</p>`);
 
+/** A long address wraps before these separators instead of within a word. */
+const splitAddress = (address) => address.split(/(?=[@./])/);
+
 function listAddresses({ email, phone, links }, strings) {
   return [
     email && {
       label: strings.email,
-      text: email,
+      textParts: splitAddress(email),
       href: `mailto:${encodeURIComponent(email).replace('%40', '@')}`,
     },
     phone && {
       label: strings.phone,
-      text: formatPhoneNumber(phone),
+      textParts: [formatPhoneNumber(phone)],
       href: `tel:${phone.replace(' ext. ', ',').replace(/[^\d+,]/g, '')}`,
     },
-    ...links.map((link) => ({ text: formatLinkLabel(link), href: link })),
+    ...links.map((link) => ({ textParts: splitAddress(formatLinkLabel(link)), href: link })),
   ].filter(Boolean);
 }
 

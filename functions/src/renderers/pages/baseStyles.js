@@ -31,7 +31,8 @@ footer { padding: 8px 16px 32px; color: var(--text-secondary); font-weight: 700;
 .button {
   display: flex; align-items: center; justify-content: center; width: 100%; min-height: 50px;
   padding: 8px 24px; border: 1.5px solid var(--primary); border-radius: 25px; background: none;
-  color: var(--primary); font: inherit; font-weight: 700; text-decoration: none; cursor: pointer;
+  color: var(--primary); font: inherit; font-weight: 700; text-align: center; text-decoration: none;
+  cursor: pointer;
 }
 .button:active { opacity: 0.7; }
 .button.accent { border-color: var(--accent); background: var(--accent); color: var(--on-accent); }
