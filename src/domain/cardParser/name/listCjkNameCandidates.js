@@ -75,7 +75,7 @@ export function listCjkNameCandidates(segment, { roleSegments, countries, legalN
       isWordFragment,
       isWholeSegment: segment.key.replace(/[a-z]/g, '') === name || segment.hasRole,
       isBesideRole:
-        name.length === 3 && segment.hasRole && segment.key.replace(CJK_ROLE, '') === name,
+        name.length === 3 && segment.hasRole && segment.key.split(CJK_ROLE).join('') === name,
       hasNonNameWord: NON_NAME_WORD.test(name) || isDepartment || CJK_ORGANIZATION.test(name),
       isInCompanyName:
         !segment.hasRole &&

@@ -75,17 +75,13 @@ function joinSplitCjkNames(lines) {
   return joinedLines;
 }
 
-function measureMedianSize(lines) {
-  const sizes = lines
-    .filter((line) => line.frame && !line.isNoise)
-    .map(measureTextSize)
-    .sort((first, second) => first - second);
-  return sizes[Math.floor((sizes.length - 1) / 2)];
+function getMedianSize(sizes) {
+  const sortedSizes = sizes.filter(Boolean).sort((first, second) => first - second);
+  return sortedSizes[Math.floor((sortedSizes.length - 1) / 2)];
 }
 
-function measureProminence(line, medianSize) {
-  if (!line.frame || line.isNoise) return 0;
-  return Math.max(-1, Math.min(1.5, Math.log2(measureTextSize(line) / medianSize))) || 0;
+function measureProminence(size, medianSize) {
+  return size ? Math.max(-1, Math.min(1.5, Math.log2(size / medianSize))) || 0 : 0;
 }
 
 /**
@@ -101,12 +97,13 @@ export function prepareLines(recognizedLines) {
   const lines = joinSplitCjkNames(rotateUpright(limitCardLength(cleanLines))).map(
     ({ text, frame }, index) => ({ index, text, frame, isNoise: isNoiseText(text) }),
   );
-  const medianSize = measureMedianSize(lines);
+  const sizes = lines.map((line) => (line.frame && !line.isNoise ? measureTextSize(line) : null));
+  const medianSize = getMedianSize(sizes);
   const noiseLines = lines.filter(({ text, isNoise }) => isNoise && !DETACHED_LABEL.test(text));
   const isOnNoisyCard = noiseLines.length >= MIN_NOISE_LINE_COUNT;
   return findNeighbors(lines).map(({ belowIndex, beforeIndex }, index) => {
     const { text, frame } = lines[index];
-    const prominence = measureProminence(lines[index], medianSize);
+    const prominence = measureProminence(sizes[index], medianSize);
     return { index, text, frame, belowIndex, beforeIndex, prominence, isOnNoisyCard };
   });
 }

@@ -96,8 +96,8 @@ function createCandidate(segment, nameProximity, brandLabels) {
   const text = readTitleText(segment, roleIndex, brandLabels);
   const words = part.words.filter((word) => !CONNECTORS.has(word));
   const lastWord = words.at(-1) ?? '';
-  const isWholePart = text.includes(part.text);
-  const isSpelledByDomain = measureDomainMatch(part.words, brandLabels) > DOMAIN_MATCH.complete;
+  const mayBeCompany =
+    text.includes(part.text) || measureDomainMatch(part.words, brandLabels) > DOMAIN_MATCH.complete;
   const score = sumWeights(WEIGHTS, {
     hasRole: part.hasRole,
     hasAmbiguousRole:
@@ -106,7 +106,7 @@ function createCandidate(segment, nameProximity, brandLabels) {
     hasOccupationEnding: !part.hasRole && OCCUPATION_ENDING.test(lastWord),
     // A title on the name's own line is as near as one under it.
     nameProximity: part.hasRole && nameProximity === SAME_LINE_PROXIMITY ? 1 : nameProximity,
-    isCompany: (isWholePart || isSpelledByDomain) && isCompany(part, brandLabels),
+    isCompany: mayBeCompany && isCompany(part, brandLabels),
     isPlace: part.places.includes(words.join('_')),
     hasOrganizationType:
       part.hasOrganizationType && !isRoleWord(lastWord) && !words.every(isTitleWord)

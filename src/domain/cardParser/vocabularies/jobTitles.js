@@ -207,4 +207,4 @@ const CJK_ROLE_LIST = `
 `;
 
 export const CJK_ROLES = createVocabulary(CJK_ROLE_LIST);
-export const CJK_ROLE = new RegExp(`(?:副|부|総|總|总)?${createAlternation(CJK_ROLE_LIST)}+`);
+export const CJK_ROLE = new RegExp(`[副부総總总]?${createAlternation(CJK_ROLE_LIST)}`);
