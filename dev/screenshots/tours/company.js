@@ -40,7 +40,7 @@ export const tours = [
       }
 
       await press('Amara Okafor');
-      await captureCard('Grid-scale battery storage', 'found');
+      await captureCard(/· \W*Essen/, 'found');
       await press('Tomas Berg');
       await captureCard(t('company:status.unreachable'), 'unreachable');
       await page.route(/lookUpCompan/, (route) => route.fulfill(SERVER_ERROR_RESPONSE));

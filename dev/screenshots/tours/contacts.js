@@ -138,6 +138,7 @@ export const tours = [
       const { page, t, press, capture } = controls;
       await waitForDownload(controls);
       await press('Amara Okafor');
+      await page.getByText(/· \W*Essen/).waitFor();
       await capture('detail');
       await scrollTo(page, t('contacts:history.title'));
       await capture('history');

@@ -48,7 +48,7 @@ function listSplitPositions(text) {
   const positions = [...text.slice(0, MAX_NUMBER_LENGTH).matchAll(DIGIT_GROUP)]
     .slice(1)
     .map((match) => match.index);
-  const isStrong = (position) => /[/,·•]| [-.] | \(/.test(text.slice(position - 2, position + 2));
+  const isStrong = (position) => /[/·•]| [-.] | \(/.test(text.slice(position - 2, position + 2));
   // "5550134-36" is a range of numbers.
   const isRangeEnd = (position) => /\d{4}-\d\d?$/.test(text) && !/\D/.test(text.slice(position));
   const isWeak = (position) =>
