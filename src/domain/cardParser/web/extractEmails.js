@@ -12,10 +12,10 @@ const POSSIBLE_ADDRESS = /@|at?[)\]}]|^(?!.*www).*\.[a-z]{2}/i;
 const AT_SIGN = / ?(?:[(©®]?@[)©®]?|[([{]at[)\]}]|\(a\)) ?/gi;
 // "ann©acme.com"
 const MISREAD_AT_SIGN = /([a-z0-9]) ?(?:[©®€&#]|\(a|\(d) ?(?=[a-z0-9-]{2,}\.[a-z]{2})/;
-// "annQacme.com"
-const MISREAD_AT_LETTER = /([a-z0-9])[QGOBC](?=[a-z][a-z0-9-]+\.[a-z]{2})/;
-// "annagmail.com"
-const MISREAD_AT_PROVIDER = /(\w{2})[aeo0QGOBC](?=(?:gmail|yahoo|hotmail|outlook)\.)/;
+// "annQacme.com", "annaoutlook.com"
+const MISREAD_AT_LETTER = /([a-z0-9])(?:[QGOBC](?=[a-z][a-z0-9-]+\.[a-z]{2})|[aeo0](?=outlook\.))/;
+// "annagmail.com" needs no label, because these providers are no words that could end a domain.
+const MISREAD_AT_PROVIDER = /(\w{2})[aeo0QGOBC](?=(?:gmail|yahoo|hotmail)\.)/;
 const EMAIL_LABEL = /\be?-?mai[l1i]\b|^e ?[:.]/i;
 // "Email.ann@", "E-ann@"
 const ATTACHED_LABEL =
