@@ -11,7 +11,8 @@ const PREFIXES = new Set(['the', ...LEGAL_PREFIXES].map(foldText));
 const CJK_FORMS = CJK_LEGAL_FORMS.map(foldText);
 const CONJUNCTIONS = new Set(['and', 'und', 'et']);
 // What people type into a required field for "no company".
-const PLACEHOLDER = /^\W*(?:n[/.]a|k\. ?a|none|null|unknown|not applicable|no company|tbd)\W*$/i;
+const PLACEHOLDER =
+  /^[^\p{L}\p{N}]*(?:n[/.]a|k\. ?a|none|null|unknown|not applicable|no company|tbd)[^\p{L}\p{N}]*$/iu;
 const CJK_CHARACTER = /[\u1100-\u11ff\u3040-\ud7ff]/;
 const WORD = /[\p{L}\p{M}\p{N}]+/gu;
 // "S. de R.L. de C.V." has seven words.

@@ -17,3 +17,7 @@ test.each([
 ])('"%s" has the key "%s"', (name, expected) => {
   expect(normalizeCompanyName(name)).toBe(expected);
 });
+
+test('a placeholder word beside letters of another script is a name', () => {
+  expect(normalizeCompanyName('株式会社NONE')).toBe('none');
+});
