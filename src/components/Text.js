@@ -18,6 +18,10 @@ export function addBreakPoints(address) {
   return address.replace(/[@.]/g, `${ZERO_WIDTH_SPACE}$&`);
 }
 
+export function removeBreakPoints(text) {
+  return text.replaceAll(ZERO_WIDTH_SPACE, '');
+}
+
 /** Prepares an e-mail address or link for display on a line of its own. */
 export function formatAddress(address) {
   return isolateLeftToRight(addBreakPoints(address));

@@ -6,7 +6,7 @@ import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { useIsTextLarge } from '../hooks/useTextScale';
 import { FIELD_PADDING, FieldFrame, FieldLabel } from './FieldFrame';
 import { Input } from './Input';
-import { addBreakPoints } from './Text';
+import { addBreakPoints, removeBreakPoints } from './Text';
 
 const LITERAL_TEXT = { autoCapitalize: 'none', autoCorrect: false, isLeftToRight: true };
 
@@ -36,7 +36,7 @@ function useWrappingProps(
     submitBehavior,
     // Without this handler, react-native-web inserts a line break on Enter.
     onSubmitEditing: onSubmitEditing ?? noop,
-    onChangeText: (text) => onChangeText(text.replace(/[\r\n]+/g, ' ').replace(/\u200b/g, '')),
+    onChangeText: (text) => onChangeText(removeBreakPoints(text.replace(/[\r\n]+/g, ' '))),
   };
 }
 

@@ -2,7 +2,7 @@ import { formatCity } from '@metwell/core/regions/formatRegion';
 
 import { readRecords } from '../../../functions/src/services/records.js';
 import { seedRecords } from '../../demo/seedRecords.js';
-import { captureRequestStates } from '../captureRequestStates.js';
+import { captureRequestStates, holdRequests } from '../captureRequestStates.js';
 
 const PLANNED_EVENT = { id: 'e-world-energy-and-water-2027', name: 'E-world energy & water 2027' };
 const CUSTOM_EVENT_NAME = 'Jantar da Associação Portuguesa de Energias Renováveis';
@@ -145,8 +145,7 @@ export const tours = [
       await press(PLANNED_EVENT.name);
       await waitForText(t('events:errors.mapUnavailable'));
       await capture('street-map-error');
-      // The route never answers, so the retry stays pending.
-      await page.route(MAP_ASSET_PATTERN, () => {});
+      await holdRequests(page, MAP_ASSET_PATTERN);
       await press(t('actions.retry'));
       await capture('street-map-loading');
     },

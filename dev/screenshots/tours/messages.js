@@ -5,7 +5,7 @@ import { createAccount } from '../../demo/createAccount.js';
 import { deriveDemoKeyPair } from '../../demo/demoKeyPairs.js';
 import { seedConversation, seedDevice } from '../../demo/seedConversation.js';
 import { seedRecords } from '../../demo/seedRecords.js';
-import { captureRequestStates } from '../captureRequestStates.js';
+import { captureRequestStates, holdRequests, QUERY_URL } from '../captureRequestStates.js';
 import { VARIANTS } from '../variants.js';
 
 function addTablet(dependencies, user) {
@@ -80,7 +80,7 @@ export const tours = [
     account: 'paid',
     // Without the sender's keys, the thread cannot show its last message while it loads.
     preparePage: (page) =>
-      page.route(/:runQuery/, (route) => {
+      page.route(QUERY_URL, (route) => {
         if (!route.request().postData()?.includes('"devices"')) return route.fallback();
       }),
     async run({ page, t, press, waitForText, capture }) {
@@ -95,7 +95,7 @@ export const tours = [
       if (!isInMenu) await press(t('actions.close'));
       await press(t('messages:chats.newMessage'));
       await capture('recipients');
-      await page.route(/Listen\/channel/, () => {});
+      await holdRequests(page, /Listen\/channel/);
       await page.getByRole('dialog').getByText('Jonas Lindqvist').click();
       await capture('thread-loading');
     },

@@ -1,4 +1,5 @@
 import { seedNetworkRecords } from '../../demo/seedNetworkRecords.js';
+import { holdRequests, QUERY_URL } from '../captureRequestStates.js';
 
 async function scrollDown(page, distance) {
   const { width, height } = page.viewportSize();
@@ -56,8 +57,7 @@ export const tours = [
     async run({ page, t, press, openPath, waitForText, capture }) {
       await press(t('contacts:segments.insights'));
       await press(t('reports:entry.title'));
-      // The route holds the request, and `unroute` releases it.
-      await page.route(/generateReport/, () => {});
+      await holdRequests(page, /generateReport/);
       await press(t('reports:create'));
       await capture('report-progress');
       await page.unroute(/generateReport/);
@@ -115,7 +115,7 @@ export const tours = [
     name: 'first-download',
     account: 'paid',
     // The route never answers, so the first download stays pending.
-    preparePage: (page) => page.route(/:runQuery/, () => {}),
+    preparePage: (page) => holdRequests(page, QUERY_URL),
     async run({ page, t, press, waitForText, capture }) {
       await press(t('contacts:segments.insights'));
       await capture('insights-loading');

@@ -3,6 +3,7 @@ import clamp from 'lodash/clamp.js';
 import { estimateTextWidth } from '../../globe/estimateTextWidth.js';
 
 export const LABEL_LINE_HEIGHT_EM = 1.25;
+export const KINDS_WITH_BACKGROUND = ['cluster', 'bridge'];
 
 const PADDING_EM = 0.4;
 const MAX_WIDTH_EM = 14;

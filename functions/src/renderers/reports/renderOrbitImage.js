@@ -1,5 +1,6 @@
 import { getClusterColor } from '@metwell/core/network/map/clusterColors';
 import { getDiamondPath } from '@metwell/core/network/map/getDiamondPath';
+import { KINDS_WITH_BACKGROUND } from '@metwell/core/network/map/positionLabels';
 import { createCanvas, Path2D } from '@napi-rs/canvas';
 
 import { hasMissingLetters } from '../fonts/missingLetters.js';
@@ -55,7 +56,7 @@ function drawLabel(context, { x, y, width, height, lines, kind, fontSize, cluste
   const lineHeight = height / lines.length;
   const background = new Path2D();
   background.roundRect(x, y, width, height, lineHeight / 2);
-  if (kind === 'cluster' || kind === 'bridge')
+  if (KINDS_WITH_BACKGROUND.includes(kind))
     paintPath(context, background, { fill: COLORS.white, opacity: 0.85 });
   const color = kind === 'compact' ? getClusterColor(cluster.colorIndex) : COLORS.text;
   lines.forEach((line, index) => {

@@ -1,9 +1,9 @@
-import maxBy from 'lodash/maxBy.js';
-
 /**
  * A candidate is a possible value of a field: `{ value, score, sources: [{ segment, text }] }`.
  * `sources` holds the printed text that the value uses up.
  */
+import maxBy from 'lodash/maxBy.js';
+
 import { getTextKey } from './words.js';
 
 /** Returns the sum of each weight times the feature of the same name, a boolean or a number. */

@@ -1,4 +1,7 @@
-import { LABEL_LINE_HEIGHT_EM } from '@metwell/core/network/map/positionLabels';
+import {
+  KINDS_WITH_BACKGROUND,
+  LABEL_LINE_HEIGHT_EM,
+} from '@metwell/core/network/map/positionLabels';
 import { getInitials } from '@metwell/core/text/getInitials';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,7 +18,6 @@ const BACKGROUND_ALPHA = 'D9';
 const GLYPH_HEIGHT_EM = 1.5;
 const MIN_COUNT_FONT_SIZE = 10;
 const FONT_WEIGHTS = { cluster: 700, compact: 600, bridge: 600, name: 500 };
-const KINDS_WITH_BACKGROUND = ['cluster', 'bridge'];
 
 /** `fontSize` already includes the system's text size, because the label's box was sized for it. */
 function MapText({ fontSize, lineHeight = fontSize * LABEL_LINE_HEIGHT_EM, ...props }) {
